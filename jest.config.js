@@ -1,0 +1,29 @@
+const phoneProject = require('./tests/phone/project');
+
+// Neither this process nor the servers it starts are in the time zone of any company in the tests.
+process.env.TZ = 'America/Toronto';
+
+const node = (displayName, testMatch, more) => ({
+  displayName,
+  testMatch,
+  testEnvironment: 'node',
+  transform: { '\\.tsx?$': '<rootDir>/tests/support/transform.js' },
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/.cache'],
+  setupFilesAfterEnv: ['<rootDir>/tests/support/cleanUp.ts'],
+  ...more,
+});
+
+const BACKEND_TESTS = '<rootDir>/tests/backend/**/*.test.ts';
+
+module.exports = {
+  testTimeout: 90_000,
+  projects: [
+    node('domain', ['<rootDir>/tests/domain/**/*.test.ts']),
+    node('sqlite', [BACKEND_TESTS, '<rootDir>/tests/sqlite/**/*.test.ts']),
+    node('mariadb', [BACKEND_TESTS, '<rootDir>/tests/mariadb/**/*.test.ts'], { globals: { ON_MARIADB: true } }),
+    phoneProject('ios'),
+    phoneProject('android'),
+    node('browser', ['<rootDir>/e2e/**/*.test.ts']),
+  ],
+};

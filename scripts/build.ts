@@ -1,0 +1,74 @@
+// Builds the server, the app's web version and the console into dist/, skipping each one whose sources are unchanged.
+// Name targets to build only those: `npm run build -- server`.
+import { execSync } from 'node:child_process';
+import { createHash } from 'node:crypto';
+import { chmodSync, existsSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
+import { buildSync } from 'esbuild';
+
+interface Target {
+  sources: string[];
+  build(outDir: string): void;
+}
+
+const SHARED_SOURCES = ['domain', 'constants', 'package-lock.json', 'scripts/build.ts'];
+const STAMPS = '.cache/build';
+
+function filesIn(path: string): string[] {
+  if (!existsSync(path)) return [];
+  return statSync(path).isDirectory() ? readdirSync(path).flatMap((name) => filesIn(join(path, name))) : [path];
+}
+
+function buildPages(command: string, outDir: string): void {
+  execSync(command, { stdio: 'inherit', env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } });
+  for (const file of filesIn(outDir).filter((name) => /\.(js|css|ttf|svg)$/.test(name))) {
+    writeFileSync(`${file}.gz`, gzipSync(readFileSync(file), { level: 9 }));
+  }
+}
+
+const targets: Record<string, Target> = {
+  server: {
+    sources: ['backend'],
+    build(outDir) {
+      buildSync({
+        entryPoints: ['backend/src/cli.ts'],
+        outdir: outDir,
+        bundle: true,
+        packages: 'external',
+        platform: 'node',
+        target: 'node20',
+        supported: { 'dynamic-import': false },
+      });
+      chmodSync(join(outDir, 'cli.js'), 0o755);
+    },
+  },
+  app: {
+    sources: [
+      ...['app', 'components', 'hooks', 'contexts', 'services', 'assets', 'public'],
+      ...['index.ts', 'app.config.ts', 'metro.config.js', 'babel.config.js'],
+    ],
+    build: (outDir) => buildPages(`npx expo export --platform web --output-dir ${outDir}`, outDir),
+  },
+  console: {
+    sources: ['console', 'assets'],
+    build: (outDir) => buildPages(`npx vite build console --outDir ../${outDir} --logLevel warn`, outDir),
+  },
+};
+
+const wanted = process.argv.slice(2);
+mkdirSync(STAMPS, { recursive: true });
+for (const [name, target] of Object.entries(targets)) {
+  if (wanted.length > 0 && !wanted.includes(name)) continue;
+  const hash = createHash('sha256');
+  for (const file of [...target.sources, ...SHARED_SOURCES].flatMap(filesIn).sort()) {
+    hash.update(file).update(readFileSync(file));
+  }
+  const [digest, stamp, outDir] = [hash.digest('hex'), join(STAMPS, name), `dist/${name}`];
+  if (existsSync(outDir) && existsSync(stamp) && readFileSync(stamp, 'utf8') === digest) continue;
+  console.log(`Building the ${name}`);
+  rmSync(stamp, { force: true });
+  rmSync(outDir, { recursive: true, force: true });
+  target.build(outDir);
+  writeFileSync(stamp, digest);
+}
