@@ -1,0 +1,101 @@
+import { TZDateMini } from '@date-fns/tz/date/mini';
+import { tzOffset } from '@date-fns/tz/tzOffset';
+
+/** `YYYY-MM-DD`: a calendar date, in no time zone. */
+export type IsoDate = string;
+/** `YYYY-MM` */
+export type IsoMonth = string;
+/** `HH:mm` */
+export type TimeOfDay = string;
+/** ISO 8601 in UTC with milliseconds, so that two instants also compare as strings. */
+export type Instant = string;
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** Zones change their offset only on a quarter hour. */
+const OFFSET_STEP_MS = 15 * MINUTE_MS;
+const MAX_REMEMBERED = 10_000;
+const remembered = new Map<string, number>();
+
+/** Asking Intl about a zone costs more than the rest of a clock-in, and a company asks the same all day. */
+function remember(key: string, compute: () => number): number {
+  let value = remembered.get(key);
+  if (value === undefined) {
+    if (remembered.size >= MAX_REMEMBERED) remembered.clear();
+    value = compute();
+    remembered.set(key, value);
+  }
+  return value;
+}
+
+export function toInstant(ms: number): Instant {
+  return new Date(ms).toISOString();
+}
+
+function wallClock(ms: number, timezone: string): string {
+  const step = Math.floor(ms / OFFSET_STEP_MS);
+  const offset = remember(`${timezone} ${step}`, () => tzOffset(timezone, new Date(ms)));
+  return toInstant(ms + offset * MINUTE_MS);
+}
+
+export function localDate(ms: number, timezone: string): IsoDate {
+  return wallClock(ms, timezone).slice(0, 10);
+}
+
+export function localTime(ms: number, timezone: string): TimeOfDay {
+  return wallClock(ms, timezone).slice(11, 16);
+}
+
+/** The moment, in epoch milliseconds, at which clocks in the zone show this date and time. */
+export function instantAt(date: IsoDate, time: TimeOfDay, timezone: string): number {
+  return remember(`${timezone} ${date} ${time}`, () => {
+    const [year = 0, month = 1, day = 1] = date.split('-').map(Number);
+    return new TZDateMini(year, month - 1, day, 0, minutesOfDay(time), timezone).getTime();
+  });
+}
+
+export function minutesOfDay(time: TimeOfDay): number {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
+}
+
+export function shiftDate(date: IsoDate, days: number): IsoDate {
+  return toInstant(Date.parse(date) + days * DAY_MS).slice(0, 10);
+}
+
+export function daysBetween(from: IsoDate, to: IsoDate): number {
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+}
+
+/** Every date from one to the other, both included. */
+export function datesFromTo(from: IsoDate, to: IsoDate): IsoDate[] {
+  return Array.from({ length: Math.max(0, daysBetween(from, to) + 1) }, (_, i) => shiftDate(from, i));
+}
+
+/** 0 is Sunday. */
+export function weekdayOf(date: IsoDate): number {
+  return new Date(date).getUTCDay();
+}
+
+export function monthOf(date: IsoDate): IsoMonth {
+  return date.slice(0, 7);
+}
+
+export function shiftMonth(month: IsoMonth, months: number): IsoMonth {
+  const first = new Date(`${month}-01`);
+  return monthOf(toInstant(first.setUTCMonth(first.getUTCMonth() + months)));
+}
+
+export function datesOfMonth(month: IsoMonth): IsoDate[] {
+  return datesFromTo(`${month}-01`, shiftDate(`${shiftMonth(month, 1)}-01`, -1));
+}
+
+export function isIsoDate(text: string): boolean {
+  const ms = Date.parse(text);
+  return /^\d{4}-\d\d-\d\d$/.test(text) && !Number.isNaN(ms) && toInstant(ms).startsWith(text);
+}
+
+export function isTimeOfDay(text: string): boolean {
+  return /^([01]\d|2[0-3]):[0-5]\d$/.test(text);
+}
