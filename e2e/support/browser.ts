@@ -1,0 +1,32 @@
+import { existsSync, mkdirSync } from 'node:fs';
+import { chromium, type Browser, type BrowserContextOptions, type Page } from 'playwright-core';
+import { findChromium } from '../../scripts/programs';
+
+let browser: Promise<Browser> | undefined;
+const pageErrors: Error[] = [];
+
+afterEach(async () => {
+  for (const context of (await browser)?.contexts() ?? []) await context.close();
+  expect(pageErrors.splice(0)).toEqual([]);
+});
+afterAll(async () => (await browser)?.close());
+
+export const PHONE = { viewport: { width: 390, height: 844 }, deviceScaleFactor: 2, isMobile: true, hasTouch: true };
+export const DESKTOP = { viewport: { width: 1280, height: 800 } };
+
+/** A page in a profile of its own, closed after the test. An uncaught error in it fails the test. */
+export async function openPage(options: BrowserContextOptions) {
+  browser ??= chromium.launch({ executablePath: findChromium() });
+  const context = await (await browser).newContext({ timezoneId: 'America/Toronto', locale: 'en-GB', ...options });
+  context.setDefaultTimeout(20_000);
+  context.on('weberror', (error) => pageErrors.push(error.error()));
+  return context.newPage();
+}
+
+/** Saves a picture of the page when SCREENSHOTS names a folder. */
+export async function screenshot(page: Page, name: string) {
+  const dir = process.env.SCREENSHOTS;
+  if (!dir) return;
+  if (!existsSync(dir)) mkdirSync(dir, { recursive: true });
+  await page.screenshot({ path: `${dir}/${name}.png`, animations: 'disabled' });
+}

@@ -1,0 +1,3 @@
+import { removeServers } from './server';
+
+afterAll(removeServers);

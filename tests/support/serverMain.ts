@@ -1,0 +1,20 @@
+// The real server, in a process of its own, with a clock that the test can set.
+import { startServer } from '../../backend/src/server';
+import { createCompany } from '../../backend/src/services/setup';
+import { readSettings } from '../../backend/src/settings';
+
+type Clock = { at: number; setAt: number; running: boolean } | null;
+
+let clock: Clock = JSON.parse(process.env.TEST_CLOCK!);
+const now = () => (clock ? clock.at + (clock.running ? Date.now() - clock.setAt : 0) : Date.now());
+
+startServer({ ...readSettings(process.env), pagesDir: 'dist' }, now).then((server) => {
+  process.on('message', async ({ id, clock: next, company }: any) => {
+    if (company) await createCompany(server.context, company);
+    else clock = next;
+    process.send!({ id });
+  });
+  process.on('disconnect', () => process.exit());
+  process.on('SIGTERM', () => server.stop().then(() => process.exit()));
+  process.send!({ id: 'ready', url: server.url, setupUrl: server.setupUrl });
+});
