@@ -1,0 +1,33 @@
+import axios, { isAxiosError, type AxiosRequestConfig } from 'axios';
+import type { ErrorBody } from '@/domain/api';
+import { getToken, setToken } from './session';
+
+export const api = axios.create({ baseURL: '/api', timeout: 60_000 });
+
+export const asSession = (token: string): AxiosRequestConfig => ({ headers: { Authorization: `Bearer ${token}` } });
+
+api.interceptors.request.use((request) => {
+  const token = getToken();
+  if (token) request.headers.Authorization ??= `Bearer ${token}`;
+  return request;
+});
+
+api.interceptors.response.use(undefined, async (error: unknown) => {
+  if (isAxiosError(error) && error.response) {
+    const { response, config } = error;
+    // A late answer to an earlier session must not end the present one.
+    if (response.status === 401 && config?.headers.Authorization === `Bearer ${getToken()}`) setToken(null);
+    if (response.data instanceof Blob && response.data.type.includes('json')) {
+      response.data = JSON.parse(await response.data.text());
+    }
+  }
+  throw error;
+});
+
+/** What to tell the user about a failure. */
+export function problemOf(error: unknown): ErrorBody {
+  if (!isAxiosError<Partial<ErrorBody> | null>(error)) return { message: (error as Error).message };
+  if (!error.response) return { message: 'The server could not be reached. Check your connection and try again.' };
+  const { data, status } = error.response;
+  return { message: data?.message ?? `The server answered with error ${status}. Try again.`, fields: data?.fields };
+}

@@ -1,0 +1,28 @@
+import type { Me } from '@/domain/people';
+import { api, asSession } from './client';
+import { getToken, setToken } from './session';
+
+export interface Credentials {
+  email: string;
+  password: string;
+}
+
+/** A session that cannot be ended on the server is forgotten here all the same. */
+const endSession = (token: string): Promise<unknown> =>
+  api.post('/auth/logout', {}, asSession(token)).catch(() => null);
+
+export async function signIn({ email, password }: Credentials): Promise<void> {
+  const { token } = (await api.post<{ token: string }>('/auth/login', { email, password })).data;
+  const { employee } = (await api.get<Me>('/me', asSession(token))).data;
+  if (!employee.isAdmin) {
+    await endSession(token);
+    throw new Error('The console is for HR administrators. Use the app to clock in and make requests.');
+  }
+  setToken(token);
+}
+
+export function signOut(): void {
+  const token = getToken();
+  setToken(null);
+  if (token) void endSession(token);
+}

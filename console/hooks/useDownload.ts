@@ -1,0 +1,39 @@
+import { useState } from 'react';
+import { api, problemOf } from '../api/client';
+import { toast } from '../ui/Toasts';
+import type { Params } from './useResource';
+
+export interface Download {
+  start(path: string, fileName: string, params?: Params): Promise<void>;
+  /** Null while idle. `fraction` is undefined when the server does not know the size beforehand. */
+  progress: { fileName: string; bytes: number; fraction?: number } | null;
+}
+
+/** Long enough for any browser to have begun saving. */
+const KEEP_FILE_MS = 60_000;
+
+/** Fetches a file under the session and hands it to the browser only once it is whole. */
+export function useDownload(): Download {
+  const [progress, setProgress] = useState<Download['progress']>(null);
+
+  async function start(path: string, fileName: string, params?: Params): Promise<void> {
+    setProgress({ fileName, bytes: 0 });
+    try {
+      const { data } = await api.get<Blob>(path, {
+        params,
+        responseType: 'blob',
+        timeout: 0,
+        onDownloadProgress: (event) =>
+          setProgress((running) => running && { fileName, bytes: event.loaded, fraction: event.progress }),
+      });
+      const href = URL.createObjectURL(data);
+      Object.assign(document.createElement('a'), { href, download: fileName }).click();
+      setTimeout(() => URL.revokeObjectURL(href), KEEP_FILE_MS);
+    } catch (error) {
+      toast(problemOf(error).message, 'bad');
+    }
+    setProgress(null);
+  }
+
+  return { start, progress };
+}

@@ -1,0 +1,101 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import type { ErrorBody, FieldErrors } from '@/domain/api';
+import { problemOf } from '../api/client';
+import { toast } from '../ui/Toasts';
+
+export interface FieldBinding<Value> {
+  name?: string;
+  value: Value;
+  onChange(value: Value): void;
+  error?: string;
+}
+
+interface FormOptions<Values, Result> {
+  /** Named like the API's fields, so that the server's errors find their place. */
+  initial: Values;
+  /** Checks beyond the fields' own `required`, `min`, `max` and `type`. */
+  validate?(values: Values): Partial<FieldErrors>;
+  submit(values: Values): Promise<Result>;
+  /** The toast after saving. */
+  success?: string;
+  onDone?(result: Result): void;
+}
+
+export interface FormControl {
+  /** Something was typed since the form opened or was last saved. */
+  dirty: boolean;
+  busy: boolean;
+  /** The last refusal. Its identity changes with each one. */
+  problem: ErrorBody | null;
+  /** What was refused and belongs to no field. */
+  summary: string[];
+  submit(element: HTMLFormElement): void;
+}
+
+export interface FormState<Values> extends FormControl {
+  values: Values;
+  set(changes: Partial<Values>): void;
+  field<Name extends keyof Values & string>(name: Name): FieldBinding<Values[Name]>;
+}
+
+function constraintErrors(element: HTMLFormElement): FieldErrors {
+  const errors: FieldErrors = {};
+  for (const input of element.querySelectorAll<HTMLInputElement>('[name]:invalid')) {
+    const empty = input.validity.valueMissing && !input.validity.badInput;
+    errors[input.name] = empty ? 'This is required.' : input.validationMessage;
+  }
+  return errors;
+}
+
+/** A form's values, errors and saving. A refused save keeps all that was typed. */
+export function useForm<Values extends object, Result = unknown>(
+  options: FormOptions<Values, Result>,
+): FormState<Values> {
+  const [values, setValues] = useState(options.initial);
+  const [saved, setSaved] = useState(options.initial);
+  const [problem, setProblem] = useState<ErrorBody | null>(null);
+  const [edited, setEdited] = useState<string[]>([]);
+  const mutation = useMutation({
+    mutationFn: (sent: Values) => options.submit(sent),
+    onError: (error) => setProblem(problemOf(error)),
+    onSuccess(result, sent) {
+      setSaved(sent);
+      if (options.success) toast(options.success);
+      options.onDone?.(result);
+    },
+  });
+
+  function set(changes: Partial<Values>): void {
+    setValues((current) => ({ ...current, ...changes }));
+    setEdited((names) => [...new Set([...names, ...Object.keys(changes)])]);
+  }
+
+  function submit(element: HTMLFormElement): void {
+    if (mutation.isPending) return;
+    const own = Object.entries(options.validate?.(values) ?? {}).filter(([, message]) => message);
+    const fields = { ...(Object.fromEntries(own) as FieldErrors), ...constraintErrors(element) };
+    const valid = Object.keys(fields).length === 0;
+    setEdited([]);
+    setProblem(valid ? null : { message: 'Check the marked fields.', fields });
+    if (valid) mutation.mutate(values);
+  }
+
+  const fieldErrors = Object.entries(problem?.fields ?? {});
+  const unplaced = fieldErrors.filter(([name]) => !(name in values)).map(([, message]) => message);
+  return {
+    values,
+    set,
+    submit,
+    problem,
+    summary: problem && fieldErrors.length === 0 ? [problem.message] : unplaced,
+    dirty: JSON.stringify(values) !== JSON.stringify(saved),
+    busy: mutation.isPending,
+    field: (name) => ({
+      name,
+      value: values[name],
+      onChange: (value) => set({ [name as string]: value } as Partial<Values>),
+      error: edited.includes(name) ? undefined : problem?.fields?.[name],
+    }),
+  };
+}

@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function EmployeeBalances(_props: { employeeId: string }): ReactElement | null {
+  return null;
+}

@@ -1,0 +1,75 @@
+import { useState, type ReactElement } from 'react';
+import { MIN_PASSWORD_LENGTH } from '@/domain/limits';
+import type { CodeDelivery } from '@/domain/people';
+import { api } from '../../api/client';
+import { signIn } from '../../api/signIn';
+import { useAction } from '../../hooks/useAction';
+import { useForm } from '../../hooks/useForm';
+import { FrontPage } from '../../shell/FrontPage';
+import { Button, Form, Notice, TextField } from '../../ui';
+
+export function SignInPage(): ReactElement {
+  const [resetting, setResetting] = useState(false);
+  const form = useForm({ initial: { email: '', password: '' }, submit: signIn });
+  if (resetting) return <PasswordReset email={form.values.email} onBack={() => setResetting(false)} />;
+
+  return (
+    <FrontPage title="Sign in" description="The HR console of your company's attendance app.">
+      <Form form={form} submitLabel="Sign in">
+        <TextField label="Email" type="email" autoComplete="username" required autoFocus {...form.field('email')} />
+        <TextField
+          label="Password"
+          type="password"
+          autoComplete="current-password"
+          required
+          {...form.field('password')}
+        />
+      </Form>
+      <Button variant="plain" onClick={() => setResetting(true)}>
+        First time here, or forgot your password?
+      </Button>
+    </FrontPage>
+  );
+}
+
+const DELIVERY_NOTES: Record<CodeDelivery['delivery'], string> = {
+  email: 'If that email has an account, a code is on its way to it.',
+  hr: 'This server sends no mail. Ask another HR administrator for a code.',
+};
+
+function PasswordReset({ email, onBack }: { email: string; onBack(): void }): ReactElement {
+  const form = useForm({
+    initial: { email, code: '', password: '' },
+    async submit(values) {
+      await api.post('/auth/reset', values);
+      await signIn(values).catch((error: Error) => {
+        throw new Error(`Your password is set. ${error.message}`);
+      });
+    },
+  });
+  const askForCode = useAction(() => api.post<CodeDelivery>('/auth/reset-code', { email: form.values.email }));
+
+  return (
+    <FrontPage title="Set your password" description="Enter the code that HR gave you, or have one sent to your email.">
+      <Form form={form} submitLabel="Set password and sign in">
+        <TextField label="Email" type="email" autoComplete="username" required autoFocus {...form.field('email')} />
+        <Button icon="mail-outline" busy={askForCode.isPending} onClick={() => askForCode.mutate()}>
+          Send me a code
+        </Button>
+        <div role="status">{askForCode.data && <Notice>{DELIVERY_NOTES[askForCode.data.data.delivery]}</Notice>}</div>
+        <TextField label="Code" autoComplete="one-time-code" required {...form.field('code')} />
+        <TextField
+          label="New password"
+          type="password"
+          autoComplete="new-password"
+          hint={`At least ${MIN_PASSWORD_LENGTH} characters.`}
+          required
+          {...form.field('password')}
+        />
+      </Form>
+      <Button variant="plain" onClick={onBack}>
+        Back to sign-in
+      </Button>
+    </FrontPage>
+  );
+}

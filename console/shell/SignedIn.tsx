@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { Outlet, ScrollRestoration } from 'react-router';
+import type { Me } from '@/domain/people';
+import { signOut } from '../api/signIn';
+import { useToken } from '../api/session';
+import { MeContext } from '../hooks/useMe';
+import { useResource } from '../hooks/useResource';
+import { SignInPage } from '../pages/signIn/SignInPage';
+import { Button, Loaded } from '../ui';
+import { FrontPage } from './FrontPage';
+import { SideNavigation } from './SideNavigation';
+
+export function SignedIn(): ReactElement {
+  const token = useToken();
+  return token ? <Workspace key={token} /> : <SignInPage />;
+}
+
+function Workspace(): ReactElement {
+  const query = useResource<Me>('/me');
+  const me = query.data;
+  if (!me) {
+    return (
+      <main className="page">
+        <Loaded query={query}>{() => null}</Loaded>
+      </main>
+    );
+  }
+  if (!me.employee.isAdmin) {
+    return (
+      <FrontPage title="No access" description="You are no longer an HR administrator. The app still works for you.">
+        <Button onClick={signOut}>Sign out</Button>
+      </FrontPage>
+    );
+  }
+  return (
+    <MeContext value={me}>
+      <div className="workspace">
+        <a className="skip" href="#page">
+          Skip to the page
+        </a>
+        <SideNavigation />
+        <main id="page" className="page stack" tabIndex={-1}>
+          <Outlet />
+        </main>
+      </div>
+      <ScrollRestoration />
+    </MeContext>
+  );
+}

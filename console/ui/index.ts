@@ -1,0 +1,11 @@
+export { Button, LinkButton } from './Button';
+export { ConfirmDialog, Dialog, FormDialog } from './Dialog';
+export { EmployeePicker } from './EmployeePicker';
+export { Chip, EmptyState, Loaded, Notice, ProgressBar } from './Feedback';
+export { Checkbox, CheckboxGroup, Field, SelectField, TextArea, TextField } from './Fields';
+export { MonthSwitch, SearchBox, Segmented } from './Filters';
+export { Form } from './Form';
+export { Icon } from './Icon';
+export { Card, Facts, PageHeader } from './Layout';
+export { PagedTable, Pager, Table, type Column } from './Table';
+export { toast } from './Toasts';
