@@ -103,7 +103,9 @@ export function summariseDay(day: DayRecord, today: IsoDate): AttendanceDay {
     reviewKeys.push(key);
   };
   // An event keeps the verdict it got on arrival, but voiding or excusing can change whether its day is late.
-  for (const event of events) for (const flag of event.flags) if (flag !== 'late') raise(flag, event);
+  for (const event of events) {
+    for (const flag of event.flags) if (flag !== 'late') raise(flag, event, !event.correctionId);
+  }
   if (firstIn && lateness === 'late') raise('late', firstIn, firstIn.flags.includes('delayed') || leaveDaysOn(day) > 0);
   for (const event of unpaired) raise(event.kind === 'in' ? 'missing_clock_out' : 'missing_clock_in', event);
   for (const tap of day.refused) raise('refused_event', tap);

@@ -1,0 +1,68 @@
+#!/usr/bin/env node
+import { program } from 'commander';
+import { backUp } from './backup';
+import { openContext } from './context';
+import { Refusal } from './errors';
+import { newCompany, parse } from './routes/fields';
+import { startServer } from './server';
+import { createCompany } from './services/setup';
+import { readSettings } from './settings';
+
+async function serve(): Promise<void> {
+  const server = await startServer(readSettings(process.env));
+  let stopped: Promise<void> | undefined;
+  for (const signal of ['SIGTERM', 'SIGINT']) process.on(signal, () => (stopped ??= server.stop().catch(fail)));
+  console.log(`App:        ${server.url}\nHR console: ${server.url}/console`);
+  if (server.setupUrl) console.log(`\nOpen this link to set up your company. It works once:\n${server.setupUrl}`);
+}
+
+async function askPassword(): Promise<string> {
+  if (!process.stdin.isTTY) throw new Error('Set ADMIN_PASSWORD, or run this in a terminal to be asked for it.');
+  const { default: ask } = await import('@inquirer/password');
+  const password = await ask({ message: "Administrator's password", mask: true });
+  if ((await ask({ message: 'Once more', mask: true })) !== password) throw new Error('The two passwords differ.');
+  return password;
+}
+
+async function addCompany(options: Record<string, string>): Promise<void> {
+  const input = parse(newCompany, { ...options, password: process.env.ADMIN_PASSWORD || (await askPassword()) });
+  const context = await openContext(readSettings(process.env));
+  await createCompany(context, input).finally(() => context.store.close());
+  console.log(`Created ${input.name}. ${input.adminEmail} can sign in at /console.`);
+}
+
+function optionFor(field: string): string {
+  return field === 'password' ? 'Password' : `--${field.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`)}`;
+}
+
+function fail(error: NodeJS.ErrnoException): never {
+  const faults = Object.entries((error instanceof Refusal && error.fields) || {});
+  const lines = faults.map(([field, message]) => `${optionFor(field)}: ${message}`);
+  if (error.code === 'EADDRINUSE') lines.push(`${error.message}. Set PORT to a free port.`);
+  console.error(lines.join('\n') || error.message || error.code);
+  process.exit(1);
+}
+
+program.name('attendance').description('Self-hosted employee attendance. Settings come from the environment.');
+
+program.command('serve').description('migrate, then serve the app, the HR console and the API').action(serve);
+
+program
+  .command('create-company')
+  .description('add a company and its first HR administrator, whose password comes from ADMIN_PASSWORD or a prompt')
+  .requiredOption('--name <name>', "the company's name")
+  .requiredOption('--timezone <zone>', 'such as Asia/Jakarta')
+  .requiredOption('--currency <code>', 'such as USD')
+  .requiredOption('--admin-name <name>', "the administrator's full name")
+  .requiredOption('--admin-email <email>', "the administrator's email")
+  .action(addCompany);
+
+program
+  .command('backup <dir>')
+  .description('copy the embedded database and the uploads to a new folder, also while serving')
+  .action(async (dir: string) => {
+    await backUp(readSettings(process.env), dir);
+    console.log(`Backed up to ${dir}. Serve it with DATA_DIR set to that folder.`);
+  });
+
+program.parseAsync().catch(fail);

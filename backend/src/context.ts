@@ -1,0 +1,24 @@
+import { mkdirSync } from 'node:fs';
+import { openStore } from './database/open';
+import type { Store } from './database/store';
+import type { Settings } from './settings';
+
+/** What a service needs from the running process. */
+export interface Context {
+  settings: Settings;
+  store: Store;
+  /** The server's clock in epoch milliseconds. */
+  now(): number;
+  /** Fires when the server starts to shut down: held requests answer and timers stop. */
+  stopping: AbortSignal;
+}
+
+/** Opens and migrates the database. */
+export async function openContext(
+  settings: Settings,
+  now: () => number = Date.now,
+  stopping: AbortSignal = new AbortController().signal,
+): Promise<Context> {
+  mkdirSync(settings.uploadsDir, { recursive: true, mode: 0o700 });
+  return { settings, store: await openStore(settings.database), now, stopping };
+}

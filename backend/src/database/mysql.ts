@@ -1,0 +1,47 @@
+import { CompiledQuery, Kysely, MysqlDialect, type MysqlPool } from 'kysely';
+import { createPool } from 'mysql2';
+import { codeOf } from './failures';
+import type { Schema, Store } from './store';
+
+/** A job can lose a race: a deadlock, or a key that was free when it looked. Run again, it sees the winner. */
+const LOST_RACE = ['ER_LOCK_DEADLOCK', 'ER_DUP_ENTRY'];
+const MAX_TRIES = 5;
+
+const SESSION_SETTINGS = [
+  // A job that has waited for a row lock must then see what the holder committed.
+  'set session transaction isolation level read committed',
+  // The driver's escaping relies on backslashes, and text that is too long must fail rather than be cut.
+  "set session sql_mode = 'STRICT_ALL_TABLES,NO_ENGINE_SUBSTITUTION', innodb_lock_wait_timeout = 10",
+];
+
+export function openMysql(url: string): Store {
+  const pool = createPool({
+    uri: url,
+    charset: 'utf8mb4',
+    connectionLimit: 20,
+    connectTimeout: 3000,
+    decimalNumbers: true,
+    keepAliveInitialDelay: 10_000,
+  });
+  const db = new Kysely<Schema>({
+    dialect: new MysqlDialect({
+      pool: pool as MysqlPool,
+      async onCreateConnection(connection) {
+        for (const sql of SESSION_SETTINGS) await connection.executeQuery(CompiledQuery.raw(sql));
+      },
+    }),
+  });
+  return {
+    read: db,
+    async write(job) {
+      for (let tries = 1; ; tries++) {
+        try {
+          return await db.transaction().execute(job);
+        } catch (error) {
+          if (!LOST_RACE.includes(codeOf(error)) || tries === MAX_TRIES) throw error;
+        }
+      }
+    },
+    close: () => db.destroy(),
+  };
+}

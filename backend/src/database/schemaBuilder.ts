@@ -1,0 +1,68 @@
+import { sql, type ColumnDefinitionBuilder, type CreateTableBuilder } from 'kysely';
+import { codeOf } from './failures';
+import type { Db, Dialect } from './store';
+
+/** Types that both databases store and return alike: instants are epoch milliseconds and flags are 0 or 1. */
+const TYPES = {
+  id: 'varchar(36)',
+  hash: 'varchar(64)',
+  date: 'varchar(10)',
+  time: 'varchar(5)',
+  word: 'varchar(20)',
+  line: 'varchar(255)',
+  text: 'mediumtext',
+  flag: 'smallint',
+  integer: 'bigint',
+  instant: 'bigint',
+  real: 'double precision',
+} as const;
+
+/** A trailing `?` allows null. */
+type ColumnType = `${keyof typeof TYPES}${'' | '?'}`;
+
+interface TableSpec<Column extends string> {
+  columns: Record<Column, ColumnType>;
+  key: NoInfer<Column>[];
+  /** Column to the table whose `id` it holds. */
+  references?: Partial<Record<NoInfer<Column>, string>>;
+  unique?: NoInfer<Column>[][];
+  indexes?: NoInfer<Column>[][];
+  /** Stores rows in key order on SQLite too, as MySQL always does. Suits small rows that are read by key. */
+  clustered?: boolean;
+}
+
+/** MySQL cannot roll a schema change back, so each step here may be run again after an interrupted migration. */
+export class SchemaBuilder {
+  constructor(
+    private readonly db: Db,
+    private readonly dialect: Dialect,
+  ) {}
+
+  async table<Column extends string>(name: string, spec: TableSpec<Column>): Promise<void> {
+    let table: CreateTableBuilder<string, string> = this.db.schema.createTable(name).ifNotExists();
+    for (const [column, type] of Object.entries<ColumnType>(spec.columns)) {
+      const nullability = (builder: ColumnDefinitionBuilder): ColumnDefinitionBuilder =>
+        type.endsWith('?') ? builder : builder.notNull();
+      table = table.addColumn(column, sql.raw(TYPES[type.replace('?', '') as keyof typeof TYPES]), nullability);
+    }
+    table = table.addPrimaryKeyConstraint(`${name}_key`, spec.key);
+    for (const columns of spec.unique ?? []) table = table.addUniqueConstraint([name, ...columns].join('_'), columns);
+    for (const [column, target] of Object.entries(spec.references ?? {})) {
+      table = table.addForeignKeyConstraint(`${name}_${column}_of`, [column], String(target), ['id']);
+    }
+    // MySQL would otherwise compare text without regard to case or accents.
+    if (this.dialect === 'mysql') table = table.modifyEnd(sql`engine = InnoDB charset = utf8mb4 collate = utf8mb4_bin`);
+    else if (spec.clustered) table = table.modifyEnd(sql`without rowid`);
+    await table.execute();
+    for (const columns of spec.indexes ?? []) await this.index(name, columns);
+  }
+
+  private async index(table: string, columns: string[]): Promise<void> {
+    const name = [table, 'by', ...columns].join('_').slice(0, 64);
+    try {
+      await this.db.schema.createIndex(name).on(table).columns(columns).execute();
+    } catch (error) {
+      if (codeOf(error) !== 'ER_DUP_KEYNAME') throw error;
+    }
+  }
+}

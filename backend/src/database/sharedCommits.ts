@@ -1,0 +1,96 @@
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
+import type { Database, Statement } from 'better-sqlite3';
+import { codeOf } from './failures';
+
+const LOCK_RETRY_MS = 20;
+const LOCK_RETRIES = 150;
+
+interface Job {
+  work(): Promise<unknown>;
+  resolve(result: unknown): void;
+  reject(error: unknown): void;
+}
+
+/**
+ * Runs the jobs that arrive together in one SQLite transaction, so that they share one flush to disk. Each has a
+ * savepoint of its own, and none hears its outcome before the commit.
+ */
+export class SharedCommits {
+  private waiting: Job[] = [];
+  private draining: Promise<void> | null = null;
+  private readonly sql: Record<'begin' | 'commit' | 'rollback' | 'mark' | 'keep' | 'undo', Statement>;
+
+  constructor(private readonly database: Database) {
+    // SQLite's own waiting for another process would stop this one from answering reads.
+    database.pragma('busy_timeout = 0');
+    this.sql = {
+      begin: database.prepare('begin immediate'),
+      commit: database.prepare('commit'),
+      rollback: database.prepare('rollback'),
+      mark: database.prepare('savepoint job'),
+      keep: database.prepare('release job'),
+      undo: database.prepare('rollback to job'),
+    };
+  }
+
+  run<Result>(work: () => Promise<Result>): Promise<Result> {
+    return new Promise((resolve, reject) => {
+      this.waiting.push({ work, resolve, reject });
+      this.draining ??= this.drain();
+    });
+  }
+
+  async idle(): Promise<void> {
+    await this.draining;
+  }
+
+  private async drain(): Promise<void> {
+    while (this.waiting.length > 0) {
+      await nextTurn();
+      const jobs = this.waiting;
+      this.waiting = [];
+      try {
+        for (const answer of await this.commit(jobs)) answer();
+      } catch (error) {
+        for (const job of jobs) job.reject(error);
+      }
+    }
+    this.draining = null;
+  }
+
+  private async commit(jobs: Job[]): Promise<(() => void)[]> {
+    await this.begin();
+    try {
+      const answers: (() => void)[] = [];
+      for (const job of jobs) {
+        this.sql.mark.run();
+        try {
+          const result = await job.work();
+          answers.push(() => job.resolve(result));
+        } catch (error) {
+          // A full or failing disk ends the whole transaction, and with it the jobs before this one.
+          if (!this.database.inTransaction) throw error;
+          this.sql.undo.run();
+          answers.push(() => job.reject(error));
+        }
+        this.sql.keep.run();
+      }
+      this.sql.commit.run();
+      return answers;
+    } finally {
+      if (this.database.inTransaction) this.sql.rollback.run();
+    }
+  }
+
+  private async begin(): Promise<void> {
+    for (let tries = 1; ; tries++) {
+      try {
+        this.sql.begin.run();
+        return;
+      } catch (error) {
+        if (!codeOf(error).startsWith('SQLITE_BUSY') || tries === LOCK_RETRIES) throw error;
+        await sleep(LOCK_RETRY_MS);
+      }
+    }
+  }
+}

@@ -1,0 +1,20 @@
+import type { Kysely } from 'kysely';
+import type { AccountTables } from './tables/accounts';
+import type { AnnouncementTables } from './tables/announcements';
+import type { AttendanceTables } from './tables/attendance';
+import type { RequestTables } from './tables/requests';
+
+export type Schema = AccountTables & AttendanceTables & AnnouncementTables & RequestTables;
+export type Db = Kysely<Schema>;
+export type Dialect = 'sqlite' | 'mysql';
+
+export interface Store {
+  /** For queries outside a transaction. It sees only what is committed. */
+  read: Db;
+  /**
+   * Runs a job in one transaction and resolves once that is durable. The job awaits nothing but queries on `tx`:
+   * SQLite has one writer, and on MySQL a job that loses a race runs again. `forUpdate()` works on both.
+   */
+  write<Result>(job: (tx: Db) => Promise<Result>): Promise<Result>;
+  close(): Promise<void>;
+}

@@ -1,0 +1,81 @@
+import type { EmployeeStatus } from '@/domain/people';
+import type { Bit } from '../values';
+
+export interface CompanyRow {
+  id: string;
+  name: string;
+  timezone: string;
+  currency: string;
+  /** One digit a day, such as `12345`. */
+  workdays: string;
+  workStart: string;
+  graceMinutes: number;
+  flagBrowser: Bit;
+  /** Rises with each change to the company, its sites or its holidays, so that every process drops its copy. */
+  revision: number;
+}
+
+export interface EmployeeRow {
+  id: string;
+  companyId: string;
+  employeeNo: string;
+  fullName: string;
+  /** In lower case. */
+  email: string;
+  phone: string | null;
+  /** The photo's name in the uploads folder. */
+  photoFile: string | null;
+  department: string;
+  position: string;
+  managerId: string | null;
+  isApprover: Bit;
+  isAdmin: Bit;
+  joinDate: string;
+  status: EmployeeStatus;
+  passwordHash: string | null;
+  /** Folded text that starts with the name, so it also sorts people. */
+  searchText: string;
+}
+
+export interface WorkLocationRow {
+  id: string;
+  companyId: string;
+  name: string;
+  lat: number;
+  lng: number;
+  radiusM: number;
+  archived: Bit;
+}
+
+export interface HolidayRow {
+  id: string;
+  companyId: string;
+  date: string;
+  name: string;
+  archived: Bit;
+}
+
+interface SignInCodeRow {
+  id: string;
+  employeeId: string;
+  codeHash: string;
+  /** The administrator who handed it over; null when it was mailed. */
+  issuedBy: string | null;
+  createdAt: number;
+  expiresAt: number;
+  wrongTries: number;
+  /** When it was used or replaced. */
+  endedAt: number | null;
+}
+
+export interface AccountTables {
+  companies: CompanyRow;
+  employees: EmployeeRow;
+  workLocations: WorkLocationRow;
+  employeeLocations: { employeeId: string; locationId: string };
+  holidays: HolidayRow;
+  sessions: { tokenHash: string; employeeId: string; expiresAt: number };
+  signInCodes: SignInCodeRow;
+  attempts: { keyHash: string; count: number; resetsAt: number };
+  setupLinks: { tokenHash: string };
+}

@@ -1,0 +1,1 @@
+export type AnnouncementTables = Record<never, never>;

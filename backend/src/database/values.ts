@@ -1,0 +1,25 @@
+import { sql, type RawBuilder } from 'kysely';
+import { v7 } from 'uuid';
+
+/** Neither driver binds a boolean. */
+export type Bit = 0 | 1;
+
+export const bit = (value: boolean): Bit => (value ? 1 : 0);
+
+/** Ids rise with time, so that a new row goes at the end of its index. */
+export const newId = (): string => v7();
+
+/** Text as it is stored for searching and sorting, since SQLite folds the case of ASCII only. */
+export function foldText(text: string): string {
+  return text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase();
+}
+
+/** Whether a column of folded text holds what was typed. `%` and `_` mean themselves. */
+export function contains(column: string, search: string): RawBuilder<boolean> {
+  return sql<boolean>`instr(${sql.ref(column)}, ${foldText(search)}) > 0`;
+}
+
+/** Splits rows so that one statement stays within both databases' limits. An empty list gives no batch. */
+export function* inBatches<Row>(rows: Row[], size = 500): Generator<Row[]> {
+  for (let start = 0; start < rows.length; start += size) yield rows.slice(start, start + size);
+}

@@ -1,0 +1,110 @@
+import { z } from 'zod';
+import type { FieldErrors } from '@/domain/api';
+import { MAX_LENGTH, MAX_PASSWORD_BYTES, MAX_RADIUS_M, MIN_PASSWORD_LENGTH, MIN_RADIUS_M } from '@/domain/limits';
+import { isIsoDate, isTimeOfDay } from '@/domain/time';
+import { Refusal } from '../errors';
+
+const TYPE_NAMES: Record<string, string> = {
+  string: 'text',
+  number: 'a number',
+  int: 'a whole number',
+  boolean: 'true or false',
+  array: 'a list',
+  object: 'a JSON object',
+};
+
+z.config({
+  customError(issue) {
+    if (issue.input === undefined || issue.input === '') return 'This is required.';
+    if (issue.code === 'invalid_type') return `This must be ${TYPE_NAMES[issue.expected] ?? issue.expected}.`;
+    if (issue.code === 'invalid_value') return `This must be one of: ${issue.values.join(', ')}.`;
+    if (issue.code !== 'too_big' && issue.code !== 'too_small') return undefined;
+    const bound = issue.code === 'too_big' ? `at most ${issue.maximum}` : `at least ${issue.minimum}`;
+    if (issue.origin === 'string') return `Use ${bound} characters.`;
+    return issue.origin === 'array' ? `Choose ${bound}.` : `This must be ${bound}.`;
+  },
+});
+
+/** The input as the schema reads it, or a 422 that names each faulty field. */
+export function parse<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
+  const result = schema.safeParse(input ?? {});
+  if (result.success) return result.data;
+  const fields: FieldErrors = {};
+  for (const { path, message } of result.error.issues) {
+    fields[path.filter((step) => typeof step === 'string').join('.') || 'body'] ??= message;
+  }
+  const summary = Object.entries(fields).map(([field, message]) => `${field}: ${message}`);
+  throw new Refusal(422, summary.join(' '), fields);
+}
+
+/** Trimmed text that may not be empty. */
+export const text = (maxLength: number): z.ZodString => z.string().trim().min(1).max(maxLength);
+
+/** Trimmed text; empty becomes null. */
+export const textOrNull = (maxLength: number): z.ZodType<string | null> =>
+  z
+    .string()
+    .trim()
+    .max(maxLength)
+    .nullable()
+    .transform((value) => value || null);
+
+export const name = text(MAX_LENGTH.name);
+export const note = textOrNull(MAX_LENGTH.note).optional();
+export const search = z.string().trim().max(MAX_LENGTH.search).optional();
+export const id = z.guid('This must be a UUID.').toLowerCase();
+
+/** An email as it is looked up. */
+export const emailKey = text(MAX_LENGTH.email).toLowerCase();
+export const email = emailKey.regex(
+  /^[^\s@<>,;"]+@[^\s@<>,;"]+\.[^\s@<>,;"]+$/,
+  'Enter an email like name@example.com.',
+);
+
+export const password = z
+  .string()
+  .min(MIN_PASSWORD_LENGTH)
+  .refine((value) => Buffer.byteLength(value) <= MAX_PASSWORD_BYTES, `Use at most ${MAX_PASSWORD_BYTES} bytes.`);
+
+/** Years that keep four digits when a day or a month is added. */
+const isSaneYear = (value: string): boolean => value >= '1900' && value < '9000';
+
+export const date = z.string().refine((value) => isIsoDate(value) && isSaneYear(value), 'Enter a date as YYYY-MM-DD.');
+export const month = z
+  .string()
+  .refine((value) => /^\d{4}-(0[1-9]|1[0-2])$/.test(value) && isSaneYear(value), 'Enter a month as YYYY-MM.');
+export const timeOfDay = z.string().refine(isTimeOfDay, 'Enter a time as HH:mm.');
+
+/** Any ISO 8601 instant with an offset, given back in UTC. */
+export const instant = z.iso
+  .datetime({ offset: true, error: (issue) => (issue.input ? 'Enter an ISO 8601 time with an offset.' : undefined) })
+  .transform((value) => (value.length === 24 && value.endsWith('Z') ? value : new Date(value).toISOString()));
+
+export const lat = z.number().min(-90).max(90);
+export const lng = z.number().min(-180).max(180);
+
+export const location = z.object({ name, lat, lng, radiusM: z.int().min(MIN_RADIUS_M).max(MAX_RADIUS_M) });
+
+function isTimezone(value: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone: value });
+    return /^[A-Za-z]/.test(value);
+  } catch {
+    return false;
+  }
+}
+
+export const timezone = text(MAX_LENGTH.name).refine(isTimezone, 'Enter a time zone like Asia/Jakarta.');
+export const currency = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .regex(/^[A-Z]{3}$/, 'Enter a three-letter currency code like USD.');
+
+export const newCompany = z.object({ name, timezone, currency, adminName: name, adminEmail: email, password });
+
+/** The query of a list whose cursor counts rows. */
+export const paging = z.object({
+  cursor: z.coerce.number().int().min(0).default(0),
+  limit: z.coerce.number().int().min(1).max(500).default(50),
+});

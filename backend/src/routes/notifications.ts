@@ -1,0 +1,4 @@
+import type { Router } from 'express';
+import type { Context } from '../context';
+
+export function notificationRoutes(_api: Router, _context: Context): void {}

@@ -1,0 +1,69 @@
+import { once, setMaxListeners } from 'node:events';
+import { readFileSync } from 'node:fs';
+import { createServer as createHttpServer, type Server } from 'node:http';
+import { createServer as createHttpsServer } from 'node:https';
+import { isIPv6, type AddressInfo } from 'node:net';
+import { HOUR_MS } from '@/domain/time';
+import { createApp } from './app';
+import { openContext, type Context } from './context';
+import { log } from './log';
+import { sweepExpired } from './services/sessions';
+import { issueSetupToken } from './services/setup';
+import type { Settings } from './settings';
+
+const DRAIN_LIMIT_MS = 20_000;
+/** Longer than a proxy's usual 60 seconds, so that it never reuses a connection just as this side closes it. */
+const KEEP_ALIVE_MS = 65_000;
+/** Every waiting phone reconnects at once after a restart. */
+const CONNECTION_BACKLOG = 4096;
+
+export interface RunningServer {
+  url: string;
+  /** The one-time link that sets up the first company; null once there is one. */
+  setupUrl: string | null;
+  context: Context;
+  /** Stops taking connections, answers the requests under way and closes the database. */
+  stop(): Promise<void>;
+}
+
+async function drain(server: Server): Promise<void> {
+  // A connection whose answer has gone out would otherwise stay open for its next request.
+  server.prependListener('request', (_request, response) => response.setHeader('Connection', 'close'));
+  const closeIdle = setInterval(() => server.closeIdleConnections(), 50);
+  const giveUp = setTimeout(() => server.closeAllConnections(), DRAIN_LIMIT_MS);
+  await once(server.close(), 'close');
+  clearInterval(closeIdle);
+  clearTimeout(giveUp);
+}
+
+export async function startServer(settings: Settings, now: () => number = Date.now): Promise<RunningServer> {
+  const { tls, host, port } = settings;
+  const server = tls
+    ? createHttpsServer({ cert: readFileSync(tls.certFile), key: readFileSync(tls.keyFile) })
+    : createHttpServer();
+  server.keepAliveTimeout = KEEP_ALIVE_MS;
+
+  const stopping = new AbortController();
+  setMaxListeners(0, stopping.signal);
+  const context = await openContext(settings, now, stopping.signal);
+  const setupToken = await issueSetupToken(context);
+  await once(server.on('request', createApp(context)).listen(port, host, CONNECTION_BACKLOG), 'listening');
+  const sweeper = setInterval(() => {
+    sweepExpired(context).catch((error: unknown) => log.warn({ err: error }, 'Expired sessions were not cleared'));
+  }, HOUR_MS);
+
+  const shownHost = ['0.0.0.0', '::'].includes(host) ? 'localhost' : isIPv6(host) ? `[${host}]` : host;
+  const url = `${tls ? 'https' : 'http'}://${shownHost}:${(server.address() as AddressInfo).port}`;
+  return {
+    url,
+    // In the fragment, the token reaches no proxy's log.
+    setupUrl: setupToken && `${url}/console/setup#token=${setupToken}`,
+    context,
+    async stop() {
+      clearInterval(sweeper);
+      stopping.abort();
+      await drain(server);
+      await context.store.close();
+    },
+  };
+}

@@ -1,0 +1,67 @@
+import { join, resolve } from 'node:path';
+import { z } from 'zod';
+
+export interface Settings {
+  port: number;
+  host: string;
+  dataDir: string;
+  uploadsDir: string;
+  /** Holds the built `app/` and `console/`. */
+  pagesDir: string;
+  /** `mysql://…`, or the SQLite file, which may be `:memory:`. */
+  database: string;
+  mail: { url: string; from: string } | null;
+  tls: { certFile: string; keyFile: string } | null;
+  /** How many proxies stand in front, or their addresses. */
+  trustProxy: number | string;
+}
+
+const PORT_RULE = 'must be a number from 0 to 65535';
+
+const environment = z
+  .object({
+    PORT: z.coerce.number(PORT_RULE).int(PORT_RULE).min(0, PORT_RULE).max(65535, PORT_RULE).default(3000),
+    HOST: z.string().default('127.0.0.1'),
+    DATA_DIR: z.string().default('data'),
+    DATABASE_URL: z
+      .string()
+      .regex(/^(mysql:\/\/.+\/.+|:memory:)$/, 'must look like mysql://user:password@host/database')
+      .optional(),
+    SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must look like smtps://user:password@host' }).optional(),
+    MAIL_FROM: z.string().optional(),
+    TLS_CERT: z.string().optional(),
+    TLS_KEY: z.string().optional(),
+    TRUST_PROXY: z.string().default('0'),
+  })
+  .refine((env) => !env.SMTP_URL || env.MAIL_FROM, { path: ['MAIL_FROM'], error: 'is needed with SMTP_URL' })
+  .refine((env) => !env.TLS_CERT || env.TLS_KEY, { path: ['TLS_KEY'], error: 'is needed with TLS_CERT' })
+  .refine((env) => !env.TLS_KEY || env.TLS_CERT, { path: ['TLS_CERT'], error: 'is needed with TLS_KEY' });
+
+export function sqliteFileIn(dataDir: string): string {
+  return join(dataDir, 'attendance.sqlite');
+}
+
+export function uploadsIn(dataDir: string): string {
+  return join(dataDir, 'uploads');
+}
+
+export function readSettings(variables: NodeJS.ProcessEnv): Settings {
+  const result = environment.safeParse(Object.fromEntries(Object.entries(variables).filter(([, value]) => value)));
+  if (!result.success) {
+    throw new Error(result.error.issues.map((issue) => `${issue.path.join('.')} ${issue.message}.`).join('\n'));
+  }
+  const env = result.data;
+  const dataDir = resolve(env.DATA_DIR);
+  const proxies = { true: '1', false: '0' }[env.TRUST_PROXY] ?? env.TRUST_PROXY;
+  return {
+    port: env.PORT,
+    host: env.HOST,
+    dataDir,
+    uploadsDir: uploadsIn(dataDir),
+    pagesDir: join(__dirname, '..'),
+    database: env.DATABASE_URL ?? sqliteFileIn(dataDir),
+    mail: env.SMTP_URL && env.MAIL_FROM ? { url: env.SMTP_URL, from: env.MAIL_FROM } : null,
+    tls: env.TLS_CERT && env.TLS_KEY ? { certFile: env.TLS_CERT, keyFile: env.TLS_KEY } : null,
+    trustProxy: /^\d+$/.test(proxies) ? Number(proxies) : proxies,
+  };
+}
