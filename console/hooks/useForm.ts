@@ -16,7 +16,8 @@ interface FormOptions<Values, Result> {
   initial: Values;
   /** Checks beyond the fields' own `required`, `min`, `max` and `type`. */
   validate?(values: Values): Partial<FieldErrors>;
-  submit(values: Values): Promise<Result>;
+  /** `changes` holds what differs from the last save, for a PATCH that leaves others' edits alone. */
+  submit(values: Values, changes: Partial<Values>): Promise<Result>;
   /** The toast after saving. */
   success?: string;
   onDone?(result: Result): void;
@@ -56,8 +57,11 @@ export function useForm<Values extends object, Result = unknown>(
   const [saved, setSaved] = useState(options.initial);
   const [problem, setProblem] = useState<ErrorBody | null>(null);
   const [edited, setEdited] = useState<string[]>([]);
+  const changed = Object.entries(values).filter(
+    ([name, value]) => JSON.stringify(value) !== JSON.stringify(saved[name as keyof Values]),
+  );
   const mutation = useMutation({
-    mutationFn: (sent: Values) => options.submit(sent),
+    mutationFn: (sent: Values) => options.submit(sent, Object.fromEntries(changed) as Partial<Values>),
     onError: (error) => setProblem(problemOf(error)),
     onSuccess(result, sent) {
       setSaved(sent);
@@ -89,12 +93,12 @@ export function useForm<Values extends object, Result = unknown>(
     submit,
     problem,
     summary: problem && fieldErrors.length === 0 ? [problem.message] : unplaced,
-    dirty: JSON.stringify(values) !== JSON.stringify(saved),
+    dirty: changed.length > 0,
     busy: mutation.isPending,
     field: (name) => ({
       name,
       value: values[name],
-      onChange: (value) => set({ [name as string]: value } as Partial<Values>),
+      onChange: (value) => set({ [name]: value } as object),
       error: edited.includes(name) ? undefined : problem?.fields?.[name],
     }),
   };
