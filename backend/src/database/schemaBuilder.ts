@@ -57,10 +57,13 @@ export class SchemaBuilder {
     for (const columns of spec.indexes ?? []) await this.index(name, columns);
   }
 
-  private async index(table: string, columns: string[]): Promise<void> {
+  /** On SQLite, `onlyWith` leaves out the rows where that column is null, which makes writing them cheaper. */
+  async index(table: string, columns: string[], { onlyWith }: { onlyWith?: string } = {}): Promise<void> {
     const name = [table, 'by', ...columns].join('_').slice(0, 64);
+    let index = this.db.schema.createIndex(name).on(table).columns(columns);
+    if (onlyWith && this.dialect === 'sqlite') index = index.where(sql.ref(onlyWith), 'is not', null);
     try {
-      await this.db.schema.createIndex(name).on(table).columns(columns).execute();
+      await index.execute();
     } catch (error) {
       if (codeOf(error) !== 'ER_DUP_KEYNAME') throw error;
     }

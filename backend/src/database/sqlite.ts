@@ -15,6 +15,11 @@ import { LRUCache } from 'lru-cache';
 import { SharedCommits } from './sharedCommits';
 import type { Db, Store } from './store';
 
+/** Enough for the indexes that every request touches; the system's file cache serves the rest. */
+const CACHE_KB = 8000;
+/** A rush rewrites the same pages over and over, and a checkpoint copies each only once. */
+const CHECKPOINT_PAGES = 4000;
+
 class Compiler extends SqliteQueryCompiler {
   /** The one writer already holds every row. */
   protected override visitSelectModifier(node: SelectModifierNode): void {
@@ -74,7 +79,9 @@ export function openSqlite(file: string): Store {
   writer.pragma('synchronous = FULL');
   writer.pragma('fullfsync = ON');
   writer.pragma('temp_store = MEMORY');
+  writer.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGES}`);
   const reader = inMemory ? writer : new Database(file, { readonly: true });
+  for (const connection of [writer, reader]) connection.pragma(`cache_size = -${CACHE_KB}`);
 
   const tx = kyselyOn(writer);
   const commits = new SharedCommits(writer);

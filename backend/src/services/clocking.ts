@@ -53,7 +53,7 @@ export async function recordTap({ store, now }: Context, actor: Actor, tap: Cloc
   if (at < 0) throw invalid({ deviceTime: 'deviceTime and sentAt put this event before 1970.' });
   const date = localDate(at, company.timezone);
   const dayBefore = shiftDate(date, -1);
-  const owner = { employeeId, companyId: company.id, today: localDate(serverTime, company.timezone) };
+  const owner = { employeeId, today: localDate(serverTime, company.timezone) };
 
   const outcome = await store.write(async (tx): Promise<Recorded | { refusal: string }> => {
     await lockEmployee(tx, employeeId);

@@ -79,14 +79,13 @@ const updateDay = prepared<DayRow>()((db, { employeeId, date, summary, open, rev
 
 export interface DayOwner {
   employeeId: string;
-  companyId: string;
   today: IsoDate;
 }
 
-export function dayRow(day: AttendanceDay, { employeeId, companyId, today }: DayOwner): DayRow {
+export function dayRow(day: AttendanceDay, { employeeId, today }: DayOwner): DayRow {
   const open = day.date >= today && openIn(day) !== undefined;
   const reviewFrom = day.reviewKeys.length > 0 ? day.date : open ? shiftDate(day.date, 1) : null;
-  return { employeeId, date: day.date, companyId, summary: JSON.stringify(day), open: bit(open), reviewFrom };
+  return { employeeId, date: day.date, summary: JSON.stringify(day), open: bit(open), reviewFrom };
 }
 
 export async function saveDay(tx: Db, record: DayRecord, owner: DayOwner, isStored: boolean): Promise<AttendanceDay> {
@@ -117,12 +116,11 @@ export async function dropRefusedTap(tx: Db, day: DayRecord, clientId: string, o
 /** Puts approved leave or a permission on a day. The caller holds the employee's lock. */
 export async function addAbsence(
   tx: Db,
-  { employeeId, calendar, today }: { employeeId: string; calendar: Calendar; today: IsoDate },
+  { employeeId, calendar, today }: DayOwner & { calendar: Calendar },
   date: IsoDate,
   absence: Absence,
 ): Promise<void> {
   const stored = await loadDay(tx, employeeId, date, today);
   const day = dayToExtend(stored, date, calendar);
-  const owner = { employeeId, companyId: calendar.company.id, today };
-  await saveDay(tx, { ...day, absences: [...day.absences, absence] }, owner, stored !== undefined);
+  await saveDay(tx, { ...day, absences: [...day.absences, absence] }, { employeeId, today }, stored !== undefined);
 }

@@ -34,7 +34,7 @@ export function reviewing<Result>(
     return job({
       tx,
       member,
-      owner: { employeeId: member.id, companyId: actor.company.id, today: todayOf(context, actor) },
+      owner: { employeeId: member.id, today: todayOf(context, actor) },
       now,
       stamp: { author: { id: actor.id, fullName: actor.fullName }, createdAt: toInstant(now) },
       stampColumns: { employeeId: member.id, authorId: actor.id, createdAt: now },

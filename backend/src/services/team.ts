@@ -58,7 +58,6 @@ function flagged(context: Context, actor: Actor, filter: TeamFilter): FlaggedQue
   return context.store.read
     .selectFrom('attendanceDays')
     .innerJoin('employees', 'employees.id', 'attendanceDays.employeeId')
-    .where('attendanceDays.companyId', '=', actor.company.id)
     .where('reviewFrom', '<=', todayOf(context, actor))
     .where(inTeam(actor, filter));
 }

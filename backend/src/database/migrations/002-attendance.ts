@@ -44,9 +44,9 @@ export async function attendance(schema: SchemaBuilder): Promise<void> {
     references: { employeeId: 'employees', authorId: 'employees' },
   });
   await schema.table('attendanceDays', {
-    columns: { employeeId: 'id', date: 'date', companyId: 'id', open: 'flag', reviewFrom: 'date?', summary: 'text' },
+    columns: { employeeId: 'id', date: 'date', open: 'flag', reviewFrom: 'date?', summary: 'text' },
     key: ['employeeId', 'date'],
     references: { employeeId: 'employees' },
-    indexes: [['companyId', 'reviewFrom', 'employeeId', 'date']],
   });
+  await schema.index('attendanceDays', ['employeeId', 'reviewFrom', 'date'], { onlyWith: 'reviewFrom' });
 }

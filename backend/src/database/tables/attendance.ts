@@ -32,7 +32,6 @@ interface DayEntryRow {
 export interface DayRow {
   employeeId: string;
   date: string;
-  companyId: string;
   /** The `AttendanceDay` as JSON, rewritten in the transaction that adds anything to the day. */
   summary: string;
   /** The summary was made before midnight with an In still open, so it changes once the day is over. */
