@@ -15,3 +15,19 @@ export interface LeaveBalance {
   entitled: number;
   used: number;
 }
+
+export const MAX_ANNUAL_DAYS = 366;
+
+export function isUnpaid(type: LeaveType): boolean {
+  return type.annualDays === 0;
+}
+
+/** A year in which nothing was taken or set has no balance on record, and starts from the type's days. */
+export function balanceIn(
+  year: number,
+  type: LeaveType,
+  balances: LeaveBalance[],
+): Pick<LeaveBalance, 'entitled' | 'used'> {
+  const recorded = balances.find((balance) => balance.leaveTypeId === type.id && balance.year === year);
+  return recorded ?? { entitled: type.annualDays, used: 0 };
+}

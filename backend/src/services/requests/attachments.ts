@@ -1,0 +1,72 @@
+import { ATTACHMENT_FILES, ATTACHMENT_MESSAGES, MAX_ATTACHMENTS } from '@/domain/requestRules';
+import type { Attachment } from '@/domain/requests';
+import type { Context } from '../../context';
+import type { Db } from '../../database/store';
+import { newId } from '../../database/values';
+import { found, invalid } from '../../errors';
+import { removeFiles, storeFile } from '../files';
+import type { Actor } from '../sessions';
+import { lockOwnRequest, readableRequest } from './access';
+
+const MAX_NAME_LENGTH = 100;
+
+interface NewAttachment {
+  requestId: string;
+  clientId?: string;
+  name: string;
+  bytes: Buffer;
+}
+
+/** The sender's name for the file, made safe to save under, with the extension of what it really is. */
+function displayName(sent: string, storagePath: string): string {
+  const stem = sent
+    .replace(/\.\w{1,5}$/, '')
+    .replace(/[\p{C}\\/:*?"<>|]/gu, '')
+    .replace(/^[\s.]+/, '');
+  return `${[...stem].slice(0, MAX_NAME_LENGTH).join('') || 'attachment'}.${storagePath.split('.').at(-1)}`;
+}
+
+export async function addAttachment(
+  context: Context,
+  actor: Actor,
+  { requestId, clientId = newId(), name, bytes }: NewAttachment,
+): Promise<{ attachment: Attachment; repeated: boolean }> {
+  const result = await storeFile(context, { bytes, rule: ATTACHMENT_FILES, field: 'file' }, async (tx, file) => {
+    const draft = await lockOwnRequest(tx, actor, requestId, 'draft');
+    if (draft.kind === 'permission') throw invalid({ requestId: 'A permission request takes no attachments.' });
+    const present = await tx.selectFrom('attachments').selectAll().where('requestId', '=', requestId).execute();
+    const earlier = present.find((attachment) => attachment.clientId === clientId);
+    if (earlier) return { attachment: earlier, spare: file.storagePath };
+    if (present.length >= MAX_ATTACHMENTS) throw invalid({ file: ATTACHMENT_MESSAGES.tooMany });
+    const shownAs = displayName(name, file.storagePath);
+    const attachment = { id: newId(), requestId, clientId, name: shownAs, ...file, sizeBytes: bytes.length };
+    await tx.insertInto('attachments').values(attachment).execute();
+    return { attachment };
+  });
+  if (result.spare) await removeFiles(context, [result.spare]);
+  return { attachment: result.attachment, repeated: !!result.spare };
+}
+
+export async function readableAttachment(db: Db, actor: Actor, id: string): Promise<Attachment> {
+  const row = await db
+    .selectFrom('attachments')
+    .innerJoin('requests', 'requests.id', 'attachments.requestId')
+    .selectAll('attachments')
+    .where('attachments.id', '=', id)
+    .where('companyId', '=', actor.company.id)
+    .executeTakeFirst();
+  const attachment = found(row, 'Attachment');
+  await readableRequest(db, actor, attachment.requestId);
+  return attachment;
+}
+
+export async function removeAttachment(context: Context, actor: Actor, id: string): Promise<Attachment> {
+  const removed = await context.store.write(async (tx) => {
+    const attachment = await readableAttachment(tx, actor, id);
+    await lockOwnRequest(tx, actor, attachment.requestId, 'draft');
+    await tx.deleteFrom('attachments').where('id', '=', attachment.id).execute();
+    return attachment;
+  });
+  await removeFiles(context, [removed.storagePath]);
+  return removed;
+}

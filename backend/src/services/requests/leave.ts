@@ -1,0 +1,67 @@
+import type { SelectQueryBuilder } from 'kysely';
+import { balanceProblem, BOOKED, bookingErrors, chargesByYear, leaveDays } from '@/domain/leave';
+import { ATTACHMENT_MESSAGES } from '@/domain/requestRules';
+import type { EmployeeRequest, LeaveDates, TeamLeave } from '@/domain/requests';
+import type { IsoDate } from '@/domain/time';
+import type { Db, Schema } from '../../database/store';
+import { conflict, found } from '../../errors';
+import { addAbsence } from '../days';
+import { changeBalance, recordedBalances } from '../leaveBalances';
+import { findLeaveType } from '../leaveTypes';
+import type { Actor } from '../sessions';
+import type { RoutedRequest } from './access';
+import { offeredLeaveType, refuseIfAny } from './details';
+
+type LeaveRequest = EmployeeRequest & { kind: 'leave' };
+type LeaveQuery = SelectQueryBuilder<Schema, 'requests' | 'leaveDetails' | 'employees', TeamLeave>;
+
+function bookedDuring(db: Db, { startDate, endDate }: LeaveDates): LeaveQuery {
+  return db
+    .selectFrom('requests')
+    .innerJoin('leaveDetails', 'leaveDetails.requestId', 'requests.id')
+    .innerJoin('employees', 'employees.id', 'requests.employeeId')
+    .select(['requests.id', 'fullName', 'requests.status', 'startDate', 'endDate'])
+    .where('requests.status', 'in', BOOKED)
+    .where('startDate', '<=', endDate)
+    .where('endDate', '>=', startDate)
+    .orderBy('startDate');
+}
+
+/** The team is whoever has the same manager or, for someone with no manager, the same department. */
+export function teamLeave(db: Db, owner: RoutedRequest, dates: LeaveDates): Promise<TeamLeave[]> {
+  return bookedDuring(db, dates)
+    .where('employees.companyId', '=', owner.companyId)
+    .where('employees.id', '!=', owner.employeeId)
+    .where('employees.status', '=', 'active')
+    .where((eb) => (owner.managerId ? eb('managerId', '=', owner.managerId) : eb('department', '=', owner.department)))
+    .execute();
+}
+
+/** The caller holds the owner's lock, so two overlapping submissions cannot both pass. */
+export async function checkLeaveFits(tx: Db, owner: Actor, request: LeaveRequest): Promise<void> {
+  const type = await offeredLeaveType(tx, owner, request.leaveTypeId);
+  const others = await bookedDuring(tx, request).where('employeeId', '=', owner.id).execute();
+  const charges = chargesByYear(leaveDays(request, owner), type, await recordedBalances(tx, owner.id, [type]));
+  const errors = bookingErrors(request, others, charges);
+  if (type.requiresAttachment && request.attachments.length === 0) errors.attachments = ATTACHMENT_MESSAGES.leave;
+  refuseIfAny(errors);
+}
+
+/** Charges the balance and marks the days, on the calendar as it is now. The caller holds the owner's lock. */
+export async function grantLeave(tx: Db, approver: Actor, request: LeaveRequest, today: IsoDate): Promise<void> {
+  const { id: requestId, employeeId, leaveTypeId } = request;
+  const type = found(await findLeaveType(tx, approver.company.id, leaveTypeId), 'Leave type');
+  const taken = leaveDays(request, approver);
+  if (taken.length === 0) throw conflict('These dates no longer hold a working day, so there is no leave to approve.');
+  const charges = chargesByYear(taken, type, await recordedBalances(tx, employeeId, [type]));
+  const shortfall = balanceProblem(charges);
+  if (shortfall) throw conflict(shortfall);
+
+  for (const { year, days } of charges) {
+    await changeBalance(tx, { employeeId, leaveTypeId, year }, ({ used }) => ({ used: used + days }));
+  }
+  const owner = { employeeId, calendar: approver, today };
+  for (const { date, days } of taken)
+    await addAbsence(tx, owner, date, { kind: 'leave', requestId, label: type.name, days });
+  await tx.updateTable('leaveDetails').set({ days: request.days }).where('requestId', '=', requestId).execute();
+}

@@ -1,0 +1,61 @@
+import type { Page } from '@/domain/api';
+import type { EmployeeRequest, RequestCounts, RequestKind, ShownRequest } from '@/domain/requests';
+import type { Db } from '../../database/store';
+import { notAllowed } from '../../errors';
+import { pageOf, type Paging } from '../paging';
+import type { Actor } from '../sessions';
+import { awaiting, readableRequest, requestsOf, type RoutedQuery } from './access';
+import { teamLeave } from './leave';
+import { describeRequest, describeRequests } from './views';
+
+type Filter = Paging & { kind?: RequestKind };
+type RequestPage = Promise<Page<EmployeeRequest>>;
+
+async function listed(db: Db, actor: Actor, all: RoutedQuery, { kind, ...paging }: Filter): RequestPage {
+  const matching = kind ? all.where('kind', '=', kind) : all;
+  const counted = matching.clearOrderBy().select(db.fn.countAll<number>().as('total'));
+  const { total } = await counted.executeTakeFirstOrThrow();
+  const rows = await matching.selectAll().limit(paging.limit).offset(paging.cursor).execute();
+  return pageOf(await describeRequests(db, actor, rows), paging, total);
+}
+
+const own = (db: Db, actor: Actor): RoutedQuery => requestsOf(db, actor.company.id).where('employeeId', '=', actor.id);
+
+const longestWaitingFirst = (query: RoutedQuery): RoutedQuery => query.orderBy('submittedAt').orderBy('id');
+
+export function listOwnRequests(db: Db, actor: Actor, filter: Filter): RequestPage {
+  return listed(db, actor, own(db, actor).orderBy('createdAt', 'desc').orderBy('id', 'desc'), filter);
+}
+
+export function listApprovals(db: Db, actor: Actor, filter: Filter): RequestPage {
+  if (!actor.isApprover && !actor.isAdmin) throw notAllowed();
+  return listed(db, actor, longestWaitingFirst(awaiting(db, actor)), filter);
+}
+
+/** For HR. It holds the administrator's own too, so that a request that nobody can decide is seen. */
+export function listWithoutApprover(db: Db, actor: Actor, filter: Filter): RequestPage {
+  const unrouted = requestsOf(db, actor.company.id).where('status', '=', 'pending').where('routedToId', 'is', null);
+  return listed(db, actor, longestWaitingFirst(unrouted), filter);
+}
+
+async function countByKind(query: RoutedQuery | null): Promise<Record<RequestKind, number>> {
+  const counts = { leave: 0, permission: 0, reimbursement: 0 };
+  const grouped = query?.select((eb) => ['kind', eb.fn.countAll<number>().as('total')]).groupBy('kind');
+  for (const { kind, total } of (await grouped?.execute()) ?? []) counts[kind] = total;
+  return counts;
+}
+
+export async function countRequests(db: Db, actor: Actor): Promise<RequestCounts> {
+  return {
+    pending: await countByKind(own(db, actor).where('status', '=', 'pending')),
+    approvals: await countByKind(actor.isApprover || actor.isAdmin ? awaiting(db, actor) : null),
+  };
+}
+
+export async function showRequest(db: Db, actor: Actor, id: string): Promise<ShownRequest> {
+  const row = await readableRequest(db, actor, id);
+  const request = await describeRequest(db, actor, row);
+  return request.kind === 'leave' && request.canDecide
+    ? { ...request, teamLeave: await teamLeave(db, row, request) }
+    : request;
+}

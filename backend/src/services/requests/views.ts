@@ -1,0 +1,77 @@
+import { leaveDays, totalDays } from '@/domain/leave';
+import type { PersonRef } from '@/domain/people';
+import type { EmployeeRequest, TimelineEntry } from '@/domain/requests';
+import { toInstant } from '@/domain/time';
+import type { Db } from '../../database/store';
+import { found } from '../../errors';
+import type { Actor } from '../sessions';
+import { administratorsOf, isDecider, readableRequest, type RoutedRequest } from './access';
+import { loadDetails } from './details';
+
+function approverOf(row: RoutedRequest): PersonRef | null {
+  const [id, fullName] =
+    row.status === 'pending' ? [row.routedToId, row.routedToName] : [row.approverId, row.approverName];
+  return id && fullName ? { id, fullName } : null;
+}
+
+/** A request only ever moves forward, so its row holds its whole history. */
+function timelineOf(row: RoutedRequest): TimelineEntry[] {
+  const owner = { id: row.employeeId, fullName: row.fullName };
+  if (row.submittedAt === null) return [{ status: 'draft', at: toInstant(row.createdAt), by: owner, note: null }];
+  const submitted: TimelineEntry = { status: 'pending', at: toInstant(row.submittedAt), by: owner, note: null };
+  if (row.closedAt === null) return [submitted];
+  const by = approverOf(row) ?? owner;
+  return [submitted, { status: row.status, at: toInstant(row.closedAt), by, note: row.decisionNote }];
+}
+
+/** Requests as the actor sees them. */
+export async function describeRequests(db: Db, actor: Actor, rows: RoutedRequest[]): Promise<EmployeeRequest[]> {
+  if (rows.length === 0) return [];
+  const details = await loadDetails(db, rows);
+  const ids = rows.map(({ id }) => id);
+  const attachments = await db
+    .selectFrom('attachments')
+    .selectAll()
+    .where('requestId', 'in', ids)
+    .orderBy('id')
+    .execute();
+  const needsHr = rows.some((row) => row.status === 'pending' && !row.routedToId);
+  const administrators = needsHr ? await administratorsOf(db, actor.company.id) : [];
+
+  return rows.flatMap((row) => {
+    const { id, employeeId, fullName, employeeNo, department, status, submittedAt, closedAt } = row;
+    const detail = details.get(id);
+    // A draft can be deleted between the two readings.
+    if (!detail) return [];
+    // Open leave is counted on today's calendar, so that it shows what approval would charge.
+    if (detail.kind === 'leave' && closedAt === null) detail.days = totalDays(leaveDays(detail, actor));
+    const approver = approverOf(row);
+    const fallback = administrators.some((adminId) => adminId !== employeeId) ? 'hr' : 'nobody';
+    return {
+      id,
+      ...detail,
+      employeeId,
+      employee: { id: employeeId, fullName, employeeNo, department },
+      status,
+      createdAt: toInstant(row.createdAt),
+      submittedAt: submittedAt === null ? null : toInstant(submittedAt),
+      decidedAt: closedAt === null || status === 'cancelled' ? null : toInstant(closedAt),
+      approverId: approver?.id ?? null,
+      approver,
+      decisionNote: row.decisionNote,
+      waitingFor: status !== 'pending' ? null : approver ? 'manager' : fallback,
+      canDecide: status === 'pending' && isDecider(actor, row),
+      attachments: attachments.filter((attachment) => attachment.requestId === id),
+      timeline: timelineOf(row),
+    };
+  });
+}
+
+export async function describeRequest(db: Db, actor: Actor, row: RoutedRequest): Promise<EmployeeRequest> {
+  const [request] = await describeRequests(db, actor, [row]);
+  return found(request, 'Request');
+}
+
+export async function loadRequest(db: Db, actor: Actor, id: string): Promise<EmployeeRequest> {
+  return describeRequest(db, actor, await readableRequest(db, actor, id));
+}
