@@ -5,6 +5,7 @@ import {
   type EmployeeRequest,
   type LeaveDates,
   type RequestDetail,
+  type TeamLeave,
   type TimelineEntry,
 } from './requests';
 import type { IsoDate } from './time';
@@ -69,6 +70,12 @@ export function describeWait({ waitingFor, approver }: EmployeeRequest): string 
   if (waitingFor === 'nobody')
     return 'Nobody can decide this yet. HR must appoint a manager or a second administrator.';
   return waitingFor && `Waiting for ${approver?.fullName ?? 'HR'}`;
+}
+
+export const NO_TEAM_LEAVE = 'Nobody else in the team has leave on these dates.';
+
+export function describeTeamLeave(leave: TeamLeave): string {
+  return `${leave.fullName}: ${formatDateRange(leave)}, ${leave.status}`;
 }
 
 export function formatFileSize(bytes: number): string {
