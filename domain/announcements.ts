@@ -12,7 +12,8 @@ export interface AnnouncementInput {
   title: string;
   body: string;
   pinned?: boolean;
-  publishedAt?: Instant;
+  /** Null means now, as does leaving it out of a new announcement. */
+  publishedAt?: Instant | null;
 }
 
 /** `PATCH /admin/announcements/:id`. Archiving withdraws it. */
@@ -21,6 +22,7 @@ export type AnnouncementChanges = Partial<AnnouncementInput & { archived: boolea
 interface AnnouncementFields extends Required<AnnouncementInput> {
   id: string;
   companyId: string;
+  publishedAt: Instant;
 }
 
 /** An announcement as one employee sees it. */

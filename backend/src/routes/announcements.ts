@@ -25,7 +25,7 @@ const announcement = z.object({
   title: text(MAX_LENGTH.announcementTitle),
   body: text(MAX_LENGTH.announcementBody),
   pinned: z.boolean().optional(),
-  publishedAt: instant.optional(),
+  publishedAt: instant.nullish(),
 });
 const changes = announcement.extend({ archived: z.boolean() }).partial();
 const managedQuery = paging.extend({ search });

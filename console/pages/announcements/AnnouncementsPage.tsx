@@ -1,6 +1,13 @@
 import type { ReactElement } from 'react';
-import { PageHeader } from '../../ui';
+import { Route, Routes } from 'react-router';
+import { AnnouncementList } from './AnnouncementList';
+import { AnnouncementPage } from './AnnouncementPage';
 
 export function AnnouncementsPage(): ReactElement {
-  return <PageHeader title="Announcements" />;
+  return (
+    <Routes>
+      <Route index element={<AnnouncementList />} />
+      <Route path=":id" element={<AnnouncementPage />} />
+    </Routes>
+  );
 }

@@ -68,9 +68,11 @@ export function revise(
     await lockFeed(tx, companyId);
     const stored = tx.selectFrom('announcements').selectAll().where('id', '=', id).where('companyId', '=', companyId);
     const before = found(await stored.executeTakeFirst(), 'Announcement');
+    const time = now();
+    const chosenTime = changes.publishedAt ? Date.parse(changes.publishedAt) : time;
     const columns = {
       ...textColumns(changes.title ?? before.title, changes.body ?? before.body),
-      publishedAt: changes.publishedAt ? Date.parse(changes.publishedAt) : before.publishedAt,
+      publishedAt: changes.publishedAt === undefined ? before.publishedAt : chosenTime,
       pinned: bit(changes.pinned ?? !!before.pinned),
       archived: bit(changes.archived ?? !!before.archived),
       version: before.version + 1,
@@ -79,7 +81,7 @@ export function revise(
       throw invalid({ publishedAt: 'This announcement has already been published, so its time cannot change.' });
     }
     await tx.updateTable('announcements').set(columns).where('id', '=', id).execute();
-    if (before.position === null) await releaseDue(tx, companyId, now());
+    if (before.position === null) await releaseDue(tx, companyId, time);
     else await reviseReleased(tx, before, { ...before, ...columns });
   });
 }

@@ -1,0 +1,59 @@
+import { useState, type ReactElement } from 'react';
+import { Link } from 'react-router';
+import type { TrackedAnnouncement } from '@/domain/announcements';
+import { formatDateTime } from '@/domain/format';
+import { useDebounced } from '../../hooks/useDebounced';
+import { useMe } from '../../hooks/useMe';
+import { usePagedList } from '../../hooks/usePagedList';
+import { Button, PagedTable, PageHeader, SearchBox, type Column } from '../../ui';
+import { AnnouncementForm } from './AnnouncementForm';
+import { StatusChips } from './StatusChips';
+
+export function AnnouncementList(): ReactElement {
+  const { timezone } = useMe().company;
+  const [typed, setTyped] = useState('');
+  const [writing, setWriting] = useState(false);
+  const search = useDebounced(typed);
+  const list = usePagedList<TrackedAnnouncement>('/admin/announcements', { search, limit: 20 });
+
+  const columns: Column<TrackedAnnouncement>[] = [
+    { header: 'Title', cell: (row) => <Link to={`/announcements/${row.id}`}>{row.title}</Link> },
+    { header: 'Status', cell: (row) => <StatusChips announcement={row} /> },
+    {
+      header: 'Publish time',
+      cell: (row) => <span className="nowrap">{formatDateTime(row.publishedAt, timezone)}</span>,
+    },
+    {
+      header: 'Read by',
+      kind: 'number',
+      cell: (row) => (row.released ? `${row.readCount} of ${row.audienceCount}` : '–'),
+    },
+  ];
+
+  return (
+    <>
+      <PageHeader title="Announcements" description="Open one to edit, pin or withdraw it, or to see who has read it.">
+        <Button variant="primary" icon="add" onClick={() => setWriting(true)}>
+          Write announcement
+        </Button>
+      </PageHeader>
+      <SearchBox label="Search announcements" value={typed} onChange={setTyped} />
+      <PagedTable
+        list={list}
+        label="Announcements"
+        columns={columns}
+        rowKey={(row) => row.id}
+        empty={
+          search
+            ? { icon: 'search-outline', title: 'No announcement matches', text: 'Try fewer or other words.' }
+            : {
+                icon: 'megaphone-outline',
+                title: 'No announcements yet',
+                text: 'Write one, and everyone in the company is notified.',
+              }
+        }
+      />
+      {writing && <AnnouncementForm onClose={() => setWriting(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import type { ManagedAnnouncement } from '@/domain/announcements';
+import { Chip } from '../../ui';
+
+const STATUSES = {
+  published: { label: 'Published', tone: 'good' },
+  scheduled: { label: 'Scheduled', tone: 'warning' },
+  withdrawn: { label: 'Withdrawn', tone: 'neutral' },
+} as const;
+
+export function StatusChips({ announcement }: { announcement: ManagedAnnouncement }): ReactElement {
+  const { label, tone } = STATUSES[announcement.status];
+  return (
+    <span className="chips">
+      <Chip tone={tone}>{label}</Chip>
+      {announcement.pinned && <Chip tone="info">Pinned</Chip>}
+    </span>
+  );
+}
