@@ -35,4 +35,12 @@ export const radii = { chip: 8, input: 12, button: 14, card: 16, sheet: 20, pane
 
 export const spacing = { gutter: 20, card: 14, gap: 12, control: 54, target: 44 } as const;
 
-export const fontSizes = { clock: 28, header: 18, section: 16, body: 15, secondary: 13, smallest: 12 } as const;
+export const fontSizes = {
+  clock: 28,
+  figure: 22,
+  header: 18,
+  section: 16,
+  body: 15,
+  secondary: 13,
+  smallest: 12,
+} as const;

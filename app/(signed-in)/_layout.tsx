@@ -1,0 +1,23 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { NotificationHost } from '@/components/announcements/NotificationHost';
+import { MeProvider } from '@/contexts/MeContext';
+import { useSession } from '@/contexts/SessionContext';
+
+/** A screen opened by a link or a notification has Home behind it. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function SignedInLayout(): ReactElement | null {
+  const { state } = useSession();
+  if (state.status !== 'signedIn') return null;
+  const { account } = state;
+  return (
+    <QueryClientProvider key={account.token} client={account.cache.client}>
+      <MeProvider stored={account.me}>
+        <Stack screenOptions={{ headerShown: false }} />
+        <NotificationHost />
+      </MeProvider>
+    </QueryClientProvider>
+  );
+}

@@ -1,0 +1,84 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import { Stack, type ErrorBoundaryProps } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { ConfirmHost } from '@/components/ui/ConfirmHost';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ToastHost } from '@/components/ui/ToastHost';
+import { FONT_FILES } from '@/constants/fonts';
+import { colors } from '@/constants/theme';
+import { FeedbackProvider } from '@/contexts/FeedbackContext';
+import { SessionProvider, useSession } from '@/contexts/SessionContext';
+import { watchConnection } from '@/services/connection';
+
+void SplashScreen.preventAutoHideAsync();
+
+export default function RootLayout(): ReactElement {
+  useEffect(() => watchConnection(), []);
+  return (
+    <View style={styles.ground}>
+      <View style={styles.app}>
+        <FeedbackProvider>
+          <SessionProvider>
+            <SessionGate />
+          </SessionProvider>
+          <ToastHost />
+          <ConfirmHost />
+        </FeedbackProvider>
+      </View>
+    </View>
+  );
+}
+
+function SessionGate(): ReactElement | null {
+  const { state, restore } = useSession();
+  const [fontsLoaded, fontError] = useFonts({ ...FONT_FILES, ...Ionicons.font });
+  const ready = state.status !== 'starting' && (fontsLoaded || fontError !== null || Platform.OS === 'web');
+  useEffect(() => {
+    if (ready) SplashScreen.hide();
+  }, [ready]);
+
+  if (!ready) return null;
+  if (state.status === 'unreadable') return <Trouble message="Your saved sign-in could not be read." retry={restore} />;
+  const signedIn = state.status === 'signedIn';
+  return (
+    <>
+      <StatusBar style={signedIn ? 'light' : 'dark'} />
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={signedIn}>
+          <Stack.Screen name="(signed-in)" />
+        </Stack.Protected>
+        <Stack.Protected guard={!signedIn}>
+          <Stack.Screen name="sign-in" />
+        </Stack.Protected>
+      </Stack>
+    </>
+  );
+}
+
+export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
+  useEffect(() => SplashScreen.hide(), []);
+  return <Trouble message="This screen could not be shown. Your clock events are safe." retry={retry} />;
+}
+
+function Trouble({ message, retry }: { message: string; retry(): Promise<void> }): ReactElement {
+  return (
+    <View style={styles.trouble}>
+      <EmptyState
+        icon="alert-circle-outline"
+        title="Something went wrong"
+        message={message}
+        action={{ label: 'Try again', onPress: () => void retry() }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ground: { flex: 1, alignItems: 'center', backgroundColor: colors.selected },
+  app: { flex: 1, width: '100%', maxWidth: 560, backgroundColor: colors.brand },
+  trouble: { flex: 1, justifyContent: 'center', backgroundColor: colors.page },
+});

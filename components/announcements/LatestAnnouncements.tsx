@@ -1,0 +1,3 @@
+export function LatestAnnouncements(): null {
+  return null;
+}

@@ -1,0 +1,44 @@
+import { useState, type ReactElement } from 'react';
+import { IconButton } from '@/components/ui/IconButton';
+import { TextField, type TextFieldProps } from '@/components/ui/TextField';
+import { colors } from '@/constants/theme';
+import { MAX_LENGTH } from '@/domain/limits';
+
+export const ENTER_EMAIL = 'Enter your company email.';
+
+export function EmailField(props: Omit<TextFieldProps, 'label'>): ReactElement {
+  return (
+    <TextField
+      label="Company email"
+      icon="mail-outline"
+      inputMode="email"
+      autoComplete="username"
+      autoCapitalize="none"
+      autoCorrect={false}
+      maxLength={MAX_LENGTH.email}
+      {...props}
+    />
+  );
+}
+
+export function PasswordField(props: TextFieldProps): ReactElement {
+  const [shown, setShown] = useState(false);
+  return (
+    <TextField
+      icon="lock-closed-outline"
+      secureTextEntry={!shown}
+      autoCapitalize="none"
+      autoCorrect={false}
+      returnKeyType="go"
+      trailing={
+        <IconButton
+          icon={shown ? 'eye-off-outline' : 'eye-outline'}
+          label={shown ? 'Hide password' : 'Show password'}
+          color={colors.secondaryText}
+          onPress={() => setShown(!shown)}
+        />
+      }
+      {...props}
+    />
+  );
+}

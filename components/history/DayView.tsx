@@ -1,0 +1,91 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SiteMap } from '@/components/map/SiteMap';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Figures } from '@/components/ui/Figures';
+import { IconRow } from '@/components/ui/IconRow';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { Text } from '@/components/ui/Text';
+import { radii } from '@/constants/theme';
+import type { AttendanceDay, AttendanceEvent } from '@/domain/attendance';
+import { describeReview } from '@/domain/dayWording';
+import { formatDuration, formatTime } from '@/domain/format';
+import { sceneOfDay } from '@/domain/mapLayout';
+import type { Instant } from '@/domain/time';
+import { ChipRow, dayChips } from './chips';
+import { EventCard } from './EventCard';
+
+interface Props {
+  day: AttendanceDay;
+  /** Controls at the foot of an event's card. A refused tap has `syncState: 'failed'`. */
+  actionsFor?: (event: AttendanceEvent) => ReactNode;
+}
+
+/** All that is on record for one day, as rows for a `ScreenScroll`. */
+export function DayView({ day, actionsFor }: Props): ReactElement {
+  const { timezone } = day.schedule;
+  const scene = sceneOfDay(day);
+  const time = (instant: Instant | null): string => (instant ? formatTime(instant, timezone) : '–');
+  const cardFor = (event: AttendanceEvent): ReactElement => (
+    <EventCard key={event.id} event={event} day={day} actions={actionsFor?.(event)} />
+  );
+  return (
+    <>
+      {scene.positions.length > 0 && (
+        <View style={styles.map}>
+          <SiteMap {...scene} description={`Map of ${scene.positions.map(({ label }) => label).join(', ')}`} />
+        </View>
+      )}
+      <Card>
+        <Figures
+          figures={[
+            { label: 'In', value: time(day.clockIn) },
+            { label: 'Out', value: time(day.clockOut) },
+            { label: day.incomplete ? 'Known hours' : 'Worked', value: formatDuration(day.workedMinutes) },
+          ]}
+        />
+        <ChipRow chips={dayChips(day)} />
+        {day.awaitingReview.length > 0 && (
+          <Text size="secondary" muted>
+            Waiting for review.
+          </Text>
+        )}
+      </Card>
+      {day.events.length === 0 ? (
+        <EmptyState icon="time-outline" title="No clock events on this day" />
+      ) : (
+        <SectionTitle>Events</SectionTitle>
+      )}
+      {day.events.map(cardFor)}
+      {day.refused.length > 0 && (
+        <>
+          <SectionTitle>Refused taps</SectionTitle>
+          <Text size="secondary" muted>
+            These came out of order and count for nothing. A reviewer can add one to the day.
+          </Text>
+          {day.refused.map(cardFor)}
+        </>
+      )}
+      {day.reviews.length > 0 && (
+        <>
+          <SectionTitle>Review</SectionTitle>
+          <Card>
+            {day.reviews.map((review) => (
+              <IconRow
+                key={review.id}
+                icon="checkmark-done-outline"
+                label={describeReview(review, timezone)}
+                value={review.note ?? 'No note'}
+              />
+            ))}
+          </Card>
+        </>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { height: 260, borderRadius: radii.card, overflow: 'hidden' },
+});

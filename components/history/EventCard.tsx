@@ -1,0 +1,61 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import type { ChipProps } from '@/components/ui/Chip';
+import { IconRow } from '@/components/ui/IconRow';
+import { Text } from '@/components/ui/Text';
+import type { AttendanceDay, AttendanceEvent } from '@/domain/attendance';
+import { describeCorrection, describePlace, describeTiming, timeOnDay } from '@/domain/dayWording';
+import { ChipRow, FAILED_CHIP, flagChip, PENDING_CHIP } from './chips';
+
+function chipsOf(event: AttendanceEvent): ChipProps[] {
+  // Lateness belongs to the day, where it may have been excused.
+  const chips = event.flags.filter((flag) => flag !== 'late').map(flagChip);
+  if (event.syncState === 'pending') chips.unshift(PENDING_CHIP);
+  if (event.syncState === 'failed') chips.unshift(FAILED_CHIP);
+  if (event.voided) chips.unshift({ label: 'Voided', icon: 'ban-outline' });
+  return chips;
+}
+
+interface Props {
+  event: AttendanceEvent;
+  day: AttendanceDay;
+  actions?: ReactNode;
+}
+
+export function EventCard({ event, day, actions }: Props): ReactElement {
+  return (
+    <Card>
+      <View style={styles.heading}>
+        <Text weight="bold" style={event.voided && styles.voided}>
+          Clock {event.kind}
+        </Text>
+        <Text weight="bold" style={event.voided && styles.voided}>
+          {timeOnDay(event.occurredAt, day)}
+        </Text>
+      </View>
+      <ChipRow chips={chipsOf(event)} />
+      {!event.correctionId && <IconRow icon="location-outline" value={describePlace(event)} />}
+      {describeTiming(event, day).map((line) => (
+        <IconRow key={line} icon="time-outline" value={line} />
+      ))}
+      {event.note && !event.correctionId ? <IconRow icon="chatbubble-outline" value={event.note} /> : null}
+      {day.corrections
+        .filter((correction) => correction.eventId === event.id)
+        .map((correction) => (
+          <IconRow
+            key={correction.id}
+            icon="create-outline"
+            label={describeCorrection(correction, day.schedule.timezone)}
+            value={correction.reason}
+          />
+        ))}
+      {actions}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 8 },
+  voided: { textDecorationLine: 'line-through' },
+});

@@ -1,0 +1,54 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CountBadge } from '@/components/ui/CountBadge';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { colors } from '@/constants/theme';
+import { useUnreadCount } from '@/hooks/useUnreadCount';
+
+const TABS = [
+  { route: 'index', label: 'Home', icon: 'home' },
+  { route: 'requests', label: 'Requests', icon: 'document-text' },
+  { route: 'announcements', label: 'Announcements', icon: 'megaphone' },
+  { route: 'profile', label: 'Profile', icon: 'person' },
+] as const;
+
+/** Each tab takes the width that its label needs, so that "Announcements" is whole on the narrowest phone. */
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const unread = useUnreadCount();
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {TABS.map(({ route, label, icon }) => {
+        const selected = state.routes[state.index]?.name === route;
+        const color = selected ? colors.onBrand : colors.onBrandMuted;
+        const count = route === 'announcements' ? unread : 0;
+        return (
+          <Touchable
+            key={route}
+            role="tab"
+            aria-selected={selected}
+            aria-label={count > 0 ? `${label}, ${count} unread` : label}
+            onPress={() => navigation.navigate(route)}
+            style={styles.tab}
+          >
+            <View style={styles.icon}>
+              <Icon name={selected ? icon : `${icon}-outline`} size={24} color={color} />
+              <CountBadge count={count} />
+            </View>
+            <Text size="smallest" weight="semibold" color={color} maxFontSizeMultiplier={1.2}>
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', backgroundColor: colors.brand },
+  tab: { flexGrow: 1, minWidth: '20%', alignItems: 'center', gap: 2, paddingVertical: 10 },
+  icon: { width: 32, height: 26, alignItems: 'center' },
+});

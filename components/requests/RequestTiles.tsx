@@ -1,0 +1,3 @@
+export function RequestTiles(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TeamFlagsTile(): null {
+  return null;
+}

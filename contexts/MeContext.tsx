@@ -1,0 +1,28 @@
+import { useQuery } from '@tanstack/react-query';
+import { createContext, useEffect, type ReactElement, type ReactNode } from 'react';
+import type { Me } from '@/domain/people';
+import { api } from '@/services/api';
+import { saveMe } from '@/services/session';
+import { useRequired } from './required';
+
+export const ME_QUERY_KEY = ['me'];
+
+const MeContext = createContext<Me | null>(null);
+
+export function MeProvider({ stored, children }: { stored: Me; children: ReactNode }): ReactElement {
+  const { data: me } = useQuery({
+    queryKey: ME_QUERY_KEY,
+    queryFn: async ({ signal }) => (await api.get<Me>('/me', { signal })).data,
+    initialData: stored,
+    staleTime: 0,
+    // The session keeps it, so that it is there whatever becomes of the cache.
+    meta: { persist: false },
+  });
+  useEffect(() => void saveMe(me).catch(() => undefined), [me]);
+  return <MeContext value={me}>{children}</MeContext>;
+}
+
+/** The signed-in person, their company and their sites. Always there on a screen behind sign-in. */
+export function useMe(): Me {
+  return useRequired(MeContext);
+}

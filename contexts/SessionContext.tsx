@@ -1,0 +1,95 @@
+import { isAxiosError } from 'axios';
+import {
+  createContext,
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { MESSAGES } from '@/domain/api';
+import { api, bearer, describeFailure } from '@/services/api';
+import { openQueryCache, type QueryCache } from '@/services/queryCache';
+import { endSession, restoreSession, startSession, type Session } from '@/services/session';
+import { useRequired } from './required';
+
+export interface Account extends Session {
+  cache: QueryCache;
+}
+
+type SessionState =
+  | { status: 'starting' }
+  /** The phone's store could not be read, which is no reason to sign out. */
+  | { status: 'unreadable' }
+  | { status: 'signedOut'; notice: string | null }
+  | { status: 'signedIn'; account: Account };
+
+interface SessionControls {
+  state: SessionState;
+  restore(): Promise<void>;
+  signIn(email: string, password: string): Promise<void>;
+  signOut(): Promise<void>;
+}
+
+const SessionContext = createContext<SessionControls | null>(null);
+
+async function stateFor(session: Session | null): Promise<SessionState> {
+  if (!session) return { status: 'signedOut', notice: null };
+  return { status: 'signedIn', account: { ...session, cache: await openQueryCache(session.me.employee.id) } };
+}
+
+export function SessionProvider({ children }: { children: ReactNode }): ReactElement {
+  const [state, setState] = useState<SessionState>({ status: 'starting' });
+  const account = state.status === 'signedIn' ? state.account : null;
+  const ended = useRef<Account>(null);
+
+  const restore = useCallback(
+    () =>
+      restoreSession()
+        .then(stateFor)
+        .then(setState, () => setState({ status: 'unreadable' })),
+    [],
+  );
+  useEffect(() => void restore(), [restore]);
+
+  const end = useCallback(
+    async (notice: string | null) => {
+      if (!account || ended.current === account) return;
+      ended.current = account;
+      await endSession(account);
+      setState({ status: 'signedOut', notice });
+      await account.cache.erase();
+    },
+    [account],
+  );
+
+  useEffect(() => {
+    if (!account) return undefined;
+    const interceptor = api.interceptors.response.use(undefined, (error: unknown) => {
+      const { status, message } = describeFailure(error);
+      // A late answer to an earlier session must not end this one.
+      if (status === 401 && isAxiosError(error) && error.config?.headers.Authorization === bearer(account.token)) {
+        void end(message === MESSAGES.inactive ? message : 'Your session has ended. Sign in again.');
+      }
+      throw error;
+    });
+    return () => api.interceptors.response.eject(interceptor);
+  }, [account, end]);
+
+  const controls = useMemo<SessionControls>(
+    () => ({
+      state,
+      restore,
+      signIn: async (email, password) => setState(await stateFor(await startSession(email, password))),
+      signOut: () => end(null),
+    }),
+    [state, restore, end],
+  );
+  return <SessionContext value={controls}>{children}</SessionContext>;
+}
+
+export function useSession(): SessionControls {
+  return useRequired(SessionContext);
+}

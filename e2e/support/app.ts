@@ -1,0 +1,48 @@
+import type { BrowserContextOptions, Page } from 'playwright-core';
+import { metresAway, ok, type Person } from '../../tests/support/company';
+import type { TestServer } from '../../tests/support/server';
+import { openPage, PHONE } from './browser';
+
+/** Chromium's emulated position, this many metres from the sample site. */
+export function standingAt(metres: number, accuracy = 12) {
+  const { lat, lng } = metresAway(metres);
+  return { latitude: lat, longitude: lng, accuracy };
+}
+
+/**
+ * Opens the app at phone size, 30 m from the sample site, with the browser's clock running on from the server's.
+ * With a person, it opens signed in; that happens once, so a sign-out lasts across a reload.
+ */
+export async function openApp(
+  server: TestServer,
+  person: Person | null,
+  { path = '/', clockErrorMs = 0, ...options }: BrowserContextOptions & { path?: string; clockErrorMs?: number } = {},
+): Promise<Page> {
+  const localStorage = person && [
+    { name: 'session-token', value: person.token },
+    { name: 'me', value: JSON.stringify(await ok(person.api.get('/me'))) },
+  ];
+  const page = await openPage({
+    ...PHONE,
+    permissions: ['geolocation'],
+    geolocation: standingAt(30),
+    storageState: { cookies: [], origins: localStorage ? [{ origin: server.url, localStorage }] : [] },
+    ...options,
+  });
+  await page.clock.install({ time: server.now() + clockErrorMs });
+  await page.goto(server.url + path);
+  return page;
+}
+
+/** Moves the server's and the browser's clocks together. */
+export async function moveClocks(server: TestServer, page: Page, time: string) {
+  await server.setTime(time);
+  await page.clock.setSystemTime(time);
+}
+
+/** Screens further back stay in the page, so this finds only the button that can be seen. */
+export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+
+/** Waits until the text can be seen. */
+export const see = (page: Page, text: string | RegExp) =>
+  page.getByText(text, { exact: true }).filter({ visible: true }).first().waitFor();

@@ -1,0 +1,25 @@
+import { useSyncExternalStore } from 'react';
+import { useMe } from '@/contexts/MeContext';
+import { localDate, MINUTE_MS, type IsoDate } from '@/domain/time';
+import { clockOffset, serverNow } from '@/services/serverClock';
+
+/** Looking every second also catches a phone that slept or whose clock was changed. Only a new value redraws. */
+function subscribe(listener: () => void): () => void {
+  const timer = setInterval(listener, 1000);
+  const unsubscribe = clockOffset.subscribe(listener);
+  return () => {
+    clearInterval(timer);
+    unsubscribe();
+  };
+}
+
+/** The start of the present minute by the server's clock, in epoch milliseconds. */
+export function useMinute(): number {
+  return useSyncExternalStore(subscribe, () => Math.floor(serverNow() / MINUTE_MS) * MINUTE_MS);
+}
+
+/** The company's date. It changes at the company's midnight. */
+export function useToday(): IsoDate {
+  const { timezone } = useMe().company;
+  return useSyncExternalStore(subscribe, () => localDate(serverNow(), timezone));
+}

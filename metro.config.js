@@ -1,0 +1,11 @@
+const { join } = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// The server writes to data/ while the dev server runs, and none of these folders holds app code.
+const escape = (path) => path.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
+const ignored = ['data', 'dist', '.cache'].map((folder) => new RegExp(`^${escape(join(__dirname, folder))}[\\\\/]`));
+config.resolver.blockList = [config.resolver.blockList, ignored].flat();
+
+module.exports = config;
