@@ -1,0 +1,28 @@
+import { COLUMN_LABELS, FILE_COLUMNS, type FileColumn } from '@/domain/employeeFile';
+import { inBatches } from '../../database/values';
+import type { Cell, Destination, SheetColumn } from '../spreadsheets/sheet';
+import { writeCsv } from '../spreadsheets/writeCsv';
+import { writeXlsx } from '../spreadsheets/writeXlsx';
+import { cellSpeller, type Staff } from './staff';
+
+const WIDE_COLUMNS: FileColumn[] = ['fullName', 'email', 'locations'];
+
+/** Whole columns are formatted as text, so that a number typed into one keeps its leading zeros. */
+const COLUMNS = FILE_COLUMNS.map((column): SheetColumn => ({
+  header: COLUMN_LABELS[column],
+  width: WIDE_COLUMNS.includes(column) ? 32 : 18,
+  kind: column === 'joinDate' ? 'date' : 'text',
+}));
+
+function* rowsOf(staff: Staff): Generator<Cell[][]> {
+  const spell = cellSpeller(staff);
+  for (const people of inBatches([...staff.people.values()])) {
+    yield people.map(spell).map((cells) => FILE_COLUMNS.map((column) => cells[column]));
+  }
+}
+
+/** Without `staff`, the file is the template: the headings alone. */
+export function writeEmployees(destination: Destination, format: 'csv' | 'xlsx', staff?: Staff): Promise<void> {
+  const sheet = { columns: COLUMNS, batches: staff ? rowsOf(staff) : [] };
+  return format === 'csv' ? writeCsv(destination, sheet) : writeXlsx(destination, { Employees: sheet });
+}

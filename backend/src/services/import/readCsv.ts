@@ -1,0 +1,61 @@
+import { detect } from 'chardet';
+import { CsvError, parse } from 'csv-parse/sync';
+import iconv from 'iconv-lite';
+import { MAX_IMPORT_ROWS, type Encoding } from '@/domain/employeeFile';
+import { badFile } from './problems';
+import {
+  findHeader,
+  HEADER_SEARCH_ROWS,
+  notATable,
+  tooManyRows,
+  toTable,
+  type EmployeeTable,
+  type GridRow,
+} from './table';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const HEADER_SEARCH_CHARACTERS = 50_000;
+/** Excel saves a row that is formatted but empty as a line of delimiters. */
+const MAX_RECORDS = 5 * MAX_IMPORT_ROWS;
+
+function toGrid(text: string, delimiter: string, { headerOnly = false } = {}): GridRow[] {
+  const grid: GridRow[] = [];
+  parse(headerOnly ? text.slice(0, HEADER_SEARCH_CHARACTERS) : text, {
+    delimiter,
+    record_delimiter: ['\r\n', '\n', '\r'],
+    ltrim: true,
+    relax_quotes: true,
+    relax_column_count: true,
+    skip_empty_lines: true,
+    skip_records_with_error: headerOnly,
+    on_record(cells: string[], { records, empty_lines }) {
+      if (records > MAX_RECORDS || grid.length > MAX_IMPORT_ROWS + HEADER_SEARCH_ROWS) throw tooManyRows();
+      if (cells.some(Boolean)) grid.push({ row: records + empty_lines, cells });
+      return null;
+    },
+  });
+  return grid;
+}
+
+/** The delimiter is the one that sets the headings apart, whatever a title above them holds. */
+function delimiterOf(text: string): string {
+  const [best] = DELIMITERS.map((delimiter) => ({
+    delimiter,
+    ...findHeader(toGrid(text, delimiter, { headerOnly: true })),
+  })).sort((a, b) => b.score - a.score);
+  if (!best?.header) throw notATable();
+  return best.delimiter;
+}
+
+export function readCsv(bytes: Buffer, stated: Encoding | undefined): EmployeeTable {
+  const encoding = stated ?? detect(bytes) ?? '';
+  const text = iconv.decode(bytes, encoding);
+  try {
+    const encodingGuessed = !stated && !encoding.startsWith('UTF') && /\P{ASCII}/u.test(text);
+    return { ...toTable(toGrid(text, delimiterOf(text))), encodingGuessed };
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    const row = Number(error.records) + Number(error.empty_lines) + 1;
+    throw badFile(`Row ${row} has a quotation mark (") that is never closed. Close it or remove it.`);
+  }
+}

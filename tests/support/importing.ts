@@ -1,0 +1,40 @@
+import { randomUUID } from 'node:crypto';
+import { addCompany, ok } from './company';
+import type { TestServer } from './server';
+import { csvOf, csvRows, fetchFile, importFile } from './spreadsheets';
+
+/** A new company, with what a test needs to import files into it and to see what they did. */
+export async function importingCompany(server: TestServer) {
+  const company = await addCompany(server);
+  const { admin } = company;
+  const domain = `${randomUUID().slice(0, 8)}.sample.example`;
+  const emailOf = (name: string) => `${name.toLowerCase()}@${domain}`;
+  const exported = (format = 'csv') => fetchFile(admin, '/admin/employees/export', { format });
+  const send = (file: string | Buffer | object[], params?: object) =>
+    importFile(admin, Array.isArray(file) ? csvOf(file) : file, params);
+  return {
+    ...company,
+    emailOf,
+    exported,
+    send,
+    row: (number: string, more: object = {}): Record<string, any> => ({
+      'Employee No': number,
+      'Full Name': `Sample Employee ${number}`,
+      Email: emailOf(number),
+      Department: 'Operations',
+      Position: 'Associate',
+      'Join Date': '2026-01-05',
+      ...more,
+    }),
+    /** The export's rows by employee number. */
+    stored: async () => Object.fromEntries(csvRows(await exported()).map((row) => [row['Employee No'], row])),
+    addSite: (name: string) => ok(admin.api.post('/admin/locations', { name, lat: 0, lng: 0, radiusM: 100 })),
+    /** The answer to a file that has to be refused and leave the staff as it was. */
+    async refusal(file: string | Buffer | object[], status = 422) {
+      const before = await exported();
+      const response = await send(file);
+      expect([response.status, await exported()]).toEqual([status, before]);
+      return response.data;
+    },
+  };
+}
