@@ -1,6 +1,75 @@
 import type { ReactElement } from 'react';
-import { PageHeader } from '../../ui';
+import {
+  COLUMN_LABELS,
+  MAX_IMPORT_MB,
+  MAX_IMPORT_ROWS,
+  OPTIONAL_COLUMNS,
+  REQUIRED_COLUMNS,
+  type FileColumn,
+} from '@/domain/employeeFile';
+import { Card, Field, PageHeader, ProgressBar } from '../../ui';
+import { FileDownloads } from './FileDownloads';
+import { ImportPreview } from './ImportPreview';
+import { ImportProblems } from './ImportProblems';
+import { ReadingQuestions } from './ReadingQuestions';
+import { useImport, type Import } from './useImport';
+
+const labels = (columns: FileColumn[]): string => columns.map((column) => COLUMN_LABELS[column]).join(', ');
+
+function Progress({ storing, sent }: NonNullable<Import['progress']>): ReactElement {
+  if (sent < 1) return <ProgressBar label="Sending the file…" fraction={sent} />;
+  return <ProgressBar label={storing ? 'Saving the employees…' : 'Checking every row…'} />;
+}
 
 export function ImportPage(): ReactElement {
-  return <PageHeader title="Import and export" />;
+  const job = useImport();
+  return (
+    <>
+      <PageHeader
+        title="Import and export"
+        description="Add or update many employees at once. Nothing is saved until you have seen the preview."
+        back={{ to: '/employees', label: 'Employees' }}
+      />
+      <div className="columns">
+        <Card title="Start from the template" icon="document-outline">
+          <p className="muted">
+            Required: {labels(REQUIRED_COLUMNS)}. Optional: {labels(OPTIONAL_COLUMNS)}. Name a manager by number or
+            email, write Yes or No under Approver, and put semicolons between locations.
+          </p>
+          <FileDownloads path="/admin/employees/template" fileName="employee-template" label="Template as" />
+        </Card>
+        <Card title="Or from your employees" icon="people-outline">
+          <p className="muted">
+            Edit the export and import it again: a known employee number updates that person. An empty optional cell
+            clears its value, and a column that you leave out changes nothing. XLSX keeps leading zeros best.
+          </p>
+          <FileDownloads path="/admin/employees/export" fileName="employees" label="Export as" />
+        </Card>
+      </div>
+      <Card title={job.fileName ?? 'Import a file'} icon="cloud-upload-outline">
+        <Field
+          label="Employee file"
+          hint={`CSV or XLSX, up to ${MAX_IMPORT_MB} MB and ${MAX_IMPORT_ROWS.toLocaleString('en')} employees.`}
+        >
+          {(control) => (
+            <input
+              {...control}
+              type="file"
+              accept=".csv,.tsv,.txt,.xlsx"
+              disabled={job.progress?.storing}
+              // Without this, choosing the same file again after mending it would do nothing.
+              onClick={(event) => (event.currentTarget.value = '')}
+              onChange={({ target: { files } }) => files?.[0] && job.choose(files[0])}
+            />
+          )}
+        </Field>
+        <ReadingQuestions job={job} />
+        <div className="stack" aria-live="polite">
+          {job.progress && <Progress {...job.progress} />}
+          {job.problem && <ImportProblems problem={job.problem} onRetry={job.retry} />}
+          {job.result && <ImportPreview result={job.result} onConfirm={job.confirm} />}
+        </div>
+      </Card>
+    </>
+  );
 }

@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { COLUMN_LABELS, type FileColumn, type ImportChange, type ImportResult } from '@/domain/employeeFile';
+import { formatDate, plural } from '@/domain/format';
+import { Button, Chip, Facts, LinkButton, Notice, Table, type Column } from '../../ui';
+
+/** Dates are spelled out, so that a swapped day and month shows. */
+const shown = (column: FileColumn, text: string): string => (column === 'joinDate' ? formatDate(text, 'full') : text);
+
+function Value({ change: { before, after }, column }: { change: ImportChange; column: FileColumn }): ReactElement {
+  const text = shown(column, after[column]);
+  if (!before || before[column] === after[column]) return <div className={before ? 'muted' : undefined}>{text}</div>;
+  return (
+    <div>
+      <strong>{text || 'None'}</strong>
+      <small>was {shown(column, before[column]) || 'empty'}</small>
+    </div>
+  );
+}
+
+const STACKED_COLUMNS: FileColumn[][] = [
+  ['fullName', 'employeeNo'],
+  ['email', 'phone'],
+  ['department', 'position'],
+  ['joinDate'],
+  ['manager'],
+  ['approver'],
+  ['locations'],
+];
+
+const COLUMNS: Column<ImportChange>[] = [
+  {
+    header: 'Row',
+    cell: ({ row, before }) => (
+      <span className="nowrap">
+        {row} <Chip tone={before ? 'info' : 'good'}>{before ? 'Changed' : 'New'}</Chip>
+      </span>
+    ),
+  },
+  ...STACKED_COLUMNS.map((columns) => ({
+    header: columns.map((column) => COLUMN_LABELS[column]).join(', '),
+    cell: (change: ImportChange) => columns.map((column) => <Value key={column} change={change} column={column} />),
+  })),
+];
+
+function Imported({ created, updated, unchanged }: ImportResult): ReactElement {
+  return (
+    <>
+      <Notice tone="good">
+        Import finished: {created} added, {updated} changed, {unchanged} unchanged.
+        {created > 0 && ' New employees need a sign-in code to set their password.'}
+      </Notice>
+      <div className="row">
+        <LinkButton to="/employees" variant="primary">
+          Go to employees
+        </LinkButton>
+      </div>
+    </>
+  );
+}
+
+export function ImportPreview({ result, onConfirm }: { result: ImportResult; onConfirm(): void }): ReactElement {
+  const { created, updated, unchanged, changes, warnings } = result;
+  if (!result.preview) return <Imported {...result} />;
+  const count = created + updated;
+  return (
+    <>
+      <div className="row spread">
+        <Facts facts={{ New: created, Changed: updated, Unchanged: unchanged }} />
+        {count > 0 && (
+          <Button variant="primary" icon="checkmark" onClick={onConfirm}>
+            Import {plural(count, 'employee')}
+          </Button>
+        )}
+      </div>
+      {count === 0 && <Notice>Everyone in this file is already up to date. There is nothing to import.</Notice>}
+      {warnings.map((warning) => (
+        <Notice key={warning} tone="warning">
+          {warning}
+        </Notice>
+      ))}
+      {count > 0 && <Table label="Preview" columns={COLUMNS} rows={changes} rowKey={({ row }) => row} />}
+      {count > changes.length && <p className="muted">And {count - changes.length} more. Every row was checked.</p>}
+    </>
+  );
+}
