@@ -53,6 +53,7 @@ function SessionGate(): ReactElement | null {
         </Stack.Protected>
         <Stack.Protected guard={!signedIn}>
           <Stack.Screen name="sign-in" />
+          <Stack.Screen name="reset-password" />
         </Stack.Protected>
       </Stack>
     </>

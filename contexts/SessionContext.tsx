@@ -11,12 +11,14 @@ import {
 } from 'react';
 import { MESSAGES } from '@/domain/api';
 import { api, bearer, describeFailure } from '@/services/api';
+import { ClockQueue } from '@/services/clockQueue';
 import { openQueryCache, type QueryCache } from '@/services/queryCache';
 import { endSession, restoreSession, startSession, type Session } from '@/services/session';
 import { useRequired } from './required';
 
 export interface Account extends Session {
   cache: QueryCache;
+  queue: ClockQueue;
 }
 
 type SessionState =
@@ -37,7 +39,11 @@ const SessionContext = createContext<SessionControls | null>(null);
 
 async function stateFor(session: Session | null): Promise<SessionState> {
   if (!session) return { status: 'signedOut', notice: null };
-  return { status: 'signedIn', account: { ...session, cache: await openQueryCache(session.me.employee.id) } };
+  const { id } = session.me.employee;
+  const queue = new ClockQueue(id);
+  // Both are read before the first screen, so that it never shows a state that the person has already left.
+  const [cache] = await Promise.all([openQueryCache(id), queue.load()]);
+  return { status: 'signedIn', account: { ...session, cache, queue } };
 }
 
 export function SessionProvider({ children }: { children: ReactNode }): ReactElement {

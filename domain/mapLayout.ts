@@ -3,7 +3,7 @@ import { fixOf } from './clocking';
 import type { WorkLocation } from './company';
 import { countedEvents } from './day';
 import { formatTime } from './format';
-import { offsetFrom, type Point } from './geo';
+import { offsetFrom, type LocationCheck, type Point } from './geo';
 
 export interface MapSite extends Pick<WorkLocation, 'name' | 'lat' | 'lng' | 'radiusM'> {
   tone: 'good' | 'bad' | 'neutral';
@@ -34,6 +34,12 @@ export function sceneOfDay(day: AttendanceDay): MapScene {
     if (site && sites.get(key)?.tone !== 'bad') sites.set(key, { ...site, tone: withinRadius ? 'good' : 'bad' });
   }
   return { sites: [...sites.values()], positions };
+}
+
+/** A position and its nearest site, or all of the person's sites while there is no position. */
+export function sceneOfCheck({ fix, site, withinRadius }: LocationCheck, assigned: WorkLocation[]): MapScene {
+  if (!fix) return { sites: assigned.map((each) => ({ ...each, tone: 'neutral' })), positions: [] };
+  return { sites: site ? [{ ...site, tone: withinRadius ? 'good' : 'bad' }] : [], positions: [{ ...fix, site }] };
 }
 
 /** A lone position is shown with this much ground around it. */

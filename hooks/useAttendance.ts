@@ -1,19 +1,64 @@
-import { useQuery } from '@tanstack/react-query';
-import type { AttendanceDay, AttendanceToday } from '@/domain/attendance';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useQueuedTaps } from '@/contexts/ClockQueueContext';
+import { useMe } from '@/contexts/MeContext';
+import type { AttendanceDay, AttendanceDays, AttendanceToday } from '@/domain/attendance';
+import { withQueuedTaps } from '@/domain/queuedTaps';
+import { monthOf, type IsoMonth } from '@/domain/time';
 import { api } from '@/services/api';
 import { learnServerTime } from '@/services/serverClock';
 import { useToday } from './useNow';
 
-export function useTodayAttendance(): { today: AttendanceDay | undefined; known: boolean } {
-  const date = useToday();
-  const { data } = useQuery({
+type DaysQuery = UseQueryResult<AttendanceDays>;
+
+function useRecentDaysQuery(): DaysQuery {
+  return useQuery({
     queryKey: ['attendance', 'today'],
-    queryFn: async () => {
+    queryFn: async ({ signal }) => {
       const askedAt = Date.now();
-      const { data } = await api.get<AttendanceToday>('/attendance/today');
-      learnServerTime(data.now, askedAt);
-      return data;
+      const { days, now } = (await api.get<AttendanceToday>('/attendance/today', { signal })).data;
+      learnServerTime(now, askedAt);
+      return { days };
     },
+    refetchOnWindowFocus: 'always',
+    meta: { essential: true },
   });
-  return { today: data?.days.find((day) => day.date === date), known: data !== undefined };
+}
+
+function useWithQueue(older: AttendanceDays | undefined, newer?: AttendanceDays): AttendanceDay[] {
+  const [me, taps, today] = [useMe(), useQueuedTaps(), useToday()];
+  return useMemo(
+    () => withQueuedTaps([...(older?.days ?? []), ...(newer?.days ?? [])], taps, me, today),
+    [older, newer, taps, me, today],
+  );
+}
+
+export interface TodayAttendance {
+  today: AttendanceDay | undefined;
+  /** False until the server has been heard from once. */
+  known: boolean;
+  /** Yesterday and today among them. */
+  days: AttendanceDay[];
+  query: DaysQuery;
+}
+
+/** Today as the person knows it: what the server has, and what still waits on the phone. */
+export function useTodayAttendance(): TodayAttendance {
+  const date = useToday();
+  const query = useRecentDaysQuery();
+  const days = useWithQueue(query.data);
+  return { today: days.find((day) => day.date === date), known: query.data !== undefined, days, query };
+}
+
+/** A month's days, newest first, with what still waits on the phone. */
+export function useMonthAttendance(month: IsoMonth): { days: AttendanceDay[]; query: DaysQuery } {
+  const recent = useRecentDaysQuery();
+  const query = useQuery({
+    queryKey: ['attendance', 'month', month],
+    queryFn: async ({ signal }) => (await api.get<AttendanceDays>('/attendance', { params: { month }, signal })).data,
+    refetchOnMount: 'always',
+  });
+  const [older, newer] = query.dataUpdatedAt < recent.dataUpdatedAt ? [query, recent] : [recent, query];
+  const days = useWithQueue(older.data, newer.data);
+  return { query, days: useMemo(() => days.filter((day) => monthOf(day.date) === month).reverse(), [days, month]) };
 }

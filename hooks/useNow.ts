@@ -13,13 +13,18 @@ function subscribe(listener: () => void): () => void {
   };
 }
 
+/** A value worked out from the time, kept up to date. */
+export function useClockValue<Value extends string | number | boolean | null>(read: () => Value): Value {
+  return useSyncExternalStore(subscribe, read);
+}
+
 /** The start of the present minute by the server's clock, in epoch milliseconds. */
 export function useMinute(): number {
-  return useSyncExternalStore(subscribe, () => Math.floor(serverNow() / MINUTE_MS) * MINUTE_MS);
+  return useClockValue(() => Math.floor(serverNow() / MINUTE_MS) * MINUTE_MS);
 }
 
 /** The company's date. It changes at the company's midnight. */
 export function useToday(): IsoDate {
   const { timezone } = useMe().company;
-  return useSyncExternalStore(subscribe, () => localDate(serverNow(), timezone));
+  return useClockValue(() => localDate(serverNow(), timezone));
 }

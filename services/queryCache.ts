@@ -3,9 +3,9 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { QueryClient, type DehydratedState } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
-  persistQueryClientSave,
   persistQueryClientSubscribe,
   type PersistedClient,
+  type PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
 
 /** Android's store holds 6 MB in all and 2 MB a row, a character can take three bytes, and the queue needs room. */
@@ -18,8 +18,6 @@ type SavedQuery = DehydratedState['queries'][number];
 
 export interface QueryCache {
   client: QueryClient;
-  /** Writes the cache to the phone without waiting for the next throttled write. */
-  save(): Promise<void>;
   /** Empties the cache, in memory and on the phone. */
   erase(): Promise<void>;
 }
@@ -71,14 +69,13 @@ export async function openQueryCache(employeeId: string): Promise<QueryCache> {
     dehydrateOptions: {
       shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && meta?.persist !== false,
     },
-  } satisfies Parameters<typeof persistQueryClientSave>[0] & { maxAge: number };
+  } satisfies PersistQueryClientOptions;
 
   // A cache that cannot be read is dropped and fetched again.
   await persistQueryClientRestore(options).catch(() => undefined);
   const stopSaving = persistQueryClientSubscribe(options);
   return {
     client,
-    save: () => persistQueryClientSave(options),
     async erase() {
       erased = true;
       stopSaving();

@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { NotificationHost } from '@/components/announcements/NotificationHost';
+import { ClockQueueProvider } from '@/contexts/ClockQueueContext';
 import { MeProvider } from '@/contexts/MeContext';
 import { useSession } from '@/contexts/SessionContext';
 
@@ -15,8 +16,10 @@ export default function SignedInLayout(): ReactElement | null {
   return (
     <QueryClientProvider key={account.token} client={account.cache.client}>
       <MeProvider stored={account.me}>
-        <Stack screenOptions={{ headerShown: false }} />
-        <NotificationHost />
+        <ClockQueueProvider account={account}>
+          <Stack screenOptions={{ headerShown: false }} />
+          <NotificationHost />
+        </ClockQueueProvider>
       </MeProvider>
     </QueryClientProvider>
   );

@@ -1,11 +1,12 @@
+import { router } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { useSession } from '@/contexts/SessionContext';
+import { ENTER_EMAIL } from '@/hooks/usePasswordReset';
 import { useSubmit } from '@/hooks/useSubmit';
-import { router } from 'expo-router';
-import { EmailField, ENTER_EMAIL, PasswordField } from './fields';
+import { EmailField, PasswordField } from './fields';
 
 export function SignInForm(): ReactElement {
   const { state, signIn } = useSession();
@@ -44,7 +45,7 @@ export function SignInForm(): ReactElement {
         label="Forgot password, or new here?"
         variant="plain"
         compact
-        onPress={() => router.push('/reset-password')}
+        onPress={() => router.navigate({ pathname: '/reset-password', params: { email: email.trim() } })}
       />
     </>
   );

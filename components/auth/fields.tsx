@@ -4,8 +4,6 @@ import { TextField, type TextFieldProps } from '@/components/ui/TextField';
 import { colors } from '@/constants/theme';
 import { MAX_LENGTH } from '@/domain/limits';
 
-export const ENTER_EMAIL = 'Enter your company email.';
-
 export function EmailField(props: Omit<TextFieldProps, 'label'>): ReactElement {
   return (
     <TextField

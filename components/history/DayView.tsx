@@ -9,8 +9,8 @@ import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
 import { radii } from '@/constants/theme';
 import type { AttendanceDay, AttendanceEvent } from '@/domain/attendance';
-import { describeReview } from '@/domain/dayWording';
-import { formatDuration, formatTime } from '@/domain/format';
+import { describeHours, describeReview } from '@/domain/dayWording';
+import { formatTime } from '@/domain/format';
 import { sceneOfDay } from '@/domain/mapLayout';
 import type { Instant } from '@/domain/time';
 import { ChipRow, dayChips } from './chips';
@@ -42,7 +42,7 @@ export function DayView({ day, actionsFor }: Props): ReactElement {
           figures={[
             { label: 'In', value: time(day.clockIn) },
             { label: 'Out', value: time(day.clockOut) },
-            { label: day.incomplete ? 'Known hours' : 'Worked', value: formatDuration(day.workedMinutes) },
+            { label: 'Worked', value: describeHours(day) || '–' },
           ]}
         />
         <ChipRow chips={dayChips(day)} />

@@ -1,23 +1,77 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LatestAnnouncements } from '@/components/announcements/LatestAnnouncements';
+import { LocationBanner } from '@/components/clock/LocationBanner';
+import { SyncNotices } from '@/components/clock/SyncNotices';
+import { HomeHeader } from '@/components/home/HomeHeader';
+import { TodayCard } from '@/components/home/TodayCard';
 import { RequestTiles } from '@/components/requests/RequestTiles';
 import { TeamFlagsTile } from '@/components/team/TeamFlagsTile';
-import { Screen, ScreenScroll } from '@/components/ui/Screen';
-import { useMe } from '@/contexts/MeContext';
+import { HomeTile } from '@/components/ui/HomeTile';
+import { LastUpdated } from '@/components/ui/QueryStatus';
+import { colors, radii, spacing } from '@/constants/theme';
+import { useClockQueue } from '@/contexts/ClockQueueContext';
 import { useTodayAttendance } from '@/hooks/useAttendance';
+import { useLocationAccess } from '@/hooks/useLocationAccess';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { blocksClocking } from '@/services/position';
 
 export default function HomeScreen(): ReactElement {
-  useTodayAttendance();
+  const attendance = useTodayAttendance();
+  const access = useLocationAccess();
+  const client = useQueryClient();
+  const { send } = useClockQueue();
+  const pull = usePullToRefresh(() => {
+    send();
+    return client.refetchQueries({ type: 'active' });
+  });
   return (
-    <Screen title={useMe().employee.fullName}>
-      <ScreenScroll>
-        <View style={{ flexDirection: 'row' }}>
-          <RequestTiles />
-          <TeamFlagsTile />
+    <View style={[styles.screen, { paddingTop: useSafeAreaInsets().top }]}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        refreshControl={<RefreshControl {...pull} tintColor={colors.onBrand} />}
+      >
+        <HomeHeader>
+          <TodayCard attendance={attendance} disabled={blocksClocking(access)} />
+        </HomeHeader>
+        <View style={styles.panel}>
+          <LocationBanner access={access} />
+          <SyncNotices />
+          <LastUpdated query={attendance.query} />
+          <View style={styles.tiles}>
+            <HomeTile icon="calendar-outline" label="History" onPress={() => router.navigate('/history')} />
+            <RequestTiles />
+            <TeamFlagsTile />
+          </View>
+          <LatestAnnouncements />
         </View>
-        <LatestAnnouncements />
-      </ScreenScroll>
-    </Screen>
+      </ScrollView>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.brand },
+  content: { flexGrow: 1 },
+  panel: {
+    flexGrow: 1,
+    marginTop: -radii.panel,
+    padding: spacing.gutter,
+    paddingTop: 24,
+    gap: spacing.gap,
+    borderTopLeftRadius: radii.panel,
+    borderTopRightRadius: radii.panel,
+    backgroundColor: colors.card,
+  },
+  tiles: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.gap,
+    marginHorizontal: -10,
+    marginBottom: spacing.gap,
+  },
+});

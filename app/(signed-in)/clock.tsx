@@ -1,0 +1,36 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ClockCard, verdictOf } from '@/components/clock/ClockCard';
+import { SiteMap } from '@/components/map/SiteMap';
+import { Screen } from '@/components/ui/Screen';
+import { useMe } from '@/contexts/MeContext';
+import { sceneOfCheck } from '@/domain/mapLayout';
+import { useClockConfirm } from '@/hooks/useClockConfirm';
+
+const CARD_MARGIN = 16;
+
+export default function ClockScreen(): ReactElement {
+  const kind = useLocalSearchParams().kind === 'out' ? 'out' : 'in';
+  const confirm = useClockConfirm(kind, () => router.dismissTo('/'));
+  const { locations } = useMe();
+  const bottom = useSafeAreaInsets().bottom + CARD_MARGIN;
+  const [cardHeight, setCardHeight] = useState(0);
+  return (
+    <Screen title={kind === 'in' ? 'Clock In' : 'Clock Out'} back>
+      <View style={[styles.stage, { paddingBottom: bottom }]}>
+        <SiteMap
+          {...sceneOfCheck(confirm.check, locations)}
+          description={`Map: ${verdictOf(confirm).label}`}
+          coveredBottom={cardHeight + bottom}
+        />
+        <ClockCard confirm={confirm} onLayout={(event) => setCardHeight(event.nativeEvent.layout.height)} />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, justifyContent: 'flex-end', padding: CARD_MARGIN },
+});

@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { SyncNotices } from '@/components/clock/SyncNotices';
+import { DayCard } from '@/components/history/DayCard';
+import { MonthSwitch } from '@/components/history/MonthSwitch';
+import { MonthTotals } from '@/components/history/MonthTotals';
+import { QueryList } from '@/components/ui/QueryList';
+import { Screen } from '@/components/ui/Screen';
+import { monthOf, type IsoMonth } from '@/domain/time';
+import { useMonthAttendance } from '@/hooks/useAttendance';
+import { useToday } from '@/hooks/useNow';
+
+export default function HistoryScreen(): ReactElement {
+  const today = useToday();
+  const [chosen, setChosen] = useState<IsoMonth | null>(null);
+  const month = chosen ?? monthOf(today);
+  const { days, query } = useMonthAttendance(month);
+  return (
+    <Screen title="Attendance history" back>
+      <QueryList
+        query={query}
+        // With no network, the days that the phone knows of still show below the retry.
+        items={query.isLoading ? [] : days}
+        keyOf={(day) => day.date}
+        renderItem={(day) => <DayCard day={day} onPress={() => router.navigate(`/history/${day.date}`)} />}
+        header={
+          <>
+            <MonthSwitch month={month} onChange={setChosen} />
+            {query.data && <MonthTotals days={days} />}
+            <SyncNotices />
+          </>
+        }
+        empty={{
+          icon: 'calendar-outline',
+          title: 'Nothing recorded this month',
+          message: 'Each day that you clock in appears here.',
+        }}
+      />
+    </Screen>
+  );
+}

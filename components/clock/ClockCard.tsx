@@ -1,0 +1,113 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Chip, type ChipProps } from '@/components/ui/Chip';
+import { Figures } from '@/components/ui/Figures';
+import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+import { colors, radii, spacing } from '@/constants/theme';
+import { useMe } from '@/contexts/MeContext';
+import { describeAccuracy } from '@/domain/dayWording';
+import { formatDate, formatDistance } from '@/domain/format';
+import { isPoorAccuracy } from '@/domain/geo';
+import { MAX_LENGTH } from '@/domain/limits';
+import { localDate, localTime } from '@/domain/time';
+import type { ClockConfirm } from '@/hooks/useClockConfirm';
+import { blocksClocking } from '@/services/position';
+import { ClockNotices } from './ClockNotices';
+
+export function verdictOf({ position, check: { fix, site, withinRadius } }: ClockConfirm): ChipProps {
+  if (blocksClocking(position.access)) return { label: 'Location off', tone: 'bad', icon: 'alert-circle' };
+  if (position.searchSeconds !== null) return { label: 'Locating', tone: 'info', icon: 'locate-outline' };
+  if (!fix) return { label: 'No position', tone: 'warning', icon: 'help-circle' };
+  if (!site) return { label: 'No work location', tone: 'warning', icon: 'help-circle' };
+  if (!withinRadius) return { label: `Outside ${site.name}`, tone: 'bad', icon: 'alert-circle' };
+  if (isPoorAccuracy(fix.accuracyM)) return { label: `Near ${site.name}`, tone: 'warning', icon: 'help-circle' };
+  return { label: `At ${site.name}`, tone: 'good', icon: 'checkmark-circle' };
+}
+
+export function ClockCard({
+  confirm,
+  onLayout,
+}: { confirm: ClockConfirm } & Pick<ViewProps, 'onLayout'>): ReactElement {
+  const { timezone } = useMe().company;
+  const { kind, minute, note, noteReason, status } = confirm;
+  const { fix, site, distanceM } = confirm.check;
+  return (
+    <View style={styles.card} onLayout={onLayout}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        style={styles.scroll}
+        contentContainerStyle={styles.details}
+      >
+        <View style={styles.top}>
+          <View>
+            <Text size="clock" weight="bold">
+              {localTime(minute, timezone)}
+            </Text>
+            <Text size="secondary" muted>
+              {formatDate(localDate(minute, timezone), 'long')}
+            </Text>
+          </View>
+          <View aria-live="polite" style={styles.verdict}>
+            <Chip {...verdictOf(confirm)} />
+          </View>
+        </View>
+        <Figures
+          figures={[
+            { label: 'Distance', value: distanceM === null ? '–' : formatDistance(distanceM) },
+            { label: 'Radius', value: site ? formatDistance(site.radiusM) : '–' },
+            { label: 'GPS accuracy', value: fix ? describeAccuracy(fix.accuracyM) : '–' },
+          ]}
+        />
+        <ClockNotices {...confirm} />
+      </ScrollView>
+      {/* The note and Submit stay in view, and the details above them give way to the keyboard. */}
+      <View style={styles.form}>
+        <TextField
+          label="Note"
+          hideLabel={!noteReason}
+          required={noteReason !== null}
+          placeholder={noteReason ? undefined : 'Note (optional)'}
+          hint={noteReason}
+          error={status === 'noteMissing' && !note.trim() ? noteReason : null}
+          value={note}
+          onChangeText={confirm.setNote}
+          maxLength={MAX_LENGTH.note}
+          returnKeyType="done"
+        />
+        <Button
+          label="Submit"
+          icon={kind === 'in' ? 'log-in-outline' : 'log-out-outline'}
+          variant={kind === 'in' ? 'good' : 'danger'}
+          disabled={!confirm.canSubmit}
+          busy={status === 'saving'}
+          onPress={confirm.submit}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexShrink: 1,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.card,
+    boxShadow: `0 4px 14px ${colors.shadow}`,
+  },
+  scroll: { flexGrow: 0 },
+  details: { padding: 16, paddingBottom: 0, gap: spacing.gap },
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: 8,
+    paddingBottom: spacing.gap,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.hairline,
+  },
+  verdict: { maxWidth: '100%', paddingTop: 6 },
+  form: { padding: 16, paddingTop: spacing.gap, gap: spacing.gap },
+});

@@ -1,0 +1,27 @@
+import type { Fix } from '@/domain/geo';
+
+export type LocationAccess =
+  | 'unasked'
+  | 'granted'
+  /** Granted, but the phone gives only a rough position. */
+  | 'approximate'
+  /** Refused, and the system would still show its question again. */
+  | 'declined'
+  | 'denied'
+  | 'servicesOff';
+
+export interface Reading {
+  fix: Fix;
+  mocked: boolean;
+}
+
+/** The location hardware, on a phone or in a browser. */
+export interface Gps {
+  checkAccess(): Promise<LocationAccess>;
+  /** Shows the system's question. */
+  askAccess(): Promise<void>;
+  /** Reports fresh fixes until the returned function is called. */
+  watch(onReading: (reading: Reading) => void): () => void;
+  /** Null where no app can open them. */
+  openSettings: ((access: LocationAccess) => Promise<void>) | null;
+}
