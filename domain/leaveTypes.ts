@@ -1,3 +1,5 @@
+import { plural } from './format';
+
 export interface LeaveType {
   id: string;
   companyId: string;
@@ -30,4 +32,11 @@ export function balanceIn(
 ): Pick<LeaveBalance, 'entitled' | 'used'> {
   const recorded = balances.find((balance) => balance.leaveTypeId === type.id && balance.year === year);
   return recorded ?? { entitled: type.annualDays, used: 0 };
+}
+
+export function describeBalance(year: number, type: LeaveType, balances: LeaveBalance[]): string {
+  const { entitled, used } = balanceIn(year, type, balances);
+  return isUnpaid(type)
+    ? `No limit, ${plural(used, 'day')} used`
+    : `${entitled - used} of ${plural(entitled, 'day')} left`;
 }

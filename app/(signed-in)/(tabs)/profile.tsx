@@ -1,13 +1,57 @@
 import type { ReactElement } from 'react';
+import { PhoneRow } from '@/components/profile/PhoneRow';
+import { ProfileHeader } from '@/components/profile/ProfileHeader';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { IconRow } from '@/components/ui/IconRow';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { Text } from '@/components/ui/Text';
+import { useMe } from '@/contexts/MeContext';
+import { formatDate } from '@/domain/format';
+import { yearOf } from '@/domain/leave';
+import { describeBalance } from '@/domain/leaveTypes';
+import { useToday } from '@/hooks/useNow';
+import { useProfile } from '@/hooks/useProfile';
 import { useSignOut } from '@/hooks/useSignOut';
 
 export default function ProfileScreen(): ReactElement {
+  const { employee, manager, locations, leaveTypes, balances } = useMe();
+  const year = yearOf(useToday());
   const signOut = useSignOut();
   return (
     <Screen title="Profile">
-      <ScreenScroll>
+      <ScreenScroll onRefresh={useProfile().refresh}>
+        <ProfileHeader />
+        <Card>
+          <IconRow icon="mail-outline" label="Email" value={employee.email} />
+          <PhoneRow />
+        </Card>
+        <SectionTitle>Employment</SectionTitle>
+        <Card>
+          <IconRow icon="id-card-outline" label="Employee number" value={employee.employeeNo} />
+          <IconRow icon="business-outline" label="Department" value={employee.department || 'None'} />
+          <IconRow icon="briefcase-outline" label="Position" value={employee.position || 'None'} />
+          <IconRow icon="person-outline" label="Manager" value={manager?.fullName ?? 'None'} />
+          <IconRow icon="calendar-outline" label="Join date" value={formatDate(employee.joinDate, 'full')} />
+          <IconRow
+            icon="location-outline"
+            label="Work locations"
+            value={locations.map(({ name }) => name).join('\n') || 'None yet. Ask HR.'}
+          />
+        </Card>
+        <SectionTitle>{`Leave balances for ${year}`}</SectionTitle>
+        <Card>
+          {leaveTypes.length === 0 && <Text muted>HR has not set up leave types yet.</Text>}
+          {leaveTypes.map((type) => (
+            <IconRow
+              key={type.id}
+              icon="pie-chart-outline"
+              label={type.name}
+              value={describeBalance(year, type, balances)}
+            />
+          ))}
+        </Card>
         <Button label="Sign out" icon="log-out-outline" variant="dangerTint" onPress={signOut} />
       </ScreenScroll>
     </Screen>

@@ -50,7 +50,7 @@ export async function storeFile<Result>(
   const { filetypeinfo } = await import('magic-bytes.js');
   const type = filetypeinfo(bytes.subarray(0, SIGNATURE_BYTES)).find(({ mime = '' }) => rule.mimes.includes(mime));
   if (!type?.mime) throw invalid({ [field]: rule.refusal });
-  const file = { storagePath: `${randomUUID()}.${type.extension}`, mime: type.mime };
+  const file = { storagePath: `${randomUUID()}.${type.typename}`, mime: type.mime };
   await writeDurably(context.settings.uploadsDir, file.storagePath, bytes);
   try {
     return await context.store.write((tx) => record(tx, file));

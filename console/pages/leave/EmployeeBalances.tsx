@@ -69,7 +69,7 @@ export function EmployeeBalances({ employeeId }: { employeeId: string }): ReactE
   return (
     <Card
       title="Leave balances"
-      icon="sunny-outline"
+      icon="airplane-outline"
       actions={
         <Segmented label="Year" options={years} value={String(year)} onChange={(value) => setYear(Number(value))} />
       }
@@ -82,7 +82,7 @@ export function EmployeeBalances({ employeeId }: { employeeId: string }): ReactE
             rows={leaveTypes.map((type) => ({ type, year, ...balanceIn(year, type, balances) }))}
             rowKey={({ type }) => type.id}
             empty={{
-              icon: 'sunny-outline',
+              icon: 'airplane-outline',
               title: 'No leave types yet',
               text: 'Each leave type gives everyone a balance.',
               action: <LinkButton to="/leave-types">Set up leave types</LinkButton>,

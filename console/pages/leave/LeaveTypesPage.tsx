@@ -87,7 +87,7 @@ export function LeaveTypesPage(): ReactElement {
         columns={columns}
         rowKey={(type) => type.id}
         empty={{
-          icon: 'sunny-outline',
+          icon: 'airplane-outline',
           title: 'No leave types yet',
           text: 'Add one so that employees can ask for leave.',
         }}

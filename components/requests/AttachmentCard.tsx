@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Banner } from '@/components/ui/Banner';
+import { Card } from '@/components/ui/Card';
+import { IconRow } from '@/components/ui/IconRow';
+import { colors, radii } from '@/constants/theme';
+import type { Attachment } from '@/domain/requests';
+import { formatFileSize } from '@/domain/requestText';
+import { useSubmit } from '@/hooks/useSubmit';
+import { deviceFiles } from '@/services/files/deviceFiles';
+import { PrivateImage } from './PrivateImage';
+
+export function AttachmentCard({ attachment }: { attachment: Attachment }): ReactElement {
+  const { id, name, mime, sizeBytes } = attachment;
+  const { busy, message, submit } = useSubmit();
+  const path = `/attachments/${id}`;
+  const isImage = mime.startsWith('image/');
+  return (
+    <Card>
+      <IconRow
+        icon={isImage ? 'image-outline' : 'document-text-outline'}
+        label={formatFileSize(sizeBytes)}
+        value={name}
+        trailing={busy && <ActivityIndicator aria-label="Opening" color={colors.brand} />}
+        onPress={() => submit({}, () => deviceFiles.open(path, attachment))}
+      />
+      {isImage && <PrivateImage path={path} accessibilityLabel={name} contentFit="contain" style={styles.preview} />}
+      {message && <Banner tone="bad" message={message} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ preview: { height: 280, borderRadius: radii.chip, backgroundColor: colors.page } });

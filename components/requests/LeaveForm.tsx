@@ -1,0 +1,138 @@
+import type { ReactElement } from 'react';
+import { CheckField } from '@/components/fields/CheckField';
+import { DateTimeField } from '@/components/fields/DateTimeField';
+import { FieldPair } from '@/components/fields/FieldPair';
+import { SelectField } from '@/components/fields/SelectField';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconRow } from '@/components/ui/IconRow';
+import { goBack } from '@/components/ui/Screen';
+import { useMe } from '@/contexts/MeContext';
+import { plural } from '@/domain/format';
+import { leaveDateErrors, yearOf, type YearCharge } from '@/domain/leave';
+import { describeBalance, type LeaveType } from '@/domain/leaveTypes';
+import { ATTACHMENT_MESSAGES } from '@/domain/requestRules';
+import type { EmployeeRequest, LeaveInput } from '@/domain/requests';
+import { useLeavePreview } from '@/hooks/useLeavePreview';
+import { useToday } from '@/hooks/useNow';
+import { useRequestForm } from '@/hooks/useRequestForm';
+import { AttachmentField } from './AttachmentField';
+import { FormButtons, ReasonField } from './formParts';
+
+function describeCharge({ days, available }: YearCharge): string {
+  if (available === null) return 'Unpaid, no limit';
+  return `${plural(available, 'day')} left${days <= available ? `, ${available - days} after this` : ''}`;
+}
+
+export function LeaveForm({ draft }: { draft?: EmployeeRequest & LeaveInput }): ReactElement {
+  const me = useMe();
+  const thisYear = yearOf(useToday());
+  const typeOf = (id: string): LeaveType | undefined => me.leaveTypes.find((type) => type.id === id);
+  const form = useRequestForm<LeaveInput>({
+    draft,
+    initial: {
+      kind: 'leave',
+      leaveTypeId: draft?.leaveTypeId ?? me.leaveTypes[0]?.id ?? '',
+      startDate: draft?.startDate ?? '',
+      endDate: draft?.endDate ?? '',
+      startHalf: draft?.startHalf ?? false,
+      endHalf: draft?.endHalf ?? false,
+      reason: draft?.reason ?? '',
+    },
+    check: (leave) => (leave.startDate && leave.endDate ? leaveDateErrors(leave, me) : {}),
+    needsFile: (leave) => (typeOf(leave.leaveTypeId)?.requiresAttachment ? ATTACHMENT_MESSAGES.leave : null),
+    onSaved: goBack,
+  });
+  const { values, set } = form;
+  const { startDate, endDate, startHalf, endHalf } = values;
+  const { days, charges, warnings } = useLeavePreview(values);
+  const errors = { ...(!form.saving && warnings), ...form.errors };
+  const type = typeOf(values.leaveTypeId);
+
+  /** One date has one half day, so two that meet on it become one. */
+  function setDates(start: string, end: string): void {
+    set({ startDate: start, endDate: end, ...(start === end && { startHalf: startHalf || endHalf, endHalf: false }) });
+  }
+
+  if (me.leaveTypes.length === 0) {
+    return <EmptyState icon="airplane-outline" title="No leave types yet" message="Ask HR to set them up." />;
+  }
+  return (
+    <>
+      <SelectField
+        label="Leave type"
+        required
+        options={me.leaveTypes.map(({ id, name }) => ({ value: id, label: name }))}
+        value={values.leaveTypeId}
+        onChange={(leaveTypeId) => set({ leaveTypeId })}
+        error={errors.leaveTypeId}
+      />
+      <FieldPair>
+        <DateTimeField
+          mode="date"
+          label="Start date"
+          required
+          value={startDate}
+          onChange={(date) => setDates(date, endDate === startDate || endDate < date ? date : endDate)}
+          error={errors.startDate}
+        />
+        <DateTimeField
+          mode="date"
+          label="End date"
+          required
+          value={endDate}
+          onChange={(date) => setDates(startDate, date)}
+          error={errors.endDate}
+        />
+      </FieldPair>
+      {startDate === endDate ? (
+        <CheckField
+          label="Half day"
+          value={startHalf || endHalf}
+          onChange={(half) => set({ startHalf: half, endHalf: false })}
+          error={errors.startHalf ?? errors.endHalf}
+        />
+      ) : (
+        <FieldPair>
+          <CheckField
+            label="Half first day"
+            value={startHalf}
+            onChange={(half) => set({ startHalf: half })}
+            error={errors.startHalf}
+          />
+          <CheckField
+            label="Half last day"
+            value={endHalf}
+            onChange={(half) => set({ endHalf: half })}
+            error={errors.endHalf}
+          />
+        </FieldPair>
+      )}
+      <Card>
+        <IconRow
+          icon="calendar-outline"
+          label="Working days"
+          value={days === null ? 'Choose your dates' : plural(days, 'day')}
+        />
+        {charges.map((charge) => (
+          <IconRow
+            key={charge.year}
+            icon="pie-chart-outline"
+            label={`Balance for ${charge.year}`}
+            value={describeCharge(charge)}
+          />
+        ))}
+        {type && charges.length === 0 && (
+          <IconRow
+            icon="pie-chart-outline"
+            label={`Balance for ${thisYear}`}
+            value={describeBalance(thisYear, type, me.balances)}
+          />
+        )}
+      </Card>
+      <ReasonField value={values.reason} onChangeText={(reason) => set({ reason })} error={errors.reason} />
+      {form.takesFiles && <AttachmentField label="Attachments" form={form} />}
+      <FormButtons form={form} offersDraft={!!draft} />
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { DateTimeField } from '@/components/fields/DateTimeField';
+import { FieldPair } from '@/components/fields/FieldPair';
+import { SelectField } from '@/components/fields/SelectField';
+import { goBack } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+import { useMe } from '@/contexts/MeContext';
+import { ATTACHMENT_MESSAGES, reimbursementErrors } from '@/domain/requestRules';
+import { CATEGORIES, type Category, type EmployeeRequest, type ReimbursementInput } from '@/domain/requests';
+import { useToday } from '@/hooks/useNow';
+import { useRequestForm } from '@/hooks/useRequestForm';
+import { AttachmentField } from './AttachmentField';
+import { FormButtons, ReasonField } from './formParts';
+
+const CATEGORY_OPTIONS = Object.entries(CATEGORIES).map(([value, label]) => ({ value: value as Category, label }));
+
+export function ReimbursementForm({ draft }: { draft?: EmployeeRequest & ReimbursementInput }): ReactElement {
+  const { currency } = useMe().company;
+  const today = useToday();
+  const { expenseDate = today, amount = '', description = '' } = draft ?? {};
+  const form = useRequestForm<ReimbursementInput>({
+    draft,
+    initial: { kind: 'reimbursement', category: draft?.category ?? '', expenseDate, amount, description },
+    check: (input) => reimbursementErrors(input, today),
+    needsFile: () => ATTACHMENT_MESSAGES.reimbursement,
+    onSaved: goBack,
+  });
+  const { values, set, errors } = form;
+  return (
+    <>
+      <SelectField
+        label="Category"
+        required
+        options={CATEGORY_OPTIONS}
+        value={values.category}
+        onChange={(category) => set({ category })}
+        error={errors.category}
+      />
+      <FieldPair>
+        <DateTimeField
+          mode="date"
+          label="Expense date"
+          required
+          value={values.expenseDate}
+          onChange={(value) => set({ expenseDate: value })}
+          error={errors.expenseDate}
+        />
+        <TextField
+          label="Amount"
+          required
+          inputMode="decimal"
+          placeholder="0.00"
+          trailing={<Text muted>{currency}</Text>}
+          value={values.amount}
+          onChangeText={(value) => set({ amount: value })}
+          // Half an amount, such as "0.", is not a mistake yet.
+          error={form.tried ? errors.amount : null}
+        />
+      </FieldPair>
+      <ReasonField
+        label="Description"
+        value={values.description}
+        onChangeText={(value) => set({ description: value })}
+        error={errors.description}
+      />
+      <AttachmentField label="Receipts" form={form} />
+      <FormButtons form={form} offersDraft />
+    </>
+  );
+}

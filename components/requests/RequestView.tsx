@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { IconRow } from '@/components/ui/IconRow';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { Text } from '@/components/ui/Text';
+import type { ShownRequest } from '@/domain/requests';
+import { describeTeamLeave, factsOf, NO_TEAM_LEAVE } from '@/domain/requestText';
+import { AttachmentCard } from './AttachmentCard';
+import { RequestButtons } from './RequestButtons';
+import { RequestHeading } from './RequestCard';
+import { Timeline } from './Timeline';
+
+export function RequestView({ request }: { request: ShownRequest }): ReactElement {
+  const { attachments, teamLeave } = request;
+  return (
+    <>
+      <Card>
+        <RequestHeading request={request} />
+        {Object.entries(factsOf(request)).map(([label, value]) => (
+          <View key={label}>
+            <Text size="smallest" muted>
+              {label}
+            </Text>
+            <Text selectable>{value}</Text>
+          </View>
+        ))}
+      </Card>
+      {attachments.length > 0 && <SectionTitle>Attachments</SectionTitle>}
+      {attachments.map((attachment) => (
+        <AttachmentCard key={attachment.id} attachment={attachment} />
+      ))}
+      {teamLeave && (
+        <>
+          <SectionTitle>Team’s overlapping leave</SectionTitle>
+          <Card>
+            {teamLeave.length === 0 && <Text muted>{NO_TEAM_LEAVE}</Text>}
+            {teamLeave.map((leave) => (
+              <IconRow key={leave.id} icon="person-outline" value={describeTeamLeave(leave)} />
+            ))}
+          </Card>
+        </>
+      )}
+      <SectionTitle>Status</SectionTitle>
+      <Timeline request={request} />
+      <RequestButtons request={request} />
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { api } from '../api';
+import { TRANSFER_TIMEOUT_MS, type DeviceFiles } from './types';
+
+export const deviceFiles: DeviceFiles = {
+  sizeOf: async (uri) => new File(uri).size,
+
+  // React Native streams a part from its `uri`, which the DOM's types do not know.
+  addToForm: async (form, field, { uri, name, mime }) =>
+    form.append(field, { uri, name, type: mime } as unknown as Blob),
+
+  async open(path, { name, mime }) {
+    const { data } = await api.get<ArrayBuffer>(path, { responseType: 'arraybuffer', timeout: TRANSFER_TIMEOUT_MS });
+    // Only the last one is kept, so that other people's receipts do not gather on a manager's phone.
+    const folder = new Directory(Paths.cache, 'opened');
+    if (folder.exists) folder.delete();
+    folder.create();
+    const file = new File(folder, name);
+    file.create();
+    file.write(new Uint8Array(data));
+    await shareAsync(file.uri, { mimeType: mime, dialogTitle: name });
+  },
+};
