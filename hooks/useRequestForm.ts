@@ -103,6 +103,9 @@ export function useRequestForm<Input extends RequestInput>(options: Options<Inpu
           setProgress(step);
         },
       });
+      const refreshed = refresh();
+      // The draft may be opened again at once, and must not start from its older copy.
+      if (outcome === 'saved') await refreshed;
       toast(TOASTS[outcome]);
       markSaved();
       if (navigation.isFocused()) onSaved();
@@ -115,8 +118,8 @@ export function useRequestForm<Input extends RequestInput>(options: Options<Inpu
       running.current = false;
       setSaving(null);
       setProgress(null);
+      void refresh();
     }
-    void refresh();
   }
 
   const errors = { ...refusal?.fields, ...problemsFor(tried) };

@@ -29,11 +29,16 @@ function bookedDuring(db: Db, { startDate, endDate }: LeaveDates): LeaveQuery {
 
 /** The team is whoever has the same manager or, for someone with no manager, the same department. */
 export function teamLeave(db: Db, owner: RoutedRequest, dates: LeaveDates): Promise<TeamLeave[]> {
+  const team = db
+    .selectFrom('employees')
+    .select('id')
+    .where('companyId', '=', owner.companyId)
+    .where('id', '!=', owner.employeeId)
+    .where('status', '=', 'active')
+    .where((eb) => (owner.managerId ? eb('managerId', '=', owner.managerId) : eb('department', '=', owner.department)));
   return bookedDuring(db, dates)
-    .where('employees.companyId', '=', owner.companyId)
-    .where('employees.id', '!=', owner.employeeId)
-    .where('employees.status', '=', 'active')
-    .where((eb) => (owner.managerId ? eb('managerId', '=', owner.managerId) : eb('department', '=', owner.department)))
+    .where('requests.companyId', '=', owner.companyId)
+    .where('employeeId', 'in', team)
     .execute();
 }
 
