@@ -176,3 +176,90 @@ dialog {
 .dialog-body {
   padding: 1.5rem;
 }
+/* Every person's table has the same columns, so that the page reads as one list. */
+.person-flags {
+  gap: 0.5rem;
+  margin-top: 0.5rem;
+  h2 a {
+    color: inherit;
+    text-decoration: none;
+  }
+  th:nth-child(-n + 2) {
+    width: 9rem;
+  }
+  th:nth-child(3) {
+    width: 25%;
+  }
+  td:nth-child(-n + 2) {
+    white-space: nowrap;
+  }
+  th:last-child {
+    width: 6rem;
+  }
+}
+.map {
+  display: block;
+  width: 100%;
+  border-radius: var(--radius-card);
+  background: var(--map-ground);
+  font-size: var(--font-smallest);
+  font-weight: 600;
+}
+.detail {
+  display: flex;
+  gap: 0.6rem;
+  > .icon {
+    margin-top: 0.1rem;
+    color: var(--brand-light);
+  }
+}
+.event {
+  display: grid;
+  gap: 0.4rem;
+  & + & {
+    padding-top: 1rem;
+    border-top: 1px solid var(--hairline);
+  }
+}
+
+code {
+  font:
+    600 1rem ui-monospace,
+    monospace;
+  letter-spacing: 0.05em;
+  white-space: nowrap;
+  user-select: all;
+}
+
+@media print {
+  #root:has(~ dialog[open]),
+  .side,
+  .button,
+  .toast,
+  ::backdrop {
+    display: none;
+  }
+  .workspace {
+    display: block;
+  }
+  dialog[open] {
+    position: absolute;
+    inset: 0 0 auto;
+    width: 100%;
+    max-width: none;
+    max-height: none;
+    overflow: visible;
+  }
+  .dialog-title {
+    background: none;
+    h2 {
+      color: var(--brand);
+    }
+  }
+  .table {
+    overflow: visible;
+  }
+  tr {
+    break-inside: avoid;
+  }
+}

@@ -1,3 +1,4 @@
+export { ArchiveButton } from './ArchiveButton';
 export { Button, LinkButton } from './Button';
 export { ConfirmDialog, Dialog, FormDialog } from './Dialog';
 export { EmployeePicker } from './EmployeePicker';
@@ -9,3 +10,4 @@ export { Icon } from './Icon';
 export { Card, Facts, PageHeader } from './Layout';
 export { PagedTable, Pager, Table, type Column } from './Table';
 export { toast } from './Toasts';
+export { UnsavedGuard } from './UnsavedGuard';

@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import type { AcceptInput, FlaggedDay } from '@/domain/attendance';
+import { flagMark } from '@/domain/dayMarks';
+import { inFlagOrder } from '@/domain/flags';
+import { formatDate, plural } from '@/domain/format';
+import { MAX_LENGTH } from '@/domain/limits';
+import { acceptanceWarning, type PersonDays } from '@/domain/review';
+import { api } from '../../api/client';
+import { useForm, type FieldBinding } from '../../hooks/useForm';
+import { Checkbox, FormDialog, Notice, TextArea, toast } from '../../ui';
+import { Marks } from './Marks';
+
+function Acceptance({ days, note }: { days: FlaggedDay[]; note: FieldBinding<string> }): ReactElement {
+  const warning = acceptanceWarning(days);
+  return (
+    <>
+      <Marks marks={inFlagOrder(days.flatMap((day) => day.awaitingReview)).map(flagMark)} />
+      {warning && <Notice tone="warning">{warning}</Notice>}
+      <TextArea label="Note" hint="Optional. The employee sees it." maxLength={MAX_LENGTH.note} {...note} />
+    </>
+  );
+}
+
+/** With no flag to accept, it only excuses lateness. */
+export function AcceptDialog({ day, onClose }: { day: FlaggedDay; onClose(): void }): ReactElement {
+  const excuseOnly = day.reviewKeys.length === 0;
+  const form = useForm({
+    initial: { note: '', excuseLate: excuseOnly },
+    submit: (values) =>
+      api.post(`/team/${day.employeeId}/days/${day.date}/accept`, {
+        ...values,
+        reviewKeys: day.reviewKeys,
+      } satisfies AcceptInput),
+    success: excuseOnly ? 'Lateness excused' : 'Day accepted',
+    onDone: onClose,
+  });
+  const verb = excuseOnly ? 'Excuse' : 'Accept';
+  return (
+    <FormDialog title={`${verb} ${formatDate(day.date, 'long')}`} form={form} submitLabel={verb} onClose={onClose}>
+      <Acceptance days={[day]} note={form.field('note')} />
+      {day.lateness === 'late' && !excuseOnly && (
+        <Checkbox label="Excuse lateness" hint="Otherwise the day stays late." {...form.field('excuseLate')} />
+      )}
+    </FormDialog>
+  );
+}
+
+export function AcceptAllDialog({ employee, days, onClose }: PersonDays & { onClose(): void }): ReactElement {
+  const form = useForm({
+    initial: { note: '' },
+    submit: ({ note }) =>
+      api.post<{ accepted: number }>(`/team/${employee.id}/accept-all`, {
+        note,
+        reviewKeys: days.flatMap((day) => day.reviewKeys),
+      }),
+    onDone({ data }) {
+      toast(`${plural(data.accepted, 'day')} accepted`);
+      onClose();
+    },
+  });
+  return (
+    <FormDialog
+      title={`Accept ${plural(days.length, 'day')} of ${employee.fullName}`}
+      form={form}
+      submitLabel="Accept all"
+      onClose={onClose}
+    >
+      <Acceptance days={days} note={form.field('note')} />
+      {days.some((day) => day.lateness === 'late') && <small>Late days stay late. Excuse them one by one.</small>}
+    </FormDialog>
+  );
+}

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { Link, useParams, useSearchParams } from 'react-router';
+import type { AttendanceDays, TeamMember } from '@/domain/attendance';
+import { dayMarks } from '@/domain/dayMarks';
+import { describeHours, describeTimes } from '@/domain/dayWording';
+import { formatDate } from '@/domain/format';
+import { everyDayOf } from '@/domain/review';
+import { isIsoDate, monthOf } from '@/domain/time';
+import { useMe, useToday } from '../../hooks/useMe';
+import { useResource } from '../../hooks/useResource';
+import { Chip, Loaded, MonthSwitch, PageHeader, Table } from '../../ui';
+import { Marks } from './Marks';
+
+export function MonthPage(): ReactElement {
+  const { employeeId } = useParams();
+  const [calendar, today] = [useMe(), useToday()];
+  const [address, setAddress] = useSearchParams();
+  const asked = address.get('month');
+  const month = asked && isIsoDate(`${asked}-01`) ? asked : monthOf(today);
+  const query = useResource<AttendanceDays & { employee: TeamMember }>(`/team/${employeeId}/attendance`, { month });
+
+  return (
+    <>
+      <PageHeader
+        title={query.data?.employee.fullName ?? 'Attendance'}
+        description="Open any day to review or correct it."
+        back={{ to: '/days', label: 'Flagged days' }}
+      >
+        <MonthSwitch
+          value={month}
+          max={monthOf(today)}
+          onChange={(next) => setAddress({ month: next }, { replace: true })}
+        />
+      </PageHeader>
+      <Loaded query={query}>
+        {({ days }) => (
+          <Table
+            label="Days"
+            rows={everyDayOf(month, days, calendar, today)}
+            rowKey={({ date }) => date}
+            columns={[
+              { header: 'Day', cell: ({ date }) => <Link to={date}>{formatDate(date, 'short')}</Link> },
+              {
+                header: 'Times',
+                cell: (day) =>
+                  day.events.length > 0 ? (
+                    describeTimes(day)
+                  ) : (
+                    <span className="muted">{day.schedule.isWorkday ? describeTimes(day) : 'Not a workday'}</span>
+                  ),
+              },
+              { header: 'Hours', cell: describeHours },
+              { header: 'Flags', cell: (day) => <Marks marks={dayMarks(day)} /> },
+              { header: 'Review', cell: (day) => day.awaitingReview.length > 0 && <Chip tone="warning">Waiting</Chip> },
+            ]}
+          />
+        )}
+      </Loaded>
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import { useState, type ReactElement } from 'react';
+import { api } from '../api/client';
+import { useAction } from '../hooks/useAction';
+import { Button } from './Button';
+import { ConfirmDialog } from './Dialog';
+
+interface Props {
+  /** The list of the API that the record belongs to. */
+  path: string;
+  record: { id: string; name: string; archived: boolean };
+  /** What archiving changes. */
+  effect: string;
+}
+
+/** Archives a record after asking, or restores it. */
+export function ArchiveButton({ path, record, effect }: Props): ReactElement {
+  const [asking, setAsking] = useState(false);
+  const save = (archived: boolean): Promise<unknown> => api.patch(`${path}/${record.id}`, { archived });
+  const restore = useAction(() => save(false), 'Restored');
+  const verb = record.archived ? 'Restore' : 'Archive';
+  return (
+    <>
+      <Button
+        variant="plain"
+        aria-label={`${verb} ${record.name}`}
+        busy={restore.isPending}
+        onClick={() => (record.archived ? restore.mutate() : setAsking(true))}
+      >
+        {verb}
+      </Button>
+      {asking && (
+        <ConfirmDialog
+          title={`Archive ${record.name}?`}
+          confirmLabel="Archive"
+          danger
+          success="Archived"
+          onConfirm={() => save(true)}
+          onClose={() => setAsking(false)}
+        >
+          <p>{effect}</p>
+        </ConfirmDialog>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,77 @@
+import { PASSWORD, SITE, signIn } from '../tests/support/company';
+import { startServer } from '../tests/support/server';
+import { DESKTOP, openPage, screenshot } from './support/browser';
+import { accessibilityFaults, fill, press } from './support/console';
+
+async function openSetup(options = {}) {
+  const server = await startServer();
+  const page = await openPage({ ...DESKTOP, ...options });
+  await page.goto(server.setupUrl!);
+  return { server, page };
+}
+
+test('set-up names each mistake under its field, keeps what was typed and works only once', async () => {
+  const { server, page } = await openSetup();
+  await press(page, 'Use my position');
+  await page.getByText('This browser does not share your position').waitFor();
+  await fill(page, {
+    'Company name': 'Sample Company',
+    'Your name': 'Sample Administrator',
+    'Your email': 'admin@sample.example',
+    Password: 'short',
+    'Password again': 'shirt',
+    Coordinates: '91, 106.8',
+    'Radius in metres': '20',
+  });
+  await press(page, 'Create company');
+  await page.getByText('The two passwords differ.').waitFor();
+  const invalid = () =>
+    page.locator('[aria-invalid=true]').evaluateAll((inputs) => inputs.map((input: any) => input.name));
+  expect(await invalid()).toEqual(['repeated', 'location.name', 'coordinates', 'location.radiusM']);
+  expect(await accessibilityFaults(page)).toEqual([]);
+
+  await fill(page, {
+    'Password again': 'short',
+    'Location name': SITE.name,
+    Coordinates: '-6.2, 106.8',
+    'Radius in metres': '150',
+  });
+  await page.getByRole('img', { name: 'A circle of 150 m' }).waitFor();
+  await press(page, 'Create company');
+  await page.locator('[name=password][aria-invalid=true]:focus').waitFor();
+  await screenshot(page, 'console-setup');
+
+  await fill(page, { Password: PASSWORD, 'Password again': PASSWORD });
+  await press(page, 'Create company');
+  await page.getByRole('link', { name: 'Open the HR console' }).click();
+  await page.getByRole('link', { name: 'Sample Administrator' }).waitFor();
+  const admin = await signIn(server, 'admin@sample.example');
+  expect((await admin.api.get('/me')).data).toMatchObject({
+    company: { name: 'Sample Company', timezone: 'America/Toronto' },
+    locations: [{ ...SITE, radiusM: 150 }],
+  });
+
+  await page.goto(server.setupUrl!);
+  await page.getByRole('heading', { name: 'This link does not work' }).waitFor();
+});
+
+test('the sample company is put where the person is, and its passwords work', async () => {
+  const geolocation = { latitude: 52.52, longitude: 13.405, accuracy: 20 };
+  const { server, page } = await openSetup({ geolocation, permissions: ['geolocation'] });
+  await press(page, 'Try a sample company');
+  await press(page, 'Use my position');
+  await page.waitForFunction(
+    `[...document.querySelectorAll('input')].some((input) => input.value === '52.52, 13.405')`,
+  );
+  await press(page, 'Create sample company');
+  await page.getByRole('table').waitFor();
+  await screenshot(page, 'console-sample');
+
+  const rows = await page.locator('tbody tr').all();
+  expect(rows.length).toBeGreaterThanOrEqual(3);
+  for (const row of rows) {
+    const [, email, password] = await row.getByRole('cell').allInnerTexts();
+    const person = await signIn(server, email, password);
+    expect((await person.api.get('/me')).data.locations[0]).toMatchObject({ lat: 52.52, lng: 13.405 });
+  }
+});
