@@ -1,5 +1,6 @@
 import type { Page } from './api';
 import type { Employee } from './people';
+import { foldText } from './search';
 import type { Instant } from './time';
 
 export const ANNOUNCEMENTS_PER_PAGE = 20;
@@ -80,4 +81,14 @@ export function previewOf(body: string): string {
 /** An announcement matches a search when it holds each of these. */
 export function searchWords(search: string): string[] {
   return search.split(/\s+/).filter(Boolean);
+}
+
+/** The list's filter and search, for the announcements that a phone already has. */
+export function isShownBy(
+  { title, body, pinned, readAt }: Announcement,
+  filter: AnnouncementFilter,
+  search = '',
+): boolean {
+  if ((filter === 'unread' && readAt) || (filter === 'pinned' && !pinned)) return false;
+  return searchWords(search).every((word) => foldText(`${title}\n${body}`).includes(foldText(word)));
 }

@@ -1,3 +1,5 @@
+import { useAllAnnouncements } from './useAnnouncements';
+
 export function useUnreadCount(): number {
-  return 0;
+  return useAllAnnouncements().data?.pages[0]?.unreadCount ?? 0;
 }

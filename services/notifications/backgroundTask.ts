@@ -1,1 +1,43 @@
-export {};
+import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from 'expo-background-task';
+import { defineTask } from 'expo-task-manager';
+import type { AttendanceToday } from '@/domain/attendance';
+import type { Me } from '@/domain/people';
+import { localDate } from '@/domain/time';
+import { sendMarks } from '../announcements/readMarks';
+import { api, describeFailure } from '../api';
+import { serverNow } from '../serverClock';
+import { restoreSession } from '../session';
+import { raiseNews } from './feed';
+import { areRemindersOn, clearReminders, fetchTimeOff, setReminders } from './reminders';
+
+const TASK = 'check-for-news';
+/** The least that the systems allow. They often wait much longer. */
+const INTERVAL_MINUTES = 15;
+
+/** Leave may have been approved, or a holiday added, since the app was last open. */
+async function renewReminders(): Promise<void> {
+  const calendar = (await api.get<Me>('/me')).data;
+  const timeOff = await fetchTimeOff(localDate(serverNow(), calendar.company.timezone));
+  const { days } = (await api.get<AttendanceToday>('/attendance/today')).data;
+  await setReminders({ calendar, days, timeOff });
+}
+
+defineTask(TASK, async () => {
+  try {
+    const employeeId = (await restoreSession())?.me.employee.id;
+    if (employeeId) {
+      await raiseNews(employeeId);
+      await sendMarks(employeeId);
+      if (await areRemindersOn(employeeId)) await renewReminders();
+    }
+    return BackgroundTaskResult.Success;
+  } catch (error) {
+    // Someone who has left the company may never open the app again.
+    if (describeFailure(error).status === 401) await clearReminders();
+    return BackgroundTaskResult.Failed;
+  }
+});
+
+export const startBackgroundChecks = (): Promise<void> =>
+  registerTaskAsync(TASK, { minimumInterval: INTERVAL_MINUTES });
+export const stopBackgroundChecks = (): Promise<void> => unregisterTaskAsync(TASK);

@@ -1,0 +1,161 @@
+import type { Page } from 'playwright-core';
+import { amend, announce, listOf, titlesOf } from '../tests/support/announcements';
+import { addCompany, jakarta, ok, type Person, type TestCompany } from '../tests/support/company';
+import { startServer, type TestServer } from '../tests/support/server';
+import { button, openApp, see } from './support/app';
+import { screenshot } from './support/browser';
+import { accessibilityFaults } from './support/console';
+
+let server: TestServer;
+let company: TestCompany;
+let employee: Person;
+
+beforeAll(async () => {
+  server = await startServer({ time: jakarta('2027-01-11 08:10') });
+});
+beforeEach(async () => {
+  company = await addCompany(server);
+  employee = await company.addPerson();
+});
+
+const tab = (page: Page, name: string | RegExp) => page.getByRole('tab', { name, exact: true });
+const badge = (page: Page, count: number) =>
+  tab(page, count ? `Announcements, ${count} unread` : 'Announcements').waitFor();
+const fontOf = (page: Page, text: string) =>
+  page
+    .getByRole('button')
+    .getByText(text, { exact: true })
+    .evaluate((element) => getComputedStyle(element).fontFamily);
+const cards = (page: Page) => page.getByRole('button', { name: /[,·] (Today|\w{3} \d|\d+ \w{3})/ });
+const expectCards = async (page: Page, titles: string[]) => {
+  await cards(page).nth(titles.length).waitFor({ state: 'detached' });
+  for (const [i, title] of titles.entries()) await cards(page).nth(i).getByText(title, { exact: true }).waitFor();
+};
+
+async function openListening(path = '/', options = {}) {
+  const page = await openApp(server, employee, { path, ...options });
+  await page.waitForFunction((key) => localStorage.getItem(key) !== null, `feed-cursor:${employee.id}`);
+  return page;
+}
+
+test('a fresh account sees the empty message; an announcement then arrives unread, and opening it marks it read', async () => {
+  const page = await openListening();
+  await see(page, 'No announcements yet');
+  await announce(company, 'Warehouse closed on Friday');
+  await see(page, 'New announcement: Warehouse closed on Friday');
+  await badge(page, 1);
+  await button(page, /^Unread: Warehouse closed on Friday,/).waitFor();
+
+  await tab(page, /^Announcements/).click();
+  await see(page, 'Unread (1)');
+  const unreadFont = await fontOf(page, 'Warehouse closed on Friday');
+  await button(page, /^Unread: Warehouse closed on Friday,/).click();
+  await see(page, 'Published 11 Jan 2027, 08:10');
+  await page.goBack();
+  await badge(page, 0);
+  await button(page, /^Warehouse closed on Friday,/).waitFor();
+  expect(unreadFont).toMatch(/bold/i);
+  expect(await fontOf(page, 'Warehouse closed on Friday')).not.toMatch(/bold/i);
+  await page.reload();
+  await button(page, /^Warehouse closed on Friday,/).waitFor();
+  expect((await listOf(employee)).unreadCount).toBe(0);
+});
+
+test('Home shows the latest two; the list filters, searches and marks all read', async () => {
+  const earlier = [
+    await announce(company, 'Thank you for a good year', {
+      body: 'A short look back at what we built together.',
+      publishedAt: jakarta('2026-12-23 15:00'),
+    }),
+    await announce(company, 'Holiday calendar for 2027', {
+      body: 'The office is closed on the following days.',
+      pinned: true,
+      publishedAt: jakarta('2027-01-04 09:00'),
+    }),
+  ];
+  for (const { id } of earlier) await ok(employee.api.post(`/announcements/${id}/read`));
+  await announce(company, 'New parking permits', {
+    body: 'Collect yours from reception before Friday.',
+    publishedAt: jakarta('2027-01-08 11:00'),
+  });
+  await announce(company, 'Warehouse closed on Friday', {
+    body: 'Stock-taking runs all day, so please use the side entrance.',
+  });
+  const page = await openListening();
+  await expectCards(page, ['Warehouse closed on Friday', 'New parking permits']);
+
+  await tab(page, 'Announcements, 2 unread').click();
+  await see(page, 'Thank you for a good year');
+  await screenshot(page, 'announcements');
+  expect(await accessibilityFaults(page)).toEqual([]);
+  await tab(page, 'Pinned').click();
+  await expectCards(page, ['Holiday calendar for 2027']);
+  await tab(page, 'Unread (2)').click();
+  await expectCards(page, ['Warehouse closed on Friday', 'New parking permits']);
+  await page.getByLabel('Search announcements').fill('RECEPTION');
+  await expectCards(page, ['New parking permits']);
+  await button(page, 'Clear search').click();
+  await button(page, 'Mark all read').click();
+  await see(page, 'You are all caught up');
+  await badge(page, 0);
+});
+
+test('scrolling loads older announcements, and search reaches those that are not loaded', async () => {
+  for (let i = 1; i <= 70; i++)
+    await announce(company, `Notice ${i}`, { body: i === 1 ? 'The oldest.' : 'Sample text.' });
+  const page = await openListening('/announcements');
+  await page.getByLabel('Search announcements').fill('oldest');
+  await expectCards(page, ['Notice 1']);
+  await button(page, 'Clear search').click();
+  await see(page, 'Notice 70');
+  await page.mouse.move(200, 500);
+  while (!(await button(page, /Notice 1,/).isVisible())) await page.mouse.wheel(0, 600);
+  await button(page, /Notice 1,/).click();
+  await see(page, 'The oldest.');
+  await page.goBack();
+  await badge(page, 69);
+});
+
+test('markup shows as text and only web addresses become links, on a small phone too', async () => {
+  const title = '<img src=x onerror=alert(1)> A title that is long enough to need several lines';
+  const body = `<b>Bold?</b> javascript:alert(1)\n\nSee https://sample.example/${'rules'.repeat(12)}?a=1.`;
+  await announce(company, title, { body, pinned: true });
+  const page = await openListening('/announcements', { viewport: { width: 320, height: 568 } });
+  await see(page, title);
+  await screenshot(page, 'announcements-small');
+  await cards(page).click();
+  await page.getByRole('heading', { name: title }).waitFor();
+  expect(await page.getByRole('link').locator('..').innerText()).toBe(body);
+  expect(await page.getByRole('link').getAttribute('href')).toBe(`https://sample.example/${'rules'.repeat(12)}?a=1`);
+  await screenshot(page, 'announcement-small');
+  expect(await accessibilityFaults(page)).toEqual([]);
+});
+
+test('an edit and a withdrawal reach the open announcement', async () => {
+  const { id } = await announce(company, 'Closed on Fryday');
+  const page = await openListening(`/announcements/${id}`);
+  await see(page, 'Closed on Fryday');
+  await amend(company, id, { title: 'Closed on Friday' });
+  await see(page, 'Closed on Friday');
+  await amend(company, id, { archived: true });
+  await see(page, 'This announcement is no longer available');
+  await button(page, 'Go back').click();
+  await see(page, 'No announcements yet');
+});
+
+test('offline, the list still filters, and marking all read spares what is published meanwhile', async () => {
+  await announce(company, 'Parking');
+  await announce(company, 'Canteen', { pinned: true });
+  const page = await openListening('/announcements');
+  await badge(page, 2);
+  await page.context().setOffline(true);
+  await see(page, /^Last updated 08:1\d$/);
+  await tab(page, 'Pinned').click();
+  await expectCards(page, ['Canteen']);
+  await button(page, 'Mark all read').click();
+  await badge(page, 0);
+  await announce(company, 'Published meanwhile');
+  await page.context().setOffline(false);
+  await badge(page, 1);
+  expect(titlesOf(await listOf(employee, { filter: 'unread' }))).toEqual(['Published meanwhile']);
+});

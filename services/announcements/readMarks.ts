@@ -1,0 +1,52 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Mutex } from 'async-mutex';
+import { api, describeFailure } from '../api';
+
+/** One announcement was read, or all up to a position. */
+export type ReadMark = { id: string } | { upTo: number };
+
+const keyOf = (employeeId: string): string => `read-marks:${employeeId}`;
+const storageLock = new Mutex();
+const sendingLock = new Mutex();
+
+async function load(employeeId: string): Promise<ReadMark[]> {
+  return JSON.parse((await AsyncStorage.getItem(keyOf(employeeId))) ?? '[]') as ReadMark[];
+}
+
+function change(employeeId: string, edit: (marks: ReadMark[]) => ReadMark[]): Promise<void> {
+  return storageLock.runExclusive(async () =>
+    AsyncStorage.setItem(keyOf(employeeId), JSON.stringify(edit(await load(employeeId)))),
+  );
+}
+
+/** The marks that the server has yet to hear of, oldest first. */
+export function unsentMarks(employeeId: string): Promise<ReadMark[]> {
+  return storageLock.runExclusive(() => load(employeeId));
+}
+
+export function saveMark(employeeId: string, mark: ReadMark): Promise<void> {
+  return change(employeeId, (marks) => [...marks, mark]);
+}
+
+async function send(mark: ReadMark, authorization: string): Promise<void> {
+  const config = { headers: { Authorization: authorization } };
+  try {
+    if ('id' in mark) await api.post(`/announcements/${mark.id}/read`, undefined, config);
+    else await api.post('/announcements/read-all', mark, config);
+  } catch (error) {
+    // An announcement that was withdrawn meanwhile needs no mark.
+    if (describeFailure(error).status !== 404) throw error;
+  }
+}
+
+/** Resolves once the server has every mark, so that a list fetched afterwards agrees with the phone. */
+export function sendMarks(employeeId: string): Promise<void> {
+  // Someone else may sign in before the last one is sent.
+  const authorization = String(api.defaults.headers.common.Authorization);
+  return sendingLock.runExclusive(async () => {
+    for (const mark of await unsentMarks(employeeId)) {
+      await send(mark, authorization);
+      await change(employeeId, (marks) => marks.filter((other) => JSON.stringify(other) !== JSON.stringify(mark)));
+    }
+  });
+}

@@ -1,0 +1,67 @@
+import type { AttendanceEvent, ClockKind } from '@/domain/attendance';
+import type { Calendar } from '@/domain/company';
+import { emptyDay } from '@/domain/day';
+import { planReminders, type ReminderFacts } from '@/domain/reminders';
+
+const calendar: Calendar = {
+  company: {
+    id: 'c',
+    name: 'Sample Company',
+    timezone: 'Europe/London',
+    currency: 'GBP',
+    workdays: [1, 2, 3, 4, 5],
+    workStart: '09:00',
+    graceMinutes: 10,
+    flagBrowser: true,
+  },
+  holidays: [],
+};
+
+const day = (date: string, ...events: [ClockKind, string][]) => ({
+  ...emptyDay(date, calendar),
+  events: events.map(([kind, time]) => ({ kind, occurredAt: `${date}T${time}:00.000Z` }) as AttendanceEvent),
+});
+
+/** The next reminders, with times in UTC, which is London's time in winter. */
+const plan = (now: string, facts: Partial<ReminderFacts> = {}, count = 2) =>
+  planReminders({ calendar, days: [], timeOff: {}, ...facts }, Date.parse(`${now}Z`))
+    .slice(0, count)
+    .map(({ kind, at }) => `${kind} ${new Date(at).toISOString().slice(5, 16)}`);
+
+test('a reminder comes ten minutes before each workday, and none in the past or at the weekend', () => {
+  expect(plan('2027-01-15T08:00')).toEqual(['in 01-15T08:50', 'in 01-18T08:50']);
+  expect(plan('2027-01-15T08:55')).toEqual(['in 01-18T08:50', 'in 01-19T08:50']);
+});
+
+test("reminders follow the company's clock into summer time", () => {
+  expect(plan('2027-03-26T08:00')).toEqual(['in 03-26T08:50', 'in 03-29T07:50']);
+});
+
+test('clocking in swaps the reminder for one nine hours after the first In, until the person is out', () => {
+  const remindersAfter = (...events: [ClockKind, string][]) =>
+    plan('2027-01-11T08:45', { days: [day('2027-01-11', ...events)] }, 1);
+  expect(remindersAfter(['in', '07:00'])).toEqual(['out 01-11T16:00']);
+  expect(remindersAfter(['in', '07:00'], ['out', '08:00'])).toEqual(['in 01-12T08:50']);
+  expect(remindersAfter(['in', '07:00'], ['out', '08:00'], ['in', '08:30'])).toEqual(['out 01-11T16:00']);
+});
+
+test("last night's shift keeps its reminder past midnight, unless a new day has begun", () => {
+  const night = day('2027-01-11', ['in', '22:00']);
+  expect(plan('2027-01-12T01:00', { days: [night] }, 1)).toEqual(['out 01-12T07:00']);
+  expect(plan('2027-01-12T06:00', { days: [night, day('2027-01-12', ['in', '05:00'])] }, 1)).toEqual([
+    'out 01-12T14:00',
+  ]);
+});
+
+test('holidays and approved leave are silent, and a permission at the start moves the reminder', () => {
+  const facts: Partial<ReminderFacts> = {
+    calendar: { ...calendar, holidays: [{ id: 'h', date: '2027-01-11', name: 'Sample holiday', archived: false }] },
+    days: [day('2027-01-11', ['in', '07:00'])],
+    timeOff: {
+      '2027-01-12': [{ kind: 'leave', requestId: 'a', label: 'Annual leave', days: 0.5 }],
+      '2027-01-13': [{ kind: 'permission', requestId: 'b', fromTime: '09:00', toTime: '11:00' }],
+      '2027-01-14': [{ kind: 'permission', requestId: 'c', fromTime: '14:00', toTime: '15:00' }],
+    },
+  };
+  expect(plan('2027-01-11T08:00', facts)).toEqual(['in 01-13T10:50', 'in 01-14T08:50']);
+});
