@@ -55,7 +55,7 @@ test('a fresh employee signs in, clocks in on site in two taps, clocks out, and 
   await server.restart();
   await page.reload();
   await button(page, 'History').click();
-  await button(page, /^Monday 11 January, 08:5\d – 1\d:\d\d, 8h 06m$/).click();
+  await button(page, /^11 Mon, 08:5\d – 1\d:\d\d, 8h 06m$/).click();
   await page.getByRole('img', { name: /^Map of In .*, Out / }).waitFor();
   await screenshot(page, 'day');
   expect(await accessibilityFaults(page)).toEqual([]);
@@ -124,7 +124,8 @@ test('Submit returns to Home while the server never answers', async () => {
   await see(page, 'Not clocked in');
   await page.route('**/api/**', () => undefined);
   await button(page, 'Clock In').click();
-  await button(page, 'Submit').dblclick();
+  await see(page, 'At Head office');
+  await button(page, 'Submit').evaluate((submit: HTMLElement) => [submit.click(), submit.click()]);
   await see(page, '1 clock event pending');
   await page.reload();
   await button(page, 'Clock Out').waitFor();
@@ -158,14 +159,14 @@ test('Home shows the hours so far, and history each day with its flags and the m
   await button(page, 'History').click();
   await page.getByRole('group', { name: 'Worked 32h 19m' }).waitFor();
   await screenshot(page, 'history');
-  const labels = await button(page, /January, /).evaluateAll((cards) => cards.map((card) => card.ariaLabel));
+  const labels = await button(page, /^\d+ \w+, /).evaluateAll((cards) => cards.map((card) => card.ariaLabel));
   expect(labels).toEqual([
-    'Monday 11 January, 08:54 – now',
-    'Friday 8 January, 08:58 – 17:04, 8h 06m',
-    'Thursday 7 January, 09:24 – 17:31, 8h 07m, Late',
-    'Wednesday 6 January, 08:51 – ?, Incomplete, Missing clock-out',
-    'Tuesday 5 January, 08:47 – 16:55, 8h 08m, Outside radius',
-    'Monday 4 January, 09:02 – 17:00, 7h 58m',
+    '11 Mon, 08:54 – now',
+    '8 Fri, 08:58 – 17:04, 8h 06m',
+    '7 Thu, 09:24 – 17:31, 8h 07m, Late',
+    '6 Wed, 08:51 – ?, Incomplete, Missing clock-out',
+    '5 Tue, 08:47 – 16:55, 8h 08m, Outside radius',
+    '4 Mon, 09:02 – 17:00, 7h 58m',
   ]);
   expect(await accessibilityFaults(page)).toEqual([]);
   await button(page, 'Previous month').click();

@@ -20,15 +20,17 @@ export function DayCard({ day, title, onPress }: Props): ReactElement {
   const chips = dayChips(day);
   const tone = (['bad', 'warning', 'info'] as const).find((name) => chips.some((chip) => chip.tone === name)) ?? 'good';
   const [times, hours] = [describeTimes(day), describeHours(day)];
-  const spoken = [title, formatDate(day.date, 'long'), times, hours, ...chips.map((chip) => chip.label)];
+  const [number, weekday] = [Number(day.date.slice(8)), formatDate(day.date, 'weekday')];
+  // It starts with the words on the card, so that voice control finds it by them.
+  const spoken = [`${number} ${weekday}`, title, times, hours, ...chips.map((chip) => chip.label)];
   return (
     <Card onPress={onPress} aria-label={spoken.filter(Boolean).join(', ')} contentStyle={styles.card}>
       <View style={[styles.date, { borderLeftColor: tones[tone].mark }]}>
         <Text size="figure" weight="bold">
-          {Number(day.date.slice(8))}
+          {number}
         </Text>
         <Text size="smallest" muted>
-          {formatDate(day.date, 'weekday')}
+          {weekday}
         </Text>
       </View>
       <View style={styles.body}>

@@ -18,6 +18,8 @@ export async function launch(path = '/') {
   // The router's helper turns on fake timers, under which no reply from a real server would arrive.
   jest.useRealTimers();
   await act(async () => undefined);
+  // Replies and timers update the app whenever they come, as on a phone, so React is not to warn of each one.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   return app;
 }
 
@@ -50,8 +52,8 @@ export async function moveClocks(server: TestServer, time: string) {
 
 /** Waits for an enabled control, and presses it. */
 export async function press(name: string | RegExp, role: 'button' | 'tab' = 'button') {
-  const control = await screen.findByRole(role, { name, disabled: false });
-  await act(async () => void fireEvent.press(control));
+  const [control] = await screen.findAllByRole(role, { name, disabled: false });
+  await act(async () => void fireEvent.press(control!));
 }
 
 export async function type(label: string, text: string) {

@@ -33,8 +33,7 @@ const mockGps = {
 export const gps = mockGps;
 
 jest.mock('expo-location', () => ({
-  ...jest.requireActual('expo-location/build/Location.types'),
-  PermissionStatus: jest.requireActual('expo').PermissionStatus,
+  ...jest.requireActual('expo-location'),
   hasServicesEnabledAsync: async () => mockGps.servicesOn,
   async getForegroundPermissionsAsync() {
     const rough = mockGps.permission === 'approximate';
