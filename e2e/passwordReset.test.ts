@@ -12,7 +12,10 @@ const smtp = new SMTPServer({
   authOptional: true,
   disabledCommands: ['STARTTLS'],
   disableReverseLookup: true,
-  onData: (stream, _session, done) => void text(stream).then(deliver).then(() => done()),
+  onData: (stream, _session, done) =>
+    void text(stream)
+      .then(deliver)
+      .then(() => done()),
 });
 beforeAll(() => new Promise<void>((resolve) => smtp.listen(0, '127.0.0.1', resolve)));
 afterAll(() => new Promise<void>((resolve) => smtp.close(resolve)));

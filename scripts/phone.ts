@@ -36,10 +36,22 @@ async function shareBackend(address: string): Promise<string> {
 async function servePhone(): Promise<void> {
   const address = networkAddress();
   const serverUrl = process.env.SERVER_URL ?? (await shareBackend(address));
-  console.log(`Put your phone on the same network as ${address} (PHONE_HOST picks another), and scan the code below.\n`);
+  console.log(
+    `Put your phone on the same network as ${address} (PHONE_HOST picks another), and scan the code below.\n`,
+  );
   const extra = process.argv.slice(2);
-  const args = [require.resolve('expo/bin/cli'), 'start', ...(extra.includes('--dev-client') ? [] : ['--go']), ...extra];
-  const settings = { SERVER_URL: serverUrl, REACT_NATIVE_PACKAGER_HOSTNAME: address, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+  const args = [
+    require.resolve('expo/bin/cli'),
+    'start',
+    ...(extra.includes('--dev-client') ? [] : ['--go']),
+    ...extra,
+  ];
+  const settings = {
+    SERVER_URL: serverUrl,
+    REACT_NATIVE_PACKAGER_HOSTNAME: address,
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+  };
   const expo = spawn(process.execPath, args, { stdio: 'inherit', env: { ...process.env, ...settings } });
   process.on('SIGTERM', () => expo.kill());
   expo.on('exit', (code) => process.exit(code ?? 0));

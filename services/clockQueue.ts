@@ -52,7 +52,10 @@ export class ClockQueue {
     });
   }
 
-  /** Makes every failed tap pending again, in its place and with its own time. The note goes to those that lack one. */
+  /**
+   * Makes every failed tap pending again, in its place and with its own time. The note goes to all that lack one: an
+   * Out that was refused because its In failed will be asked for a note next.
+   */
   retryFailed(note: string): Promise<void> {
     return this.change((taps) =>
       taps.map((entry) => {
@@ -60,7 +63,7 @@ export class ClockQueue {
         return {
           state: 'pending',
           tappedAt: entry.tappedAt,
-          tap: entry.needsNote ? { ...entry.tap, note } : entry.tap,
+          tap: { ...entry.tap, note: entry.tap.note || note || null },
         };
       }),
     );

@@ -173,7 +173,9 @@ test('a phone that is 45 minutes slow shows and records the real time', async ()
   await see(/^09:(39|40)$/);
   await clock('Clock In');
   await recorded(at.person, [{ flags: ['late'], deviceTime: expect.stringContaining('T01:55') }]);
-  expect(Date.parse(jakarta(`${MONDAY} 09:40`)) - Date.parse((await at.person.day(MONDAY)).clockIn)).toBeLessThan(60_000);
+  expect(Date.parse(jakarta(`${MONDAY} 09:40`)) - Date.parse((await at.person.day(MONDAY)).clockIn)).toBeLessThan(
+    60_000,
+  );
 });
 
 test('at the company’s midnight the button becomes Clock In, and yesterday’s shift can be closed with a note', async () => {

@@ -16,7 +16,10 @@ beforeEach(() => setServerUrl(at.server.url));
 
 function tapNow(kind: 'in' | 'out', metres = 30) {
   const deviceTime = new Date(Date.now()).toISOString();
-  return { tap: { clientId: randomUUID(), kind, deviceTime, ...metresAway(metres), accuracyM: 10 }, tappedAt: deviceTime };
+  return {
+    tap: { clientId: randomUUID(), kind, deviceTime, ...metresAway(metres), accuracyM: 10 },
+    tappedAt: deviceTime,
+  };
 }
 
 test('under any mix of faults, every tap is stored exactly once or shown as failed', async () => {
@@ -124,7 +127,9 @@ test('a queue stored in format 1 opens whole and syncs', async () => {
   await press('Retry');
   await type('Note', 'At a customer');
   await press('Send again');
-  const events = storedQueue.taps.slice(1).map(({ tap: { clientId, kind, deviceTime, lat } }) => ({ clientId, kind, deviceTime, lat }));
+  const events = storedQueue.taps
+    .slice(1)
+    .map(({ tap: { clientId, kind, deviceTime, lat } }) => ({ clientId, kind, deviceTime, lat }));
   await recorded(at.person, events, '2027-01-08');
 });
 

@@ -103,7 +103,8 @@ test('with no mail server the app says to ask HR, and HR’s code sets a new pas
 test('the cache on the phone is bounded, and keeps today before any list', async () => {
   const cache = await openQueryCache(at.person.id);
   await cache.client.fetchQuery({ queryKey: ['today'], queryFn: () => 'x'.repeat(200_000), meta: { essential: true } });
-  for (let page = 0; page < 30; page++) cache.client.setQueryData(['list', page], 'x'.repeat(100_000), { updatedAt: Date.now() + page });
+  for (let page = 0; page < 30; page++)
+    cache.client.setQueryData(['list', page], 'x'.repeat(100_000), { updatedAt: Date.now() + page });
   await savedInCache(at.person, '["list",29]');
   const saved = await AsyncStorage.getItem(`cache:${at.person.id}`);
   expect(saved!.length).toBeLessThan(610_000);
