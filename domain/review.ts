@@ -1,7 +1,9 @@
 import type { AttendanceDay, AttendanceEvent, ClockKind, CorrectionInput, FlaggedDay, TeamMember } from './attendance';
 import type { Calendar } from './company';
 import { countedEvents, emptyDay, openIn, summariseDay } from './day';
-import { timeOnDay } from './dayWording';
+import { flagMark, type Mark } from './dayMarks';
+import { describePlace, describeTiming, timeOnDay } from './dayWording';
+import { inFlagOrder } from './flags';
 import { formatDate, plural } from './format';
 import { datesOfMonth, instantAt, shiftDate, toInstant, type IsoDate, type IsoMonth, type TimeOfDay } from './time';
 
@@ -67,6 +69,8 @@ export function remedyFor(event: AttendanceEvent, day: AttendanceDay): EventReme
   };
 }
 
+export const awaitingMarks = (days: AttendanceDay[]): Mark[] => inFlagOrder(days.flatMap((day) => day.awaitingReview)).map(flagMark);
+
 /** Accepting takes a day off the list, but gives an incomplete one no hours. Null when none is incomplete. */
 export function acceptanceWarning(days: AttendanceDay[]): string | null {
   const incomplete = days.filter((day) => day.incomplete).length;
@@ -94,6 +98,13 @@ export function groupByPerson(days: FlaggedDay[]): PersonDays[] {
 /** The events to which a day owes the flags that await review. */
 export function eventsToReview(day: AttendanceDay): AttendanceEvent[] {
   return [...day.events, ...day.refused].filter(({ id }) => day.reviewKeys.some((key) => key.endsWith(`:${id}`)));
+}
+
+/** "In 08:50: 570 m from Head office · ±35 m" */
+export function describeCause(event: AttendanceEvent, day: AttendanceDay): string {
+  const what = `${event.kind === 'in' ? 'In' : 'Out'} ${timeOnDay(event.occurredAt, day)}`;
+  const where = event.correctionId ? 'added by a reviewer' : describePlace(event);
+  return [`${what}: ${where}`, ...describeTiming(event, day)].join('. ');
 }
 
 /** A month up to today with its empty days filled in, since a reviewer can correct those too. */

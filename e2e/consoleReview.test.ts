@@ -13,7 +13,7 @@ test('HR reads why days were flagged, excuses one and accepts the rest', async (
   const { admin, employee } = await addFlaggedWeek(server);
   const page = await openConsole(server, admin, '/days');
   expect(await tableRow(page, 'Mon 4 Jan').innerText()).toMatch(
-    /Visiting a customer\s+In: 570 m from Head office · ±35 m/,
+    /Visiting a customer\s+In 08:50: 570 m from Head office · ±35 m/,
   );
   expect(await tableRow(page, 'Wed 6 Jan').innerText()).toContain('Tapped 08:55, received 12:10');
   await screenshot(page, 'console-flags');
@@ -89,9 +89,9 @@ test('HR fills an empty day in company time, past midnight too but never ahead o
   await fill(page, { Time: '05:30', Reason: 'Night count' });
   await press(page, 'Add');
   await page.getByText('7h 30m').waitFor();
-  await press(page, 'Accept day');
-  await page.getByLabel('Excuse lateness').check();
-  await press(page, 'Accept');
+  await press(page, 'Excuse lateness');
+  await press(page, 'Excuse');
+  await page.getByText('Late, excused').waitFor();
   await page.getByRole('link', { name: 'Next flagged day' }).waitFor();
   expect(await manager.day('2027-01-07')).toMatchObject({
     clockOut: jakarta('2027-01-08 05:30'),

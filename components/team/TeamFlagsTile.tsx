@@ -1,3 +1,12 @@
-export function TeamFlagsTile(): null {
-  return null;
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { HomeTile } from '@/components/ui/HomeTile';
+import { useMe } from '@/contexts/MeContext';
+import { useFlagCount } from '@/hooks/useTeam';
+
+export function TeamFlagsTile(): ReactElement | null {
+  const { isApprover } = useMe().employee;
+  const count = useFlagCount();
+  if (!isApprover) return null;
+  return <HomeTile icon="flag-outline" label="Team flags" badge={count} aria-label={`Team flags, ${count} to review`} onPress={() => router.navigate('/team')} />;
 }

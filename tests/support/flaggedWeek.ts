@@ -9,6 +9,7 @@ export async function addFlaggedWeek(server: TestServer) {
   await server.setTime(jakarta('2027-01-04 08:00'));
   const company = await addCompany(server);
   const { manager, employee } = await company.addTeam();
+  await ok(company.admin.api.patch(`/admin/employees/${employee.id}`, { employeeNo: '0042' }));
   const clockAt = async (time: string, kind: 'in' | 'out', more?: object) => {
     await server.setTime(jakarta(`2027-01-${time}`));
     return employee.clock(kind, more);

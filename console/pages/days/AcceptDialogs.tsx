@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import type { AcceptInput, FlaggedDay } from '@/domain/attendance';
-import { flagMark } from '@/domain/dayMarks';
-import { inFlagOrder } from '@/domain/flags';
 import { formatDate, plural } from '@/domain/format';
 import { MAX_LENGTH } from '@/domain/limits';
-import { acceptanceWarning, type PersonDays } from '@/domain/review';
+import { acceptanceWarning, awaitingMarks, type PersonDays } from '@/domain/review';
 import { api } from '../../api/client';
 import { useForm, type FieldBinding } from '../../hooks/useForm';
 import { Checkbox, FormDialog, Notice, TextArea, toast } from '../../ui';
@@ -14,7 +12,7 @@ function Acceptance({ days, note }: { days: FlaggedDay[]; note: FieldBinding<str
   const warning = acceptanceWarning(days);
   return (
     <>
-      <Marks marks={inFlagOrder(days.flatMap((day) => day.awaitingReview)).map(flagMark)} />
+      <Marks marks={awaitingMarks(days)} />
       {warning && <Notice tone="warning">{warning}</Notice>}
       <TextArea label="Note" hint="Optional. The employee sees it." maxLength={MAX_LENGTH.note} {...note} />
     </>

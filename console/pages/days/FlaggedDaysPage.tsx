@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { Link, useNavigate } from 'react-router';
 import type { FlaggedDay } from '@/domain/attendance';
 import { dayMarks } from '@/domain/dayMarks';
-import { describeHours, describePlace, describeTimes, describeTiming } from '@/domain/dayWording';
+import { describeHours, describeTimes } from '@/domain/dayWording';
 import { formatDate, plural } from '@/domain/format';
-import { eventsToReview, groupByPerson, type PersonDays } from '@/domain/review';
+import { describeCause, eventsToReview, groupByPerson, type PersonDays } from '@/domain/review';
 import { useMe } from '../../hooks/useMe';
 import { usePagedList } from '../../hooks/usePagedList';
 import { Button, EmployeePicker, EmptyState, Loaded, PageHeader, Pager, Table, type Column } from '../../ui';
@@ -53,12 +53,7 @@ function Causes({ day }: { day: FlaggedDay }): ReactElement[] {
   return eventsToReview(day).map((event) => (
     <div key={event.id} className="prose">
       {event.note}
-      <small>
-        {[
-          `${event.kind === 'in' ? 'In' : 'Out'}: ${event.correctionId ? 'added by a reviewer' : describePlace(event)}`,
-          ...describeTiming(event, day),
-        ].join('. ')}
-      </small>
+      <small>{describeCause(event, day)}</small>
     </div>
   ));
 }

@@ -22,7 +22,7 @@ function CodesDialog({ codes, onClose }: { codes: SignInCode[]; onClose(): void 
     <Dialog title="Sign-in codes" wide onClose={onClose}>
       <Notice>
         Codes are shown only now. Each works once, until {formatDateTime(first.expiresAt, timezone)}. People enter
-        theirs in the app under “Forgot password” and choose a password.
+        theirs in the app under “Forgot password, or new here?” and choose a password.
       </Notice>
       <div className="row">
         <CopyButton text={lines.join('\n')} />

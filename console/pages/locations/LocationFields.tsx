@@ -44,7 +44,7 @@ export function CoordinatesField(field: FieldBinding<string> & { required?: bool
           Use my position
         </Button>
       </div>
-      {problem && <Notice tone="bad">{problem}</Notice>}
+      {problem && coordinatesError(field.value) && <Notice tone="bad">{problem}</Notice>}
       {fix && isPoorAccuracy(fix.accuracyM) && field.value === formatCoordinates(fix) && (
         <Notice tone="warning">
           This position may be {formatDistance(fix.accuracyM)} off. Coordinates from a map app are safer.
