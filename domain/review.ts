@@ -69,7 +69,8 @@ export function remedyFor(event: AttendanceEvent, day: AttendanceDay): EventReme
   };
 }
 
-export const awaitingMarks = (days: AttendanceDay[]): Mark[] => inFlagOrder(days.flatMap((day) => day.awaitingReview)).map(flagMark);
+export const awaitingMarks = (days: AttendanceDay[]): Mark[] =>
+  inFlagOrder(days.flatMap((day) => day.awaitingReview)).map(flagMark);
 
 /** Accepting takes a day off the list, but gives an incomplete one no hours. Null when none is incomplete. */
 export function acceptanceWarning(days: AttendanceDay[]): string | null {

@@ -1,7 +1,9 @@
-import { PASSWORD, SITE, signIn } from '../tests/support/company';
+import { jakarta, PASSWORD, SITE, signIn } from '../tests/support/company';
 import { startServer } from '../tests/support/server';
+import { button, moveClocks, see } from './support/app';
 import { DESKTOP, openPage, screenshot } from './support/browser';
 import { accessibilityFaults, fill, press } from './support/console';
+import { ADMIN_EMAIL, setUpCompany } from './support/setUp';
 
 async function openSetup(options = {}) {
   const server = await startServer();
@@ -9,6 +11,30 @@ async function openSetup(options = {}) {
   await page.goto(server.setupUrl!);
   return { server, page };
 }
+
+test('from the printed link to a worked day that is still in the history after a restart', async () => {
+  const server = await startServer({ time: jakarta('2027-01-11 08:30') });
+  const page = await setUpCompany(server);
+  await page.getByRole('link', { name: 'Open the app' }).click();
+  await fill(page, { 'Company email': ADMIN_EMAIL, Password: PASSWORD });
+  await button(page, 'Sign in').click();
+  await see(page, 'Not clocked in');
+  for (const [action, time] of [
+    ['Clock In', '08:45'],
+    ['Clock Out', '17:00'],
+  ] as const) {
+    await moveClocks(server, page, jakarta(`2027-01-11 ${time}`));
+    await button(page, action).click();
+    await see(page, 'At Head office');
+    await Promise.all([page.waitForResponse('**/attendance-events'), button(page, 'Submit').click()]);
+  }
+
+  await server.restart();
+  expect(server.setupUrl).toBeNull();
+  await page.reload();
+  await button(page, 'History').click();
+  await button(page, /^Monday 11 January, .*, 8h 15m/).waitFor();
+});
 
 test('set-up names each mistake under its field, keeps what was typed and works only once', async () => {
   const { server, page } = await openSetup();

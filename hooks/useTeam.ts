@@ -1,4 +1,11 @@
-import { keepPreviousData, useInfiniteQuery, useQuery, useQueryClient, type UseInfiniteQueryResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useMe } from '@/contexts/MeContext';
 import type { Page } from '@/domain/api';
 import type { AcceptInput, AttendanceDays, CorrectionInput, FlaggedDay, TeamMember } from '@/domain/attendance';
@@ -6,7 +13,10 @@ import type { PersonDays } from '@/domain/review';
 import type { IsoDate, IsoMonth } from '@/domain/time';
 import { api } from '@/services/api';
 
-function teamQuery<Data>(path: string, params?: object): { queryKey: unknown[]; queryFn(): Promise<Data>; staleTime: number } {
+function teamQuery<Data>(
+  path: string,
+  params?: object,
+): { queryKey: unknown[]; queryFn(): Promise<Data>; staleTime: number } {
   return {
     queryKey: ['team', path, params],
     queryFn: async () => (await api.get<Data>(`/team/${path}`, { params })).data,
@@ -18,7 +28,8 @@ function teamQuery<Data>(path: string, params?: object): { queryKey: unknown[]; 
 function useTeamList<Item>(path: string, search?: string): UseInfiniteQueryResult<Item[]> {
   return useInfiniteQuery({
     queryKey: ['team', path, search],
-    queryFn: async ({ pageParam: cursor, signal }) => (await api.get<Page<Item>>(`/team/${path}`, { params: { search, cursor }, signal })).data,
+    queryFn: async ({ pageParam: cursor, signal }) =>
+      (await api.get<Page<Item>>(`/team/${path}`, { params: { search, cursor }, signal })).data,
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
     select: ({ pages }) => pages.flatMap((page) => page.items),
@@ -30,14 +41,18 @@ function useTeamList<Item>(path: string, search?: string): UseInfiniteQueryResul
 
 export const useFlaggedDays = (): UseInfiniteQueryResult<FlaggedDay[]> => useTeamList('flags');
 
-export const useTeamMembers = (search: string): UseInfiniteQueryResult<TeamMember[]> => useTeamList('members', search.trim() || undefined);
+export const useTeamMembers = (search: string): UseInfiniteQueryResult<TeamMember[]> =>
+  useTeamList('members', search.trim() || undefined);
 
 export function useFlagCount(): number {
   const enabled = useMe().employee.isApprover;
   return useQuery({ ...teamQuery<{ total: number }>('flags/count'), enabled }).data?.total ?? 0;
 }
 
-export function useMemberMonth(employeeId: string, month: IsoMonth): UseQueryResult<AttendanceDays & { employee: TeamMember }> {
+export function useMemberMonth(
+  employeeId: string,
+  month: IsoMonth,
+): UseQueryResult<AttendanceDays & { employee: TeamMember }> {
   return useQuery(teamQuery(`${employeeId}/attendance`, { month }));
 }
 
@@ -72,7 +87,8 @@ export function useReviewActions(): ReviewActions {
     correct: (day, correction) => changeDay(day, 'corrections', correction),
     async acceptAll({ employee, days }, note) {
       const body = { note, reviewKeys: days.flatMap((day) => day.reviewKeys) };
-      return (await api.post<{ accepted: number }>(`/team/${employee.id}/accept-all`, body).finally(refresh)).data.accepted;
+      return (await api.post<{ accepted: number }>(`/team/${employee.id}/accept-all`, body).finally(refresh)).data
+        .accepted;
     },
   };
 }

@@ -25,11 +25,20 @@ export function AcceptDialog({ day, onClose }: { day: FlaggedDay; onClose(): voi
   const excuseOnly = day.reviewKeys.length === 0;
   const [excuseLate, setExcuseLate] = useState(excuseOnly);
   const verb = excuseOnly ? 'Excuse' : 'Accept';
-  const save = (note: string): Promise<string> => accept(day, { note, excuseLate }).then(() => (excuseOnly ? 'Lateness excused' : 'Day accepted'));
+  const save = (note: string): Promise<string> =>
+    accept(day, { note, excuseLate }).then(() => (excuseOnly ? 'Lateness excused' : 'Day accepted'));
   return (
-    <ReviewDialog title={`${verb} ${formatDate(day.date, 'long')}`} verb={verb} text="Note" save={save} onClose={onClose}>
+    <ReviewDialog
+      title={`${verb} ${formatDate(day.date, 'long')}`}
+      verb={verb}
+      text="Note"
+      save={save}
+      onClose={onClose}
+    >
       <FlagsToAccept days={[day]} />
-      {day.lateness === 'late' && !excuseOnly && <CheckField label="Excuse lateness" value={excuseLate} onChange={setExcuseLate} />}
+      {day.lateness === 'late' && !excuseOnly && (
+        <CheckField label="Excuse lateness" value={excuseLate} onChange={setExcuseLate} />
+      )}
     </ReviewDialog>
   );
 }
@@ -39,7 +48,13 @@ export function AcceptAllDialog({ group, onClose }: { group: PersonDays; onClose
   const { employee, days } = group;
   const save = async (note: string): Promise<string> => `${plural(await acceptAll(group, note), 'day')} accepted`;
   return (
-    <ReviewDialog title={`Accept ${plural(days.length, 'day')} of ${employee.fullName}`} verb="Accept all" text="Note" save={save} onClose={onClose}>
+    <ReviewDialog
+      title={`Accept ${plural(days.length, 'day')} of ${employee.fullName}`}
+      verb="Accept all"
+      text="Note"
+      save={save}
+      onClose={onClose}
+    >
       <FlagsToAccept days={days} />
       {days.some((day) => day.lateness === 'late') && (
         <Text size="secondary" muted>

@@ -5,7 +5,14 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import type { FlaggedDay } from '@/domain/attendance';
 import { formatDate } from '@/domain/format';
-import { additionOf, afterMidnightLabel, blankEvent, CLOCK_KINDS, type EventRemedy, type TypedEvent } from '@/domain/review';
+import {
+  additionOf,
+  afterMidnightLabel,
+  blankEvent,
+  CLOCK_KINDS,
+  type EventRemedy,
+  type TypedEvent,
+} from '@/domain/review';
 import { useReviewActions } from '@/hooks/useTeam';
 import { ReviewDialog } from './ReviewDialog';
 
@@ -18,12 +25,34 @@ export function AddEventDialog({ day, onClose }: Props): ReactElement {
   const { correct } = useReviewActions();
   const [typed, setTyped] = useState(blankEvent(day));
   const change = (changes: Partial<TypedEvent>): void => setTyped({ ...typed, ...changes });
-  const save = (reason: string): Promise<string> => correct(day, additionOf(day, { ...typed, reason })).then(() => 'Event added');
+  const save = (reason: string): Promise<string> =>
+    correct(day, additionOf(day, { ...typed, reason })).then(() => 'Event added');
   return (
-    <ReviewDialog title={`Add to ${formatDate(day.date, 'long')}`} verb="Add" text="Reason" incomplete={!typed.time} save={save} onClose={onClose}>
+    <ReviewDialog
+      title={`Add to ${formatDate(day.date, 'long')}`}
+      verb="Add"
+      text="Reason"
+      incomplete={!typed.time}
+      save={save}
+      onClose={onClose}
+    >
       <SegmentedControl options={CLOCK_KINDS} value={typed.kind} onChange={(kind) => change({ kind })} />
-      <DateTimeField mode="time" label="Time" required hint={`${day.schedule.timezone} time`} startAt={day.schedule.workStart} value={typed.time} onChange={(time) => change({ time })} />
-      {typed.kind === 'out' && <CheckField label={afterMidnightLabel(day)} value={typed.afterMidnight} onChange={(afterMidnight) => change({ afterMidnight })} />}
+      <DateTimeField
+        mode="time"
+        label="Time"
+        required
+        hint={`${day.schedule.timezone} time`}
+        startAt={day.schedule.workStart}
+        value={typed.time}
+        onChange={(time) => change({ time })}
+      />
+      {typed.kind === 'out' && (
+        <CheckField
+          label={afterMidnightLabel(day)}
+          value={typed.afterMidnight}
+          onChange={(afterMidnight) => change({ afterMidnight })}
+        />
+      )}
     </ReviewDialog>
   );
 }

@@ -18,15 +18,34 @@ export function DayReview({ day }: { day: FlaggedDay }): ReactElement {
   function remedyButton(event: AttendanceEvent): ReactElement | null {
     const remedy = remedyFor(event, day);
     if (!remedy) return null;
-    return <Button label={remedy.verb} aria-label={remedy.title} variant={remedy.verb === 'Void' ? 'dangerTint' : 'secondary'} compact onPress={() => setDialog(<RemedyDialog {...shared} remedy={remedy} />)} />;
+    return (
+      <Button
+        label={remedy.verb}
+        aria-label={remedy.title}
+        variant={remedy.verb === 'Void' ? 'dangerTint' : 'secondary'}
+        compact
+        onPress={() => setDialog(<RemedyDialog {...shared} remedy={remedy} />)}
+      />
+    );
   }
 
   return (
     <>
       <SectionTitle>{day.employee.fullName}</SectionTitle>
       <ButtonRow>
-        <Button label="Add In or Out" variant="secondary" compact onPress={() => setDialog(<AddEventDialog {...shared} />)} />
-        {(waiting || day.lateness === 'late') && <Button label={waiting ? 'Accept day' : 'Excuse lateness'} compact onPress={() => setDialog(<AcceptDialog {...shared} />)} />}
+        <Button
+          label="Add In or Out"
+          variant="secondary"
+          compact
+          onPress={() => setDialog(<AddEventDialog {...shared} />)}
+        />
+        {(waiting || day.lateness === 'late') && (
+          <Button
+            label={waiting ? 'Accept day' : 'Excuse lateness'}
+            compact
+            onPress={() => setDialog(<AcceptDialog {...shared} />)}
+          />
+        )}
       </ButtonRow>
       <DayView day={day} actionsFor={remedyButton} />
       {dialog}

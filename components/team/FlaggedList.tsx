@@ -29,15 +29,27 @@ export function FlaggedList({ header }: { header: ReactNode }): ReactElement {
         header={header}
         items={rows}
         keyOf={(row) => ('date' in row ? `${row.employeeId} ${row.date}` : row.employee.id)}
-        renderItem={(row) => ('date' in row ? <FlaggedCard day={row} /> : <PersonTitle group={row} onAcceptAll={setAccepting} />)}
-        empty={{ icon: 'checkmark-done-outline', title: 'Nothing to review', message: 'To correct a day that has no flag, look under People.' }}
+        renderItem={(row) =>
+          'date' in row ? <FlaggedCard day={row} /> : <PersonTitle group={row} onAcceptAll={setAccepting} />
+        }
+        empty={{
+          icon: 'checkmark-done-outline',
+          title: 'Nothing to review',
+          message: 'To correct a day that has no flag, look under People.',
+        }}
       />
       {accepting && <AcceptAllDialog group={accepting} onClose={() => setAccepting(null)} />}
     </>
   );
 }
 
-function PersonTitle({ group, onAcceptAll }: { group: PersonDays; onAcceptAll(group: PersonDays): void }): ReactElement {
+function PersonTitle({
+  group,
+  onAcceptAll,
+}: {
+  group: PersonDays;
+  onAcceptAll(group: PersonDays): void;
+}): ReactElement {
   const { employee, days } = group;
   const label = `Accept all ${days.length}`;
   return (
@@ -45,7 +57,15 @@ function PersonTitle({ group, onAcceptAll }: { group: PersonDays; onAcceptAll(gr
       <View style={styles.grow}>
         <SectionTitle>{employee.fullName}</SectionTitle>
       </View>
-      {days.length > 1 && <Button label={label} aria-label={`${label} of ${employee.fullName}`} variant="secondary" compact onPress={() => onAcceptAll(group)} />}
+      {days.length > 1 && (
+        <Button
+          label={label}
+          aria-label={`${label} of ${employee.fullName}`}
+          variant="secondary"
+          compact
+          onPress={() => onAcceptAll(group)}
+        />
+      )}
     </View>
   );
 }
@@ -65,7 +85,13 @@ function FlaggedCard({ day }: { day: FlaggedDay }): ReactElement {
       <ChipRow chips={dayMarks(day)} />
       {eventsToReview(day).map((event) =>
         event.note ? (
-          <IconRow key={event.id} icon="chatbubble-outline" label={describeCause(event, day)} value={event.note} numberOfLines={3} />
+          <IconRow
+            key={event.id}
+            icon="chatbubble-outline"
+            label={describeCause(event, day)}
+            value={event.note}
+            numberOfLines={3}
+          />
         ) : (
           <Text key={event.id} size="secondary" muted>
             {describeCause(event, day)}

@@ -22,7 +22,12 @@ export function MemberList({ header }: { header: ReactNode }): ReactElement {
       keyOf={({ id }) => id}
       renderItem={({ id, fullName, employeeNo, department }) => (
         <Card>
-          <IconRow icon="person-outline" label={`${employeeNo} · ${department}`} value={fullName} onPress={() => router.navigate(`/team/${id}`)} />
+          <IconRow
+            icon="person-outline"
+            label={`${employeeNo} · ${department}`}
+            value={fullName}
+            onPress={() => router.navigate(`/team/${id}`)}
+          />
         </Card>
       )}
       empty={

@@ -37,7 +37,15 @@ export function ReviewDialog({ title, verb, text: label, incomplete, save, onClo
   return (
     <Dialog title={title} onClose={close}>
       {children}
-      <TextField label={label} required={required} hint="The employee sees it, with your name." multiline maxLength={MAX_LENGTH.note} value={text} onChangeText={setText} />
+      <TextField
+        label={label}
+        required={required}
+        hint="The employee sees it, with your name."
+        multiline
+        maxLength={MAX_LENGTH.note}
+        value={text}
+        onChangeText={setText}
+      />
       {message ? <Banner tone="bad" message={message} /> : null}
       {/* The question is asked in place, since iOS shows no second dialog beside this one. */}
       {leaving ? (

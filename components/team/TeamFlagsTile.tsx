@@ -8,5 +8,13 @@ export function TeamFlagsTile(): ReactElement | null {
   const { isApprover } = useMe().employee;
   const count = useFlagCount();
   if (!isApprover) return null;
-  return <HomeTile icon="flag-outline" label="Team flags" badge={count} aria-label={`Team flags, ${count} to review`} onPress={() => router.navigate('/team')} />;
+  return (
+    <HomeTile
+      icon="flag-outline"
+      label="Team flags"
+      badge={count}
+      aria-label={`Team flags, ${count} to review`}
+      onPress={() => router.navigate('/team')}
+    />
+  );
 }

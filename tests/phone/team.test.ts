@@ -29,7 +29,10 @@ test('a manager excuses one day from Home and accepts the rest at once', async (
   await see(/^1 day will stay incomplete/);
   await press('Accept all');
   await see('Nothing to review');
-  expect(await employee.day('2027-01-06')).toMatchObject({ lateness: 'excused', reviews: [{ author: { id: manager.id } }] });
+  expect(await employee.day('2027-01-06')).toMatchObject({
+    lateness: 'excused',
+    reviews: [{ author: { id: manager.id } }],
+  });
   expect((await employee.day('2027-01-04')).awaitingReview).toEqual([]);
 });
 
@@ -49,7 +52,10 @@ test('a forgotten clock-out is added in company time, and a failed save keeps th
   await press('Keep editing');
   await press('Add');
   await see('8h 30m');
-  expect(await employee.day('2027-01-05')).toMatchObject({ clockOut: jakarta('2027-01-05 17:30'), corrections: [{ reason: 'Left with me' }] });
+  expect(await employee.day('2027-01-05')).toMatchObject({
+    clockOut: jakarta('2027-01-05 17:30'),
+    corrections: [{ reason: 'Left with me' }],
+  });
 });
 
 test('a manager voids a wrong tap and uses the refused one', async () => {
