@@ -61,7 +61,7 @@ export function RemedyDialog({ day, remedy, onClose }: Props & { remedy: EventRe
   const { correct } = useReviewActions();
   const save = (reason: string): Promise<string> => correct(day, remedy.correction(reason)).then(() => remedy.done);
   return (
-    <ReviewDialog title={remedy.title} verb={remedy.verb} text="Reason" save={save} onClose={onClose}>
+    <ReviewDialog title={remedy.title} verb={`${remedy.verb} it`} text="Reason" save={save} onClose={onClose}>
       <Text>{remedy.effect}</Text>
     </ReviewDialog>
   );

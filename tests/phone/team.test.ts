@@ -63,11 +63,11 @@ test('a manager voids a wrong tap and uses the refused one', async () => {
   await openApp(server, manager, { path: `/team/${employee.id}/2027-01-07` });
   await press('Void the clock-in at 06:00');
   await type('Reason', 'Tapped by mistake');
-  await press('Void');
+  await press('Void it');
   await see(/^Voided by Sample Manager/);
   await press('Use the clock-in at 09:05');
   await type('Reason', 'The real arrival');
-  await press('Use');
+  await press('Use it');
   await see('8h 00m');
   expect((await employee.day('2027-01-07')).workedMinutes).toBe(480);
 });
@@ -77,7 +77,7 @@ test('a manager reaches an empty day, where a time that has not come is refused'
   await openApp(server, manager, { path: '/team' });
   await press('People', 'tab');
   await press(/Sample Employee/);
-  await press(/^Friday 8 January, No clock events/);
+  await press(/^8 Fri, No clock events/);
   await press('Add In or Out');
   await pickDateTime('Time', '21:00');
   await type('Reason', 'Phone was broken');

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { MIN_PASSWORD_LENGTH } from '@/domain/limits';
 import type { CodeDelivery } from '@/domain/people';
-import { api } from '../../api/client';
+import { api, problemOf } from '../../api/client';
 import { signIn } from '../../api/signIn';
 import { useAction } from '../../hooks/useAction';
 import { useForm } from '../../hooks/useForm';
@@ -42,8 +42,8 @@ function PasswordReset({ email, onBack }: { email: string; onBack(): void }): Re
     initial: { email, code: '', password: '' },
     async submit(values) {
       await api.post('/auth/reset', values);
-      await signIn(values).catch((error: Error) => {
-        throw new Error(`Your password is set. ${error.message}`);
+      await signIn(values).catch((error: unknown) => {
+        throw new Error(`Your password is set. ${problemOf(error).message}`);
       });
     },
   });

@@ -1,9 +1,9 @@
-import { jakarta, PASSWORD, SITE, signIn } from '../tests/support/company';
-import { startServer } from '../tests/support/server';
-import { button, moveClocks, see } from './support/app';
-import { DESKTOP, openPage, screenshot } from './support/browser';
-import { accessibilityFaults, fill, press } from './support/console';
-import { ADMIN_EMAIL, setUpCompany } from './support/setUp';
+import { jakarta, PASSWORD, SITE, signIn } from '../../tests/support/company';
+import { startServer } from '../../tests/support/server';
+import { button, moveClocks, see } from '../support/app';
+import { DESKTOP, openPage, screenshot } from '../support/browser';
+import { accessibilityFaults, fill, press } from '../support/console';
+import { ADMIN_EMAIL, setUpCompany } from '../support/setUp';
 
 async function openSetup(options = {}) {
   const server = await startServer();
@@ -33,7 +33,7 @@ test('from the printed link to a worked day that is still in the history after a
   expect(server.setupUrl).toBeNull();
   await page.reload();
   await button(page, 'History').click();
-  await button(page, /^Monday 11 January, .*, 8h 15m/).waitFor();
+  await button(page, /^11 Mon, .*, 8h 15m/).waitFor();
 });
 
 test('set-up names each mistake under its field, keeps what was typed and works only once', async () => {

@@ -1,8 +1,8 @@
-import { jakarta, ok } from '../tests/support/company';
-import { addFlaggedWeek } from '../tests/support/flaggedWeek';
-import { startServer, type TestServer } from '../tests/support/server';
-import { screenshot } from './support/browser';
-import { accessibilityFaults, fill, openConsole, pickEmployee, press, tableRow } from './support/console';
+import { jakarta, ok } from '../../tests/support/company';
+import { addFlaggedWeek } from '../../tests/support/flaggedWeek';
+import { startServer, type TestServer } from '../../tests/support/server';
+import { screenshot } from '../support/browser';
+import { accessibilityFaults, fill, openConsole, pickEmployee, press, tableRow } from '../support/console';
 
 let server: TestServer;
 beforeAll(async () => {

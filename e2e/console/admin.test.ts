@@ -1,7 +1,7 @@
-import { addCompany, client, jakarta, ok, PASSWORD, signIn } from '../tests/support/company';
-import { startServer, type TestServer } from '../tests/support/server';
-import { DESKTOP, openPage, screenshot } from './support/browser';
-import { accessibilityFaults, fill, goTo, openConsole, pickEmployee, press, tableRow } from './support/console';
+import { addCompany, client, jakarta, ok, PASSWORD, signIn } from '../../tests/support/company';
+import { startServer, type TestServer } from '../../tests/support/server';
+import { DESKTOP, openPage, screenshot } from '../support/browser';
+import { accessibilityFaults, fill, goTo, openConsole, pickEmployee, press, tableRow } from '../support/console';
 
 let server: TestServer;
 beforeAll(async () => {
