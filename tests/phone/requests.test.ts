@@ -1,10 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { localDate } from '@/domain/time';
 import { addCompany, jakarta, ok, type Person, type TestCompany } from '../support/company';
-import { addLeaveType, ask, leave, PDF, permission, requestsOf, storedFiles } from '../support/requests';
+import { addLeaveType, ask, decide, leave, PDF, permission, requestsOf, storedFiles } from '../support/requests';
 import { startServer, type TestServer } from '../support/server';
 import { openApp, press, restartApp, savedInCache, see, type } from './support/app';
 import { network } from './support/hardware/network';
+import { notifications } from './support/hardware/notifications';
 import { pickDateTime, pickers, pickOption } from './support/hardware/pickers';
 
 const HEIC = { name: 'IMG_0001.heic', bytes: Buffer.from('....ftypheic') };
@@ -160,6 +162,29 @@ test('offline after a restart, the list shows what it last read and a request st
   await press(/Dentist/);
   await see('Waiting for HR');
   expect(screen.getByRole('button', { name: 'Cancel request' })).toBeDisabled();
+});
+
+test('an approval raises a notification and takes away the reminder on the day off', async () => {
+  const request = await ask(employee, leave(await addLeaveType(company), '2027-01-11'));
+  const remindedOn = () =>
+    [...notifications.scheduled.values()].map(({ trigger }) => localDate(trigger.date!, 'Asia/Jakarta'));
+  notifications.permission.granted = true;
+  const listening = new Promise<void>((resolve) => {
+    network.fate = ({ url, params }) => {
+      if (url === '/notifications' && params?.after !== undefined) resolve();
+      return 'delivered';
+    };
+  });
+  await openApp(server, employee);
+  await waitFor(() => expect(remindedOn()).toContain('2027-01-11'));
+  await listening;
+
+  await ok(decide(company.admin, request));
+  await waitFor(() => {
+    expect(notifications.raised).toMatchObject([{ content: { title: 'Leave request approved' } }]);
+    expect(remindedOn()).not.toContain('2027-01-11');
+    expect(remindedOn()).toContain('2027-01-12');
+  });
 });
 
 test('a photo from the camera is saved to the profile', async () => {

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { RemindersSwitch } from '@/components/announcements/RemindersSwitch';
 import { PhoneRow } from '@/components/profile/PhoneRow';
 import { ProfileHeader } from '@/components/profile/ProfileHeader';
 import { Button } from '@/components/ui/Button';
@@ -52,6 +53,7 @@ export default function ProfileScreen(): ReactElement {
             />
           ))}
         </Card>
+        <RemindersSwitch />
         <Button label="Sign out" icon="log-out-outline" variant="dangerTint" onPress={signOut} />
       </ScreenScroll>
     </Screen>
