@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient, type DehydratedState } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
-  persistQueryClientSubscribe,
+  persistQueryClientSave,
   type PersistedClient,
+  type Persister,
   type PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
 
@@ -13,6 +13,7 @@ const MAX_CACHE_CHARACTERS = 600_000;
 /** Raise this when a cached reply changes shape: older caches are then dropped. */
 const CACHE_FORMAT = '1';
 const STALE_AFTER_MS = 30_000;
+const SAVE_AFTER_MS = 500;
 
 type SavedQuery = DehydratedState['queries'][number];
 
@@ -50,17 +51,15 @@ export async function openQueryCache(employeeId: string): Promise<QueryCache> {
         staleTime: STALE_AFTER_MS,
         gcTime: Infinity,
       },
-      mutations: { networkMode: 'always', gcTime: 0 },
+      mutations: { networkMode: 'always', gcTime: Infinity },
     },
   });
-  let erased = false;
-  const storage = {
-    getItem: AsyncStorage.getItem,
-    removeItem: AsyncStorage.removeItem,
-    // A throttled write can come after sign-out.
-    setItem: async (key: string, value: string) => (erased ? undefined : AsyncStorage.setItem(key, value)),
+  const key = `cache:${employeeId}`;
+  const persister: Persister = {
+    persistClient: (persisted) => AsyncStorage.setItem(key, serialize(persisted)),
+    restoreClient: async () => JSON.parse((await AsyncStorage.getItem(key)) ?? 'null') ?? undefined,
+    removeClient: () => AsyncStorage.removeItem(key),
   };
-  const persister = createAsyncStoragePersister({ storage, key: `cache:${employeeId}`, serialize });
   const options = {
     queryClient: client,
     persister,
@@ -73,12 +72,21 @@ export async function openQueryCache(employeeId: string): Promise<QueryCache> {
 
   // A cache that cannot be read is dropped and fetched again.
   await persistQueryClientRestore(options).catch(() => undefined);
-  const stopSaving = persistQueryClientSubscribe(options);
+
+  // TanStack's own AsyncStorage persister paces itself by the date, and stops saving when a phone's clock is set back.
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const stopSaving = client.getQueryCache().subscribe(({ type }) => {
+    if (type !== 'updated' && type !== 'removed') return;
+    timer ??= setTimeout(() => {
+      timer = undefined;
+      persistQueryClientSave(options).catch(() => undefined);
+    }, SAVE_AFTER_MS);
+  });
   return {
     client,
     async erase() {
-      erased = true;
       stopSaving();
+      clearTimeout(timer);
       client.clear();
       await persister.removeClient();
     },

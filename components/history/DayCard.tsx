@@ -5,9 +5,10 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { colors, spacing, tones } from '@/constants/theme';
 import type { AttendanceDay } from '@/domain/attendance';
+import { dayMarks } from '@/domain/dayMarks';
 import { describeHours, describeTimes } from '@/domain/dayWording';
 import { formatDate } from '@/domain/format';
-import { ChipRow, dayChips } from './chips';
+import { ChipRow } from './chips';
 
 interface Props {
   day: AttendanceDay;
@@ -17,7 +18,7 @@ interface Props {
 }
 
 export function DayCard({ day, title, onPress }: Props): ReactElement {
-  const chips = dayChips(day);
+  const chips = dayMarks(day);
   const tone = (['bad', 'warning', 'info'] as const).find((name) => chips.some((chip) => chip.tone === name)) ?? 'good';
   const [times, hours] = [describeTimes(day), describeHours(day)];
   const [number, weekday] = [Number(day.date.slice(8)), formatDate(day.date, 'weekday')];

@@ -9,11 +9,12 @@ import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
 import { radii } from '@/constants/theme';
 import type { AttendanceDay, AttendanceEvent } from '@/domain/attendance';
+import { dayMarks } from '@/domain/dayMarks';
 import { describeHours, describeReview } from '@/domain/dayWording';
 import { formatTime } from '@/domain/format';
 import { sceneOfDay } from '@/domain/mapLayout';
 import type { Instant } from '@/domain/time';
-import { ChipRow, dayChips } from './chips';
+import { ChipRow } from './chips';
 import { EventCard } from './EventCard';
 
 interface Props {
@@ -45,7 +46,7 @@ export function DayView({ day, actionsFor }: Props): ReactElement {
             { label: 'Worked', value: describeHours(day) || '–' },
           ]}
         />
-        <ChipRow chips={dayChips(day)} />
+        <ChipRow chips={dayMarks(day)} />
         {day.awaitingReview.length > 0 && (
           <Text size="secondary" muted>
             Waiting for review.

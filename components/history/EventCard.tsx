@@ -1,21 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
-import type { ChipProps } from '@/components/ui/Chip';
 import { IconRow } from '@/components/ui/IconRow';
 import { Text } from '@/components/ui/Text';
 import type { AttendanceDay, AttendanceEvent } from '@/domain/attendance';
+import { eventMarks } from '@/domain/dayMarks';
 import { describeCorrection, describePlace, describeTiming, timeOnDay } from '@/domain/dayWording';
-import { ChipRow, FAILED_CHIP, flagChip, PENDING_CHIP } from './chips';
-
-function chipsOf(event: AttendanceEvent): ChipProps[] {
-  // Lateness belongs to the day, where it may have been excused.
-  const chips = event.flags.filter((flag) => flag !== 'late').map(flagChip);
-  if (event.syncState === 'pending') chips.unshift(PENDING_CHIP);
-  if (event.syncState === 'failed') chips.unshift(FAILED_CHIP);
-  if (event.voided) chips.unshift({ label: 'Voided', icon: 'ban-outline' });
-  return chips;
-}
+import { ChipRow } from './chips';
 
 interface Props {
   event: AttendanceEvent;
@@ -34,7 +25,7 @@ export function EventCard({ event, day, actions }: Props): ReactElement {
           {timeOnDay(event.occurredAt, day)}
         </Text>
       </View>
-      <ChipRow chips={chipsOf(event)} />
+      <ChipRow chips={eventMarks(event)} />
       {!event.correctionId && <IconRow icon="location-outline" value={describePlace(event)} />}
       {describeTiming(event, day).map((line) => (
         <IconRow key={line} icon="time-outline" value={line} />

@@ -5,6 +5,7 @@ import { openQueryCache } from '@/services/queryCache';
 import { tokenStore } from '@/services/tokenStore';
 import { ok, PASSWORD } from '../support/company';
 import { launch, openApp, press, restartApp, savedInCache, see, type } from './support/app';
+import { setPhoneTime } from './support/hardware/clock';
 import { network } from './support/hardware/network';
 import { setAppState } from './support/hardware/screen';
 import { clock, recorded, sampleWorkplace } from './support/workplace';
@@ -110,4 +111,15 @@ test('the cache on the phone is bounded, and keeps today before any list', async
   expect(saved!.length).toBeLessThan(610_000);
   expect(saved!.includes('["today"]')).toBe(true);
   await cache.erase();
+});
+
+test('the cache is still saved after the phone’s clock is set back', async () => {
+  const cache = await openQueryCache(at.person.id);
+  cache.client.setQueryData(['list'], 'before');
+  await savedInCache(at.person, 'before');
+  setPhoneTime(Date.now() - 3_600_000);
+  cache.client.setQueryData(['list'], 'afterwards');
+  await savedInCache(at.person, 'afterwards');
+  await cache.erase();
+  expect(await AsyncStorage.getItem(`cache:${at.person.id}`)).toBeNull();
 });

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager } from '@tanstack/react-query';
 import { act, configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { renderRouter } from 'expo-router/testing-library';
+import { getMockContext, renderRouter } from 'expo-router/testing-library';
 import { saveServerUrl } from '@/services/serverAddress';
 import { saveMe } from '@/services/session';
 import { tokenStore } from '@/services/tokenStore';
@@ -10,6 +10,10 @@ import type { TestServer } from '../../support/server';
 import { setPhoneTime } from './hardware/clock';
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// Compiling every screen with an empty cache is slow, and here it counts against no test's time limit.
+const routes = getMockContext('./app');
+routes.keys().forEach((route: string) => routes(route));
 
 /** Starts the app on whatever the phone has stored. */
 export async function launch(path = '/') {
@@ -40,7 +44,7 @@ export async function restartApp(path = '/') {
   return launch(path);
 }
 
-/** Lists are written to the phone at most once a second. This waits until the text is in that copy. */
+/** Lists are written to the phone a moment after they change. This waits until the text is in that copy. */
 export const savedInCache = (person: Person, text: string) =>
   waitFor(async () => expect(await AsyncStorage.getItem(`cache:${person.id}`)).toContain(text));
 
