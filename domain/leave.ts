@@ -12,7 +12,7 @@ const MAX_LEAVE_SPAN_DAYS = 731;
 /** Leave in these states keeps its dates from being asked for again. */
 export const BOOKED: RequestStatus[] = ['pending', 'approved'];
 
-export interface LeaveDay {
+interface LeaveDay {
   date: IsoDate;
   days: number;
 }
@@ -71,7 +71,7 @@ export function balanceProblem(charges: YearCharge[]): string | null {
   return null;
 }
 
-export type OtherLeave = Pick<LeaveDates, 'startDate' | 'endDate'> & { status: RequestStatus };
+type OtherLeave = Pick<LeaveDates, 'startDate' | 'endDate'> & { status: RequestStatus };
 
 /** What keeps well-formed leave from being submitted: the person's other leave, and their balance. */
 export function bookingErrors(dates: LeaveDates, others: OtherLeave[], charges: YearCharge[]): FieldErrors {

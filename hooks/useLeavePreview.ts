@@ -4,7 +4,7 @@ import { bookingErrors, chargesByYear, leaveDateErrors, leaveDays, totalDays, ty
 import type { LeaveInput } from '@/domain/requests';
 import { itemsOf, useRequestList } from './useRequests';
 
-export interface LeavePreview {
+interface LeavePreview {
   /** Null until the dates make sense. */
   days: number | null;
   charges: YearCharge[];

@@ -10,7 +10,7 @@ import { log } from '../log';
 /** Long enough for each accepted signature, and too short for one that sits further in. */
 const SIGNATURE_BYTES = 8;
 
-export interface StoredFile {
+interface StoredFile {
   /** A random name in the uploads folder, with the extension of its checked type. */
   storagePath: string;
   mime: string;
