@@ -165,15 +165,13 @@
     padding: 0.5rem;
     white-space: nowrap;
   }
-  .side-company {
-    padding: 0;
-  }
   .side-section {
     display: flex;
     margin: 0;
     padding: 0;
     border: 0;
   }
+  .side-company,
   .side-section > small {
     display: none;
   }

@@ -106,3 +106,29 @@ test('HR is told that their own days are for someone else to review', async () =
   await page.getByText('Nobody reviews their own days').waitFor();
   expect(await page.getByRole('button', { name: 'Add In or Out' }).count()).toBe(0);
 });
+
+test('a person can be looked up by keyboard alone, and no page is wider than a small phone', async () => {
+  const { admin, employee } = await addFlaggedWeek(server);
+  const page = await openConsole(server, admin, '/days', { viewport: { width: 320, height: 640 } });
+  await page.getByRole('combobox').focus();
+  await page.keyboard.press('ArrowDown');
+  await page.getByRole('option', { name: 'Sample Employee', selected: true }).waitFor();
+  await page.keyboard.press('ArrowDown');
+  expect(await accessibilityFaults(page)).toEqual([]);
+  await page.keyboard.press('Enter');
+  await page.getByRole('heading', { level: 1, name: 'Sample Manager' }).waitFor();
+
+  const paths = [
+    'days',
+    `days/${employee.id}`,
+    `days/${employee.id}/2027-01-04`,
+    'employees',
+    `employees/${employee.id}`,
+    'settings',
+  ];
+  for (const [index, path] of paths.entries()) {
+    await page.goto(`${server.url}/console/${path}`, { waitUntil: 'networkidle' });
+    await screenshot(page, `console-narrow-${index}`);
+    expect([path, await page.evaluate('document.documentElement.scrollWidth')]).toEqual([path, 320]);
+  }
+});

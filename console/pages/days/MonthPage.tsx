@@ -39,7 +39,14 @@ export function MonthPage(): ReactElement {
             rows={everyDayOf(month, days, calendar, today)}
             rowKey={({ date }) => date}
             columns={[
-              { header: 'Day', cell: ({ date }) => <Link to={date}>{formatDate(date, 'short')}</Link> },
+              {
+                header: 'Day',
+                cell: ({ date }) => (
+                  <Link className="nowrap" to={date}>
+                    {formatDate(date, 'short')}
+                  </Link>
+                ),
+              },
               {
                 header: 'Times',
                 cell: (day) =>
