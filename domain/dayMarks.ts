@@ -17,7 +17,7 @@ const FLAG_ICONS = {
   browser: 'globe-outline',
 } as const satisfies Record<Flag, string>;
 
-export const MARKS = {
+const MARKS = {
   pending: { label: 'Pending sync', tone: 'info', icon: 'cloud-upload-outline' },
   failed: { label: 'Not recorded', tone: 'bad', icon: 'close-circle-outline' },
   voided: { label: 'Voided', icon: 'ban-outline' },
