@@ -87,7 +87,6 @@ test('Home shows the latest two; the list filters, searches and marks all read',
   await tab(page, 'Announcements, 2 unread').click();
   await see(page, 'Thank you for a good year');
   await screenshot(page, 'announcements');
-  expect(await accessibilityFaults(page)).toEqual([]);
   await tab(page, 'Pinned').click();
   await expectCards(page, ['Holiday calendar for 2027']);
   await tab(page, 'Unread (2)').click();
@@ -98,6 +97,9 @@ test('Home shows the latest two; the list filters, searches and marks all read',
   await button(page, 'Mark all read').click();
   await see(page, 'You are all caught up');
   await badge(page, 0);
+  await tab(page, 'All').click();
+  await see(page, 'Thank you for a good year');
+  expect(await accessibilityFaults(page)).toEqual([]);
 });
 
 test('scrolling loads older announcements, and search reaches those that are not loaded', async () => {

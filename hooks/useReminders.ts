@@ -1,7 +1,6 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef, useSyncExternalStore } from 'react';
 import { useMe } from '@/contexts/MeContext';
-import { HOUR_MS } from '@/domain/time';
 import { trayPermission } from '@/services/notifications/permission';
 import {
   areRemindersOn,
@@ -44,14 +43,13 @@ export function useReminderSetting(): ReminderSetting {
 export function useReminders(): void {
   const calendar = useMe();
   const date = useToday();
-  const { today, known } = useTodayAttendance();
+  const { days, known } = useTodayAttendance();
   const { on, permission } = useReminderSetting();
   const offset = useSyncExternalStore(clockOffset.subscribe, clockOffset.get);
   const { data: timeOff } = useQuery({
     queryKey: [TIME_OFF_KEY],
     queryFn: () => fetchTimeOff(date),
     enabled: on === true && permission === 'granted',
-    staleTime: HOUR_MS,
     meta: { essential: true },
   });
 
@@ -68,7 +66,6 @@ export function useReminders(): void {
   useEffect(() => {
     if (signedOut.current) return;
     if (on === false) clearReminders().catch(() => undefined);
-    else if (on && known && timeOff)
-      setReminders({ calendar, days: today ? [today] : [], timeOff }).catch(() => undefined);
-  }, [on, known, timeOff, calendar, today, date, permission, offset]);
+    else if (on && known && timeOff) setReminders({ calendar, days, timeOff }).catch(() => undefined);
+  }, [on, known, timeOff, calendar, days, permission, offset]);
 }

@@ -2,9 +2,11 @@ import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from 'ex
 import { defineTask } from 'expo-task-manager';
 import type { AttendanceToday } from '@/domain/attendance';
 import type { Me } from '@/domain/people';
+import { withQueuedTaps } from '@/domain/queuedTaps';
 import { localDate } from '@/domain/time';
 import { sendMarks } from '../announcements/readMarks';
 import { api, describeFailure } from '../api';
+import { ClockQueue } from '../clockQueue';
 import { serverNow } from '../serverClock';
 import { restoreSession } from '../session';
 import { raiseNews } from './feed';
@@ -17,9 +19,12 @@ const INTERVAL_MINUTES = 15;
 /** Leave may have been approved, or a holiday added, since the app was last open. */
 async function renewReminders(): Promise<void> {
   const calendar = (await api.get<Me>('/me')).data;
-  const timeOff = await fetchTimeOff(localDate(serverNow(), calendar.company.timezone));
+  const today = localDate(serverNow(), calendar.company.timezone);
+  const timeOff = await fetchTimeOff(today);
   const { days } = (await api.get<AttendanceToday>('/attendance/today')).data;
-  await setReminders({ calendar, days, timeOff });
+  const queue = new ClockQueue(calendar.employee.id);
+  await queue.load();
+  await setReminders({ calendar, days: withQueuedTaps(days, queue.taps.get(), calendar, today), timeOff });
 }
 
 defineTask(TASK, async () => {

@@ -1,5 +1,6 @@
 import { amend, announce, feedOf, startWaiting, titlesOf } from '../support/announcements';
 import { addCompany, jakarta, ok, type Person, type TestCompany } from '../support/company';
+import { ask, decide, permission } from '../support/requests';
 import { startServer, type TestServer } from '../support/server';
 
 let server: TestServer;
@@ -35,6 +36,16 @@ test("waiting phones hear their own company's announcement only", async () => {
   await announce(other, 'Theirs');
   const answers = await Promise.all(waits.map(({ answer }) => ok(answer)));
   expect(answers.map(titlesOf)).toEqual([['Ours'], ['Ours'], ['Theirs']]);
+});
+
+test("a decision wakes the requester's phone, while a colleague's goes on waiting", async () => {
+  const team = await company.addTeam();
+  const request = await ask(team.employee, permission());
+  const [requester, colleague] = await Promise.all([startWaiting(team.employee), startWaiting(employee)]);
+  await ok(decide(team.manager, request));
+  expect((await ok(requester.answer)).items).toMatchObject([{ type: 'request_decided', targetId: request.id }]);
+  await announce(company, 'For all');
+  expect(titlesOf(await ok(colleague.answer))).toEqual(['For all']);
 });
 
 test('a long absence is caught up in several answers', async () => {

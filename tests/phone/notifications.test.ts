@@ -1,8 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { amend, announce, listOf } from '../support/announcements';
-import { addCompany, jakarta, type Person, type TestCompany } from '../support/company';
+import { amend, announce, feedOf, listOf } from '../support/announcements';
+import { addCompany, jakarta, ok, type Person, type TestCompany } from '../support/company';
+import { ask, decide, permission } from '../support/requests';
 import { startServer, type TestServer } from '../support/server';
 import { launch, openApp, press, restartApp, savedInCache, see } from './support/app';
 import { network } from './support/hardware/network';
@@ -51,6 +52,20 @@ test('a tap opens the announcement and marks it read', async () => {
   await see('Published 11 Jan 2027, 08:00');
   await waitFor(async () => expect((await listOf(employee)).unreadCount).toBe(0));
   expect(notifications.showing.size).toBe(0);
+});
+
+test('a decision is raised to the requester and to no colleague, and a tap opens the request', async () => {
+  const team = await company.addTeam();
+  const colleague = employee;
+  employee = team.employee;
+  const request = await ask(employee, permission());
+  await openAndListen();
+  await ok(decide(team.manager, request));
+  await waitFor(() => expect(notifications.raised).toHaveLength(1));
+  await tapNotification(notifications.raised[0]!);
+  await see('Dentist');
+  await see('Approved');
+  expect((await feedOf(colleague, { after: 0 })).items).toEqual([]);
 });
 
 test('a closed app hears at the background check, and a tap starts it on the announcement', async () => {
