@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { addCompany, jakarta, ok, type Person, type TestCompany } from '../support/company';
 import { addLeaveType, ask, decide, leave } from '../support/requests';
 import { startServer, type TestServer } from '../support/server';
@@ -59,7 +60,8 @@ test('the switch in Profile turns reminders off, through a restart and a backgro
   await waitFor(() => expect(times()).toEqual([]));
   await restartApp('/profile');
   await act(runBackgroundTasks);
-  expect((await screen.findByLabelText('Clocking reminders')).props.value).toBe(false);
+  const { props } = await screen.findByLabelText('Clocking reminders');
+  expect(Platform.OS === 'android' ? props.on : props.value).toBe(false);
   expect(times()).toEqual([]);
   await flip(true);
   await expectNext('2027-01-28 08:50');
