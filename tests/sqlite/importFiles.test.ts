@@ -72,6 +72,17 @@ test('a guessed encoding is owned up to, and can be stated', async () => {
   expect(await read(file, { encoding: 'windows-1250' })).toMatchObject([{ fullName: 'Przykład' }]);
 });
 
+test('a number cell keeps the zeros and prefix of its format, but not its decimals', async () => {
+  const formats = ['00000', '"E-"000', '#,##0.00'];
+  const file = await xlsxOf((sheet) => {
+    sheet.addRow(Object.keys(hr.row('')));
+    formats.forEach((numFmt, i) => {
+      Object.assign(sheet.addRow(Object.values(hr.row(`N${i}`))).getCell(1), { value: 42, numFmt });
+    });
+  });
+  expect((await read(file)).map((person: any) => person.employeeNo)).toEqual(['00042', 'E-042', '42']);
+});
+
 test('row numbers are the ones a spreadsheet shows', async () => {
   const [header, ...lines] = csvOf([hr.row('1', { Position: 'Two\nlines' }), hr.row('2', { Email: '' })]).split('\n');
   const { fields } = await hr.refusal(['Title', '', header, ',,,', ...lines].join('\n'));

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { COLUMN_LABELS, type FileColumn, type ImportChange, type ImportResult } from '@/domain/employeeFile';
+import { type FileColumn, type ImportChange, type ImportResult } from '@/domain/employeeFile';
 import { formatDate, plural } from '@/domain/format';
 import { Button, Chip, Facts, LinkButton, Notice, Table, type Column } from '../../ui';
 
@@ -17,15 +17,14 @@ function Value({ change: { before, after }, column }: { change: ImportChange; co
   );
 }
 
-const STACKED_COLUMNS: FileColumn[][] = [
-  ['fullName', 'employeeNo'],
-  ['email', 'phone'],
-  ['department', 'position'],
-  ['joinDate'],
-  ['manager'],
-  ['approver'],
-  ['locations'],
-];
+/** Stacked, so that no change hides beyond the edge of the page. */
+const STACKED_COLUMNS: Record<string, FileColumn[]> = {
+  Employee: ['employeeNo', 'fullName', 'email', 'phone'],
+  'Job and join date': ['department', 'position', 'joinDate'],
+  Manager: ['manager'],
+  Approver: ['approver'],
+  Locations: ['locations'],
+};
 
 const COLUMNS: Column<ImportChange>[] = [
   {
@@ -36,8 +35,8 @@ const COLUMNS: Column<ImportChange>[] = [
       </span>
     ),
   },
-  ...STACKED_COLUMNS.map((columns) => ({
-    header: columns.map((column) => COLUMN_LABELS[column]).join(', '),
+  ...Object.entries(STACKED_COLUMNS).map(([header, columns]) => ({
+    header,
     cell: (change: ImportChange) => columns.map((column) => <Value key={column} change={change} column={column} />),
   })),
 ];

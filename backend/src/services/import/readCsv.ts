@@ -18,6 +18,9 @@ const HEADER_SEARCH_CHARACTERS = 50_000;
 /** Excel saves a row that is formatted but empty as a line of delimiters. */
 const MAX_RECORDS = 5 * MAX_IMPORT_ROWS;
 
+/** `="007"` is how many programs keep a number's leading zeros. */
+const unwrap = (text: string): string => text.replace(/^="(.*)"\s*$/, '$1');
+
 function toGrid(text: string, delimiter: string, { headerOnly = false } = {}): GridRow[] {
   const grid: GridRow[] = [];
   parse(headerOnly ? text.slice(0, HEADER_SEARCH_CHARACTERS) : text, {
@@ -30,7 +33,7 @@ function toGrid(text: string, delimiter: string, { headerOnly = false } = {}): G
     skip_records_with_error: headerOnly,
     on_record(cells: string[], { records, empty_lines }) {
       if (records > MAX_RECORDS || grid.length > MAX_IMPORT_ROWS + HEADER_SEARCH_ROWS) throw tooManyRows();
-      if (cells.some(Boolean)) grid.push({ row: records + empty_lines, cells });
+      if (cells.some(Boolean)) grid.push({ row: records + empty_lines, cells: cells.map(unwrap) });
       return null;
     },
   });

@@ -28,11 +28,12 @@ async function checkUnzippedSize(bytes: Buffer): Promise<void> {
   }
 }
 
-/** A format such as 00000 or "E-"000 is part of the value. One for amounts, with decimals or thousands, is not. */
+/** The zeros and prefix of a format such as 00000 or "E-"000 are part of the value. Decimals and thousands are not. */
 function numberText(value: number, numFmt = ''): string {
   if (Math.abs(value) >= FIRST_INEXACT_NUMBER) return value.toExponential();
-  const isCode = Number.isInteger(value) && numFmt.includes('0') && !/[#0][.,][#0]|E\+/.test(numFmt);
-  return isCode ? String(value).padStart(numFmt.split('0').length - 1, '0') : String(value);
+  const [, prefix = '', digits] = /^((?:"[^"]*"|\\.|\+)*)(0[0\\ -]*)$/.exec(numFmt) ?? [];
+  if (!digits || !Number.isInteger(value)) return String(value);
+  return prefix.replace(/["\\]/g, '') + String(value).padStart(digits.replace(/\D/g, '').length, '0');
 }
 
 function textOf(value: CellValue, numFmt: string | undefined): string {

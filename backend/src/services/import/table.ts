@@ -96,9 +96,6 @@ function columnsOf(header: GridRow): Map<FileColumn, number> {
   return columns;
 }
 
-/** `="007"` is how many programs keep a number's leading zeros in a CSV file. */
-const unwrap = (text: string): string => unguardFormula(text.trim().replace(/^="(.*)"$/, '$1'));
-
 export function toTable(grid: GridRow[]): Omit<EmployeeTable, 'encodingGuessed'> {
   const { header } = findHeader(grid);
   if (!header) throw notATable();
@@ -108,7 +105,7 @@ export function toTable(grid: GridRow[]): Omit<EmployeeTable, 'encodingGuessed'>
 
   const rows: TableRow[] = [];
   for (const { row, cells } of grid.slice(grid.indexOf(header) + 1)) {
-    const texts = columns.map(([column, index]) => [column, tidy(unwrap(cells[index] ?? ''), column)] as const);
+    const texts = columns.map(([column, index]) => [column, tidy(unguardFormula(cells[index] ?? ''), column)] as const);
     const repeatsHeader = columns.every(([, index]) => cells[index] === header.cells[index]);
     if (repeatsHeader || texts.every(([, text]) => text === '')) continue;
     rows.push({ row, cells: Object.fromEntries(texts), stray: cells.slice(width).find((text) => tidy(text)) });

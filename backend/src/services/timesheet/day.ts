@@ -1,12 +1,33 @@
+import { LRUCache } from 'lru-cache';
 import type { Absence, AttendanceDay, AttendanceEvent, Correction, Review } from '@/domain/attendance';
 import { countedEvents, leaveDaysOn } from '@/domain/day';
-import { plural } from '@/domain/format';
-import { daysBetween, localDate, localTime, minutesOfDay, type Instant, type IsoDate } from '@/domain/time';
+import { describeAbsence } from '@/domain/dayWording';
+import {
+  daysBetween,
+  localDate,
+  localTime,
+  minutesOfDay,
+  type Instant,
+  type IsoDate,
+  type TimeOfDay,
+} from '@/domain/time';
 import type { DayStatus, TimesheetDay, TimesheetTotals } from '@/domain/timesheet';
 
+/** Formatting a time is slow, and a company's events fall in the same few thousand minutes of a month. */
+const wallClocks = new LRUCache<string, [IsoDate, TimeOfDay]>({ max: 20_000 });
+
+function wallClockAt(instant: Instant, timezone: string): [IsoDate, TimeOfDay] {
+  const key = timezone + instant.slice(0, 'YYYY-MM-DDTHH:mm'.length);
+  let clock = wallClocks.get(key);
+  if (!clock) {
+    const ms = Date.parse(instant);
+    wallClocks.set(key, (clock = [localDate(ms, timezone), localTime(ms, timezone)]));
+  }
+  return clock;
+}
+
 function timeOn(day: AttendanceDay, instant: Instant): string {
-  const ms = Date.parse(instant);
-  const [date, time] = [localDate(ms, day.schedule.timezone), localTime(ms, day.schedule.timezone)];
+  const [date, time] = wallClockAt(instant, day.schedule.timezone);
   if (date === day.date) return time;
   return `${time} (${daysBetween(day.date, date) === 1 ? 'next day' : date})`;
 }
@@ -23,12 +44,6 @@ function describeCorrection(day: AttendanceDay, { action, eventId, author, reaso
 function describeReview({ covers, excuseLate, author, note }: Review): string {
   const outcome = !excuseLate ? 'Accepted' : covers.length > 0 ? 'Accepted and lateness excused' : 'Lateness excused';
   return `${outcome} by ${author.fullName}${note ? `: ${note}` : ''}`;
-}
-
-function describeAbsence(absence: Absence): string {
-  return absence.kind === 'leave'
-    ? `${absence.label}, ${plural(absence.days, 'day')}`
-    : `Permission ${absence.fromTime} to ${absence.toTime}`;
 }
 
 function notesOf(day: AttendanceDay, events: AttendanceEvent[]): string[] {
