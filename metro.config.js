@@ -8,4 +8,11 @@ const escape = (path) => path.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
 const ignored = ['data', 'dist', '.cache'].map((folder) => new RegExp(`^${escape(join(__dirname, folder))}[\\\\/]`));
 config.resolver.blockList = [config.resolver.blockList, ignored].flat();
 
+// A module runs when it is first used, so that starting the app does not pay for every screen and library.
+const { getTransformOptions } = config.transformer;
+config.transformer.getTransformOptions = async (...args) => {
+  const options = await getTransformOptions(...args);
+  return { ...options, transform: { ...options.transform, inlineRequires: true } };
+};
+
 module.exports = config;

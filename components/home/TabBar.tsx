@@ -33,13 +33,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             onPress={() => navigation.navigate(route)}
             style={styles.tab}
           >
-            <View style={styles.icon}>
-              <Icon name={selected ? icon : `${icon}-outline`} size={24} color={color} />
-              <CountBadge count={count} />
-            </View>
+            <Icon name={selected ? icon : `${icon}-outline`} size={24} color={color} />
             <Text size="smallest" weight="semibold" color={color} maxFontSizeMultiplier={1.2}>
               {label}
             </Text>
+            <View style={styles.badge}>
+              <CountBadge count={count} />
+            </View>
           </Touchable>
         );
       })}
@@ -50,5 +50,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', backgroundColor: colors.brand },
   tab: { flexGrow: 1, minWidth: '20%', alignItems: 'center', gap: 2, paddingVertical: 10 },
-  icon: { width: 32, height: 26, alignItems: 'center' },
+  // Over the icon, but after the label, so that the tab's words are in the order of its spoken name.
+  badge: { position: 'absolute', top: 10, width: 32 },
 });
