@@ -36,6 +36,8 @@ test('a fresh employee signs in, clocks in on site in two taps, clocks out, and 
   await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
   await button(page, 'Sign in').click();
   await see(page, 'Not clocked in');
+  await see(page, 'Pending (0)');
+  await see(page, 'No announcements yet');
 
   await button(page, 'Clock In').click();
   await see(page, 'At Head office');
@@ -133,7 +135,14 @@ test('Submit returns to Home while the server never answers', async () => {
 });
 
 test('Home shows the hours so far, and history each day with its flags and the month’s totals', async () => {
-  const { manager, employee } = await company.addTeam();
+  const { admin, addTeam } = await addCompany(server);
+  const { manager, employee } = await addTeam();
+  await ok(
+    admin.api.post('/admin/announcements', { title: 'New parking permits', body: 'Collect yours from reception.' }),
+  );
+  await ok(
+    admin.api.post('/admin/announcements', { title: 'Warehouse closed on Friday', body: 'Stock-taking runs all day.' }),
+  );
   const week: [string, string, string?][] = [
     ['04', '09:02', '17:00'],
     ['05', '08:47', '16:55'],
@@ -153,6 +162,7 @@ test('Home shows the hours so far, and history each day with its flags and the m
   await server.setTime(jakarta(`${MONDAY} 11:42`));
   const page = await openApp(server, manager);
   await see(page, '2h 48m');
+  await see(page, 'New parking permits');
   await screenshot(page, 'home');
   expect(await accessibilityFaults(page)).toEqual([]);
 

@@ -20,11 +20,13 @@ export function HomeTile({ icon, label, badge = 0, ...rest }: Props): ReactEleme
     <Touchable style={styles.tile} {...rest}>
       <View style={styles.square}>
         <Icon name={icon} size={24} />
-        <CountBadge count={badge} />
       </View>
       <Text size="smallest" weight="semibold" centered>
         {label}
       </Text>
+      <View style={styles.badge}>
+        <CountBadge count={badge} />
+      </View>
     </Touchable>
   );
 }
@@ -39,4 +41,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  // Over the icon, but after the label, so that the tile's words are in the order of its spoken name.
+  badge: { position: 'absolute', top: 0, width: 52 },
 });
