@@ -32,7 +32,8 @@ const targets: Record<string, Target> = {
     sources: ['backend'],
     build(outDir) {
       buildSync({
-        entryPoints: ['backend/src/cli.ts'],
+        entryPoints: ['backend/src/cli.ts', 'backend/src/services/import/readerMain.ts'],
+        entryNames: '[name]',
         outdir: outDir,
         bundle: true,
         packages: 'external',

@@ -1,5 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import { v7 } from 'uuid';
+import { foldText } from '@/domain/search';
 
 /** Neither driver binds a boolean. */
 export type Bit = 0 | 1;
@@ -8,11 +9,6 @@ export const bit = (value: boolean): Bit => (value ? 1 : 0);
 
 /** Ids rise with time, so that a new row goes at the end of its index. */
 export const newId = (): string => v7();
-
-/** Text as it is stored for searching and sorting, since SQLite folds the case of ASCII only. */
-export function foldText(text: string): string {
-  return text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase();
-}
 
 /** Whether a column of folded text holds what was typed. `%` and `_` mean themselves. */
 export function contains(column: string, search: string): RawBuilder<boolean> {

@@ -1,9 +1,10 @@
 import type { EmployeeRecord } from '@/domain/people';
 import { managerLoop } from '@/domain/reporting';
+import { foldText } from '@/domain/search';
 import type { Context } from '../context';
 import type { Db } from '../database/store';
 import type { EmployeeRow } from '../database/tables/accounts';
-import { bit, foldText, newId } from '../database/values';
+import { bit, newId } from '../database/values';
 import { invalid } from '../errors';
 import { changeCompany, listLocations } from './companies';
 import { employeeRecord, findEmployee, toEmployee } from './directory';

@@ -1,9 +1,10 @@
 import { yearOf } from '@/domain/leave';
 import type { LeaveType } from '@/domain/leaveTypes';
+import { foldText } from '@/domain/search';
 import type { Context } from '../context';
 import type { Db } from '../database/store';
 import type { LeaveTypeRow } from '../database/tables/requests';
-import { bit, foldText, newId } from '../database/values';
+import { bit, newId } from '../database/values';
 import { found, invalid } from '../errors';
 import { changeCompany } from './companies';
 import { todayOf, type Actor } from './sessions';

@@ -1,8 +1,9 @@
 import type { WorkLocation } from '@/domain/company';
+import { foldText } from '@/domain/search';
 import type { Context } from '../context';
 import { prepared } from '../database/prepared';
 import type { Db } from '../database/store';
-import { bit, foldText, newId } from '../database/values';
+import { bit, newId } from '../database/values';
 import { found, invalid } from '../errors';
 import { changeCompany, listLocations } from './companies';
 import type { Actor } from './sessions';

@@ -1,6 +1,7 @@
 import type { SampleAccount, SampleSetupInput } from '@/domain/people';
 import type { Context } from '../context';
 import { insertEmployee } from './employees';
+import { addSampleLeaveTypes } from './leaveTypes';
 import { hashPassword, newToken } from './secrets';
 import { checkSetupToken, insertCompany } from './setup';
 
@@ -30,6 +31,7 @@ export async function setUpSample({ store, now }: Context, input: SampleSetupInp
       location: { name: 'Sample office', lat, lng, radiusM: 100 },
     };
     const { company, admin, adminId } = await insertCompany(tx, sample, hr.passwordHash, now());
+    await addSampleLeaveTypes(tx, company.id);
     let managerId = adminId;
     for (const [i, { shown, passwordHash }] of [manager, employee].entries()) {
       const { fullName, email, role: position } = shown;

@@ -1,8 +1,9 @@
 import { previewOf, type AnnouncementChanges, type AnnouncementInput } from '@/domain/announcements';
+import { foldText } from '@/domain/search';
 import type { Context } from '../../context';
 import type { Db } from '../../database/store';
 import type { AnnouncementRow } from '../../database/tables/announcements';
-import { bit, foldText, newId } from '../../database/values';
+import { bit, newId } from '../../database/values';
 import { found, invalid } from '../../errors';
 import { lockFeed } from '../notifications';
 import type { Actor } from '../sessions';

@@ -1,7 +1,7 @@
 import { COLUMN_LABELS, DATE_ORDERS, type DateOrder } from '@/domain/employeeFile';
 import { formatDate } from '@/domain/format';
 import { isIsoDate, shiftDate, type IsoDate } from '@/domain/time';
-import { foldText } from '../../database/values';
+import { foldText } from '@/domain/search';
 import { invalid } from '../../errors';
 import { quoted } from './problems';
 

@@ -6,7 +6,7 @@ import {
   type FileCells,
   type FileColumn,
 } from '@/domain/employeeFile';
-import { foldText } from '../../database/values';
+import { foldText } from '@/domain/search';
 import type { Refusal } from '../../errors';
 import { unguardFormula } from '../spreadsheets/formulas';
 import { tidy } from './cells';
