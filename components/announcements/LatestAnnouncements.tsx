@@ -14,7 +14,8 @@ export function LatestAnnouncements(): ReactElement {
   return (
     <>
       <SectionTitle>Announcements</SectionTitle>
-      <QueryStatus query={query} skeletons={SHOWN_ON_HOME} />
+      {/* Home says "Last updated" once, above its tiles. */}
+      {!latest && <QueryStatus query={query} skeletons={SHOWN_ON_HOME} />}
       {latest?.length === 0 && <EmptyState {...EMPTY_LISTS.all} />}
       {latest?.map((announcement) => (
         <AnnouncementCard key={announcement.id} announcement={announcement} />
