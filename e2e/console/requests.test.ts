@@ -43,6 +43,7 @@ test("HR adds a leave type, sets one person's days and archives the type", async
 
   await page.goto(`${server.url}/console/leave-types`);
   await press(page, 'Archive Annual leave');
+  await page.getByRole('dialog').getByRole('button', { name: 'Archive' }).click();
   await tableRow(page, 'Archived').waitFor();
 });
 

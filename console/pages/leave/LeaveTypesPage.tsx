@@ -2,10 +2,19 @@ import { useState, type ReactElement } from 'react';
 import { isUnpaid, MAX_ANNUAL_DAYS, type LeaveType } from '@/domain/leaveTypes';
 import { MAX_LENGTH } from '@/domain/limits';
 import { api } from '../../api/client';
-import { useAction } from '../../hooks/useAction';
 import { useForm } from '../../hooks/useForm';
 import { usePagedList } from '../../hooks/usePagedList';
-import { Button, Checkbox, Chip, FormDialog, PagedTable, PageHeader, TextField, type Column } from '../../ui';
+import {
+  ArchiveButton,
+  Button,
+  Checkbox,
+  Chip,
+  FormDialog,
+  PagedTable,
+  PageHeader,
+  TextField,
+  type Column,
+} from '../../ui';
 
 const PATH = '/admin/leave-types';
 
@@ -44,10 +53,6 @@ function LeaveTypeDialog({ type, onClose }: { type?: LeaveType; onClose(): void 
 export function LeaveTypesPage(): ReactElement {
   const list = usePagedList<LeaveType>(PATH);
   const [editing, setEditing] = useState<{ type?: LeaveType } | null>(null);
-  const toggle = useAction(
-    (type: LeaveType) => api.patch(`${PATH}/${type.id}`, { archived: !type.archived }),
-    'Leave type saved',
-  );
 
   const columns: Column<LeaveType>[] = [
     { header: 'Name', cell: (type) => type.name },
@@ -62,13 +67,11 @@ export function LeaveTypesPage(): ReactElement {
           <Button variant="plain" aria-label={`Edit ${type.name}`} onClick={() => setEditing({ type })}>
             Edit
           </Button>
-          <Button
-            variant="plain"
-            aria-label={`${type.archived ? 'Restore' : 'Archive'} ${type.name}`}
-            onClick={() => toggle.mutate(type)}
-          >
-            {type.archived ? 'Restore' : 'Archive'}
-          </Button>
+          <ArchiveButton
+            path={PATH}
+            record={type}
+            effect="Nobody can ask for this leave any more. Past requests stay."
+          />
         </>
       ),
     },
