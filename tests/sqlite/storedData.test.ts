@@ -1,0 +1,78 @@
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import Database from 'better-sqlite3';
+import { sqliteFileIn, uploadsIn } from '@/backend/src/settings';
+import { feedOf, listOf, titlesOf } from '../support/announcements';
+import { jakarta, ok, signIn, type Person } from '../support/company';
+import { balanceOf, decide, PDF, requestsOf } from '../support/requests';
+import { emptyStore, startServer, type TestServer } from '../support/server';
+
+let server: TestServer;
+let employee: Person;
+
+const requestOf = async (kind: string) => (await requestsOf(employee)).find((request: any) => request.kind === kind);
+
+beforeAll(async () => {
+  const env = await emptyStore();
+  const uploads = uploadsIn(env.DATA_DIR!);
+  const database = new Database(sqliteFileIn(env.DATA_DIR!));
+  database.exec(readFileSync(join(__dirname, '../fixtures/schema-v1.sql'), 'utf8'));
+  mkdirSync(uploads);
+  writeFileSync(join(uploads, database.prepare('select storagePath from attachments').pluck().get() as string), PDF);
+  database.close();
+  server = await startServer({ env, time: jakarta('2027-01-14 09:00') });
+  employee = await signIn(server, 'employee@sample.example');
+});
+
+describe('a database of the first release', () => {
+  test('keeps the company, the site and the manager', async () => {
+    expect(await ok(employee.api.get('/me'))).toMatchObject({
+      company: { name: 'Sample Company', timezone: 'Asia/Jakarta' },
+      manager: { fullName: 'Sample Manager' },
+      locations: [{ name: 'Head office' }],
+      holidays: [{ date: '2027-01-01' }],
+    });
+  });
+
+  test('keeps the history, with its refused tap, correction and review', async () => {
+    expect(await employee.day('2027-01-11')).toMatchObject({ workedMinutes: 480, refused: [{ kind: 'in' }] });
+    expect(await employee.day('2027-01-12')).toMatchObject({
+      workedMinutes: 450,
+      flags: expect.arrayContaining(['late']),
+      awaitingReview: [],
+      events: [{ note: 'Sample note: at a customer’s café' }, { occurredAt: jakarta('2027-01-12 17:00') }],
+    });
+  });
+
+  test('keeps announcements, what was read, and notifications', async () => {
+    expect(await listOf(employee)).toMatchObject({
+      unreadCount: 1,
+      items: [
+        { title: 'Sample unread announcement', readAt: null },
+        { title: 'Sample read announcement', readAt: jakarta('2027-01-13 10:05') },
+      ],
+    });
+    expect(titlesOf(await feedOf(employee, { after: 0 }))).toContain('Sample unread announcement');
+  });
+
+  test('keeps requests and balances', async () => {
+    const leave = await requestOf('leave');
+    expect(leave).toMatchObject({ status: 'approved', startDate: '2027-02-01', days: 2 });
+    expect(await balanceOf(employee, { id: leave.leaveTypeId })).toMatchObject({ entitled: 10, used: 2 });
+    expect(await requestOf('permission')).toMatchObject({ status: 'rejected', decisionNote: 'Sample reason' });
+  });
+
+  test('lets the manager open the receipt of a waiting claim and approve it', async () => {
+    const manager = await signIn(server, 'manager@sample.example');
+    const claim = await requestOf('reimbursement');
+    const receipt = manager.api.get(`/attachments/${claim.attachments[0].id}`, { responseType: 'arraybuffer' });
+    expect(await ok(receipt)).toEqual(PDF);
+    expect(await ok(decide(manager, claim))).toMatchObject({ status: 'approved', amount: '19.99' });
+  });
+
+  test('takes a new clock-in, and knows a stored one when it is sent again', async () => {
+    expect(await ok(employee.clock('in'))).toMatchObject({ withinRadius: true, flags: [] });
+    const [{ id, clientId }] = (await employee.day('2027-01-11')).events;
+    expect(await employee.clock('in', { clientId })).toMatchObject({ status: 200, data: { id } });
+  });
+});
