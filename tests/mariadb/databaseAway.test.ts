@@ -8,6 +8,8 @@ const database = new URL(process.env.TEST_MARIADB_URL!);
 const links = new Set<Socket>();
 /** The next statement that matches reaches the database, and the link breaks in place of its answer. */
 let breakAfter: RegExp | null = null;
+/** Whether that link then stays open and says nothing. */
+let silently = false;
 
 /** Stands between the server and the database, which other tests are using. */
 const relay = createServer((near) => {
@@ -18,7 +20,10 @@ const relay = createServer((near) => {
     if (breakAfter?.test(bytes.toString('latin1'))) [doomed, breakAfter] = [true, null];
     far.write(bytes);
   });
-  far.on('data', (bytes) => (doomed ? near.destroy() : near.write(bytes)));
+  far.on('data', (bytes) => {
+    if (!doomed) near.write(bytes);
+    else if (!silently) near.destroy();
+  });
   for (const socket of [near, far]) {
     socket.setNoDelay().on('error', () => socket.destroy());
     socket.on('close', () => [near, far].forEach((end) => end.destroy()));
@@ -77,11 +82,15 @@ test('with the database away every call gets 503, nobody is signed out, and all 
 });
 
 test.each([
-  ['halfway through storing a tap', /insert into `attendanceEvents`/, 201],
-  ['before the commit is confirmed', /commit$/, 200],
-])('a link that breaks %s gives 503, and the resent tap is stored once', async (_when, statement, statusOfResend) => {
-  const tap = company.admin.tap('in');
-  breakAfter = statement;
-  expect([await send(tap), await send(tap)]).toEqual([503, statusOfResend]);
-  expect(await storedEvents()).toMatchObject([{ clientId: tap.clientId }]);
-});
+  ['halfway through storing a tap', /insert into `attendanceEvents`/, 201, false],
+  ['before the commit is confirmed', /commit$/, 200, false],
+  ['without a word', /insert into `attendanceEvents`/, 201, true],
+])(
+  'a link that breaks %s gives 503, and the resent tap is stored once',
+  async (_when, statement, statusOfResend, quiet) => {
+    const tap = company.admin.tap('in');
+    [breakAfter, silently] = [statement, quiet];
+    expect([await send(tap), await send(tap)]).toEqual([503, statusOfResend]);
+    expect(await storedEvents()).toMatchObject([{ clientId: tap.clientId }]);
+  },
+);

@@ -1,5 +1,6 @@
+import type { Socket } from 'node:net';
 import { CompiledQuery, Kysely, MysqlDialect, type MysqlPool } from 'kysely';
-import { createPool } from 'mysql2';
+import { createPool, type Pool, type PoolConnection } from 'mysql2';
 import { codeOf } from './failures';
 import type { Schema, Store } from './store';
 
@@ -14,7 +15,22 @@ const SESSION_SETTINGS = [
   "set session sql_mode = 'STRICT_ALL_TABLES,NO_ENGINE_SUBSTITUTION', innodb_lock_wait_timeout = 10",
 ];
 
-export function openMysql(url: string): Store {
+/** Longer than the wait for a lock. */
+const SILENCE_LIMIT_MS = 15_000;
+
+/** A database that vanishes without closing its links would otherwise hold every request for many minutes. */
+function dropSilentLinks(pool: Pool): void {
+  const socketOf = (connection: PoolConnection): Socket => (connection as PoolConnection & { stream: Socket }).stream;
+  pool.on('connection', (connection) => {
+    const socket = socketOf(connection);
+    socket.on('timeout', () => socket.destroy(new Error('The database stopped answering.')));
+  });
+  pool.on('acquire', (connection) => socketOf(connection).setTimeout(SILENCE_LIMIT_MS));
+  pool.on('release', (connection) => socketOf(connection).setTimeout(0));
+}
+
+/** `patient` waits for any statement, as a migration must. */
+export function openMysql(url: string, { patient = false } = {}): Store {
   const pool = createPool({
     uri: url,
     charset: 'utf8mb4',
@@ -23,6 +39,7 @@ export function openMysql(url: string): Store {
     decimalNumbers: true,
     keepAliveInitialDelay: 10_000,
   });
+  if (!patient) dropSilentLinks(pool);
   const db = new Kysely<Schema>({
     dialect: new MysqlDialect({
       pool: pool as MysqlPool,

@@ -26,16 +26,14 @@ async function migrate(db: Db, dialect: Dialect): Promise<void> {
 
 /** Opens a `mysql://` URL or a SQLite file and brings its schema up to date. Processes may do so at the same time. */
 export async function openStore(database: string): Promise<Store> {
-  const onMysql = database.startsWith('mysql://');
-  const store = onMysql
-    ? (await import('./mysql')).openMysql(database)
-    : (await import('./sqlite')).openSqlite(database);
-  try {
-    // On MySQL, Kysely takes a named lock, and schema changes cannot be part of a transaction.
-    await (onMysql ? migrate(store.read, 'mysql') : store.write((tx) => migrate(tx, 'sqlite')));
-  } catch (error) {
-    await store.close();
-    throw error;
+  if (database.startsWith('mysql://')) {
+    const { openMysql } = await import('./mysql');
+    // Kysely takes a named lock, and schema changes cannot be part of a transaction.
+    const migrating = openMysql(database, { patient: true });
+    await migrate(migrating.read, 'mysql').finally(() => migrating.close());
+    return openMysql(database);
   }
+  const store = (await import('./sqlite')).openSqlite(database);
+  await store.write((tx) => migrate(tx, 'sqlite'));
   return store;
 }
