@@ -34,10 +34,15 @@ export async function openApp(
   return page;
 }
 
-/** Moves the server's and the browser's clocks together. */
+/** Moves both clocks forward. The app may not ask the time in between, or it would take its own clock for wrong. */
 export async function moveClocks(server: TestServer, page: Page, time: string) {
-  await server.setTime(time);
+  let release = () => {};
+  const moved = new Promise<void>((resolve) => (release = resolve));
+  // The handler stays: once the clocks have moved, it passes every request straight on.
+  await page.route('**/api/attendance/today', (route) => moved.then(() => route.fallback()));
   await page.clock.setSystemTime(time);
+  await server.setTime(time);
+  release();
 }
 
 /** Screens further back stay in the page, so this finds only the button that can be seen. */

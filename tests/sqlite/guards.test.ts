@@ -1,8 +1,9 @@
-import { execFileSync } from 'node:child_process';
-import { readFileSync } from 'node:fs';
+import { generateKeyPairSync } from 'node:crypto';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { Agent } from 'node:https';
 import { join } from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
+import { md, pki } from 'node-forge';
 import { addCompany, client, ok, PASSWORD, signIn, type TestCompany } from '../support/company';
 import { mailbox } from '../support/mailbox';
 import { scratchDir, startServer, type TestServer } from '../support/server';
@@ -73,8 +74,18 @@ test('the log holds no token, password, code, email or position', async () => {
 
 test('with TLS_CERT and TLS_KEY the server speaks HTTPS', async () => {
   const cwd = scratchDir();
-  const selfSigned = 'req -x509 -newkey rsa:2048 -nodes -keyout key.pem -out cert.pem -days 1 -subj /CN=test';
-  execFileSync('openssl', [...selfSigned.split(' '), '-addext', 'subjectAltName=IP:127.0.0.1'], { cwd, stdio: 'pipe' });
+  const key = generateKeyPairSync('rsa', { modulusLength: 2048 }).privateKey.export({ type: 'pkcs1', format: 'pem' });
+  const privateKey = pki.privateKeyFromPem(String(key));
+  const certificate = pki.createCertificate();
+  certificate.publicKey = pki.setRsaPublicKey(privateKey.n, privateKey.e);
+  certificate.serialNumber = '01';
+  certificate.validity.notAfter = new Date(Date.now() + 3_600_000);
+  certificate.setSubject([{ name: 'commonName', value: 'test' }]);
+  certificate.setIssuer(certificate.subject.attributes);
+  certificate.setExtensions([{ name: 'subjectAltName', altNames: [{ type: 7, ip: '127.0.0.1' }] }]);
+  certificate.sign(privateKey, md.sha256.create());
+  writeFileSync(join(cwd, 'key.pem'), key);
+  writeFileSync(join(cwd, 'cert.pem'), pki.certificateToPem(certificate));
   const secure = await startServer({ env: { TLS_CERT: join(cwd, 'cert.pem'), TLS_KEY: join(cwd, 'key.pem') } });
   expect(secure.setupUrl).toMatch(/^https:/);
   const httpsAgent = new Agent({ ca: readFileSync(join(cwd, 'cert.pem')) });
