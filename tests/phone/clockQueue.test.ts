@@ -61,7 +61,9 @@ test('under any mix of faults, every tap is stored exactly once or shown as fail
 
       for (const action of script) {
         if (action.step === 'tap') {
-          await moveClocks(server, new Date((now += 300_000)).toISOString());
+          // A request under way lives through these jumps. Together they stay under the minute that the server
+          // allows for transit, as the app's timeout keeps a real request.
+          await moveClocks(server, new Date((now += 2000)).toISOString());
           if (!action.outOfOrder) kind = kind === 'in' ? 'out' : 'in';
           const entry = tapNow(kind, action.needsNote ? 2000 : 30);
           tapped.push(entry.tap.clientId);
