@@ -68,3 +68,14 @@ export async function listEmployees(
   const rows = await matching.selectAll().orderBy('searchText').limit(paging.limit).offset(paging.cursor).execute();
   return pageOf(await toRecords(db, rows), paging, total);
 }
+
+export async function administratorsOf(db: Db, companyId: string): Promise<string[]> {
+  const rows = await db
+    .selectFrom('employees')
+    .select('id')
+    .where('companyId', '=', companyId)
+    .where('isAdmin', '=', 1)
+    .where('status', '=', 'active')
+    .execute();
+  return rows.map(({ id }) => id);
+}

@@ -7,7 +7,7 @@ import type { EmployeeRow } from '../database/tables/accounts';
 import { bit, newId } from '../database/values';
 import { invalid } from '../errors';
 import { changeCompany, listLocations } from './companies';
-import { employeeRecord, findEmployee, toEmployee } from './directory';
+import { administratorsOf, employeeRecord, findEmployee, toEmployee } from './directory';
 import { endSessions } from './sessions';
 import { endCodes } from './signInCodes';
 
@@ -93,15 +93,9 @@ export function addEmployee(context: Context, companyId: string, fields: Employe
 }
 
 async function checkAdminRemains(tx: Db, companyId: string, field: 'isAdmin' | 'status'): Promise<void> {
-  const admin = await tx
-    .selectFrom('employees')
-    .select('id')
-    .where('companyId', '=', companyId)
-    .where('isAdmin', '=', 1)
-    .where('status', '=', 'active')
-    .limit(1)
-    .executeTakeFirst();
-  if (!admin) throw invalid({ [field]: 'This is the last active HR administrator. Appoint another first.' });
+  const admins = await administratorsOf(tx, companyId);
+  if (admins.length === 0)
+    throw invalid({ [field]: 'This is the last active HR administrator. Appoint another first.' });
 }
 
 export function updateEmployee(

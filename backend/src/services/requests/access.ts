@@ -50,17 +50,6 @@ export function awaiting(db: Db, actor: Actor): RoutedQuery {
     .where((eb) => eb.or([eb('routedToId', '=', actor.id), ...(actor.isAdmin ? [eb('routedToId', 'is', null)] : [])]));
 }
 
-export async function administratorsOf(db: Db, companyId: string): Promise<string[]> {
-  const rows = await db
-    .selectFrom('employees')
-    .select('id')
-    .where('companyId', '=', companyId)
-    .where('isAdmin', '=', 1)
-    .where('status', '=', 'active')
-    .execute();
-  return rows.map(({ id }) => id);
-}
-
 /** A request is open to its owner and, once submitted, to their approver and HR. */
 export async function readableRequest(db: Db, actor: Actor, id: string): Promise<RoutedRequest> {
   const row = await requestsOf(db, actor.company.id).selectAll().where('id', '=', id).executeTakeFirst();

@@ -5,7 +5,8 @@ import { toInstant } from '@/domain/time';
 import type { Db } from '../../database/store';
 import { found } from '../../errors';
 import type { Actor } from '../sessions';
-import { administratorsOf, isDecider, readableRequest, type RoutedRequest } from './access';
+import { administratorsOf } from '../directory';
+import { isDecider, readableRequest, type RoutedRequest } from './access';
 import { loadDetails } from './details';
 
 function approverOf(row: RoutedRequest): PersonRef | null {
