@@ -36,7 +36,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/favicon.png', themeColor: colors.brand },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-font',
     'expo-image',
     'expo-background-task',

@@ -3,7 +3,7 @@ import { useFonts } from 'expo-font';
 import { Stack, type ErrorBoundaryProps } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactElement } from 'react';
+import { memo, useEffect, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { ConfirmHost } from '@/components/ui/ConfirmHost';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -43,7 +43,11 @@ function SessionGate(): ReactElement | null {
 
   if (!ready) return null;
   if (state.status === 'unreadable') return <Trouble message="Your saved sign-in could not be read." retry={restore} />;
-  const signedIn = state.status === 'signedIn';
+  return <Routes signedIn={state.status === 'signedIn'} />;
+}
+
+/** Apart from the gate, so that the fonts' arrival in a browser does not redraw every navigator. */
+const Routes = memo(function Routes({ signedIn }: { signedIn: boolean }): ReactElement {
   return (
     <>
       <StatusBar style={signedIn ? 'light' : 'dark'} />
@@ -58,7 +62,7 @@ function SessionGate(): ReactElement | null {
       </Stack>
     </>
   );
-}
+});
 
 export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
   useEffect(() => SplashScreen.hide(), []);

@@ -11,7 +11,8 @@ import { useToday } from './useNow';
 
 type DaysQuery = UseQueryResult<AttendanceDays>;
 
-function useRecentDaysQuery(): DaysQuery {
+/** Yesterday and today as the server has them. */
+export function useRecentDaysQuery(): DaysQuery {
   return useQuery({
     queryKey: ['attendance', 'today'],
     queryFn: async ({ signal }) => {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import { useClockQueue } from '@/contexts/ClockQueueContext';
 import { useToast } from '@/contexts/FeedbackContext';
@@ -52,7 +52,7 @@ export function useClockConfirm(kind: ClockKind, leave: () => void): ClockConfir
 
   const placeAt = (at: number): Placement => placeTap(kind, at, tapDaysAt(at, days, me));
   const placement = placeAt(serverNow());
-  const check = checkLocation(position.reading?.fix ?? null, me.locations);
+  const check = useMemo(() => checkLocation(position.reading?.fix ?? null, me.locations), [position.reading, me]);
   const canSubmit = position.searchSeconds === null && !blocksClocking(position.access);
 
   async function save(): Promise<ClockConfirm['status'] | 'saved'> {

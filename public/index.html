@@ -4,6 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, interactive-widget=resizes-content" />
     <title>%WEB_TITLE%</title>
+    <script src="/warmUp.js" async></script>
     <style>
       html,
       body,

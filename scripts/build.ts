@@ -6,6 +6,7 @@ import { chmodSync, existsSync, mkdirSync, readdirSync, readFileSync, rmSync, st
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { buildSync } from 'esbuild';
+import { splitBundle } from './splitBundle';
 
 interface Target {
   sources: string[];
@@ -20,8 +21,11 @@ function filesIn(path: string): string[] {
   return statSync(path).isDirectory() ? readdirSync(path).flatMap((name) => filesIn(join(path, name))) : [path];
 }
 
-function buildPages(command: string, outDir: string): void {
+function run(command: string): void {
   execSync(command, { stdio: 'inherit', env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } });
+}
+
+function compress(outDir: string): void {
   for (const file of filesIn(outDir).filter((name) => /\.(js|css|ttf|svg)$/.test(name))) {
     writeFileSync(`${file}.gz`, gzipSync(readFileSync(file), { level: 9 }));
   }
@@ -47,13 +51,20 @@ const targets: Record<string, Target> = {
   app: {
     sources: [
       ...['app', 'components', 'hooks', 'contexts', 'services', 'assets', 'public'],
-      ...['index.ts', 'app.config.ts', 'metro.config.js', 'babel.config.js'],
+      ...['index.ts', 'app.config.ts', 'metro.config.js', 'babel.config.js', 'scripts/splitBundle.ts'],
     ],
-    build: (outDir) => buildPages(`npx expo export --platform web --output-dir ${outDir}`, outDir),
+    build(outDir) {
+      run(`npx expo export --platform web --output-dir ${outDir}`);
+      splitBundle(outDir);
+      compress(outDir);
+    },
   },
   console: {
     sources: ['console', 'assets'],
-    build: (outDir) => buildPages(`npx vite build console --outDir ../${outDir} --logLevel warn`, outDir),
+    build(outDir) {
+      run(`npx vite build console --outDir ../${outDir} --logLevel warn`);
+      compress(outDir);
+    },
   },
 };
 

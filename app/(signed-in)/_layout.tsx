@@ -1,6 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { NotificationHost } from '@/components/announcements/NotificationHost';
 import { ClockQueueProvider } from '@/contexts/ClockQueueContext';
 import { MeProvider } from '@/contexts/MeContext';
@@ -9,7 +9,7 @@ import { useSession } from '@/contexts/SessionContext';
 /** A screen opened by a link or a notification has Home behind it. */
 export const unstable_settings = { anchor: '(tabs)' };
 
-export default function SignedInLayout(): ReactElement | null {
+export default memo(function SignedInLayout(): ReactElement | null {
   const { state } = useSession();
   if (state.status !== 'signedIn') return null;
   const { account } = state;
@@ -23,4 +23,4 @@ export default function SignedInLayout(): ReactElement | null {
       </MeProvider>
     </QueryClientProvider>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ClockCard, verdictOf } from '@/components/clock/ClockCard';
@@ -17,14 +17,17 @@ export default function ClockScreen(): ReactElement {
   const { locations } = useMe();
   const bottom = useSafeAreaInsets().bottom + CARD_MARGIN;
   const [cardHeight, setCardHeight] = useState(0);
+  const { check } = confirm;
+  const description = `Map: ${verdictOf(confirm).label}`;
+  // Typing a note or submitting must not redraw the map.
+  const map = useMemo(
+    () => <SiteMap {...sceneOfCheck(check, locations)} description={description} coveredBottom={cardHeight + bottom} />,
+    [check, locations, description, cardHeight, bottom],
+  );
   return (
     <Screen title={kind === 'in' ? 'Clock In' : 'Clock Out'} back>
       <View style={[styles.stage, { paddingBottom: bottom }]}>
-        <SiteMap
-          {...sceneOfCheck(confirm.check, locations)}
-          description={`Map: ${verdictOf(confirm).label}`}
-          coveredBottom={cardHeight + bottom}
-        />
+        {map}
         <ClockCard confirm={confirm} onLayout={(event) => setCardHeight(event.nativeEvent.layout.height)} />
       </View>
     </Screen>

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '@/constants/theme';
 import { useMe } from '@/contexts/MeContext';
@@ -10,7 +10,11 @@ import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
-export function AnnouncementCard({ announcement }: { announcement: Announcement }): ReactElement {
+export const AnnouncementCard = memo(function AnnouncementCard({
+  announcement,
+}: {
+  announcement: Announcement;
+}): ReactElement {
   const { id, title, body, pinned, publishedAt, readAt } = announcement;
   const when = formatRecent(publishedAt, useMe().company.timezone, useToday());
   const footnote = pinned ? `Pinned · ${when}` : when;
@@ -40,7 +44,7 @@ export function AnnouncementCard({ announcement }: { announcement: Announcement 
       <Icon name="chevron-forward" size={18} color={colors.secondaryText} />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap - 2 },

@@ -14,7 +14,7 @@ import { formatDuration, formatTime } from '@/domain/format';
 import type { Me } from '@/domain/people';
 import { tapDaysAt } from '@/domain/queuedTaps';
 import type { Instant } from '@/domain/time';
-import type { TodayAttendance } from '@/hooks/useAttendance';
+import { useTodayAttendance, type TodayAttendance } from '@/hooks/useAttendance';
 import { useClockValue, useMinute } from '@/hooks/useNow';
 import { serverNow } from '@/services/serverClock';
 
@@ -51,8 +51,9 @@ function Pill({ label, icon, lit }: PillProps): ReactElement {
 /** `navigate` opens the screen once, however often the button is tapped. */
 const openConfirm = (kind: ClockKind): void => router.navigate({ pathname: '/clock', params: { kind } });
 
-export function TodayCard({ attendance, disabled }: { attendance: TodayAttendance; disabled: boolean }): ReactElement {
+export function TodayCard({ disabled }: { disabled: boolean }): ReactElement {
   const me = useMe();
+  const attendance = useTodayAttendance();
   const { today } = attendance;
   const minute = useMinute();
   const days = tapDaysAt(minute, attendance.days, me);

@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { colors, type tones } from '@/constants/theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -20,6 +20,6 @@ interface Props {
 }
 
 /** Decoration only: the words beside it, or its button's label, say what it means. */
-export function Icon({ name, size = 20, color = colors.brandLight }: Props): ReactElement {
+export const Icon = memo(function Icon({ name, size = 20, color = colors.brandLight }: Props): ReactElement {
   return <Ionicons aria-hidden name={name} size={size} color={color} />;
-}
+});

@@ -49,6 +49,7 @@ export function QueryList<Item>({ query, items, keyOf, renderItem, empty, header
       onEndReached={() => query.hasNextPage && !query.isFetching && !query.error && loadMore()}
       onEndReachedThreshold={1}
       windowSize={7}
+      maxToRenderPerBatch={4}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.list, { paddingBottom: spacing.gutter + bottom }]}
       {...usePullToRefresh(query.refetch)}

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
 import { fonts } from '@/constants/fonts';
 import { colors, fontSizes } from '@/constants/theme';
 
@@ -12,7 +12,20 @@ interface Props extends TextProps {
   centered?: boolean;
 }
 
-export function Text({
+const looks = new Map<string, TextStyle>();
+
+/** A style that is made once costs far less to draw than one made in each render. */
+function lookOf(fontSize: number, fontFamily: string, color: string): TextStyle {
+  const key = `${fontSize} ${fontFamily} ${color}`;
+  let look = looks.get(key);
+  if (!look) {
+    ({ look } = StyleSheet.create({ look: { fontFamily, fontSize, lineHeight: Math.round(fontSize * 1.35), color } }));
+    looks.set(key, look);
+  }
+  return look;
+}
+
+export const Text = memo(function Text({
   size = 'body',
   weight = 'regular',
   color,
@@ -21,12 +34,10 @@ export function Text({
   style,
   ...rest
 }: Props): ReactElement {
-  const look = {
-    fontFamily: fonts[weight],
-    fontSize: fontSizes[size],
-    lineHeight: Math.round(fontSizes[size] * 1.35),
-    color: color ?? (muted ? colors.secondaryText : colors.text),
-    textAlign: centered ? ('center' as const) : undefined,
-  };
-  return <NativeText maxFontSizeMultiplier={2} style={[look, style]} {...rest} />;
-}
+  const look = lookOf(fontSizes[size], fonts[weight], color ?? (muted ? colors.secondaryText : colors.text));
+  return <NativeText maxFontSizeMultiplier={2} style={[look, centered && styles.centered, style]} {...rest} />;
+});
+
+const styles = StyleSheet.create({
+  centered: { textAlign: 'center' },
+});

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { AnnouncementCard } from '@/components/announcements/AnnouncementCard';
 import { EMPTY_LISTS } from '@/components/announcements/emptyLists';
 import { QueryList } from '@/components/ui/QueryList';
@@ -9,7 +9,7 @@ import type { AnnouncementFilter } from '@/domain/announcements';
 import { useAnnouncementList, useMarkAllRead } from '@/hooks/useAnnouncements';
 import { useUnreadCount } from '@/hooks/useUnreadCount';
 
-export default function AnnouncementsScreen(): ReactElement {
+export default memo(function AnnouncementsScreen(): ReactElement {
   const [filter, setFilter] = useState<AnnouncementFilter>('all');
   const [search, setSearch] = useState('');
   const { query, items } = useAnnouncementList(filter, search);
@@ -42,4 +42,4 @@ export default function AnnouncementsScreen(): ReactElement {
       />
     </Screen>
   );
-}
+});

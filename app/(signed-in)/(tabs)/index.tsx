@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LatestAnnouncements } from '@/components/announcements/LatestAnnouncements';
@@ -14,13 +14,13 @@ import { HomeTile } from '@/components/ui/HomeTile';
 import { LastUpdated } from '@/components/ui/QueryStatus';
 import { colors, radii, spacing } from '@/constants/theme';
 import { useClockQueue } from '@/contexts/ClockQueueContext';
-import { useTodayAttendance } from '@/hooks/useAttendance';
+import { useRecentDaysQuery } from '@/hooks/useAttendance';
 import { useLocationAccess } from '@/hooks/useLocationAccess';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { blocksClocking } from '@/services/position';
 
-export default function HomeScreen(): ReactElement {
-  const attendance = useTodayAttendance();
+export default memo(function HomeScreen(): ReactElement {
+  const query = useRecentDaysQuery();
   const access = useLocationAccess();
   const client = useQueryClient();
   const { send } = useClockQueue();
@@ -36,12 +36,12 @@ export default function HomeScreen(): ReactElement {
         refreshControl={<RefreshControl {...pull} tintColor={colors.onBrand} />}
       >
         <HomeHeader>
-          <TodayCard attendance={attendance} disabled={blocksClocking(access)} />
+          <TodayCard disabled={blocksClocking(access)} />
         </HomeHeader>
         <View style={styles.panel}>
           <LocationBanner access={access} />
           <SyncNotices />
-          <LastUpdated query={attendance.query} />
+          <LastUpdated query={query} />
           <View style={styles.tiles}>
             <HomeTile icon="calendar-outline" label="History" onPress={() => router.navigate('/history')} />
             <RequestTiles />
@@ -52,7 +52,7 @@ export default function HomeScreen(): ReactElement {
       </ScrollView>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.brand },

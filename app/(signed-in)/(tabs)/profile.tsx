@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { RemindersSwitch } from '@/components/announcements/RemindersSwitch';
 import { PhoneRow } from '@/components/profile/PhoneRow';
 import { ProfileHeader } from '@/components/profile/ProfileHeader';
@@ -16,7 +16,7 @@ import { useToday } from '@/hooks/useNow';
 import { useProfile } from '@/hooks/useProfile';
 import { useSignOut } from '@/hooks/useSignOut';
 
-export default function ProfileScreen(): ReactElement {
+export default memo(function ProfileScreen(): ReactElement {
   const { employee, manager, locations, leaveTypes, balances } = useMe();
   const year = yearOf(useToday());
   const signOut = useSignOut();
@@ -58,4 +58,4 @@ export default function ProfileScreen(): ReactElement {
       </ScreenScroll>
     </Screen>
   );
-}
+});

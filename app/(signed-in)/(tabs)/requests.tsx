@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { RequestList } from '@/components/requests/RequestList';
 import { Screen } from '@/components/ui/Screen';
 import { useKindParam } from '@/hooks/useRequests';
 
-export default function RequestsScreen(): ReactElement {
+export default memo(function RequestsScreen(): ReactElement {
   const [kind] = useKindParam();
   const add = (): void => router.navigate(`/requests/new?kind=${kind}`);
   return (
@@ -15,4 +15,4 @@ export default function RequestsScreen(): ReactElement {
       />
     </Screen>
   );
-}
+});
