@@ -4,7 +4,7 @@ import { createServer as createHttpServer, type Server } from 'node:http';
 import { createServer as createHttpsServer } from 'node:https';
 import { isIPv6, type AddressInfo } from 'node:net';
 import { HOUR_MS } from '@/domain/time';
-import { createApp } from './app';
+import { createApp, messageClassesFor } from './app';
 import { openContext, type Context } from './context';
 import { log } from './log';
 import { sweepExpired } from './services/sessions';
@@ -38,16 +38,15 @@ async function drain(server: Server): Promise<void> {
 
 export async function startServer(settings: Settings, now: () => number = Date.now): Promise<RunningServer> {
   const { tls, host, port } = settings;
-  const server = tls
-    ? createHttpsServer({ cert: readFileSync(tls.certFile), key: readFileSync(tls.keyFile) })
-    : createHttpServer();
-  server.keepAliveTimeout = KEEP_ALIVE_MS;
-
+  const credentials = tls && { cert: readFileSync(tls.certFile), key: readFileSync(tls.keyFile) };
   const stopping = new AbortController();
   setMaxListeners(0, stopping.signal);
   const context = await openContext(settings, now, stopping.signal);
   const setupToken = await issueSetupToken(context);
-  await once(server.on('request', createApp(context)).listen(port, host, CONNECTION_BACKLOG), 'listening');
+  const app = createApp(context);
+  const options = { ...messageClassesFor(app), keepAliveTimeout: KEEP_ALIVE_MS };
+  const server = credentials ? createHttpsServer({ ...options, ...credentials }, app) : createHttpServer(options, app);
+  await once(server.listen(port, host, CONNECTION_BACKLOG), 'listening');
   const sweeper = setInterval(() => {
     sweepExpired(context).catch((error: unknown) => log.warn({ err: error }, 'Expired sessions were not cleared'));
   }, HOUR_MS);
