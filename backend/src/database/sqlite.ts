@@ -16,7 +16,7 @@ import { SharedCommits } from './sharedCommits';
 import type { Db, Store } from './store';
 
 /** Enough for the indexes that every request touches; the system's file cache serves the rest. */
-const CACHE_KB = 8000;
+const CACHE_KB = 16_000;
 /** A rush rewrites the same pages over and over, and a checkpoint copies each only once. */
 const CHECKPOINT_PAGES = 4000;
 
@@ -27,14 +27,20 @@ class Compiler extends SqliteQueryCompiler {
   }
 }
 
-/** Kysely's own driver prepares each statement anew and queues for a lock that synchronous calls do not need. */
-class Driver extends DummyDriver implements DatabaseConnection {
-  private readonly statements = new LRUCache<string, Database.Statement>({
+type Prepare = (sql: string) => Database.Statement;
+
+function statementsOf(database: Database.Database): Prepare {
+  const statements = new LRUCache<string, Database.Statement>({
     maxSize: 200_000,
     sizeCalculation: (_, sql) => sql.length,
+    memoMethod: (sql) => database.prepare(sql),
   });
+  return (sql) => statements.memo(sql);
+}
 
-  constructor(private readonly database: Database.Database) {
+/** Kysely's own driver prepares each statement anew and queues for a lock that synchronous calls do not need. */
+class Driver extends DummyDriver implements DatabaseConnection {
+  constructor(private readonly prepare: Prepare) {
     super();
   }
 
@@ -47,8 +53,7 @@ class Driver extends DummyDriver implements DatabaseConnection {
   }
 
   async executeQuery<Row>({ sql, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
-    let statement = this.statements.get(sql);
-    if (!statement) this.statements.set(sql, (statement = this.database.prepare(sql)));
+    const statement = this.prepare(sql);
     if (statement.reader) return { rows: statement.all(parameters) as Row[] };
     return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
   }
@@ -58,11 +63,11 @@ class Driver extends DummyDriver implements DatabaseConnection {
   }
 }
 
-function kyselyOn(database: Database.Database): Db {
+function kyselyOn(prepare: Prepare): Db {
   return new Kysely({
     dialect: {
       createAdapter: () => new SqliteAdapter(),
-      createDriver: () => new Driver(database),
+      createDriver: () => new Driver(prepare),
       createIntrospector: (db) => new SqliteIntrospector(db),
       createQueryCompiler: () => new Compiler(),
     },
@@ -81,12 +86,15 @@ export function openSqlite(file: string): Store {
   writer.pragma('temp_store = MEMORY');
   writer.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGES}`);
   const reader = inMemory ? writer : new Database(file, { readonly: true });
-  for (const connection of [writer, reader]) connection.pragma(`cache_size = -${CACHE_KB}`);
+  reader.pragma('cache_size = -2000');
+  writer.pragma(`cache_size = -${CACHE_KB}`);
+  const [onWriter, onReader] = [statementsOf(writer), statementsOf(reader)];
 
-  const tx = kyselyOn(writer);
+  const tx = kyselyOn(onWriter);
   const commits = new SharedCommits(writer);
   return {
-    read: kyselyOn(reader),
+    // Each commit empties the cache of every other connection, so reads use the writer's unless it is in a transaction.
+    read: kyselyOn((sql) => (writer.inTransaction ? onReader : onWriter)(sql)),
     write: (job) => commits.run(() => job(tx)),
     async close() {
       await commits.idle();
