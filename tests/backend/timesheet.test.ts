@@ -171,6 +171,34 @@ describe('in another company', () => {
     expect(await datesOf(worker)).toBeUndefined();
   });
 
+  test('an ordinary day follows every later change to it', async () => {
+    const person = await company.addPerson();
+    const row = async () => (await page({ employeeId: person.id })).items[0].days.at(-1);
+    await work(person, '15', '10:00', '12:30', { mocked: true });
+    const ordinary = await row();
+    expect(ordinary).toMatchObject({
+      date: '2027-01-15',
+      status: 'worked',
+      clockIn: '10:00',
+      clockOut: '12:30',
+      workedMinutes: 150,
+      lateness: 'late',
+      flags: ['mock_location', 'late'],
+      awaitingReview: ['mock_location'],
+    });
+
+    await ok(company.admin.api.post(`/team/${person.id}/days/2027-01-15/accept`, {}));
+    expect(await row()).toEqual({ ...ordinary, awaitingReview: [], reviews: ['Accepted by Sample Administrator'] });
+  });
+
+  test('an ordinary day stops being one when its owner clocks in again', async () => {
+    const person = await company.addPerson();
+    await work(person, '15', '10:00', '12:30');
+    await clock(person, 'in', '15 13:00');
+    const { days } = (await page({ employeeId: person.id })).items[0];
+    expect(days.at(-1)).toMatchObject({ status: 'open', clockOut: null, workedMinutes: 150 });
+  });
+
   test('a voided event counts for nothing, and a tap that waited shows both its times', async () => {
     const person = await company.addPerson();
     await ok(person.clock('in', { deviceTime: jakarta('2027-01-15 08:55') }));

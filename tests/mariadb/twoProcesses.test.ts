@@ -29,6 +29,16 @@ test('two processes started at once on an empty database migrate it once', async
   expect(await statusesOf(onBoth(company.admin).map(({ api }) => api.get('/me')))).toEqual([200, 200]);
 });
 
+test('a migration that was cut off before it was recorded runs again', async () => {
+  const server = await startServer();
+  await server.stop();
+  const connection = await createConnection(server.env.DATABASE_URL!);
+  await connection.query("delete from kysely_migration where name > '001-accounts'").finally(() => connection.end());
+  await server.start();
+  const { admin } = await addCompany(server);
+  expect(await admin.clock('in')).toMatchObject({ status: 201 });
+});
+
 test('of different Ins sent to both at once, one counts', async () => {
   const { admin } = company;
   const phones = [...onBoth(admin), ...onBoth(admin)];

@@ -75,4 +75,17 @@ describe('a database of the first release', () => {
     const [{ id, clientId }] = (await employee.day('2027-01-11')).events;
     expect(await employee.clock('in', { clientId })).toMatchObject({ status: 200, data: { id } });
   });
+
+  test('gives a timesheet of its days together with new ones', async () => {
+    await server.setTime(jakarta('2027-01-14 16:00'));
+    await ok(employee.clock('out'));
+    const admin = await signIn(server, '13fb413e@sample.example');
+    const { items } = await ok(admin.api.get('/admin/timesheet', { params: { month: '2027-01', search: 'S-2' } }));
+    const worked = items[0].days.filter((day: any) => day.status === 'worked');
+    expect(worked.map((day: any) => [day.date, day.workedMinutes])).toEqual([
+      ['2027-01-11', 480],
+      ['2027-01-12', 450],
+      ['2027-01-14', 420],
+    ]);
+  });
 });

@@ -3,6 +3,7 @@ import { accounts } from './migrations/001-accounts';
 import { attendance } from './migrations/002-attendance';
 import { announcements } from './migrations/003-announcements';
 import { requests } from './migrations/004-requests';
+import { dayBriefs } from './migrations/005-day-briefs';
 import { SchemaBuilder } from './schemaBuilder';
 import type { Db, Dialect, Store } from './store';
 
@@ -12,6 +13,7 @@ const MIGRATIONS = {
   '002-attendance': attendance,
   '003-announcements': announcements,
   '004-requests': requests,
+  '005-day-briefs': dayBriefs,
 };
 
 async function migrate(db: Db, dialect: Dialect): Promise<void> {

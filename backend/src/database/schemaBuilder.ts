@@ -31,6 +31,10 @@ interface TableSpec<Column extends string> {
   clustered?: boolean;
 }
 
+function unlessDoneBefore(error: unknown): void {
+  if (!['ER_DUP_KEYNAME', 'ER_DUP_FIELDNAME'].includes(codeOf(error))) throw error;
+}
+
 /** MySQL cannot roll a schema change back, so each step here may be run again after an interrupted migration. */
 export class SchemaBuilder {
   constructor(
@@ -57,15 +61,16 @@ export class SchemaBuilder {
     for (const columns of spec.indexes ?? []) await this.index(name, columns);
   }
 
+  /** Adds a column that allows null, which neither database has to rewrite the table for. */
+  async column(table: string, name: string, type: keyof typeof TYPES): Promise<void> {
+    await this.db.schema.alterTable(table).addColumn(name, sql.raw(TYPES[type])).execute().catch(unlessDoneBefore);
+  }
+
   /** On SQLite, `onlyWith` leaves out the rows where that column is null, which makes writing them cheaper. */
   async index(table: string, columns: string[], { onlyWith }: { onlyWith?: string } = {}): Promise<void> {
     const name = [table, 'by', ...columns].join('_').slice(0, 64);
     let index = this.db.schema.createIndex(name).on(table).columns(columns);
     if (onlyWith && this.dialect === 'sqlite') index = index.where(sql.ref(onlyWith), 'is not', null);
-    try {
-      await index.execute();
-    } catch (error) {
-      if (codeOf(error) !== 'ER_DUP_KEYNAME') throw error;
-    }
+    await index.execute().catch(unlessDoneBefore);
   }
 }

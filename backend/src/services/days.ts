@@ -8,6 +8,7 @@ import type { Db } from '../database/store';
 import type { DayRow } from '../database/tables/attendance';
 import { bit } from '../database/values';
 import { Refusal } from '../errors';
+import { briefOf } from './timesheet/brief';
 
 export type StoredDay = Pick<DayRow, 'date' | 'open' | 'summary'>;
 
@@ -25,8 +26,13 @@ interface Span {
   to: IsoDate;
 }
 
+/** Dates compare as text, so the 31st closes every month. */
+export function boundsOf(month: IsoMonth): Pick<Span, 'from' | 'to'> {
+  return { from: `${month}-01`, to: `${month}-31` };
+}
+
 export function monthSpan(employeeId: string, month: IsoMonth): Span {
-  return { employeeId, from: `${month}-01`, to: `${month}-31` };
+  return { employeeId, ...boundsOf(month) };
 }
 
 const storedDays = prepared<Span>()((db, { employeeId, from, to }) =>
@@ -69,12 +75,8 @@ export async function lockEmployee(tx: Db, id: string): Promise<void> {
 
 const insertDay = prepared<DayRow>()((db, row) => db.insertInto('attendanceDays').values(row));
 
-const updateDay = prepared<DayRow>()((db, { employeeId, date, summary, open, reviewFrom }) =>
-  db
-    .updateTable('attendanceDays')
-    .set({ summary, open, reviewFrom })
-    .where('employeeId', '=', employeeId)
-    .where('date', '=', date),
+const updateDay = prepared<DayRow>()((db, { employeeId, date, ...columns }) =>
+  db.updateTable('attendanceDays').set(columns).where('employeeId', '=', employeeId).where('date', '=', date),
 );
 
 export interface DayOwner {
@@ -85,7 +87,8 @@ export interface DayOwner {
 export function dayRow(day: AttendanceDay, { employeeId, today }: DayOwner): DayRow {
   const open = day.date >= today && openIn(day) !== undefined;
   const reviewFrom = day.reviewKeys.length > 0 ? day.date : open ? shiftDate(day.date, 1) : null;
-  return { employeeId, date: day.date, summary: JSON.stringify(day), open: bit(open), reviewFrom };
+  const [summary, brief] = [JSON.stringify(day), briefOf(day, today)];
+  return { employeeId, date: day.date, summary, brief, open: bit(open), reviewFrom };
 }
 
 export async function saveDay(tx: Db, record: DayRecord, owner: DayOwner, isStored: boolean): Promise<AttendanceDay> {

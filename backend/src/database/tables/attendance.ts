@@ -38,6 +38,8 @@ export interface DayRow {
   open: Bit;
   /** The first date on which the day awaits review; null when it never will as it stands. */
   reviewFrom: string | null;
+  /** An ordinary day's timesheet row, written with the summary. Null where the summary must be read. */
+  brief: string | null;
 }
 
 /** Rows of all but `attendanceDays` are only ever added. */

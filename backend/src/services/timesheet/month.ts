@@ -6,8 +6,9 @@ import { datesOfMonth, type IsoDate, type IsoMonth } from '@/domain/time';
 import type { PersonTimesheet, TimesheetDay, TimesheetSummary } from '@/domain/timesheet';
 import type { Db } from '../../database/store';
 import { contains, inBatches } from '../../database/values';
-import { toDay } from '../days';
+import { boundsOf, toDay } from '../days';
 import { pageOf, type Paging } from '../paging';
+import { fromBrief } from './brief';
 import { toTimesheetDay, totalsOf } from './day';
 
 /** About ten milliseconds of work, which is what a clock-in may have to wait. */
@@ -27,11 +28,9 @@ type Person = PersonTimesheet['employee'] & {
   lastDate: IsoDate | null;
 };
 
-const boundsOf = (month: IsoMonth): [IsoDate, IsoDate] => [`${month}-01`, `${month}-31`];
-
 /** Those on the staff by the end of the month, and anyone else who has something on record in it. */
 export function peopleOf(db: Db, { calendar, month, search, employeeId }: TimesheetQuery): Promise<Person[]> {
-  const [from, to] = boundsOf(month);
+  const { from, to } = boundsOf(month);
   let people = db.selectFrom('employees').where('companyId', '=', calendar.company.id);
   if (search) people = people.where(contains('searchText', search));
   if (employeeId) people = people.where('id', '=', employeeId);
@@ -58,7 +57,7 @@ export async function* timesheetsOf(
   { calendar, month, today }: TimesheetQuery,
   people: Person[],
 ): AsyncGenerator<PersonTimesheet[]> {
-  const [from, to] = boundsOf(month);
+  const { from, to } = boundsOf(month);
   const emptyMonth = datesOfMonth(month).map((date) =>
     toTimesheetDay(summariseDay(emptyDay(date, calendar), today), today),
   );
@@ -66,12 +65,16 @@ export async function* timesheetsOf(
     const recorded = new Map(batch.map(({ id }) => [id, new Map<IsoDate, TimesheetDay>()]));
     const rows = await db
       .selectFrom('attendanceDays')
-      .select(['employeeId', 'date', 'open', 'summary'])
+      .select(['employeeId', 'date', 'open', 'brief'])
+      .select((eb) => eb.case().when('brief', 'is', null).then(eb.ref('summary')).else('').end().as('summary'))
       .where('employeeId', 'in', [...recorded.keys()])
       .where('date', '>=', from)
       .where('date', '<=', to)
       .execute();
-    for (const row of rows) recorded.get(row.employeeId)?.set(row.date, toTimesheetDay(toDay(row, today), today));
+    for (const row of rows) {
+      const day = row.brief ? fromBrief(row.date, row.brief) : toTimesheetDay(toDay(row, today), today);
+      recorded.get(row.employeeId)?.set(row.date, day);
+    }
 
     yield batch.map(({ joinDate, lastDate, ...employee }) => {
       const wasDue = ({ status, date }: TimesheetDay): boolean =>
@@ -86,7 +89,7 @@ export async function* timesheetsOf(
 }
 
 async function countAwaitingReview(db: Db, { calendar, month, today }: TimesheetQuery): Promise<number> {
-  const [from, to] = boundsOf(month);
+  const { from, to } = boundsOf(month);
   const { days } = await db
     .selectFrom('attendanceDays')
     .innerJoin('employees', 'employees.id', 'attendanceDays.employeeId')
