@@ -1,4 +1,5 @@
 import { closeSync, openSync } from 'node:fs';
+import { dirname } from 'node:path';
 import Database from 'better-sqlite3';
 import {
   DummyDriver,
@@ -78,12 +79,13 @@ export function openSqlite(file: string): Store {
   const inMemory = file === ':memory:';
   // SQLite gives its side files the mode of the main one, and would make that readable by all.
   if (!inMemory) closeSync(openSync(file, 'a', 0o600));
+  // A large job's undo log spills to a temporary file. Held in memory, it makes each statement slower than the last.
+  if (!inMemory) process.env.SQLITE_TMPDIR ??= dirname(file);
   const writer = new Database(file);
   writer.pragma('journal_mode = WAL');
   // A reopened WAL file falls back to NORMAL, which can lose acknowledged commits in a power cut.
   writer.pragma('synchronous = FULL');
   writer.pragma('fullfsync = ON');
-  writer.pragma('temp_store = MEMORY');
   writer.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGES}`);
   const reader = inMemory ? writer : new Database(file, { readonly: true });
   reader.pragma('cache_size = -2000');
