@@ -5,7 +5,8 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import axios from 'axios';
 import { SAMPLE_PASSWORD, sampleTap } from '@/bench/support/seed';
-import { scratchDir, startProcess } from '@/bench/support/server';
+import { startProcess } from '@/bench/support/server';
+import { scratchDir } from '@/bench/support/stores';
 
 function pack(dir: string): string {
   const name = execFileSync('npm', ['pack', '--silent', '--pack-destination', dir], { encoding: 'utf8' });
@@ -27,9 +28,9 @@ async function main(): Promise<void> {
   const web = axios.create({ baseURL: server.url, proxy: false });
 
   for (const path of ['/', '/console']) {
-    const script = /<script[^>]* src="([^"]+)"/.exec((await web.get<string>(path)).data)?.[1];
-    assert.ok(script, `${path} names no script.`);
-    assert.match(String((await web.get(script)).headers['content-type']), /javascript/);
+    const scripts = (await web.get<string>(path)).data.match(/(?<=<script[^>]* src=")[^"]+/g);
+    assert.ok(scripts, `${path} names no script.`);
+    for (const script of scripts) assert.match(String((await web.get(script)).headers['content-type']), /javascript/);
   }
   const { token } = (await web.post<{ token: string }>('/api/auth/login', { email, password: SAMPLE_PASSWORD })).data;
   web.defaults.headers.common.Authorization = `Bearer ${token}`;
