@@ -30,13 +30,25 @@ export interface Holiday {
   archived: boolean;
 }
 
+export type WorkingHours = Pick<Company, 'workdays' | 'workStart' | 'graceMinutes'>;
+
+/** Settings that HR has since changed, and the last date on which they held. */
+export type PastHours = WorkingHours & { lastDate: IsoDate };
+
 /** What decides whether a date is a workday. `Me` is one. */
 export interface Calendar {
   company: Company;
   /** Archived holidays are left out. */
   holidays: Holiday[];
+  /** Oldest first. A copy of `Me` that an earlier release stored has none. */
+  pastHours?: PastHours[];
 }
 
-export function isWorkday(date: IsoDate, { company, holidays }: Calendar): boolean {
-  return company.workdays.includes(weekdayOf(date)) && !holidays.some((holiday) => holiday.date === date);
+export function hoursOn(date: IsoDate, { company, pastHours }: Calendar): WorkingHours {
+  return pastHours?.find(({ lastDate }) => date <= lastDate) ?? company;
+}
+
+export function isWorkday(date: IsoDate, calendar: Calendar): boolean {
+  const { workdays } = hoursOn(date, calendar);
+  return workdays.includes(weekdayOf(date)) && !calendar.holidays.some((holiday) => holiday.date === date);
 }

@@ -1,10 +1,11 @@
 import type { AttendanceDay, AttendanceEvent, DayRecord, DaySchedule } from './attendance';
-import { isWorkday, type Calendar } from './company';
+import { hoursOn, isWorkday, type Calendar } from './company';
 import { inFlagOrder, type Flag } from './flags';
 import { instantAt, MINUTE_MS, type IsoDate, type TimeOfDay } from './time';
 
 export function emptyDay(date: IsoDate, calendar: Calendar): DayRecord {
-  const { timezone, workStart, graceMinutes } = calendar.company;
+  const { timezone } = calendar.company;
+  const { workStart, graceMinutes } = hoursOn(date, calendar);
   const schedule: DaySchedule = { timezone, isWorkday: isWorkday(date, calendar), workStart, graceMinutes };
   return { date, schedule, events: [], refused: [], corrections: [], reviews: [], absences: [] };
 }

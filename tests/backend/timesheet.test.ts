@@ -171,6 +171,24 @@ describe('in another company', () => {
     expect(await datesOf(worker)).toBeUndefined();
   });
 
+  test('new workdays and a new start time leave earlier days alone, also those with nothing on record', async () => {
+    const person = await company.addPerson({ joinDate: '2027-01-08' });
+    const change = (settings: object) => ok(company.admin.api.patch('/admin/company', settings));
+    await change({ workStart: '06:00' });
+    await change({ workdays: [2, 3, 4, 5, 6], workStart: '07:00' });
+    await server.setTime(jakarta('2027-01-19 10:00'));
+    await change({ workStart: '11:00' });
+    expect(await datesOf(person)).toEqual(['08', '11', '12', '13', '14', '15', '16']);
+
+    const latenessOfAddedIn = async (date: string) => {
+      const correction = { kind: 'in', at: jakarta(`${date} 09:00`), reason: 'Phone was broken' };
+      return (await ok(company.admin.api.post(`/team/${person.id}/days/${date}/corrections`, correction))).lateness;
+    };
+    expect(await latenessOfAddedIn('2027-01-14')).toBeNull();
+    expect(await latenessOfAddedIn('2027-01-15')).toBe('late');
+    expect(await latenessOfAddedIn('2027-01-19')).toBeNull();
+  });
+
   test('an ordinary day follows every later change to it', async () => {
     const person = await company.addPerson();
     const row = async () => (await page({ employeeId: person.id })).items[0].days.at(-1);

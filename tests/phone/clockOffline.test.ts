@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { jakarta, ok, PASSWORD, type Person } from '../support/company';
 import { moveClocks, openApp, press, restartApp, savedInCache, see, type } from './support/app';
+import { setPhoneTime } from './support/hardware/clock';
 import { network } from './support/hardware/network';
 import { clock, MONDAY, recorded, sampleWorkplace, TUESDAY } from './support/workplace';
 
@@ -176,6 +177,18 @@ test('a phone that is 45 minutes slow shows and records the real time', async ()
   expect(Date.parse(jakarta(`${MONDAY} 09:40`)) - Date.parse((await at.person.day(MONDAY)).clockIn)).toBeLessThan(
     60_000,
   );
+});
+
+test('a tap made offline on a phone that was set back to 06:00 reaches the server as delayed', async () => {
+  await at.server.setTime(jakarta(`${MONDAY} 09:05`));
+  await openAndGoOffline();
+  setPhoneTime(jakarta(`${MONDAY} 06:00`));
+  await clock('Clock In');
+  await see('1 clock event pending');
+  setPhoneTime(jakarta(`${MONDAY} 09:05`));
+  await network.setConnected(true);
+  await recorded(at.person, [{ flags: ['delayed'] }]);
+  expect(await at.person.day(MONDAY)).toMatchObject({ awaitingReview: ['delayed'] });
 });
 
 test('at the company’s midnight the button becomes Clock In, and yesterday’s shift can be closed with a note', async () => {

@@ -4,6 +4,7 @@ import { attendance } from './migrations/002-attendance';
 import { announcements } from './migrations/003-announcements';
 import { requests } from './migrations/004-requests';
 import { dayBriefs } from './migrations/005-day-briefs';
+import { pastHours } from './migrations/006-past-hours';
 import { SchemaBuilder } from './schemaBuilder';
 import type { Db, Dialect, Store } from './store';
 
@@ -14,6 +15,7 @@ const MIGRATIONS = {
   '003-announcements': announcements,
   '004-requests': requests,
   '005-day-briefs': dayBriefs,
+  '006-past-hours': pastHours,
 };
 
 async function migrate(db: Db, dialect: Dialect): Promise<void> {

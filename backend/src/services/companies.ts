@@ -1,5 +1,6 @@
 import { LRUCache } from 'lru-cache';
-import type { Calendar, Company, Holiday, WorkLocation } from '@/domain/company';
+import type { Calendar, Company, Holiday, PastHours, WorkLocation } from '@/domain/company';
+import { localDate, shiftDate } from '@/domain/time';
 import type { Context } from '../context';
 import type { Db } from '../database/store';
 import type { CompanyRow, HolidayRow, WorkLocationRow } from '../database/tables/accounts';
@@ -10,8 +11,12 @@ export interface Workplace extends Calendar {
   sites: WorkLocation[];
 }
 
+const HOURS = ['workdays', 'workStart', 'graceMinutes'] as const;
+
+const toWeekdays = (digits: string): number[] => [...digits].map(Number);
+
 function toCompany({ revision, ...row }: CompanyRow): Company {
-  return { ...row, workdays: [...row.workdays].map(Number), flagBrowser: !!row.flagBrowser };
+  return { ...row, workdays: toWeekdays(row.workdays), flagBrowser: !!row.flagBrowser };
 }
 
 export function companyColumns(company: Company): Omit<CompanyRow, 'revision'> {
@@ -46,10 +51,21 @@ async function loadCompany(db: Db, id: string): Promise<Company> {
   return toCompany(await db.selectFrom('companies').selectAll().where('id', '=', id).executeTakeFirstOrThrow());
 }
 
+async function loadPastHours(db: Db, companyId: string): Promise<PastHours[]> {
+  const rows = await db
+    .selectFrom('pastHours')
+    .select(['lastDate', ...HOURS])
+    .where('companyId', '=', companyId)
+    .orderBy('lastDate')
+    .execute();
+  return rows.map((row) => ({ ...row, workdays: toWeekdays(row.workdays) }));
+}
+
 export async function loadWorkplace(db: Db, companyId: string): Promise<Workplace> {
   return {
     company: await loadCompany(db, companyId),
     holidays: (await listHolidays(db, companyId)).filter((holiday) => !holiday.archived),
+    pastHours: await loadPastHours(db, companyId),
     sites: (await listLocations(db, companyId)).filter((site) => !site.archived),
   };
 }
@@ -81,9 +97,19 @@ export function changeCompany<Result>(
   });
 }
 
+/** Keeps the hours that held until yesterday. On a later change of the same day, they are kept already. */
+async function keepPastHours(tx: Db, company: Omit<CompanyRow, 'revision'>, now: number): Promise<void> {
+  const { id: companyId, workdays, workStart, graceMinutes } = company;
+  const lastDate = shiftDate(localDate(now, company.timezone), -1);
+  if ((await loadPastHours(tx, companyId)).some((kept) => kept.lastDate >= lastDate)) return;
+  await tx.insertInto('pastHours').values({ companyId, lastDate, workdays, workStart, graceMinutes }).execute();
+}
+
 export function updateCompany(context: Context, id: string, changes: Partial<Omit<Company, 'id'>>): Promise<Company> {
   return changeCompany(context, id, async (tx) => {
-    const columns = companyColumns({ ...(await loadCompany(tx, id)), ...changes });
+    const company = await loadCompany(tx, id);
+    const [before, columns] = [companyColumns(company), companyColumns({ ...company, ...changes })];
+    if (HOURS.some((name) => before[name] !== columns[name])) await keepPastHours(tx, before, context.now());
     await tx.updateTable('companies').set(columns).where('id', '=', id).execute();
     return loadCompany(tx, id);
   });

@@ -5,9 +5,17 @@ import { leaveOf } from './leaveBalances';
 import { todayOf, type Actor } from './sessions';
 
 export async function describeMe(context: Context, actor: Actor): Promise<Me> {
-  const { company, holidays, sites } = actor;
+  const { company, holidays, pastHours, sites } = actor;
   const db = context.store.read;
   const { manager, locationIds, hasPassword, ...employee } = await employeeRecord(db, company.id, actor.id);
   const locations = sites.filter((site) => locationIds.includes(site.id));
-  return { employee, company, manager, locations, holidays, ...(await leaveOf(db, actor, todayOf(context, actor))) };
+  return {
+    employee,
+    company,
+    manager,
+    locations,
+    holidays,
+    pastHours,
+    ...(await leaveOf(db, actor, todayOf(context, actor))),
+  };
 }

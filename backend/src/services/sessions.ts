@@ -78,7 +78,7 @@ export async function authenticate({ store, now }: Context, token: string): Prom
       .write((tx) => tx.updateTable('sessions').set({ expiresAt }).where('tokenHash', '=', tokenHash).execute())
       .catch((error: unknown) => log.warn({ err: error }, 'A session could not be renewed'));
   }
-  const { company, holidays, sites } = await workplaceOf(store.read, session.companyId, session.revision);
+  const { company, holidays, pastHours, sites } = await workplaceOf(store.read, session.companyId, session.revision);
   const { id, fullName } = session;
   return {
     id,
@@ -88,6 +88,7 @@ export async function authenticate({ store, now }: Context, token: string): Prom
     tokenHash,
     company,
     holidays,
+    pastHours,
     sites,
   };
 }

@@ -24,7 +24,7 @@ export function SettingsPage(): ReactElement {
     <>
       <PageHeader
         title="Settings"
-        description="Changes apply from now on. Days already clocked keep the rules they were judged by."
+        description="Changes apply from today. Earlier days, and any day already clocked, keep the rules they had."
       />
       <Form form={form} submitLabel="Save settings">
         <Card title="Company" icon="business-outline">

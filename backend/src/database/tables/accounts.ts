@@ -74,6 +74,7 @@ export interface AccountTables {
   workLocations: WorkLocationRow;
   employeeLocations: { employeeId: string; locationId: string };
   holidays: HolidayRow;
+  pastHours: Pick<CompanyRow, 'workdays' | 'workStart' | 'graceMinutes'> & { companyId: string; lastDate: string };
   sessions: { tokenHash: string; employeeId: string; expiresAt: number };
   signInCodes: SignInCodeRow;
   attempts: { keyHash: string; count: number; resetsAt: number };
