@@ -5,6 +5,7 @@ import { announcements } from './migrations/003-announcements';
 import { requests } from './migrations/004-requests';
 import { dayBriefs } from './migrations/005-day-briefs';
 import { pastHours } from './migrations/006-past-hours';
+import { reviewIndex } from './migrations/007-review-index';
 import { SchemaBuilder } from './schemaBuilder';
 import type { Db, Dialect, Store } from './store';
 
@@ -16,6 +17,7 @@ const MIGRATIONS = {
   '004-requests': requests,
   '005-day-briefs': dayBriefs,
   '006-past-hours': pastHours,
+  '007-review-index': reviewIndex,
 };
 
 async function migrate(db: Db, dialect: Dialect): Promise<void> {

@@ -39,7 +39,7 @@ function unlessDoneBefore(error: unknown): void {
 export class SchemaBuilder {
   constructor(
     private readonly db: Db,
-    private readonly dialect: Dialect,
+    readonly dialect: Dialect,
   ) {}
 
   async table<Column extends string>(name: string, spec: TableSpec<Column>): Promise<void> {
