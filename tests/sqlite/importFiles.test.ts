@@ -33,6 +33,7 @@ describe('a file as people save it reads like a clean one', () => {
   test.each<[string, () => string | Buffer | Promise<Buffer>]>([
     ['Windows-1252 with semicolons', () => Buffer.from(csvOf(rows, { delimiter: ';' }), 'latin1')],
     ['UTF-8 with a byte-order mark', () => csvOf(rows, { bom: true, quoted: true, record_delimiter: 'windows' })],
+    ['200,000 formatted but empty rows at the end', () => csvOf(rows) + ',,,,,,\r\n'.repeat(200_000)],
     ['UTF-16 with tabs', () => Buffer.from(`\uFEFF${csvOf(rows, { delimiter: '\t' })}`, 'utf16le')],
     [
       'a title, empty rows and headings in capitals',

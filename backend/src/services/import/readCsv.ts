@@ -15,15 +15,22 @@ import {
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_CHARACTERS = 50_000;
-/** Excel saves a row that is formatted but empty as a line of delimiters. */
+/** Counts the empty rows between employees too. */
 const MAX_RECORDS = 5 * MAX_IMPORT_ROWS;
 
 /** `="007"` is how many programs keep a number's leading zeros. */
 const unwrap = (text: string): string => text.replace(/^="(.*)"\s*$/, '$1');
 
+/** Excel saves each row that is formatted but empty as a line of delimiters, at times down to the millionth. */
+function withoutEmptyEnd(text: string, delimiter: string): string {
+  let end = text.length;
+  while (end > 0 && `${delimiter}\r\n`.includes(text.charAt(end - 1))) end--;
+  return text.slice(0, end);
+}
+
 function toGrid(text: string, delimiter: string, { headerOnly = false } = {}): GridRow[] {
   const grid: GridRow[] = [];
-  parse(headerOnly ? text.slice(0, HEADER_SEARCH_CHARACTERS) : text, {
+  parse(headerOnly ? text.slice(0, HEADER_SEARCH_CHARACTERS) : withoutEmptyEnd(text, delimiter), {
     delimiter,
     record_delimiter: ['\r\n', '\n', '\r'],
     ltrim: true,
