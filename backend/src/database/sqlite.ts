@@ -18,6 +18,7 @@ import type { Db, Store } from './store';
 
 /** Enough for the indexes that every request touches; the system's file cache serves the rest. */
 const CACHE_KB = 16_000;
+const READER_CACHE_KB = 2000;
 /** A rush rewrites the same pages over and over, and a checkpoint copies each only once. */
 const CHECKPOINT_PAGES = 4000;
 
@@ -88,7 +89,7 @@ export function openSqlite(file: string): Store {
   writer.pragma('fullfsync = ON');
   writer.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGES}`);
   const reader = inMemory ? writer : new Database(file, { readonly: true });
-  reader.pragma('cache_size = -2000');
+  reader.pragma(`cache_size = -${READER_CACHE_KB}`);
   writer.pragma(`cache_size = -${CACHE_KB}`);
   const [onWriter, onReader] = [statementsOf(writer), statementsOf(reader)];
 
