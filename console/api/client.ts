@@ -1,6 +1,6 @@
 import axios, { isAxiosError, type AxiosRequestConfig } from 'axios';
 import type { ErrorBody } from '@/domain/api';
-import { getToken, setToken } from './session';
+import { forgetToken, getToken } from './session';
 
 export const api = axios.create({ baseURL: '/api', timeout: 60_000 });
 
@@ -16,13 +16,16 @@ api.interceptors.response.use(undefined, async (error: unknown) => {
   if (isAxiosError(error) && error.response) {
     const { response, config } = error;
     // A late answer to an earlier session must not end the present one.
-    if (response.status === 401 && config?.headers.Authorization === `Bearer ${getToken()}`) setToken(null);
+    if (response.status === 401 && config?.headers.Authorization === `Bearer ${getToken()}`) forgetToken();
     if (response.data instanceof Blob && response.data.type.includes('json')) {
       response.data = JSON.parse(await response.data.text());
     }
   }
   throw error;
 });
+
+export const endedSession = (error: unknown): boolean =>
+  isAxiosError(error) && error.status === 401 && Boolean(error.config?.headers.Authorization);
 
 /** What to tell the user about a failure. */
 export function problemOf(error: unknown): ErrorBody {

@@ -1,25 +1,42 @@
 import { useSyncExternalStore } from 'react';
 
 const TOKEN_KEY = 'console.token';
+const ACCOUNT_KEY = 'console.account';
 const listeners = new Set<() => void>();
 const announce = (): void => listeners.forEach((listener) => listener());
 
 // Signing in or out in one tab does so in the others.
-window.addEventListener('storage', ({ key }) => key === TOKEN_KEY && announce());
+window.addEventListener('storage', ({ key }) => (key === TOKEN_KEY || key === ACCOUNT_KEY) && announce());
 
 export const getToken = (): string | null => localStorage.getItem(TOKEN_KEY);
 
-export function setToken(token: string | null): void {
-  if (token) localStorage.setItem(TOKEN_KEY, token);
-  else localStorage.removeItem(TOKEN_KEY);
+/** The email of the person whose pages are open. It outlasts a session that the server has ended. */
+export const getAccount = (): string | null => localStorage.getItem(ACCOUNT_KEY);
+
+export function keepSession(token: string, email: string): void {
+  localStorage.setItem(ACCOUNT_KEY, email.toLowerCase());
+  localStorage.setItem(TOKEN_KEY, token);
   announce();
 }
 
-export function onTokenChange(listener: () => void): () => void {
+export function forgetToken(): void {
+  localStorage.removeItem(TOKEN_KEY);
+  announce();
+}
+
+export function forgetAccount(): void {
+  localStorage.removeItem(ACCOUNT_KEY);
+  forgetToken();
+}
+
+export function onSessionChange(listener: () => void): () => void {
   listeners.add(listener);
   return () => listeners.delete(listener);
 }
 
-export function useToken(): string | null {
-  return useSyncExternalStore(onTokenChange, getToken);
+export function useSession(): { signedIn: boolean; account: string | null } {
+  return {
+    signedIn: useSyncExternalStore(onSessionChange, getToken) !== null,
+    account: useSyncExternalStore(onSessionChange, getAccount),
+  };
 }

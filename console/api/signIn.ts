@@ -1,6 +1,6 @@
 import type { Me } from '@/domain/people';
 import { api, asSession } from './client';
-import { getToken, setToken } from './session';
+import { forgetAccount, getToken, keepSession } from './session';
 
 export interface Credentials {
   email: string;
@@ -18,11 +18,11 @@ export async function signIn({ email, password }: Credentials): Promise<void> {
     await endSession(token);
     throw new Error('The console is for HR administrators. Use the app to clock in and make requests.');
   }
-  setToken(token);
+  keepSession(token, employee.email);
 }
 
 export function signOut(): void {
   const token = getToken();
-  setToken(null);
+  forgetAccount();
   if (token) void endSession(token);
 }

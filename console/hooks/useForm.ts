@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { ErrorBody, FieldErrors } from '@/domain/api';
-import { problemOf } from '../api/client';
+import { endedSession, problemOf } from '../api/client';
 import { toast } from '../ui/Toasts';
 
 export interface FieldBinding<Value> {
@@ -62,7 +62,8 @@ export function useForm<Values extends object, Result = unknown>(
   );
   const mutation = useMutation({
     mutationFn: (sent: Values) => options.submit(sent, Object.fromEntries(changed) as Partial<Values>),
-    onError: (error) => setProblem(problemOf(error)),
+    // The sign-in page tells of an ended session, which is past by the time the form shows again.
+    onError: (error) => setProblem(endedSession(error) ? null : problemOf(error)),
     onSuccess(result, sent) {
       setSaved(sent);
       if (options.success) toast(options.success);

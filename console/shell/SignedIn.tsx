@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Outlet, ScrollRestoration } from 'react-router';
 import type { Me } from '@/domain/people';
 import { signOut } from '../api/signIn';
-import { useToken } from '../api/session';
+import { useSession } from '../api/session';
 import { MeContext } from '../hooks/useMe';
 import { useResource } from '../hooks/useResource';
 import { SignInPage } from '../pages/signIn/SignInPage';
@@ -10,9 +10,15 @@ import { Button, Loaded } from '../ui';
 import { FrontPage } from './FrontPage';
 import { SideNavigation } from './SideNavigation';
 
+/** When the server ends a session, the open page waits out of sight, with what was typed, for the same person. */
 export function SignedIn(): ReactElement {
-  const token = useToken();
-  return token ? <Workspace key={token} /> : <SignInPage />;
+  const { signedIn, account } = useSession();
+  return (
+    <>
+      {!signedIn && <SignInPage />}
+      <div hidden={!signedIn}>{(signedIn || account) && <Workspace key={account} />}</div>
+    </>
+  );
 }
 
 function Workspace(): ReactElement {

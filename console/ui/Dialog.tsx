@@ -1,5 +1,6 @@
 import { useId, useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { createPortal } from 'react-dom';
+import { useSession } from '../api/session';
 import { useForm } from '../hooks/useForm';
 import { Button } from './Button';
 import { Form, type FormProps } from './Form';
@@ -11,16 +12,18 @@ interface DialogProps {
   children?: ReactNode;
 }
 
-/** Open for as long as it is rendered. */
+/** Open for as long as it is rendered, but never over the sign-in page. */
 export function Dialog({ title, wide, onClose, children }: DialogProps): ReactElement {
   const element = useRef<HTMLDialogElement>(null);
   const titleId = useId();
+  const { signedIn } = useSession();
   useLayoutEffect(() => {
+    if (!signedIn) return;
     const dialog = element.current;
     dialog?.showModal();
     dialog?.querySelector<HTMLElement>('input, textarea, select')?.focus();
     return () => dialog?.close();
-  }, []);
+  }, [signedIn]);
 
   return createPortal(
     <dialog

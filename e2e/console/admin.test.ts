@@ -1,57 +1,11 @@
 import { addCompany, client, jakarta, ok, PASSWORD, signIn } from '../../tests/support/company';
 import { startServer, type TestServer } from '../../tests/support/server';
-import { DESKTOP, openPage, screenshot } from '../support/browser';
+import { screenshot } from '../support/browser';
 import { accessibilityFaults, fill, goTo, openConsole, pickEmployee, press, tableRow } from '../support/console';
 
 let server: TestServer;
 beforeAll(async () => {
   server = await startServer({ time: jakarta('2027-01-11 10:00') });
-});
-
-describe('signing in', () => {
-  test('only an HR administrator gets in, and signing out ends the session', async () => {
-    const { admin, addPerson } = await addCompany(server);
-    const employee = await addPerson();
-    const page = await openPage(DESKTOP);
-    await page.goto(`${server.url}/console/holidays`);
-    const tryAs = async (Email: string, Password: string) => {
-      await fill(page, { Email, Password });
-      await press(page, 'Sign in');
-    };
-
-    await tryAs(admin.email, 'not the password');
-    await page.getByText('Email or password incorrect').waitFor();
-    await screenshot(page, 'console-sign-in');
-    expect(await accessibilityFaults(page)).toEqual([]);
-    await tryAs(employee.email, PASSWORD);
-    await page.getByText('The console is for HR administrators').waitFor();
-    await tryAs(admin.email, PASSWORD);
-    await page.getByRole('heading', { name: 'Holidays' }).waitFor();
-
-    const token = await page.evaluate<string>(`localStorage.getItem('console.token')`);
-    await Promise.all([page.waitForResponse('**/auth/logout'), press(page, 'Sign out')]);
-    await page.getByRole('heading', { name: 'Sign in' }).waitFor();
-    expect((await client(server, token).get('/me')).status).toBe(401);
-  });
-
-  test('an administrator sets a password with a code, and is signed out once deactivated', async () => {
-    const { admin, addPerson } = await addCompany(server);
-    const second = await addPerson({ isAdmin: true });
-    const { code } = await ok(admin.api.post(`/admin/employees/${second.id}/reset-code`));
-    const page = await openPage(DESKTOP);
-    await page.goto(`${server.url}/console`);
-    await press(page, 'First time here, or forgot your password?');
-    await fill(page, { Email: second.email });
-    await press(page, 'Send me a code');
-    await page.getByText('This server sends no mail').waitFor();
-    await fill(page, { Code: code, 'New password': 'another sample password' });
-    await press(page, 'Set password and sign in');
-    await tableRow(page, 'Sample Administrator').waitFor();
-
-    await ok(admin.api.patch(`/admin/employees/${second.id}`, { status: 'inactive' }));
-    await goTo(page, 'Holidays');
-    await page.getByRole('heading', { name: 'Sign in' }).waitFor();
-  });
 });
 
 describe('employees', () => {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { MAX_LENGTH, MIN_PASSWORD_LENGTH } from '@/domain/limits';
 import { api } from '../../api/client';
-import { setToken } from '../../api/session';
+import { keepSession } from '../../api/session';
 import { useForm } from '../../hooks/useForm';
 import { Card, Form, TextField } from '../../ui';
 import { CompanyFields } from '../company/CompanyFields';
@@ -34,7 +34,7 @@ export function OwnCompanyForm({ token, onDone }: { token: string; onDone(): voi
       }),
     onDone({ data }) {
       onDone();
-      setToken(data.token);
+      keepSession(data.token, form.values.adminEmail);
     },
   });
 

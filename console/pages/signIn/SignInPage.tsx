@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { MIN_PASSWORD_LENGTH } from '@/domain/limits';
 import type { CodeDelivery } from '@/domain/people';
 import { api, problemOf } from '../../api/client';
+import { useSession } from '../../api/session';
 import { signIn } from '../../api/signIn';
 import { useAction } from '../../hooks/useAction';
 import { useForm } from '../../hooks/useForm';
@@ -10,11 +11,13 @@ import { Button, Form, Notice, TextField } from '../../ui';
 
 export function SignInPage(): ReactElement {
   const [resetting, setResetting] = useState(false);
-  const form = useForm({ initial: { email: '', password: '' }, submit: signIn });
+  const { account } = useSession();
+  const form = useForm({ initial: { email: account ?? '', password: '' }, submit: signIn });
   if (resetting) return <PasswordReset email={form.values.email} onBack={() => setResetting(false)} />;
 
   return (
     <FrontPage title="Sign in" description="The HR console of your company's attendance app.">
+      {account && <Notice>Your session has ended. Sign in again to carry on.</Notice>}
       <Form form={form} submitLabel="Sign in">
         <TextField label="Email" type="email" autoComplete="username" required autoFocus {...form.field('email')} />
         <TextField
