@@ -53,8 +53,8 @@ function PersonTitle({
   const { employee, days } = group;
   const label = `Accept all ${days.length}`;
   return (
-    <View style={styles.row}>
-      <View style={styles.grow}>
+    <View style={[styles.row, styles.heading]}>
+      <View style={styles.name}>
         <SectionTitle>{employee.fullName}</SectionTitle>
       </View>
       {days.length > 1 && (
@@ -104,5 +104,7 @@ function FlaggedCard({ day }: { day: FlaggedDay }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
+  heading: { flexWrap: 'wrap' },
+  name: { flexGrow: 1, flexShrink: 1 },
   grow: { flex: 1 },
 });

@@ -35,7 +35,9 @@ export const Text = memo(function Text({
   ...rest
 }: Props): ReactElement {
   const look = lookOf(fontSizes[size], fonts[weight], color ?? (muted ? colors.secondaryText : colors.text));
-  return <NativeText maxFontSizeMultiplier={2} style={[look, centered && styles.centered, style]} {...rest} />;
+  // Headings grow less than body text, as the systems' own do, so that their words stay whole.
+  const maxScale = fontSizes[size] >= fontSizes.header ? 1.7 : 2;
+  return <NativeText maxFontSizeMultiplier={maxScale} style={[look, centered && styles.centered, style]} {...rest} />;
 });
 
 const styles = StyleSheet.create({
