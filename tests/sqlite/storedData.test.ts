@@ -12,19 +12,27 @@ let employee: Person;
 
 const requestOf = async (kind: string) => (await requestsOf(employee)).find((request: any) => request.kind === kind);
 
-beforeAll(async () => {
+async function timesheetDaysOf(employeeNo: string) {
+  const admin = await signIn(server, '13fb413e@sample.example');
+  const { items } = await ok(admin.api.get('/admin/timesheet', { params: { month: '2027-01', search: employeeNo } }));
+  return items[0].days;
+}
+
+async function open(fixture: string) {
   const env = await emptyStore();
   const uploads = uploadsIn(env.DATA_DIR!);
   const database = new Database(sqliteFileIn(env.DATA_DIR!));
-  database.exec(readFileSync(join(__dirname, '../fixtures/schema-v1.sql'), 'utf8'));
+  database.exec(readFileSync(join(__dirname, '../fixtures', fixture), 'utf8'));
   mkdirSync(uploads);
   writeFileSync(join(uploads, database.prepare('select storagePath from attachments').pluck().get() as string), PDF);
   database.close();
   server = await startServer({ env, time: jakarta('2027-01-14 09:00') });
   employee = await signIn(server, 'employee@sample.example');
-});
+}
 
-describe('a database of the first release', () => {
+describe.each(['schema-v1.sql', 'schema-v2.sql'])('the database of %s', (fixture) => {
+  beforeAll(() => open(fixture));
+
   test('keeps the company, the site and the manager', async () => {
     expect(await ok(employee.api.get('/me'))).toMatchObject({
       company: { name: 'Sample Company', timezone: 'Asia/Jakarta' },
@@ -79,13 +87,22 @@ describe('a database of the first release', () => {
   test('gives a timesheet of its days together with new ones', async () => {
     await server.setTime(jakarta('2027-01-14 16:00'));
     await ok(employee.clock('out'));
-    const admin = await signIn(server, '13fb413e@sample.example');
-    const { items } = await ok(admin.api.get('/admin/timesheet', { params: { month: '2027-01', search: 'S-2' } }));
-    const worked = items[0].days.filter((day: any) => day.status === 'worked');
+    const worked = (await timesheetDaysOf('S-2')).filter((day: any) => day.status === 'worked');
     expect(worked.map((day: any) => [day.date, day.workedMinutes])).toEqual([
       ['2027-01-11', 480],
       ['2027-01-12', 450],
       ['2027-01-14', 420],
     ]);
   });
+});
+
+test('the database of schema-v2.sql keeps a brief day, and the Saturday that was free at the time', async () => {
+  await open('schema-v2.sql');
+  const days = (await timesheetDaysOf('S-1')).filter((day: any) => day.date >= '2027-01-08');
+  expect(days).toMatchObject([
+    { date: '2027-01-08' },
+    { date: '2027-01-11' },
+    { date: '2027-01-12' },
+    { date: '2027-01-13', status: 'worked', workedMinutes: 330, lateness: 'late', flags: ['late'] },
+  ]);
 });
