@@ -5,7 +5,7 @@ import { EmailField, PasswordField } from '@/components/auth/fields';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/TextField';
-import { MIN_PASSWORD_LENGTH, SIGN_IN_CODE_LENGTH } from '@/domain/limits';
+import { MIN_PASSWORD_LENGTH, SIGN_IN_CODE_LENGTH } from '@/domain/common/limits';
 import { usePasswordReset } from '@/hooks/usePasswordReset';
 
 export default function ResetPasswordScreen(): ReactElement {

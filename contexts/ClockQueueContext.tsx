@@ -8,7 +8,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import type { QueuedTap } from '@/domain/queuedTaps';
+import type { QueuedTap } from '@/domain/clock/queuedTaps';
 import type { ClockQueue } from '@/services/clockQueue';
 import { ClockSender } from '@/services/clockSender';
 import { onForeground, onReconnect } from '@/services/connection';

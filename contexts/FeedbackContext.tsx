@@ -1,5 +1,5 @@
 import { createContext, useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import type { Tone } from '@/domain/flags';
+import type { Tone } from '@/domain/clock/flags';
 import { useRequired } from './required';
 
 export interface Toast {

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { createContext, useEffect, type ReactElement, type ReactNode } from 'react';
-import type { Me } from '@/domain/people';
+import type { Me } from '@/domain/people/people';
 import { api } from '@/services/api';
 import { saveMe } from '@/services/session';
 import { useRequired } from './required';

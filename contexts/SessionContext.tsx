@@ -9,7 +9,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { MESSAGES } from '@/domain/api';
+import { MESSAGES } from '@/domain/contract/api';
 import { api, bearer, describeFailure } from '@/services/api';
 import { ClockQueue } from '@/services/clockQueue';
 import { openQueryCache, type QueryCache } from '@/services/queryCache';

@@ -8,8 +8,8 @@ import {
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useToast } from '@/contexts/FeedbackContext';
 import { useMe } from '@/contexts/MeContext';
-import { isShownBy, type Announcement, type AnnouncementFilter } from '@/domain/announcements';
-import { noticeKey } from '@/domain/notifications';
+import { isShownBy, type Announcement, type AnnouncementFilter } from '@/domain/announcements/announcements';
+import { noticeKey } from '@/domain/notifications/notifications';
 import { findListed, recordMark } from '@/services/announcements/cache';
 import { detailQuery, itemsOf, listQuery, LISTS_KEY, type AnnouncementList } from '@/services/announcements/queries';
 import type { ReadMark } from '@/services/announcements/readMarks';

@@ -1,7 +1,14 @@
 import { useMe } from '@/contexts/MeContext';
-import type { FieldErrors } from '@/domain/api';
-import { bookingErrors, chargesByYear, leaveDateErrors, leaveDays, totalDays, type YearCharge } from '@/domain/leave';
-import type { LeaveInput } from '@/domain/requests';
+import type { FieldErrors } from '@/domain/contract/api';
+import {
+  bookingErrors,
+  chargesByYear,
+  leaveDateErrors,
+  leaveDays,
+  totalDays,
+  type YearCharge,
+} from '@/domain/requests/leave';
+import type { LeaveInput } from '@/domain/requests/requests';
 import { itemsOf, useRequestList } from './useRequests';
 
 interface LeavePreview {

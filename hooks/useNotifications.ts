@@ -3,7 +3,7 @@ import { router, type Href } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useToast } from '@/contexts/FeedbackContext';
 import { useMe } from '@/contexts/MeContext';
-import { noticesFor } from '@/domain/notifications';
+import { noticesFor } from '@/domain/notifications/notifications';
 import { refreshAnnouncements } from '@/services/announcements/cache';
 import { onForeground } from '@/services/connection';
 import { startBackgroundChecks, stopBackgroundChecks } from '@/services/notifications/backgroundTask';

@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import { useMe } from '@/contexts/MeContext';
-import { localDate, MINUTE_MS, type IsoDate } from '@/domain/time';
+import { localDate, MINUTE_MS, type IsoDate } from '@/domain/common/time';
 import { clockOffset, serverNow } from '@/services/serverClock';
 
 /** Looking every second also catches a phone that slept or whose clock was changed. Only a new value redraws. */

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useToast } from '@/contexts/FeedbackContext';
 import { useSession } from '@/contexts/SessionContext';
-import { MIN_PASSWORD_LENGTH, SIGN_IN_CODE_LENGTH } from '@/domain/limits';
-import type { CodeDelivery } from '@/domain/people';
+import { MIN_PASSWORD_LENGTH, SIGN_IN_CODE_LENGTH } from '@/domain/common/limits';
+import type { CodeDelivery } from '@/domain/people/people';
 import { api } from '@/services/api';
 import { useSubmit, type Submission } from './useSubmit';
 

@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { MINUTE_MS } from '@/domain/time';
+import { MINUTE_MS } from '@/domain/common/time';
 import type { LocationAccess, Reading } from '@/services/gps.types';
 import { askLocationAccess, blocksClocking, checkLocationAccess, searchPosition } from '@/services/position';
 import { useLocationAccess } from './useLocationAccess';

@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { ME_QUERY_KEY } from '@/contexts/MeContext';
-import type { Me } from '@/domain/people';
+import type { Me } from '@/domain/people/people';
 import { api } from '@/services/api';
 import type { LocalFile } from '@/services/files/types';
 import { upload } from '@/services/files/upload';

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useToast } from '@/contexts/FeedbackContext';
-import type { Decision } from '@/domain/requests';
+import type { Decision } from '@/domain/requests/requests';
 import { api, describeFailure } from '@/services/api';
 import { useRefreshRequests } from './useRequests';
 

@@ -9,14 +9,14 @@ import {
 } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { ME_QUERY_KEY } from '@/contexts/MeContext';
-import type { Page } from '@/domain/api';
+import type { Page } from '@/domain/contract/api';
 import {
   REQUEST_KINDS,
   type EmployeeRequest,
   type RequestCounts,
   type RequestKind,
   type ShownRequest,
-} from '@/domain/requests';
+} from '@/domain/requests/requests';
 import { api, describeFailure } from '@/services/api';
 
 export type RequestListName = 'requests' | 'approvals';

@@ -1,7 +1,7 @@
 import { useQueuedTaps } from '@/contexts/ClockQueueContext';
 import { useConfirm } from '@/contexts/FeedbackContext';
 import { useSession } from '@/contexts/SessionContext';
-import { plural } from '@/domain/format';
+import { plural } from '@/domain/common/format';
 
 /** Asks, then signs out. */
 export function useSignOut(): () => Promise<void> {

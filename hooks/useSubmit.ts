@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import type { FieldErrors } from '@/domain/api';
+import type { FieldErrors } from '@/domain/contract/api';
 import { describeFailure } from '@/services/api';
 
 export interface Submission {

@@ -7,10 +7,10 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useMe } from '@/contexts/MeContext';
-import type { Page } from '@/domain/api';
-import type { AcceptInput, AttendanceDays, CorrectionInput, FlaggedDay, TeamMember } from '@/domain/attendance';
-import type { PersonDays } from '@/domain/review';
-import type { IsoDate, IsoMonth } from '@/domain/time';
+import type { Page } from '@/domain/contract/api';
+import type { AcceptInput, AttendanceDays, CorrectionInput, FlaggedDay, TeamMember } from '@/domain/clock/attendance';
+import type { PersonDays } from '@/domain/team/review';
+import type { IsoDate, IsoMonth } from '@/domain/common/time';
 import { api } from '@/services/api';
 
 function teamQuery<Data>(

@@ -1,5 +1,5 @@
 import axios from 'axios';
-import type { ErrorBody, FieldErrors } from '@/domain/api';
+import type { ErrorBody, FieldErrors } from '@/domain/contract/api';
 
 const TIMEOUT_MS = 15_000;
 

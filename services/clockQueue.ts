@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Mutex } from 'async-mutex';
-import type { QueuedTap } from '@/domain/queuedTaps';
+import type { QueuedTap } from '@/domain/clock/queuedTaps';
 import { createStore } from './store';
 
 /** A new format needs a reader for the old one too: a phone can be updated with taps still waiting. */

@@ -1,6 +1,6 @@
-import type { AttendanceEvent, ClockTap } from '@/domain/attendance';
-import type { QueuedTap } from '@/domain/queuedTaps';
-import { MINUTE_MS, toInstant } from '@/domain/time';
+import type { AttendanceEvent, ClockTap } from '@/domain/clock/attendance';
+import type { QueuedTap } from '@/domain/clock/queuedTaps';
+import { MINUTE_MS, toInstant } from '@/domain/common/time';
 import { api, bearer, describeFailure } from './api';
 import type { ClockQueue } from './clockQueue';
 

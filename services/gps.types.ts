@@ -1,4 +1,4 @@
-import type { Fix } from '@/domain/geo';
+import type { Fix } from '@/domain/clock/geo';
 
 export type LocationAccess =
   | 'unasked'

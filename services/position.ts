@@ -1,4 +1,4 @@
-import { isPoorAccuracy } from '@/domain/geo';
+import { isPoorAccuracy } from '@/domain/clock/geo';
 import { gps } from './gps';
 import type { LocationAccess, Reading } from './gps.types';
 import { createStore } from './store';

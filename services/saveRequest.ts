@@ -1,4 +1,4 @@
-import type { Attachment, EmployeeRequest, RequestInput } from '@/domain/requests';
+import type { Attachment, EmployeeRequest, RequestInput } from '@/domain/requests/requests';
 import { api } from './api';
 import type { LocalFile } from './files/types';
 import { upload } from './files/upload';

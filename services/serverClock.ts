@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { Instant } from '@/domain/time';
+import type { Instant } from '@/domain/common/time';
 import { createStore } from './store';
 
 const KEY = 'clock-offset';

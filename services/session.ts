@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { Me } from '@/domain/people';
+import type { Me } from '@/domain/people/people';
 import { api, bearer, setToken } from './api';
 import { restoreServerUrl } from './serverAddress';
 import { restoreClockOffset } from './serverClock';

@@ -6,7 +6,7 @@ import { ClockCard, verdictOf } from '@/components/clock/ClockCard';
 import { SiteMap } from '@/components/map/SiteMap';
 import { Screen } from '@/components/ui/Screen';
 import { useMe } from '@/contexts/MeContext';
-import { sceneOfCheck } from '@/domain/mapLayout';
+import { sceneOfCheck } from '@/domain/map/mapLayout';
 import { useClockConfirm } from '@/hooks/useClockConfirm';
 
 const CARD_MARGIN = 16;

@@ -6,7 +6,7 @@ import { openContext } from './context';
 import { Refusal } from './errors';
 import { newCompany, parse } from './routes/fields';
 import { startServer } from './server';
-import { createCompany } from './services/setup';
+import { createCompany } from './services/company/setup';
 import { readSettings } from './settings';
 
 async function serve(): Promise<void> {

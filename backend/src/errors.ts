@@ -1,4 +1,4 @@
-import { MESSAGES, type FieldErrors } from '@/domain/api';
+import { MESSAGES, type FieldErrors } from '@/domain/contract/api';
 
 /** A request that is turned down for a reason the caller can act on. */
 export class Refusal extends Error {

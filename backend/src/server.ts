@@ -3,12 +3,12 @@ import { readFileSync } from 'node:fs';
 import { createServer as createHttpServer, type Server } from 'node:http';
 import { createServer as createHttpsServer } from 'node:https';
 import { isIPv6, type AddressInfo } from 'node:net';
-import { HOUR_MS } from '@/domain/time';
+import { HOUR_MS } from '@/domain/common/time';
 import { createApp, messageClassesFor } from './app';
 import { openContext, type Context } from './context';
 import { log } from './log';
-import { sweepExpired } from './services/sessions';
-import { issueSetupToken } from './services/setup';
+import { sweepExpired } from './services/auth/sessions';
+import { issueSetupToken } from './services/company/setup';
 import type { Settings } from './settings';
 
 const DRAIN_LIMIT_MS = 20_000;

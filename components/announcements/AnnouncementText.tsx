@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { tones } from '@/constants/theme';
 import { useToast } from '@/contexts/FeedbackContext';
-import { splitAtLinks } from '@/domain/links';
+import { splitAtLinks } from '@/domain/announcements/links';
 import { Text } from '../ui/Text';
 
 /** Plain text with its line breaks, whose web addresses can be tapped. */

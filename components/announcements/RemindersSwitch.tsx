@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Switch } from 'react-native';
 import { colors } from '@/constants/theme';
 import { useToast } from '@/contexts/FeedbackContext';
-import { REMIND_AFTER_IN_HOURS, REMIND_BEFORE_START_MINUTES } from '@/domain/reminders';
+import { REMIND_AFTER_IN_HOURS, REMIND_BEFORE_START_MINUTES } from '@/domain/notifications/reminders';
 import { useReminderSetting } from '@/hooks/useReminders';
 import { askForNotifications } from '@/services/notifications/permission';
 import { Banner } from '../ui/Banner';

@@ -1,4 +1,4 @@
-import type { AnnouncementFilter } from '@/domain/announcements';
+import type { AnnouncementFilter } from '@/domain/announcements/announcements';
 import type { EmptyStateProps } from '../ui/EmptyState';
 
 export const EMPTY_LISTS: Record<AnnouncementFilter | 'search', EmptyStateProps> = {

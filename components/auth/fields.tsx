@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { IconButton } from '@/components/ui/IconButton';
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
 import { colors } from '@/constants/theme';
-import { MAX_LENGTH } from '@/domain/limits';
+import { MAX_LENGTH } from '@/domain/common/limits';
 
 export function EmailField(props: Omit<TextFieldProps, 'label'>): ReactElement {
   return (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/ui/Banner';
-import { formatDate } from '@/domain/format';
-import { isPoorAccuracy } from '@/domain/geo';
+import { formatDate } from '@/domain/common/format';
+import { isPoorAccuracy } from '@/domain/clock/geo';
 import type { ClockConfirm } from '@/hooks/useClockConfirm';
 import { useOnline } from '@/hooks/useOnline';
 import { blocksClocking } from '@/services/position';

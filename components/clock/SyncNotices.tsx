@@ -7,9 +7,9 @@ import { TextField } from '@/components/ui/TextField';
 import { useClockQueue, useQueuedTaps } from '@/contexts/ClockQueueContext';
 import { useConfirm, useToast } from '@/contexts/FeedbackContext';
 import { useMe } from '@/contexts/MeContext';
-import { formatDateTime, plural } from '@/domain/format';
-import { MAX_LENGTH } from '@/domain/limits';
-import type { FailedTap } from '@/domain/queuedTaps';
+import { formatDateTime, plural } from '@/domain/common/format';
+import { MAX_LENGTH } from '@/domain/common/limits';
+import type { FailedTap } from '@/domain/clock/queuedTaps';
 import { useOnline } from '@/hooks/useOnline';
 
 /** The taps that have not reached the record: how many are waiting, and each one that failed, with its reason. */

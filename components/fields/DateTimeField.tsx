@@ -3,7 +3,7 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import { formatDate } from '@/domain/format';
+import { formatDate } from '@/domain/common/format';
 import { useToday } from '@/hooks/useNow';
 import { PickerButton, WheelDialog } from './PickerButton';
 import type { DateTimeFieldProps } from './types';

@@ -4,10 +4,10 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { colors, spacing, tones } from '@/constants/theme';
-import type { AttendanceDay } from '@/domain/attendance';
-import { dayMarks } from '@/domain/dayMarks';
-import { describeHours, describeTimes } from '@/domain/dayWording';
-import { formatDate } from '@/domain/format';
+import type { AttendanceDay } from '@/domain/clock/attendance';
+import { dayMarks } from '@/domain/history/dayMarks';
+import { describeHours, describeTimes } from '@/domain/history/dayWording';
+import { formatDate } from '@/domain/common/format';
 import { ChipRow } from './chips';
 
 interface Props {

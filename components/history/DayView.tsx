@@ -8,12 +8,12 @@ import { IconRow } from '@/components/ui/IconRow';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
 import { radii } from '@/constants/theme';
-import type { AttendanceDay, AttendanceEvent } from '@/domain/attendance';
-import { dayMarks } from '@/domain/dayMarks';
-import { describeHours, describeReview } from '@/domain/dayWording';
-import { formatTime } from '@/domain/format';
-import { sceneOfDay } from '@/domain/mapLayout';
-import type { Instant } from '@/domain/time';
+import type { AttendanceDay, AttendanceEvent } from '@/domain/clock/attendance';
+import { dayMarks } from '@/domain/history/dayMarks';
+import { describeHours, describeReview } from '@/domain/history/dayWording';
+import { formatTime } from '@/domain/common/format';
+import { sceneOfDay } from '@/domain/map/mapLayout';
+import type { Instant } from '@/domain/common/time';
 import { ChipRow } from './chips';
 import { EventCard } from './EventCard';
 

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { IconRow } from '@/components/ui/IconRow';
 import { Text } from '@/components/ui/Text';
-import type { AttendanceDay, AttendanceEvent } from '@/domain/attendance';
-import { eventMarks } from '@/domain/dayMarks';
-import { describeCorrection, describePlace, describeTiming, timeOnDay } from '@/domain/dayWording';
+import type { AttendanceDay, AttendanceEvent } from '@/domain/clock/attendance';
+import { eventMarks } from '@/domain/history/dayMarks';
+import { describeCorrection, describePlace, describeTiming, timeOnDay } from '@/domain/history/dayWording';
 import { ChipRow } from './chips';
 
 interface Props {

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/theme';
-import { formatMonth } from '@/domain/format';
-import { shiftMonth, type IsoMonth } from '@/domain/time';
+import { formatMonth } from '@/domain/common/format';
+import { shiftMonth, type IsoMonth } from '@/domain/common/time';
 
 export function MonthSwitch({ month, onChange }: { month: IsoMonth; onChange(month: IsoMonth): void }): ReactElement {
   return (

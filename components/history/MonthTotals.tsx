@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { colors, tones } from '@/constants/theme';
-import type { AttendanceDay } from '@/domain/attendance';
-import { formatDuration } from '@/domain/format';
+import type { AttendanceDay } from '@/domain/clock/attendance';
+import { formatDuration } from '@/domain/common/format';
 
 export function MonthTotals({ days }: { days: AttendanceDay[] }): ReactElement {
   const totals = [

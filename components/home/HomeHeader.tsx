@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { colors, radii, spacing } from '@/constants/theme';
 import { useMe } from '@/contexts/MeContext';
-import { formatDate } from '@/domain/format';
-import { localDate, localTime, type TimeOfDay } from '@/domain/time';
+import { formatDate } from '@/domain/common/format';
+import { localDate, localTime, type TimeOfDay } from '@/domain/common/time';
 import { useMinute } from '@/hooks/useNow';
 
 function greetingAt(time: TimeOfDay): string {

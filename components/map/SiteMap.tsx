@@ -3,8 +3,8 @@ import { Platform, StyleSheet } from 'react-native';
 import MapView, { Circle, Marker, type LatLng } from 'react-native-maps';
 import { HAS_GOOGLE_MAPS_KEY } from '@/constants/settings';
 import { colors, tones } from '@/constants/theme';
-import { offsetFrom, type Point } from '@/domain/geo';
-import { extentOf, MAP_MARGIN, type Extent } from '@/domain/mapLayout';
+import { offsetFrom, type Point } from '@/domain/clock/geo';
+import { extentOf, MAP_MARGIN, type Extent } from '@/domain/map/mapLayout';
 import { useOnline } from '@/hooks/useOnline';
 import { DrawnMap, type MapProps } from './DrawnMap';
 

@@ -7,7 +7,7 @@ import { Dialog } from '@/components/ui/Dialog';
 import { goBack } from '@/components/ui/Screen';
 import { useConfirm } from '@/contexts/FeedbackContext';
 import { useMe } from '@/contexts/MeContext';
-import { decisionProblem, type EmployeeRequest } from '@/domain/requests';
+import { decisionProblem, type EmployeeRequest } from '@/domain/requests/requests';
 import { useOnline } from '@/hooks/useOnline';
 import { useRequestActions, type RequestActions } from '@/hooks/useRequestActions';
 import { ReasonField } from './formParts';

@@ -6,9 +6,9 @@ import { Chip } from '@/components/ui/Chip';
 import { IconRow } from '@/components/ui/IconRow';
 import { Text } from '@/components/ui/Text';
 import { useMe } from '@/contexts/MeContext';
-import { formatRecent } from '@/domain/format';
-import { STATUSES, type EmployeeRequest } from '@/domain/requests';
-import { summaryOf, titleOf } from '@/domain/requestText';
+import { formatRecent } from '@/domain/common/format';
+import { STATUSES, type EmployeeRequest } from '@/domain/requests/requests';
+import { summaryOf, titleOf } from '@/domain/requests/requestText';
 import { useToday } from '@/hooks/useNow';
 
 /** Its title and status, and whose it is when that is someone else. */

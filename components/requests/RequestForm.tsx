@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { EmployeeRequest, RequestKind } from '@/domain/requests';
+import type { EmployeeRequest, RequestKind } from '@/domain/requests/requests';
 import { LeaveForm } from './LeaveForm';
 import { PermissionForm } from './PermissionForm';
 import { ReimbursementForm } from './ReimbursementForm';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { EmptyStateProps } from '@/components/ui/EmptyState';
 import { QueryList } from '@/components/ui/QueryList';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { KIND_LABELS, REQUEST_KINDS, type RequestKind } from '@/domain/requests';
+import { KIND_LABELS, REQUEST_KINDS, type RequestKind } from '@/domain/requests/requests';
 import { itemsOf, useKindParam, useRefreshRequests, useRequestList, type RequestListName } from '@/hooks/useRequests';
 import { RequestCard } from './RequestCard';
 

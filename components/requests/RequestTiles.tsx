@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { HomeTile } from '@/components/ui/HomeTile';
 import { useMe } from '@/contexts/MeContext';
-import { REQUEST_KINDS, type RequestKind } from '@/domain/requests';
+import { REQUEST_KINDS, type RequestKind } from '@/domain/requests/requests';
 import { useRequestCounts } from '@/hooks/useRequests';
 
 /** A tile's label with its count, once that is known, and the first kind that has anything waiting. */

@@ -4,9 +4,9 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { colors, spacing, tones } from '@/constants/theme';
 import { useMe } from '@/contexts/MeContext';
-import { formatDateTime } from '@/domain/format';
-import { STATUSES, type EmployeeRequest } from '@/domain/requests';
-import { describeStep, describeWait } from '@/domain/requestText';
+import { formatDateTime } from '@/domain/common/format';
+import { STATUSES, type EmployeeRequest } from '@/domain/requests/requests';
+import { describeStep, describeWait } from '@/domain/requests/requestText';
 
 export function Timeline({ request }: { request: EmployeeRequest }): ReactElement {
   const { timezone } = useMe().company;

@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Text } from '@/components/ui/Text';
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
-import { MAX_LENGTH } from '@/domain/limits';
+import { MAX_LENGTH } from '@/domain/common/limits';
 import { useOnline } from '@/hooks/useOnline';
 import type { RequestFormState } from '@/hooks/useRequestForm';
 import { OfflineNotice } from './OfflineNotice';

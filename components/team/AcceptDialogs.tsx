@@ -3,9 +3,9 @@ import { CheckField } from '@/components/fields/CheckField';
 import { ChipRow } from '@/components/history/chips';
 import { Banner } from '@/components/ui/Banner';
 import { Text } from '@/components/ui/Text';
-import type { FlaggedDay } from '@/domain/attendance';
-import { formatDate, plural } from '@/domain/format';
-import { acceptanceWarning, awaitingMarks, type PersonDays } from '@/domain/review';
+import type { FlaggedDay } from '@/domain/clock/attendance';
+import { formatDate, plural } from '@/domain/common/format';
+import { acceptanceWarning, awaitingMarks, type PersonDays } from '@/domain/team/review';
 import { useReviewActions } from '@/hooks/useTeam';
 import { ReviewDialog } from './ReviewDialog';
 

@@ -3,8 +3,8 @@ import { CheckField } from '@/components/fields/CheckField';
 import { DateTimeField } from '@/components/fields/DateTimeField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
-import type { FlaggedDay } from '@/domain/attendance';
-import { formatDate } from '@/domain/format';
+import type { FlaggedDay } from '@/domain/clock/attendance';
+import { formatDate } from '@/domain/common/format';
 import {
   additionOf,
   afterMidnightLabel,
@@ -12,7 +12,7 @@ import {
   CLOCK_KINDS,
   type EventRemedy,
   type TypedEvent,
-} from '@/domain/review';
+} from '@/domain/team/review';
 import { useReviewActions } from '@/hooks/useTeam';
 import { ReviewDialog } from './ReviewDialog';
 

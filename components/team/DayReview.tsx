@@ -3,8 +3,8 @@ import { DayView } from '@/components/history/DayView';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import type { AttendanceEvent, FlaggedDay } from '@/domain/attendance';
-import { remedyFor } from '@/domain/review';
+import type { AttendanceEvent, FlaggedDay } from '@/domain/clock/attendance';
+import { remedyFor } from '@/domain/team/review';
 import { AcceptDialog } from './AcceptDialogs';
 import { AddEventDialog, RemedyDialog } from './CorrectionDialogs';
 

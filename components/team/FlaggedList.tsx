@@ -10,11 +10,11 @@ import { QueryList } from '@/components/ui/QueryList';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
 import { colors, spacing } from '@/constants/theme';
-import type { FlaggedDay } from '@/domain/attendance';
-import { dayMarks } from '@/domain/dayMarks';
-import { describeTimes } from '@/domain/dayWording';
-import { formatDate } from '@/domain/format';
-import { describeCause, eventsToReview, groupByPerson, type PersonDays } from '@/domain/review';
+import type { FlaggedDay } from '@/domain/clock/attendance';
+import { dayMarks } from '@/domain/history/dayMarks';
+import { describeTimes } from '@/domain/history/dayWording';
+import { formatDate } from '@/domain/common/format';
+import { describeCause, eventsToReview, groupByPerson, type PersonDays } from '@/domain/team/review';
 import { useFlaggedDays } from '@/hooks/useTeam';
 import { AcceptAllDialog } from './AcceptDialogs';
 

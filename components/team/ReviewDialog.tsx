@@ -5,7 +5,7 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Dialog } from '@/components/ui/Dialog';
 import { TextField } from '@/components/ui/TextField';
 import { useToast } from '@/contexts/FeedbackContext';
-import { MAX_LENGTH } from '@/domain/limits';
+import { MAX_LENGTH } from '@/domain/common/limits';
 import { useSubmit } from '@/hooks/useSubmit';
 
 interface Props {

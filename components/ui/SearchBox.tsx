@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { colors } from '@/constants/theme';
-import { MAX_LENGTH } from '@/domain/limits';
+import { MAX_LENGTH } from '@/domain/common/limits';
 import { IconButton } from './IconButton';
 import { TextField } from './TextField';
 

@@ -1,5 +1,5 @@
 import axios, { isAxiosError, type AxiosRequestConfig } from 'axios';
-import type { ErrorBody } from '@/domain/api';
+import type { ErrorBody } from '@/domain/contract/api';
 import { forgetToken, getToken } from './session';
 
 export const api = axios.create({ baseURL: '/api', timeout: 60_000 });

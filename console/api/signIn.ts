@@ -1,4 +1,4 @@
-import type { Me } from '@/domain/people';
+import type { Me } from '@/domain/people/people';
 import { api, asSession } from './client';
 import { forgetAccount, getToken, keepSession } from './session';
 

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import type { ErrorBody, FieldErrors } from '@/domain/api';
+import type { ErrorBody, FieldErrors } from '@/domain/contract/api';
 import { endedSession, problemOf } from '../api/client';
 import { toast } from '../ui/Toasts';
 

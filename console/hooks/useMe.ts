@@ -1,6 +1,6 @@
 import { createContext, use, useState } from 'react';
-import type { Me } from '@/domain/people';
-import { localDate, type IsoDate } from '@/domain/time';
+import type { Me } from '@/domain/people/people';
+import { localDate, type IsoDate } from '@/domain/common/time';
 
 export const MeContext = createContext<Me | null>(null);
 

@@ -1,6 +1,6 @@
 import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
-import type { Page } from '@/domain/api';
+import type { Page } from '@/domain/contract/api';
 import { useResource, type Params } from './useResource';
 
 export interface PagedList<Item, Extra = unknown> {

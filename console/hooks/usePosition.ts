@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { Fix } from '@/domain/geo';
+import type { Fix } from '@/domain/clock/geo';
 
 const FIX_TIMEOUT_MS = 15_000;
 const DENIED = 'This browser does not share your position. Allow it for this site, or paste the coordinates.';

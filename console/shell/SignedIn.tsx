@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Outlet, ScrollRestoration } from 'react-router';
-import type { Me } from '@/domain/people';
+import type { Me } from '@/domain/people/people';
 import { signOut } from '../api/signIn';
 import { useSession } from '../api/session';
 import { MeContext } from '../hooks/useMe';

@@ -1,8 +1,8 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useId, useState, type KeyboardEvent, type ReactElement } from 'react';
-import type { Page } from '@/domain/api';
-import { MAX_LENGTH } from '@/domain/limits';
-import type { EmployeeRecord, PersonRef } from '@/domain/people';
+import type { Page } from '@/domain/contract/api';
+import { MAX_LENGTH } from '@/domain/common/limits';
+import type { EmployeeRecord, PersonRef } from '@/domain/people/people';
 import { problemOf } from '../api/client';
 import { useDebounced } from '../hooks/useDebounced';
 import type { FieldBinding } from '../hooks/useForm';

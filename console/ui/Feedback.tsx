@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
-import type { Tone } from '@/domain/flags';
+import type { Tone } from '@/domain/clock/flags';
 import { problemOf } from '../api/client';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';

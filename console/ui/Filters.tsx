@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { formatMonth } from '@/domain/format';
-import { MAX_LENGTH } from '@/domain/limits';
-import { shiftMonth, type IsoMonth } from '@/domain/time';
+import { formatMonth } from '@/domain/common/format';
+import { MAX_LENGTH } from '@/domain/common/limits';
+import { shiftMonth, type IsoMonth } from '@/domain/common/time';
 import type { FieldBinding } from '../hooks/useForm';
 import { Button } from './Button';
 import type { Option } from './Fields';

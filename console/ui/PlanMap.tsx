@@ -1,7 +1,7 @@
 import { createElement, type ReactElement } from 'react';
 import { colors, tones } from '@/constants/theme';
-import type { MapScene } from '@/domain/mapLayout';
-import { drawPlan } from '@/domain/mapPlan';
+import type { MapScene } from '@/domain/map/mapLayout';
+import { drawPlan } from '@/domain/map/mapPlan';
 
 const FRAME = { width: 440, height: 320 };
 

@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import type { Tone } from '@/domain/flags';
+import type { Tone } from '@/domain/clock/flags';
 import { Notice } from './Feedback';
 
 interface Toast {

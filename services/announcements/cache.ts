@@ -1,6 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
-import type { Announcement, AnnouncementPage } from '@/domain/announcements';
-import { toInstant } from '@/domain/time';
+import type { Announcement, AnnouncementPage } from '@/domain/announcements/announcements';
+import { toInstant } from '@/domain/common/time';
 import { serverNow } from '../serverClock';
 import { ANNOUNCEMENTS_KEY, detailQuery, DETAILS_KEY, itemsOf, LISTS_KEY, type AnnouncementList } from './queries';
 import { saveMark, type ReadMark } from './readMarks';

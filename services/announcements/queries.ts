@@ -1,5 +1,5 @@
 import type { InfiniteData, QueryKey, UseInfiniteQueryOptions, UseQueryOptions } from '@tanstack/react-query';
-import type { Announcement, AnnouncementFilter, AnnouncementPage } from '@/domain/announcements';
+import type { Announcement, AnnouncementFilter, AnnouncementPage } from '@/domain/announcements/announcements';
 import { api } from '../api';
 import { sendMarks } from './readMarks';
 

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@/domain/time';
+import { MINUTE_MS } from '@/domain/common/time';
 import { api } from '../api';
 import { TRANSFER_TIMEOUT_MS, type DeviceFiles } from './types';
 

@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
-import { ATTACHMENT_FILES, MAX_UPLOAD_MB } from '@/domain/requestRules';
+import { ATTACHMENT_FILES, MAX_UPLOAD_MB } from '@/domain/requests/requestRules';
 import { deviceFiles } from './deviceFiles';
 import type { LocalFile } from './types';
 

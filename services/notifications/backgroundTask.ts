@@ -1,9 +1,9 @@
 import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
-import type { AttendanceToday } from '@/domain/attendance';
-import type { Me } from '@/domain/people';
-import { withQueuedTaps } from '@/domain/queuedTaps';
-import { localDate } from '@/domain/time';
+import type { AttendanceToday } from '@/domain/clock/attendance';
+import type { Me } from '@/domain/people/people';
+import { withQueuedTaps } from '@/domain/clock/queuedTaps';
+import { localDate } from '@/domain/common/time';
 import { sendMarks } from '../announcements/readMarks';
 import { api, describeFailure } from '../api';
 import { ClockQueue } from '../clockQueue';

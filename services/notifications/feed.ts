@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Mutex } from 'async-mutex';
-import { noticesFor, type FeedItem, type FeedPage } from '@/domain/notifications';
+import { noticesFor, type FeedItem, type FeedPage } from '@/domain/notifications/notifications';
 import { api } from '../api';
 import { tray } from './tray';
 

@@ -1,4 +1,4 @@
-import type { FeedItem } from '@/domain/notifications';
+import type { FeedItem } from '@/domain/notifications/notifications';
 
 export interface Delivery {
   /** Oldest first. Each item is delivered once. */

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { AttendanceDays } from '@/domain/attendance';
-import { planReminders, REMINDER_DAYS, type ReminderFacts, type TimeOff } from '@/domain/reminders';
-import { monthOf, shiftDate, type IsoDate } from '@/domain/time';
+import type { AttendanceDays } from '@/domain/clock/attendance';
+import { planReminders, REMINDER_DAYS, type ReminderFacts, type TimeOff } from '@/domain/notifications/reminders';
+import { monthOf, shiftDate, type IsoDate } from '@/domain/common/time';
 import { api } from '../api';
 import { clockOffset, serverNow } from '../serverClock';
 import { tray } from './tray';

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import type { Notice } from '@/domain/notifications';
+import type { Notice } from '@/domain/notifications/notifications';
 import type { Tray, TrayPermission } from './trayTypes';
 
 /** Android lets people silence each of these by itself. */

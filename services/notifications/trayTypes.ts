@@ -1,4 +1,4 @@
-import type { Notice } from '@/domain/notifications';
+import type { Notice } from '@/domain/notifications/notifications';
 
 /** `blocked` can be undone only in the system's settings. */
 export type TrayPermission = 'granted' | 'askable' | 'blocked' | 'unsupported';

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { MAX_LENGTH } from '@/domain/limits';
+import { MAX_LENGTH } from '@/domain/common/limits';
 import { amend, announce, listOf, titlesOf } from '../support/announcements';
 import { addCompany, jakarta, ok, type Person, type TestCompany } from '../support/company';
 import { startServer, type TestServer } from '../support/server';

@@ -1,5 +1,5 @@
-import type { WorkLocation } from '@/domain/company';
-import { checkLocation, distanceBetween } from '@/domain/geo';
+import type { WorkLocation } from '@/domain/company/company';
+import { checkLocation, distanceBetween } from '@/domain/clock/geo';
 
 const site = (lat: number, lng: number) => ({ lat, lng, radiusM: 100 }) as WorkLocation;
 const OFFICE = site(-6.2, 106.8);

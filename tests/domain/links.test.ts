@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { splitAtLinks } from '@/domain/links';
+import { splitAtLinks } from '@/domain/announcements/links';
 
 const linksIn = (text: string) => splitAtLinks(text).flatMap((part) => (part.isLink ? part.text : []));
 

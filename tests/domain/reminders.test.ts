@@ -1,7 +1,7 @@
-import type { AttendanceEvent, ClockKind } from '@/domain/attendance';
-import type { Calendar } from '@/domain/company';
-import { emptyDay } from '@/domain/day';
-import { planReminders, type ReminderFacts } from '@/domain/reminders';
+import type { AttendanceEvent, ClockKind } from '@/domain/clock/attendance';
+import type { Calendar } from '@/domain/company/company';
+import { emptyDay } from '@/domain/clock/day';
+import { planReminders, type ReminderFacts } from '@/domain/notifications/reminders';
 
 const calendar: Calendar = {
   company: {

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
-import { chargesByYear, leaveDateErrors, leaveDays, totalDays } from '@/domain/leave';
-import { parseAmount, toAmount } from '@/domain/money';
-import { formatDateRange } from '@/domain/requestText';
-import { shiftDate } from '@/domain/time';
+import { chargesByYear, leaveDateErrors, leaveDays, totalDays } from '@/domain/requests/leave';
+import { parseAmount, toAmount } from '@/domain/requests/money';
+import { formatDateRange } from '@/domain/requests/requestText';
+import { shiftDate } from '@/domain/common/time';
 
 const SEEDED = { seed: 5, numRuns: 300 };
 

@@ -1,5 +1,5 @@
-import type { FlaggedDay } from '@/domain/attendance';
-import { additionOf, groupByPerson } from '@/domain/review';
+import type { FlaggedDay } from '@/domain/clock/attendance';
+import { additionOf, groupByPerson } from '@/domain/team/review';
 
 describe('a time that a reviewer types', () => {
   const berlin = { date: '2026-10-24', schedule: { timezone: 'Europe/Berlin' } } as FlaggedDay;

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { localDate } from '@/domain/time';
+import { localDate } from '@/domain/common/time';
 import { addCompany, jakarta, ok, type Person, type TestCompany } from '../support/company';
 import { addLeaveType, ask, decide, leave, PDF, permission, requestsOf, storedFiles } from '../support/requests';
 import { startServer, type TestServer } from '../support/server';

@@ -1,6 +1,6 @@
 // The real server, in a process of its own, with a clock that the test can set.
 import { startServer } from '../../backend/src/server';
-import { createCompany } from '../../backend/src/services/setup';
+import { createCompany } from '../../backend/src/services/company/setup';
 import { readSettings } from '../../backend/src/settings';
 
 type Clock = { at: number; setAt: number; running: boolean } | null;

@@ -5,7 +5,7 @@ import { QueryList } from '@/components/ui/QueryList';
 import { Screen } from '@/components/ui/Screen';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import type { AnnouncementFilter } from '@/domain/announcements';
+import type { AnnouncementFilter } from '@/domain/announcements/announcements';
 import { useAnnouncementList, useMarkAllRead } from '@/hooks/useAnnouncements';
 import { useUnreadCount } from '@/hooks/useUnreadCount';
 

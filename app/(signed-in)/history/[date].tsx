@@ -4,8 +4,8 @@ import { DayView } from '@/components/history/DayView';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LastUpdated, QueryStatus } from '@/components/ui/QueryStatus';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
-import { formatDate } from '@/domain/format';
-import { isIsoDate, monthOf, type IsoDate } from '@/domain/time';
+import { formatDate } from '@/domain/common/format';
+import { isIsoDate, monthOf, type IsoDate } from '@/domain/common/time';
 import { useMonthAttendance } from '@/hooks/useAttendance';
 
 export default function DayScreen(): ReactElement {

@@ -6,7 +6,7 @@ import { MonthSwitch } from '@/components/history/MonthSwitch';
 import { MonthTotals } from '@/components/history/MonthTotals';
 import { QueryList } from '@/components/ui/QueryList';
 import { Screen } from '@/components/ui/Screen';
-import { monthOf, type IsoMonth } from '@/domain/time';
+import { monthOf, type IsoMonth } from '@/domain/common/time';
 import { useMonthAttendance } from '@/hooks/useAttendance';
 import { useToday } from '@/hooks/useNow';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { RequestForm } from '@/components/requests/RequestForm';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
-import { KIND_LABELS } from '@/domain/requests';
+import { KIND_LABELS } from '@/domain/requests/requests';
 import { useKindParam } from '@/hooks/useRequests';
 
 export default function NewRequestScreen(): ReactElement {

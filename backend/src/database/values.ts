@@ -1,6 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import { v7 } from 'uuid';
-import { foldText } from '@/domain/search';
+import { foldText } from '@/domain/common/search';
 
 /** Neither driver binds a boolean. */
 export type Bit = 0 | 1;

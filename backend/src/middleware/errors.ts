@@ -1,5 +1,5 @@
 import type { ErrorRequestHandler } from 'express';
-import type { ErrorBody } from '@/domain/api';
+import type { ErrorBody } from '@/domain/contract/api';
 import { isUnavailable } from '../database/failures';
 import { Refusal, TooOften } from '../errors';
 import { log } from '../log';

@@ -1,7 +1,7 @@
 import type { RequestHandler, Response } from 'express';
 import type { Context } from '../context';
 import { notAllowed, Refusal } from '../errors';
-import { authenticate, type Actor } from '../services/sessions';
+import { authenticate, type Actor } from '../services/auth/sessions';
 import { rateLimit } from './rateLimit';
 
 const CALLS_PER_SESSION_PER_MINUTE = 3000;

@@ -1,7 +1,7 @@
 import type { Router } from 'express';
 import { z } from 'zod';
-import { ANNOUNCEMENT_FILTERS } from '@/domain/announcements';
-import { MAX_LENGTH } from '@/domain/limits';
+import { ANNOUNCEMENT_FILTERS } from '@/domain/announcements/announcements';
+import { MAX_LENGTH } from '@/domain/common/limits';
 import type { Context } from '../context';
 import { sendJson } from '../middleware/json';
 import { actorOf, companyIdOf } from '../middleware/session';

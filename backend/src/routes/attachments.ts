@@ -1,6 +1,6 @@
 import type { Router } from 'express';
 import { z } from 'zod';
-import { MAX_UPLOAD_MB } from '@/domain/requestRules';
+import { MAX_UPLOAD_MB } from '@/domain/requests/requestRules';
 import type { Context } from '../context';
 import { actorOf } from '../middleware/session';
 import { requiredUpload } from '../middleware/upload';

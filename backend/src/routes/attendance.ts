@@ -1,12 +1,12 @@
 import type { Router } from 'express';
 import { z } from 'zod';
-import { shiftDate, toInstant } from '@/domain/time';
+import { shiftDate, toInstant } from '@/domain/common/time';
 import type { Context } from '../context';
 import { sendJson } from '../middleware/json';
 import { actorOf } from '../middleware/session';
-import { recordTap } from '../services/clocking';
-import { daysAsJson, monthSpan } from '../services/days';
-import { todayOf } from '../services/sessions';
+import { recordTap } from '../services/clock/clocking';
+import { daysAsJson, monthSpan } from '../services/clock/days';
+import { todayOf } from '../services/auth/sessions';
 import { id, instant, lat, lng, month, note, parse } from './fields';
 
 const tap = z

@@ -1,8 +1,8 @@
 import type { Router } from 'express';
 import { z } from 'zod';
 import type { Context } from '../context';
-import { signIn } from '../services/sessions';
-import { askForCode, resetPassword } from '../services/signInCodes';
+import { signIn } from '../services/auth/sessions';
+import { askForCode, resetPassword } from '../services/auth/signInCodes';
 import { emailKey, parse, password } from './fields';
 
 const credentials = z.object({ email: emailKey, password: z.string().min(1).max(1000) });

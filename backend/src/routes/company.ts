@@ -1,11 +1,11 @@
 import type { Router } from 'express';
 import { z } from 'zod';
-import { MAX_GRACE_MINUTES } from '@/domain/limits';
+import { MAX_GRACE_MINUTES } from '@/domain/common/limits';
 import type { Context } from '../context';
 import { companyIdOf } from '../middleware/session';
-import { listHolidays, listLocations, updateCompany } from '../services/companies';
-import { addHoliday, updateHoliday } from '../services/holidays';
-import { addLocation, updateLocation } from '../services/locations';
+import { listHolidays, listLocations, updateCompany } from '../services/company/companies';
+import { addHoliday, updateHoliday } from '../services/schedule/holidays';
+import { addLocation, updateLocation } from '../services/company/locations';
 import { currency, date, location, name, parse, timeOfDay, timezone } from './fields';
 
 const companyChanges = z

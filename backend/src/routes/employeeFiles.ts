@@ -1,6 +1,6 @@
 import type { Router } from 'express';
 import { z } from 'zod';
-import { DATE_ORDERS, ENCODINGS, MAX_IMPORT_MB, type Encoding } from '@/domain/employeeFile';
+import { DATE_ORDERS, ENCODINGS, MAX_IMPORT_MB, type Encoding } from '@/domain/import/employeeFile';
 import type { Context } from '../context';
 import { actorOf, companyIdOf } from '../middleware/session';
 import { requiredUpload } from '../middleware/upload';

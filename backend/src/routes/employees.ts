@@ -1,11 +1,11 @@
 import type { Router } from 'express';
 import { z } from 'zod';
-import { MAX_LENGTH } from '@/domain/limits';
+import { MAX_LENGTH } from '@/domain/common/limits';
 import type { Context } from '../context';
 import { actorOf, companyIdOf } from '../middleware/session';
-import { employeeRecord, listEmployees } from '../services/directory';
-import { addEmployee, updateEmployee, type EmployeeFields } from '../services/employees';
-import { issueCode, issueFirstCodes } from '../services/signInCodes';
+import { employeeRecord, listEmployees } from '../services/people/directory';
+import { addEmployee, updateEmployee, type EmployeeFields } from '../services/people/employees';
+import { issueCode, issueFirstCodes } from '../services/auth/signInCodes';
 import { date, email, id, name, paging, parse, search, text, textOrNull } from './fields';
 
 const status = z.enum(['active', 'inactive']);

@@ -1,7 +1,13 @@
 import { z } from 'zod';
-import type { FieldErrors } from '@/domain/api';
-import { MAX_LENGTH, MAX_PASSWORD_BYTES, MAX_RADIUS_M, MIN_PASSWORD_LENGTH, MIN_RADIUS_M } from '@/domain/limits';
-import { isIsoDate, isTimeOfDay } from '@/domain/time';
+import type { FieldErrors } from '@/domain/contract/api';
+import {
+  MAX_LENGTH,
+  MAX_PASSWORD_BYTES,
+  MAX_RADIUS_M,
+  MIN_PASSWORD_LENGTH,
+  MIN_RADIUS_M,
+} from '@/domain/common/limits';
+import { isIsoDate, isTimeOfDay } from '@/domain/common/time';
 import { Refusal } from '../errors';
 
 const TYPE_NAMES: Record<string, string> = {

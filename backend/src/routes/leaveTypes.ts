@@ -1,13 +1,13 @@
 import type { Router } from 'express';
 import { z } from 'zod';
-import { yearOf } from '@/domain/leave';
-import { MAX_ANNUAL_DAYS } from '@/domain/leaveTypes';
+import { yearOf } from '@/domain/requests/leave';
+import { MAX_ANNUAL_DAYS } from '@/domain/requests/leaveTypes';
 import type { Context } from '../context';
 import { actorOf, companyIdOf } from '../middleware/session';
-import { findEmployee } from '../services/directory';
-import { leaveIn, setEntitlement } from '../services/leaveBalances';
-import { addLeaveType, listLeaveTypes, updateLeaveType } from '../services/leaveTypes';
-import { todayOf } from '../services/sessions';
+import { findEmployee } from '../services/people/directory';
+import { leaveIn, setEntitlement } from '../services/requests/leaveBalances';
+import { addLeaveType, listLeaveTypes, updateLeaveType } from '../services/requests/leaveTypes';
+import { todayOf } from '../services/auth/sessions';
 import { id, name, parse } from './fields';
 
 const days = z.number().min(0).max(MAX_ANNUAL_DAYS).multipleOf(0.5, 'Use whole or half days.');

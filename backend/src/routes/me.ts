@@ -1,8 +1,8 @@
 import type { Router } from 'express';
 import type { Context } from '../context';
 import { actorOf } from '../middleware/session';
-import { describeMe } from '../services/me';
-import { signOut } from '../services/sessions';
+import { describeMe } from '../services/profile/me';
+import { signOut } from '../services/auth/sessions';
 
 export function meRoutes(api: Router, context: Context): void {
   api.get('/me', async (_request, response) => {

@@ -3,9 +3,9 @@ import { z } from 'zod';
 import type { Context } from '../context';
 import { sendJson } from '../middleware/json';
 import { actorOf } from '../middleware/session';
-import { MAX_DEVICE_TOKEN_LENGTH, registerDevice, unregisterDevice } from '../services/devices';
-import { readFeed } from '../services/feed';
-import { FeedWatcher } from '../services/feedWatcher';
+import { MAX_DEVICE_TOKEN_LENGTH, registerDevice, unregisterDevice } from '../services/notifications/devices';
+import { readFeed } from '../services/notifications/feed';
+import { FeedWatcher } from '../services/notifications/feedWatcher';
 import { parse, text } from './fields';
 
 const fromLastAnswer = z

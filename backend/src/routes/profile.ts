@@ -1,14 +1,14 @@
 import type { Router } from 'express';
 import { z } from 'zod';
-import { MAX_LENGTH } from '@/domain/limits';
-import { phoneProblem } from '@/domain/phoneNumber';
-import { MAX_UPLOAD_MB } from '@/domain/requestRules';
+import { MAX_LENGTH } from '@/domain/common/limits';
+import { phoneProblem } from '@/domain/profile/phoneNumber';
+import { MAX_UPLOAD_MB } from '@/domain/requests/requestRules';
 import type { Context } from '../context';
 import { invalid } from '../errors';
 import { actorOf, companyIdOf } from '../middleware/session';
 import { optionalUpload } from '../middleware/upload';
-import { describeMe } from '../services/me';
-import { findPhoto, updateProfile } from '../services/profile';
+import { describeMe } from '../services/profile/me';
+import { findPhoto, updateProfile } from '../services/profile/profile';
 import { parse, textOrNull } from './fields';
 import { sendUpload } from './sendUpload';
 

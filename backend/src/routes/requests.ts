@@ -1,7 +1,13 @@
 import type { Router } from 'express';
 import { z } from 'zod';
-import { MAX_LENGTH } from '@/domain/limits';
-import { CATEGORIES, REQUEST_KINDS, type Category, type RequestInput, type RequestKind } from '@/domain/requests';
+import { MAX_LENGTH } from '@/domain/common/limits';
+import {
+  CATEGORIES,
+  REQUEST_KINDS,
+  type Category,
+  type RequestInput,
+  type RequestKind,
+} from '@/domain/requests/requests';
 import type { Context } from '../context';
 import { actorOf } from '../middleware/session';
 import { decideRequest } from '../services/requests/decisions';

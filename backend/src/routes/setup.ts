@@ -1,8 +1,8 @@
 import type { Router } from 'express';
 import { z } from 'zod';
 import type { Context } from '../context';
-import { setUpSample } from '../services/sampleCompany';
-import { checkSetupToken, setUp } from '../services/setup';
+import { setUpSample } from '../services/company/sampleCompany';
+import { checkSetupToken, setUp } from '../services/company/setup';
 import { lat, lng, location, newCompany, parse, timezone } from './fields';
 
 const link = z.object({ token: z.string().max(100) });

@@ -1,15 +1,15 @@
 import type { Router } from 'express';
 import { z } from 'zod';
-import type { CorrectionInput } from '@/domain/attendance';
-import { MAX_LENGTH } from '@/domain/limits';
+import type { CorrectionInput } from '@/domain/clock/attendance';
+import { MAX_LENGTH } from '@/domain/common/limits';
 import type { Context } from '../context';
 import { invalid } from '../errors';
 import { actorOf } from '../middleware/session';
-import { correctDay } from '../services/corrections';
-import { loadDays, monthSpan } from '../services/days';
-import { acceptAllDays, acceptDay, showDay } from '../services/reviews';
-import { todayOf } from '../services/sessions';
-import { countFlagged, listFlagged, listMembers, reviewableMember } from '../services/team';
+import { correctDay } from '../services/team/corrections';
+import { loadDays, monthSpan } from '../services/clock/days';
+import { acceptAllDays, acceptDay, showDay } from '../services/team/reviews';
+import { todayOf } from '../services/auth/sessions';
+import { countFlagged, listFlagged, listMembers, reviewableMember } from '../services/team/team';
 import { date, id, instant, month, note, paging, parse, search, text } from './fields';
 
 const teamQuery = paging.extend({ scope: z.literal('company').optional(), employeeId: id.optional(), search });

@@ -2,7 +2,7 @@ import type { Router } from 'express';
 import { z } from 'zod';
 import type { Context } from '../context';
 import { actorOf } from '../middleware/session';
-import { todayOf } from '../services/sessions';
+import { todayOf } from '../services/auth/sessions';
 import { writeTimesheet } from '../services/timesheet/files';
 import { timesheetPage } from '../services/timesheet/month';
 import { fileFormat, sendFile } from './downloads';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import type { AnnouncementChanges, ManagedAnnouncement } from '@/domain/announcements';
-import { MAX_LENGTH } from '@/domain/limits';
-import { instantAt, localDate, localTime, toInstant, type Instant } from '@/domain/time';
+import type { AnnouncementChanges, ManagedAnnouncement } from '@/domain/announcements/announcements';
+import { MAX_LENGTH } from '@/domain/common/limits';
+import { instantAt, localDate, localTime, toInstant, type Instant } from '@/domain/common/time';
 import { api } from '../../api/client';
 import { useForm } from '../../hooks/useForm';
 import { useMe } from '../../hooks/useMe';

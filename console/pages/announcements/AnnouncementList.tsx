@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Link } from 'react-router';
-import type { TrackedAnnouncement } from '@/domain/announcements';
-import { formatDateTime } from '@/domain/format';
+import type { TrackedAnnouncement } from '@/domain/announcements/announcements';
+import { formatDateTime } from '@/domain/common/format';
 import { useDebounced } from '../../hooks/useDebounced';
 import { useMe } from '../../hooks/useMe';
 import { usePagedList } from '../../hooks/usePagedList';

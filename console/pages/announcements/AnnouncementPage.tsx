@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useParams } from 'react-router';
-import type { AnnouncementChanges, ManagedAnnouncement } from '@/domain/announcements';
-import { formatDateTime } from '@/domain/format';
+import type { AnnouncementChanges, ManagedAnnouncement } from '@/domain/announcements/announcements';
+import { formatDateTime } from '@/domain/common/format';
 import { api } from '../../api/client';
 import { useAction } from '../../hooks/useAction';
 import { useMe } from '../../hooks/useMe';

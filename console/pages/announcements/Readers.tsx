@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import type { Reader } from '@/domain/announcements';
-import { formatDateTime } from '@/domain/format';
+import type { Reader } from '@/domain/announcements/announcements';
+import { formatDateTime } from '@/domain/common/format';
 import { useDebounced } from '../../hooks/useDebounced';
 import { useMe } from '../../hooks/useMe';
 import { usePagedList } from '../../hooks/usePagedList';

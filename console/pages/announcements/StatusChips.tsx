@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { ManagedAnnouncement } from '@/domain/announcements';
+import type { ManagedAnnouncement } from '@/domain/announcements/announcements';
 import { Chip } from '../../ui';
 
 const STATUSES = {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { MAX_LENGTH } from '@/domain/limits';
+import { MAX_LENGTH } from '@/domain/common/limits';
 import type { FieldBinding } from '../../hooks/useForm';
 import { SelectField, TextField } from '../../ui';
 

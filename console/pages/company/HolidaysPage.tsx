@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import type { Page } from '@/domain/api';
-import type { Holiday } from '@/domain/company';
-import { formatDate } from '@/domain/format';
-import { MAX_LENGTH } from '@/domain/limits';
+import type { Page } from '@/domain/contract/api';
+import type { Holiday } from '@/domain/company/company';
+import { formatDate } from '@/domain/common/format';
+import { MAX_LENGTH } from '@/domain/common/limits';
 import { api } from '../../api/client';
 import { useForm } from '../../hooks/useForm';
 import { useToday } from '../../hooks/useMe';

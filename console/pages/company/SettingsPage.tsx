@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { MAX_GRACE_MINUTES } from '@/domain/limits';
+import { MAX_GRACE_MINUTES } from '@/domain/common/limits';
 import { api } from '../../api/client';
 import { useForm } from '../../hooks/useForm';
 import { useMe } from '../../hooks/useMe';

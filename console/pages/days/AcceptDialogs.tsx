@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import type { AcceptInput, FlaggedDay } from '@/domain/attendance';
-import { formatDate, plural } from '@/domain/format';
-import { MAX_LENGTH } from '@/domain/limits';
-import { acceptanceWarning, awaitingMarks, type PersonDays } from '@/domain/review';
+import type { AcceptInput, FlaggedDay } from '@/domain/clock/attendance';
+import { formatDate, plural } from '@/domain/common/format';
+import { MAX_LENGTH } from '@/domain/common/limits';
+import { acceptanceWarning, awaitingMarks, type PersonDays } from '@/domain/team/review';
 import { api } from '../../api/client';
 import { useForm, type FieldBinding } from '../../hooks/useForm';
 import { Checkbox, FormDialog, Notice, TextArea, toast } from '../../ui';

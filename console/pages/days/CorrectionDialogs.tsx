@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import type { CorrectionInput, FlaggedDay } from '@/domain/attendance';
-import { formatDate } from '@/domain/format';
-import { MAX_LENGTH } from '@/domain/limits';
-import { additionOf, afterMidnightLabel, blankEvent, CLOCK_KINDS, type EventRemedy } from '@/domain/review';
+import type { CorrectionInput, FlaggedDay } from '@/domain/clock/attendance';
+import { formatDate } from '@/domain/common/format';
+import { MAX_LENGTH } from '@/domain/common/limits';
+import { additionOf, afterMidnightLabel, blankEvent, CLOCK_KINDS, type EventRemedy } from '@/domain/team/review';
 import { api } from '../../api/client';
 import { useForm, type FieldBinding } from '../../hooks/useForm';
 import { Checkbox, FormDialog, SelectField, TextArea, TextField } from '../../ui';

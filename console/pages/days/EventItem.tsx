@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import type { AttendanceEvent, FlaggedDay } from '@/domain/attendance';
-import { eventMarks } from '@/domain/dayMarks';
-import { describeCorrection, describePlace, describeTiming, timeOnDay } from '@/domain/dayWording';
-import { remedyFor, type EventRemedy } from '@/domain/review';
+import type { AttendanceEvent, FlaggedDay } from '@/domain/clock/attendance';
+import { eventMarks } from '@/domain/history/dayMarks';
+import { describeCorrection, describePlace, describeTiming, timeOnDay } from '@/domain/history/dayWording';
+import { remedyFor, type EventRemedy } from '@/domain/team/review';
 import { Button } from '../../ui';
 import { Icon, type IconName } from '../../ui/Icon';
 import { RemedyDialog } from './CorrectionDialogs';

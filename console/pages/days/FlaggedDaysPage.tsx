@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { Link, useNavigate } from 'react-router';
-import type { FlaggedDay } from '@/domain/attendance';
-import { dayMarks } from '@/domain/dayMarks';
-import { describeHours, describeTimes } from '@/domain/dayWording';
-import { formatDate, plural } from '@/domain/format';
-import { describeCause, eventsToReview, groupByPerson, type PersonDays } from '@/domain/review';
+import type { FlaggedDay } from '@/domain/clock/attendance';
+import { dayMarks } from '@/domain/history/dayMarks';
+import { describeHours, describeTimes } from '@/domain/history/dayWording';
+import { formatDate, plural } from '@/domain/common/format';
+import { describeCause, eventsToReview, groupByPerson, type PersonDays } from '@/domain/team/review';
 import { useMe } from '../../hooks/useMe';
 import { usePagedList } from '../../hooks/usePagedList';
 import { Button, EmployeePicker, EmptyState, Loaded, PageHeader, Pager, Table, type Column } from '../../ui';

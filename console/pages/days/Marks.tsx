@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { Mark } from '@/domain/dayMarks';
+import type { Mark } from '@/domain/history/dayMarks';
 import { Chip } from '../../ui';
 
 export function Marks({ marks }: { marks: Mark[] }): ReactElement | null {

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { Link, useParams, useSearchParams } from 'react-router';
-import type { AttendanceDays, TeamMember } from '@/domain/attendance';
-import { dayMarks } from '@/domain/dayMarks';
-import { describeHours, describeTimes } from '@/domain/dayWording';
-import { formatDate } from '@/domain/format';
-import { everyDayOf } from '@/domain/review';
-import { isIsoDate, monthOf } from '@/domain/time';
+import type { AttendanceDays, TeamMember } from '@/domain/clock/attendance';
+import { dayMarks } from '@/domain/history/dayMarks';
+import { describeHours, describeTimes } from '@/domain/history/dayWording';
+import { formatDate } from '@/domain/common/format';
+import { everyDayOf } from '@/domain/team/review';
+import { isIsoDate, monthOf } from '@/domain/common/time';
 import { useMe, useToday } from '../../hooks/useMe';
 import { useResource } from '../../hooks/useResource';
 import { Chip, Loaded, MonthSwitch, PageHeader, Table } from '../../ui';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Link } from 'react-router';
-import type { WorkLocation } from '@/domain/company';
-import { MAX_LENGTH } from '@/domain/limits';
-import type { EmployeeRecord } from '@/domain/people';
+import type { WorkLocation } from '@/domain/company/company';
+import { MAX_LENGTH } from '@/domain/common/limits';
+import type { EmployeeRecord } from '@/domain/people/people';
 import { api } from '../../api/client';
 import { useForm } from '../../hooks/useForm';
 import { useToday } from '../../hooks/useMe';

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Navigate, useParams } from 'react-router';
-import type { EmployeeRecord } from '@/domain/people';
+import type { EmployeeRecord } from '@/domain/people/people';
 import { api } from '../../api/client';
 import { useMe } from '../../hooks/useMe';
 import { useResource } from '../../hooks/useResource';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Link, useSearchParams } from 'react-router';
-import { plural } from '@/domain/format';
-import type { EmployeeRecord } from '@/domain/people';
+import { plural } from '@/domain/common/format';
+import type { EmployeeRecord } from '@/domain/people/people';
 import { useDebounced } from '../../hooks/useDebounced';
 import { usePagedList } from '../../hooks/usePagedList';
 import { Chip, LinkButton, PagedTable, PageHeader, SearchBox, Segmented, type Column } from '../../ui';

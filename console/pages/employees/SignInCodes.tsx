@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { formatDateTime } from '@/domain/format';
-import type { EmployeeRecord, SignInCode } from '@/domain/people';
+import { formatDateTime } from '@/domain/common/format';
+import type { EmployeeRecord, SignInCode } from '@/domain/people/people';
 import { api } from '../../api/client';
 import { useMe } from '../../hooks/useMe';
 import { Button, ConfirmDialog, Dialog, Notice, Table } from '../../ui';

@@ -6,7 +6,7 @@ import {
   OPTIONAL_COLUMNS,
   REQUIRED_COLUMNS,
   type FileColumn,
-} from '@/domain/employeeFile';
+} from '@/domain/import/employeeFile';
 import { Card, Field, PageHeader, ProgressBar } from '../../ui';
 import { FileDownloads } from './FileDownloads';
 import { ImportPreview } from './ImportPreview';

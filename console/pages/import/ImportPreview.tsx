@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { type FileColumn, type ImportChange, type ImportResult } from '@/domain/employeeFile';
-import { formatDate, plural } from '@/domain/format';
+import { type FileColumn, type ImportChange, type ImportResult } from '@/domain/import/employeeFile';
+import { formatDate, plural } from '@/domain/common/format';
 import { Button, Chip, Facts, LinkButton, Notice, Table, type Column } from '../../ui';
 
 /** Dates are spelled out, so that a swapped day and month shows. */

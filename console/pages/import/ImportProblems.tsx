@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { ErrorBody } from '@/domain/api';
+import type { ErrorBody } from '@/domain/contract/api';
 import { Button, Notice, Table, type Column } from '../../ui';
 
 const COLUMNS: Column<[string, string]>[] = [

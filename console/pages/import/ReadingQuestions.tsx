@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ENCODINGS, type DateOrder, type Encoding } from '@/domain/employeeFile';
+import { ENCODINGS, type DateOrder, type Encoding } from '@/domain/import/employeeFile';
 import { SelectField } from '../../ui';
 import type { Import } from './useImport';
 

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import type { ErrorBody } from '@/domain/api';
-import { MAX_IMPORT_MB, type ImportOptions, type ImportResult } from '@/domain/employeeFile';
+import type { ErrorBody } from '@/domain/contract/api';
+import { MAX_IMPORT_MB, type ImportOptions, type ImportResult } from '@/domain/import/employeeFile';
 import { api, problemOf } from '../../api/client';
 
 /** What HR has said about how to read the file. */

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { yearOf } from '@/domain/leave';
-import { balanceIn, isUnpaid, MAX_ANNUAL_DAYS, type LeaveType } from '@/domain/leaveTypes';
-import type { Me } from '@/domain/people';
+import { yearOf } from '@/domain/requests/leave';
+import { balanceIn, isUnpaid, MAX_ANNUAL_DAYS, type LeaveType } from '@/domain/requests/leaveTypes';
+import type { Me } from '@/domain/people/people';
 import { api } from '../../api/client';
 import { useForm } from '../../hooks/useForm';
 import { useToday } from '../../hooks/useMe';

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { isUnpaid, MAX_ANNUAL_DAYS, type LeaveType } from '@/domain/leaveTypes';
-import { MAX_LENGTH } from '@/domain/limits';
+import { isUnpaid, MAX_ANNUAL_DAYS, type LeaveType } from '@/domain/requests/leaveTypes';
+import { MAX_LENGTH } from '@/domain/common/limits';
 import { api } from '../../api/client';
 import { useForm } from '../../hooks/useForm';
 import { usePagedList } from '../../hooks/usePagedList';

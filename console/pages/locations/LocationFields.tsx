@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { formatDistance } from '@/domain/format';
-import { isPoorAccuracy, parseCoordinates, type Point } from '@/domain/geo';
-import { MAX_LENGTH, MAX_RADIUS_M, MIN_RADIUS_M } from '@/domain/limits';
+import { formatDistance } from '@/domain/common/format';
+import { isPoorAccuracy, parseCoordinates, type Point } from '@/domain/clock/geo';
+import { MAX_LENGTH, MAX_RADIUS_M, MIN_RADIUS_M } from '@/domain/common/limits';
 import type { FieldBinding } from '../../hooks/useForm';
 import { usePosition } from '../../hooks/usePosition';
 import { Button, Notice, TextField } from '../../ui';

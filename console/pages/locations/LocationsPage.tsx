@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import type { WorkLocation } from '@/domain/company';
+import type { WorkLocation } from '@/domain/company/company';
 import { api } from '../../api/client';
 import { useForm } from '../../hooks/useForm';
 import { ArchiveButton, Button, Chip, FormDialog, Loaded, PageHeader, Table, type Column } from '../../ui';

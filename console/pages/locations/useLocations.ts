@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { Page } from '@/domain/api';
-import type { WorkLocation } from '@/domain/company';
+import type { Page } from '@/domain/contract/api';
+import type { WorkLocation } from '@/domain/company/company';
 import { useResource } from '../../hooks/useResource';
 
 /** All of the company's sites, archived ones included. */

@@ -1,7 +1,14 @@
 import { useState, type ReactElement } from 'react';
-import { MAX_LENGTH } from '@/domain/limits';
-import { decisionProblem, STATUSES, type Decision, type ShownRequest } from '@/domain/requests';
-import { describeTeamLeave, describeWait, factsOf, formatFileSize, NO_TEAM_LEAVE, titleOf } from '@/domain/requestText';
+import { MAX_LENGTH } from '@/domain/common/limits';
+import { decisionProblem, STATUSES, type Decision, type ShownRequest } from '@/domain/requests/requests';
+import {
+  describeTeamLeave,
+  describeWait,
+  factsOf,
+  formatFileSize,
+  NO_TEAM_LEAVE,
+  titleOf,
+} from '@/domain/requests/requestText';
 import { api } from '../../api/client';
 import { useDownload } from '../../hooks/useDownload';
 import { useForm } from '../../hooks/useForm';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { formatDateTime } from '@/domain/format';
-import type { EmployeeRequest } from '@/domain/requests';
-import { summaryOf, titleOf } from '@/domain/requestText';
+import { formatDateTime } from '@/domain/common/format';
+import type { EmployeeRequest } from '@/domain/requests/requests';
+import { summaryOf, titleOf } from '@/domain/requests/requestText';
 import { useMe } from '../../hooks/useMe';
 import { usePagedList } from '../../hooks/usePagedList';
 import { Button, PagedTable, PageHeader, type Column } from '../../ui';

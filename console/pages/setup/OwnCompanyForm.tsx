@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { MAX_LENGTH, MIN_PASSWORD_LENGTH } from '@/domain/limits';
+import { MAX_LENGTH, MIN_PASSWORD_LENGTH } from '@/domain/common/limits';
 import { api } from '../../api/client';
 import { keepSession } from '../../api/session';
 import { useForm } from '../../hooks/useForm';

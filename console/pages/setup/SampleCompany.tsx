@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { parseCoordinates } from '@/domain/geo';
-import type { SampleAccount, SampleSetupInput } from '@/domain/people';
+import { parseCoordinates } from '@/domain/clock/geo';
+import type { SampleAccount, SampleSetupInput } from '@/domain/people/people';
 import { api } from '../../api/client';
 import { useForm } from '../../hooks/useForm';
 import { Form, Notice, Table } from '../../ui';

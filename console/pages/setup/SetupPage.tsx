@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { isAxiosError } from 'axios';
 import { useState, type ReactElement } from 'react';
 import { useLocation } from 'react-router';
-import type { SampleAccount } from '@/domain/people';
+import type { SampleAccount } from '@/domain/people/people';
 import { api, problemOf } from '../../api/client';
 import { FrontPage } from '../../shell/FrontPage';
 import { Icon, LinkButton, Loaded, Segmented } from '../../ui';

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { MIN_PASSWORD_LENGTH } from '@/domain/limits';
-import type { CodeDelivery } from '@/domain/people';
+import { MIN_PASSWORD_LENGTH } from '@/domain/common/limits';
+import type { CodeDelivery } from '@/domain/people/people';
 import { api, problemOf } from '../../api/client';
 import { useSession } from '../../api/session';
 import { signIn } from '../../api/signIn';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { Link } from 'react-router';
-import type { Page } from '@/domain/api';
-import { FLAGS } from '@/domain/flags';
-import { formatDate, formatDuration, formatMonth } from '@/domain/format';
-import type { IsoMonth } from '@/domain/time';
-import { DAY_STATUSES, type PersonTimesheet, type TimesheetDay } from '@/domain/timesheet';
+import type { Page } from '@/domain/contract/api';
+import { FLAGS } from '@/domain/clock/flags';
+import { formatDate, formatDuration, formatMonth } from '@/domain/common/format';
+import type { IsoMonth } from '@/domain/common/time';
+import { DAY_STATUSES, type PersonTimesheet, type TimesheetDay } from '@/domain/timesheet/timesheet';
 import { useResource } from '../../hooks/useResource';
 import { Card, Chip, Facts, Loaded, PageHeader, Table, type Column } from '../../ui';
 import { OpenItems, totalHours } from './totalColumns';

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { Link, useSearchParams } from 'react-router';
-import { formatMonth, plural } from '@/domain/format';
-import { isIsoDate, monthOf } from '@/domain/time';
-import type { PersonTimesheet, TimesheetSummary } from '@/domain/timesheet';
+import { formatMonth, plural } from '@/domain/common/format';
+import { isIsoDate, monthOf } from '@/domain/common/time';
+import type { PersonTimesheet, TimesheetSummary } from '@/domain/timesheet/timesheet';
 import { useDebounced } from '../../hooks/useDebounced';
 import { useMe, useToday } from '../../hooks/useMe';
 import { usePagedList } from '../../hooks/usePagedList';

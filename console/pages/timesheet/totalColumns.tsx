@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Link } from 'react-router';
-import { formatDuration, plural } from '@/domain/format';
-import type { IsoMonth } from '@/domain/time';
-import type { PersonTimesheet, TimesheetTotals } from '@/domain/timesheet';
+import { formatDuration, plural } from '@/domain/common/format';
+import type { IsoMonth } from '@/domain/common/time';
+import type { PersonTimesheet, TimesheetTotals } from '@/domain/timesheet/timesheet';
 import { Chip, type Column } from '../../ui';
 
 /** What stands between a total and payroll. */

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { DayReview } from '@/components/team/DayReview';
 import { QueryStatus } from '@/components/ui/QueryStatus';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
-import { formatDate } from '@/domain/format';
-import { isIsoDate } from '@/domain/time';
+import { formatDate } from '@/domain/common/format';
+import { isIsoDate } from '@/domain/common/time';
 import { useMemberDay } from '@/hooks/useTeam';
 
 export default function MemberDayScreen(): ReactElement {

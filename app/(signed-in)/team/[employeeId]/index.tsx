@@ -5,8 +5,8 @@ import { MonthSwitch } from '@/components/history/MonthSwitch';
 import { QueryList } from '@/components/ui/QueryList';
 import { Screen } from '@/components/ui/Screen';
 import { useMe } from '@/contexts/MeContext';
-import { everyDayOf } from '@/domain/review';
-import { monthOf } from '@/domain/time';
+import { everyDayOf } from '@/domain/team/review';
+import { monthOf } from '@/domain/common/time';
 import { useToday } from '@/hooks/useNow';
 import { useMemberMonth } from '@/hooks/useTeam';
 

@@ -1,4 +1,4 @@
-import type { EmployeeStatus } from '@/domain/people';
+import type { EmployeeStatus } from '@/domain/people/people';
 import type { Bit } from '../values';
 
 export interface CompanyRow {

@@ -1,4 +1,4 @@
-import type { NotificationContent } from '@/domain/notifications';
+import type { NotificationContent } from '@/domain/notifications/notifications';
 import type { Bit } from '../values';
 
 export interface FeedRow {

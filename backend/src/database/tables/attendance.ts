@@ -1,4 +1,4 @@
-import type { ClockKind, Correction } from '@/domain/attendance';
+import type { ClockKind, Correction } from '@/domain/clock/attendance';
 import type { Bit } from '../values';
 
 export interface EventRow {

@@ -1,4 +1,4 @@
-import type { Attachment, Category, RequestKind, RequestStatus } from '@/domain/requests';
+import type { Attachment, Category, RequestKind, RequestStatus } from '@/domain/requests/requests';
 import type { Bit } from '../values';
 
 export interface LeaveTypeRow {

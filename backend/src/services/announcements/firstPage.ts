@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context';
-import type { Actor } from '../sessions';
+import type { Actor } from '../auth/sessions';
 import { readStateQuery, type ReadState, type ReadStateQuery } from './readState';
 import { currentFeed, isDue } from './release';
 import { newestOf, toShown, visible } from './visible';

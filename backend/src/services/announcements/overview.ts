@@ -1,12 +1,17 @@
 import type { SelectQueryBuilder } from 'kysely';
-import type { AnnouncementStatus, ManagedAnnouncement, Reader, TrackedAnnouncement } from '@/domain/announcements';
-import type { Page } from '@/domain/api';
-import { toInstant } from '@/domain/time';
+import type {
+  AnnouncementStatus,
+  ManagedAnnouncement,
+  Reader,
+  TrackedAnnouncement,
+} from '@/domain/announcements/announcements';
+import type { Page } from '@/domain/contract/api';
+import { toInstant } from '@/domain/common/time';
 import type { Context } from '../../context';
 import type { Db, Schema } from '../../database/store';
 import { contains } from '../../database/values';
 import { found } from '../../errors';
-import { pageOf, type Paging } from '../paging';
+import { pageOf, type Paging } from '../common/paging';
 import { currentFeed } from './release';
 import { matching, SHOWN_COLUMNS, type AnnouncementQuery } from './visible';
 

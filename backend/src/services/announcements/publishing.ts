@@ -1,12 +1,12 @@
-import { previewOf, type AnnouncementChanges, type AnnouncementInput } from '@/domain/announcements';
-import { foldText } from '@/domain/search';
+import { previewOf, type AnnouncementChanges, type AnnouncementInput } from '@/domain/announcements/announcements';
+import { foldText } from '@/domain/common/search';
 import type { Context } from '../../context';
 import type { Db } from '../../database/store';
 import type { AnnouncementRow } from '../../database/tables/announcements';
 import { bit, newId } from '../../database/values';
 import { found, invalid } from '../../errors';
-import { lockFeed } from '../notifications';
-import type { Actor } from '../sessions';
+import { lockFeed } from '../notifications/notifications';
+import type { Actor } from '../auth/sessions';
 import { releaseDue, reviseFeed } from './release';
 
 function textColumns(title: string, body: string): Pick<AnnouncementRow, 'title' | 'body' | 'searchText'> {

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { toInstant, type Instant } from '@/domain/time';
+import { toInstant, type Instant } from '@/domain/common/time';
 import { prepared } from '../../database/prepared';
 import type { Db } from '../../database/store';
 import type { FeedRow } from '../../database/tables/announcements';

@@ -1,11 +1,11 @@
 import type { NotNull } from 'kysely';
-import type { Announcement, AnnouncementFilter, AnnouncementPage } from '@/domain/announcements';
+import type { Announcement, AnnouncementFilter, AnnouncementPage } from '@/domain/announcements/announcements';
 import type { Context } from '../../context';
 import type { Db } from '../../database/store';
 import { inBatches } from '../../database/values';
 import { found } from '../../errors';
-import { lockFeed } from '../notifications';
-import type { Actor } from '../sessions';
+import { lockFeed } from '../notifications/notifications';
+import type { Actor } from '../auth/sessions';
 import { readStateQuery } from './readState';
 import { currentFeed } from './release';
 import { matching, newestOf, olderThan, toShown, unreadBy, visible, type AnnouncementQuery } from './visible';

@@ -1,9 +1,9 @@
-import { previewOf } from '@/domain/announcements';
+import { previewOf } from '@/domain/announcements/announcements';
 import type { Context } from '../../context';
 import { prepared } from '../../database/prepared';
 import type { Db } from '../../database/store';
 import type { FeedRow } from '../../database/tables/announcements';
-import { lockFeed, notify } from '../notifications';
+import { lockFeed, notify } from '../notifications/notifications';
 
 export function isDue({ nextDueAt }: Pick<FeedRow, 'nextDueAt'>, now: number): boolean {
   return nextDueAt !== null && nextDueAt <= now;

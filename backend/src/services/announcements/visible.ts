@@ -1,6 +1,11 @@
 import type { NotNull, SelectQueryBuilder } from 'kysely';
-import { ANNOUNCEMENTS_PER_PAGE, beginningOf, searchWords, type Announcement } from '@/domain/announcements';
-import { toInstant } from '@/domain/time';
+import {
+  ANNOUNCEMENTS_PER_PAGE,
+  beginningOf,
+  searchWords,
+  type Announcement,
+} from '@/domain/announcements/announcements';
+import { toInstant } from '@/domain/common/time';
 import type { Db, Schema } from '../../database/store';
 import type { AnnouncementRow } from '../../database/tables/announcements';
 import { contains } from '../../database/values';

@@ -1,4 +1,4 @@
-import type { FileColumn } from '@/domain/employeeFile';
+import type { FileColumn } from '@/domain/import/employeeFile';
 
 /** Controls, soft hyphens and direction marks, which come along when text is pasted. Joiners are part of some scripts. */
 const INVISIBLE = /(?![\s\u200C\u200D])[\p{Cc}\p{Cf}]|\uFEFF/gu;

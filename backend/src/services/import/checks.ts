@@ -1,5 +1,5 @@
-import { plural } from '@/domain/format';
-import { managerLoop } from '@/domain/reporting';
+import { plural } from '@/domain/common/format';
+import { managerLoop } from '@/domain/people/reporting';
 import type { Db } from '../../database/store';
 import { inBatches } from '../../database/values';
 import type { Plan, Step } from './plan';

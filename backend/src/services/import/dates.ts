@@ -1,7 +1,7 @@
-import { COLUMN_LABELS, DATE_ORDERS, type DateOrder } from '@/domain/employeeFile';
-import { formatDate } from '@/domain/format';
-import { isIsoDate, shiftDate, type IsoDate } from '@/domain/time';
-import { foldText } from '@/domain/search';
+import { COLUMN_LABELS, DATE_ORDERS, type DateOrder } from '@/domain/import/employeeFile';
+import { formatDate } from '@/domain/common/format';
+import { isIsoDate, shiftDate, type IsoDate } from '@/domain/common/time';
+import { foldText } from '@/domain/common/search';
 import { invalid } from '../../errors';
 import { quoted } from './problems';
 

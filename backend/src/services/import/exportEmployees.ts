@@ -1,4 +1,4 @@
-import { COLUMN_LABELS, FILE_COLUMNS, type FileColumn } from '@/domain/employeeFile';
+import { COLUMN_LABELS, FILE_COLUMNS, type FileColumn } from '@/domain/import/employeeFile';
 import { inBatches } from '../../database/values';
 import type { Cell, Destination, SheetColumn } from '../spreadsheets/sheet';
 import { writeCsv } from '../spreadsheets/writeCsv';

@@ -1,8 +1,8 @@
-import type { ImportOptions, ImportResult } from '@/domain/employeeFile';
+import type { ImportOptions, ImportResult } from '@/domain/import/employeeFile';
 import type { Context } from '../../context';
 import type { Db } from '../../database/store';
-import { changeCompany } from '../companies';
-import { todayOf, type Actor } from '../sessions';
+import { changeCompany } from '../company/companies';
+import { todayOf, type Actor } from '../auth/sessions';
 import { checkEmailsFree, checkManagers, warningsOf } from './checks';
 import { changesAnything, planImport } from './plan';
 import { Problems } from './problems';

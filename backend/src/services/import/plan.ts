@@ -1,4 +1,4 @@
-import { FILE_COLUMNS, type FileCells } from '@/domain/employeeFile';
+import { FILE_COLUMNS, type FileCells } from '@/domain/import/employeeFile';
 import { newId } from '../../database/values';
 import { tidy } from './cells';
 import { quoted, type Problems } from './problems';

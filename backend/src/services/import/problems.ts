@@ -1,5 +1,5 @@
-import { COLUMN_LABELS, type FileColumn } from '@/domain/employeeFile';
-import { plural } from '@/domain/format';
+import { COLUMN_LABELS, type FileColumn } from '@/domain/import/employeeFile';
+import { plural } from '@/domain/common/format';
 import { Refusal } from '../../errors';
 
 const MAX_LISTED = 200;

@@ -1,7 +1,7 @@
 import { detect } from 'chardet';
 import { CsvError, parse } from 'csv-parse/sync';
 import iconv from 'iconv-lite';
-import { MAX_IMPORT_ROWS, type Encoding } from '@/domain/employeeFile';
+import { MAX_IMPORT_ROWS, type Encoding } from '@/domain/import/employeeFile';
 import { badFile } from './problems';
 import {
   findHeader,

@@ -1,8 +1,8 @@
 import { finished } from 'node:stream/promises';
 import excel, { type CellValue, type Worksheet } from 'exceljs';
 import { fromBufferPromise } from 'yauzl';
-import { REQUIRED_COLUMNS } from '@/domain/employeeFile';
-import { toInstant } from '@/domain/time';
+import { REQUIRED_COLUMNS } from '@/domain/import/employeeFile';
+import { toInstant } from '@/domain/common/time';
 import { badFile, quoted } from './problems';
 import { findHeader, notATable, toTable, type EmployeeTable, type GridRow } from './table';
 

@@ -1,6 +1,6 @@
 import { fork } from 'node:child_process';
 import { extname, join } from 'node:path';
-import type { Encoding } from '@/domain/employeeFile';
+import type { Encoding } from '@/domain/import/employeeFile';
 import { badFile } from './problems';
 import type { EmployeeTable } from './table';
 

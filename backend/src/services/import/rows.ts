@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { ZodType } from 'zod';
-import { FILE_COLUMNS, type DateOrder, type FileCells, type FileColumn } from '@/domain/employeeFile';
-import type { IsoDate } from '@/domain/time';
+import { FILE_COLUMNS, type DateOrder, type FileCells, type FileColumn } from '@/domain/import/employeeFile';
+import type { IsoDate } from '@/domain/common/time';
 import { inBatches } from '../../database/values';
 import { orderOf, readingsOf } from './dates';
 import { quoted, type Problems } from './problems';

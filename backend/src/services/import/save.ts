@@ -1,8 +1,8 @@
 import { prepared } from '../../database/prepared';
 import type { Db } from '../../database/store';
 import { inBatches } from '../../database/values';
-import { employeeColumns } from '../employees';
-import { endCodes } from '../signInCodes';
+import { employeeColumns } from '../people/employees';
+import { endCodes } from '../auth/signInCodes';
 import { movesSites, type Step } from './plan';
 import type { Person } from './staff';
 

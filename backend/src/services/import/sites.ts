@@ -1,6 +1,6 @@
-import type { WorkLocation } from '@/domain/company';
-import { MAX_LENGTH } from '@/domain/limits';
-import { foldText } from '@/domain/search';
+import type { WorkLocation } from '@/domain/company/company';
+import { MAX_LENGTH } from '@/domain/common/limits';
+import { foldText } from '@/domain/common/search';
 import { tidy } from './cells';
 import { quoted } from './problems';
 

@@ -1,8 +1,8 @@
-import type { WorkLocation } from '@/domain/company';
-import type { FileCells } from '@/domain/employeeFile';
+import type { WorkLocation } from '@/domain/company/company';
+import type { FileCells } from '@/domain/import/employeeFile';
 import type { Db } from '../../database/store';
-import { listLocations } from '../companies';
-import type { EmployeeFields } from '../employees';
+import { listLocations } from '../company/companies';
+import type { EmployeeFields } from '../people/employees';
 
 /** `locationIds` leaves out archived sites: no file shows or changes those. */
 export type Person = EmployeeFields & { id: string };

@@ -5,8 +5,8 @@ import {
   REQUIRED_COLUMNS,
   type FileCells,
   type FileColumn,
-} from '@/domain/employeeFile';
-import { foldText } from '@/domain/search';
+} from '@/domain/import/employeeFile';
+import { foldText } from '@/domain/common/search';
 import type { Refusal } from '../../errors';
 import { unguardFormula } from '../spreadsheets/formulas';
 import { tidy } from './cells';

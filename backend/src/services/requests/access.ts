@@ -2,8 +2,8 @@ import type { SelectQueryBuilder } from 'kysely';
 import type { Db, Schema } from '../../database/store';
 import type { RequestRow } from '../../database/tables/requests';
 import { conflict, found, notAllowed } from '../../errors';
-import { lockEmployee } from '../days';
-import type { Actor } from '../sessions';
+import { lockEmployee } from '../clock/days';
+import type { Actor } from '../auth/sessions';
 
 /** A request with its owner and the people around it. */
 export interface RoutedRequest extends RequestRow {

@@ -1,11 +1,11 @@
-import { ATTACHMENT_FILES, ATTACHMENT_MESSAGES, MAX_ATTACHMENTS } from '@/domain/requestRules';
-import type { Attachment } from '@/domain/requests';
+import { ATTACHMENT_FILES, ATTACHMENT_MESSAGES, MAX_ATTACHMENTS } from '@/domain/requests/requestRules';
+import type { Attachment } from '@/domain/requests/requests';
 import type { Context } from '../../context';
 import type { Db } from '../../database/store';
 import { newId } from '../../database/values';
 import { found, invalid } from '../../errors';
-import { removeFiles, storeFile } from '../files';
-import type { Actor } from '../sessions';
+import { removeFiles, storeFile } from '../common/files';
+import type { Actor } from '../auth/sessions';
 import { lockOwnRequest, readableRequest } from './access';
 
 const MAX_NAME_LENGTH = 100;

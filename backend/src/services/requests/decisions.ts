@@ -1,12 +1,12 @@
-import { decisionProblem, KIND_LABELS, type Decision, type EmployeeRequest } from '@/domain/requests';
-import { summaryOf, titleOf } from '@/domain/requestText';
-import type { IsoDate } from '@/domain/time';
+import { decisionProblem, KIND_LABELS, type Decision, type EmployeeRequest } from '@/domain/requests/requests';
+import { summaryOf, titleOf } from '@/domain/requests/requestText';
+import type { IsoDate } from '@/domain/common/time';
 import type { Context } from '../../context';
 import type { Db } from '../../database/store';
 import { invalid, notAllowed } from '../../errors';
-import { addAbsence, lockEmployee } from '../days';
-import { notify } from '../notifications';
-import { todayOf, type Actor } from '../sessions';
+import { addAbsence, lockEmployee } from '../clock/days';
+import { notify } from '../notifications/notifications';
+import { todayOf, type Actor } from '../auth/sessions';
 import { checkStatus, isDecider, readableRequest } from './access';
 import { grantLeave } from './leave';
 import { describeRequest, loadRequest } from './views';

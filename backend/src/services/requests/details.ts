@@ -1,16 +1,16 @@
-import type { FieldErrors } from '@/domain/api';
-import { leaveDateErrors, leaveDays, totalDays } from '@/domain/leave';
-import type { LeaveType } from '@/domain/leaveTypes';
-import { parseAmount, toAmount } from '@/domain/money';
-import { permissionErrors, reimbursementErrors } from '@/domain/requestRules';
-import type { RequestDetail, RequestInput, RequestKind } from '@/domain/requests';
-import type { IsoDate } from '@/domain/time';
+import type { FieldErrors } from '@/domain/contract/api';
+import { leaveDateErrors, leaveDays, totalDays } from '@/domain/requests/leave';
+import type { LeaveType } from '@/domain/requests/leaveTypes';
+import { parseAmount, toAmount } from '@/domain/requests/money';
+import { permissionErrors, reimbursementErrors } from '@/domain/requests/requestRules';
+import type { RequestDetail, RequestInput, RequestKind } from '@/domain/requests/requests';
+import type { IsoDate } from '@/domain/common/time';
 import type { Db } from '../../database/store';
 import type { RequestRow } from '../../database/tables/requests';
 import { bit } from '../../database/values';
 import { invalid } from '../../errors';
-import { findLeaveType } from '../leaveTypes';
-import type { Actor } from '../sessions';
+import { findLeaveType } from './leaveTypes';
+import type { Actor } from '../auth/sessions';
 
 export function refuseIfAny(errors: FieldErrors): void {
   if (Object.keys(errors).length > 0) throw invalid(errors);

@@ -1,14 +1,14 @@
 import type { SelectQueryBuilder } from 'kysely';
-import { balanceProblem, BOOKED, bookingErrors, chargesByYear, leaveDays } from '@/domain/leave';
-import { ATTACHMENT_MESSAGES } from '@/domain/requestRules';
-import type { EmployeeRequest, LeaveDates, TeamLeave } from '@/domain/requests';
-import type { IsoDate } from '@/domain/time';
+import { balanceProblem, BOOKED, bookingErrors, chargesByYear, leaveDays } from '@/domain/requests/leave';
+import { ATTACHMENT_MESSAGES } from '@/domain/requests/requestRules';
+import type { EmployeeRequest, LeaveDates, TeamLeave } from '@/domain/requests/requests';
+import type { IsoDate } from '@/domain/common/time';
 import type { Db, Schema } from '../../database/store';
 import { conflict, found } from '../../errors';
-import { addAbsence } from '../days';
-import { changeBalance, recordedBalances } from '../leaveBalances';
-import { findLeaveType } from '../leaveTypes';
-import type { Actor } from '../sessions';
+import { addAbsence } from '../clock/days';
+import { changeBalance, recordedBalances } from './leaveBalances';
+import { findLeaveType } from './leaveTypes';
+import type { Actor } from '../auth/sessions';
 import type { RoutedRequest } from './access';
 import { offeredLeaveType, refuseIfAny } from './details';
 

@@ -1,9 +1,9 @@
-import type { Page } from '@/domain/api';
-import type { EmployeeRequest, RequestCounts, RequestKind, ShownRequest } from '@/domain/requests';
+import type { Page } from '@/domain/contract/api';
+import type { EmployeeRequest, RequestCounts, RequestKind, ShownRequest } from '@/domain/requests/requests';
 import type { Db } from '../../database/store';
 import { notAllowed } from '../../errors';
-import { pageOf, type Paging } from '../paging';
-import type { Actor } from '../sessions';
+import { pageOf, type Paging } from '../common/paging';
+import type { Actor } from '../auth/sessions';
 import { awaiting, readableRequest, requestsOf, type RoutedQuery } from './access';
 import { teamLeave } from './leave';
 import { describeRequest, describeRequests } from './views';

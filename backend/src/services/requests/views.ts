@@ -1,11 +1,11 @@
-import { leaveDays, totalDays } from '@/domain/leave';
-import type { PersonRef } from '@/domain/people';
-import type { EmployeeRequest, TimelineEntry } from '@/domain/requests';
-import { toInstant } from '@/domain/time';
+import { leaveDays, totalDays } from '@/domain/requests/leave';
+import type { PersonRef } from '@/domain/people/people';
+import type { EmployeeRequest, TimelineEntry } from '@/domain/requests/requests';
+import { toInstant } from '@/domain/common/time';
 import type { Db } from '../../database/store';
 import { found } from '../../errors';
-import type { Actor } from '../sessions';
-import { administratorsOf } from '../directory';
+import type { Actor } from '../auth/sessions';
+import { administratorsOf } from '../people/directory';
 import { isDecider, readableRequest, type RoutedRequest } from './access';
 import { loadDetails } from './details';
 

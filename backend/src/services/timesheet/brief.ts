@@ -1,8 +1,8 @@
 // Most days are one In and one Out with nothing to explain. Their timesheet row is stored beside the summary, since
 // parsing a whole company's summaries takes longer than all the rest of an export.
-import type { AttendanceDay } from '@/domain/attendance';
-import type { IsoDate } from '@/domain/time';
-import type { TimesheetDay } from '@/domain/timesheet';
+import type { AttendanceDay } from '@/domain/clock/attendance';
+import type { IsoDate } from '@/domain/common/time';
+import type { TimesheetDay } from '@/domain/timesheet/timesheet';
 import { toTimesheetDay } from './day';
 
 type Brief = [

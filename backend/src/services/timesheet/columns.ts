@@ -1,5 +1,10 @@
-import { FLAGS, type Flag } from '@/domain/flags';
-import { DAY_STATUSES, type PersonTimesheet, type TimesheetDay, type TimesheetTotals } from '@/domain/timesheet';
+import { FLAGS, type Flag } from '@/domain/clock/flags';
+import {
+  DAY_STATUSES,
+  type PersonTimesheet,
+  type TimesheetDay,
+  type TimesheetTotals,
+} from '@/domain/timesheet/timesheet';
 import type { Cell, SheetColumn } from '../spreadsheets/sheet';
 
 export type Column<Source> = SheetColumn & { cell(source: Source): Cell };

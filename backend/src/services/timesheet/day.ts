@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache';
-import type { Absence, AttendanceDay, AttendanceEvent, Correction, Review } from '@/domain/attendance';
-import { countedEvents, leaveDaysOn } from '@/domain/day';
-import { describeAbsence } from '@/domain/dayWording';
+import type { Absence, AttendanceDay, AttendanceEvent, Correction, Review } from '@/domain/clock/attendance';
+import { countedEvents, leaveDaysOn } from '@/domain/clock/day';
+import { describeAbsence } from '@/domain/history/dayWording';
 import {
   daysBetween,
   localDate,
@@ -10,8 +10,8 @@ import {
   type Instant,
   type IsoDate,
   type TimeOfDay,
-} from '@/domain/time';
-import type { DayStatus, TimesheetDay, TimesheetTotals } from '@/domain/timesheet';
+} from '@/domain/common/time';
+import type { DayStatus, TimesheetDay, TimesheetTotals } from '@/domain/timesheet/timesheet';
 
 /** Formatting a time is slow, and a company's events fall in the same few thousand minutes of a month. */
 const wallClocks = new LRUCache<string, [IsoDate, TimeOfDay]>({ max: 20_000 });

@@ -1,4 +1,4 @@
-import type { PersonTimesheet } from '@/domain/timesheet';
+import type { PersonTimesheet } from '@/domain/timesheet/timesheet';
 import type { Db } from '../../database/store';
 import type { Cell, Destination } from '../spreadsheets/sheet';
 import { writeCsv } from '../spreadsheets/writeCsv';

@@ -1,13 +1,13 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import type { Page } from '@/domain/api';
-import type { Calendar } from '@/domain/company';
-import { emptyDay, summariseDay } from '@/domain/day';
-import { datesOfMonth, type IsoDate, type IsoMonth } from '@/domain/time';
-import type { PersonTimesheet, TimesheetDay, TimesheetSummary } from '@/domain/timesheet';
+import type { Page } from '@/domain/contract/api';
+import type { Calendar } from '@/domain/company/company';
+import { emptyDay, summariseDay } from '@/domain/clock/day';
+import { datesOfMonth, type IsoDate, type IsoMonth } from '@/domain/common/time';
+import type { PersonTimesheet, TimesheetDay, TimesheetSummary } from '@/domain/timesheet/timesheet';
 import type { Db } from '../../database/store';
 import { contains, inBatches } from '../../database/values';
-import { boundsOf, toDay } from '../days';
-import { pageOf, type Paging } from '../paging';
+import { boundsOf, toDay } from '../clock/days';
+import { pageOf, type Paging } from '../common/paging';
 import { fromBrief } from './brief';
 import { toTimesheetDay, totalsOf } from './day';
 

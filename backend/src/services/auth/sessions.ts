@@ -1,0 +1,110 @@
+import type { SelectQueryBuilder } from 'kysely';
+import { MESSAGES } from '@/domain/contract/api';
+import type { Calendar } from '@/domain/company/company';
+import { DAY_MS, localDate, type IsoDate } from '@/domain/common/time';
+import type { Context } from '../../context';
+import { prepared } from '../../database/prepared';
+import type { Db, Schema } from '../../database/store';
+import type { EmployeeRow } from '../../database/tables/accounts';
+import { Refusal } from '../../errors';
+import { log } from '../../log';
+import { countAttempt, forgetSignInAttempts } from './attempts';
+import { workplaceOf, type Workplace } from '../company/companies';
+import { digest, isPassword, newToken } from './secrets';
+
+/** A session ends after this long without use. */
+const SESSION_MS = 90 * DAY_MS;
+const RENEW_AFTER_MS = 7 * DAY_MS;
+
+/** The signed-in person, with their company's settings, sites and holidays. */
+export interface Actor extends Workplace {
+  id: string;
+  fullName: string;
+  isApprover: boolean;
+  isAdmin: boolean;
+  /** Identifies the session without revealing its token. */
+  tokenHash: string;
+}
+
+export function todayOf({ now }: Context, { company }: Calendar): IsoDate {
+  return localDate(now(), company.timezone);
+}
+
+export async function startSession(tx: Db, employeeId: string, now: number): Promise<string> {
+  const token = newToken();
+  await tx
+    .insertInto('sessions')
+    .values({ tokenHash: digest(token), employeeId, expiresAt: now + SESSION_MS })
+    .execute();
+  return token;
+}
+
+type Account = Pick<EmployeeRow, 'id' | 'status' | 'passwordHash'>;
+
+export async function signIn(context: Context, email: string, password: string): Promise<string> {
+  await countAttempt(context, 'sign-in', email);
+  const account = (db: Db): SelectQueryBuilder<Schema, 'employees', Account> =>
+    db.selectFrom('employees').select(['id', 'status', 'passwordHash']).where('email', '=', email);
+  const checked = await account(context.store.read).executeTakeFirst();
+  if (!(await isPassword(password, checked?.passwordHash))) throw new Refusal(401, MESSAGES.wrongCredentials);
+  return context.store.write(async (tx) => {
+    // A reset that lands while the password is being checked must not leave this session behind.
+    const current = await account(tx).forUpdate().executeTakeFirst();
+    if (!current || current.passwordHash !== checked?.passwordHash) throw new Refusal(401, MESSAGES.wrongCredentials);
+    if (current.status !== 'active') throw new Refusal(403, MESSAGES.inactive);
+    await forgetSignInAttempts(tx, email);
+    return startSession(tx, current.id, context.now());
+  });
+}
+
+const findSession = prepared<{ tokenHash: string }>()((db, { tokenHash }) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('employees', 'employees.id', 'sessions.employeeId')
+    .innerJoin('companies', 'companies.id', 'employees.companyId')
+    .select(['employees.id', 'companyId', 'fullName', 'isApprover', 'isAdmin', 'status', 'expiresAt', 'revision'])
+    .where('tokenHash', '=', tokenHash),
+);
+
+/** Checked in the database on every request, so that signing out or deactivating takes effect at once. */
+export async function authenticate({ store, now }: Context, token: string): Promise<Actor> {
+  const tokenHash = digest(token);
+  const [session] = await findSession(store.read, { tokenHash });
+  if (!session || session.expiresAt <= now()) throw new Refusal(401, 'Your session has ended. Sign in again.');
+  if (session.status !== 'active') throw new Refusal(401, MESSAGES.inactive);
+  const expiresAt = now() + SESSION_MS;
+  if (expiresAt - session.expiresAt > RENEW_AFTER_MS) {
+    await store
+      .write((tx) => tx.updateTable('sessions').set({ expiresAt }).where('tokenHash', '=', tokenHash).execute())
+      .catch((error: unknown) => log.warn({ err: error }, 'A session could not be renewed'));
+  }
+  const { company, holidays, pastHours, sites } = await workplaceOf(store.read, session.companyId, session.revision);
+  const { id, fullName } = session;
+  return {
+    id,
+    fullName,
+    isApprover: !!session.isApprover,
+    isAdmin: !!session.isAdmin,
+    tokenHash,
+    company,
+    holidays,
+    pastHours,
+    sites,
+  };
+}
+
+export async function signOut({ store }: Context, { tokenHash }: Actor): Promise<void> {
+  await store.write((tx) => tx.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute());
+}
+
+export async function endSessions(tx: Db, employeeId: string): Promise<void> {
+  await tx.deleteFrom('sessions').where('employeeId', '=', employeeId).execute();
+}
+
+/** Clears sessions and attempt counts that have run out. Neither is a record of anything. */
+export function sweepExpired({ store, now }: Context): Promise<void> {
+  return store.write(async (tx) => {
+    await tx.deleteFrom('sessions').where('expiresAt', '<', now()).execute();
+    await tx.deleteFrom('attempts').where('resetsAt', '<', now()).execute();
+  });
+}

@@ -1,0 +1,44 @@
+import type { SampleAccount, SampleSetupInput } from '@/domain/people/people';
+import type { Context } from '../../context';
+import { insertEmployee } from '../people/employees';
+import { addSampleLeaveTypes } from '../requests/leaveTypes';
+import { hashPassword, newToken } from '../auth/secrets';
+import { checkSetupToken, insertCompany } from './setup';
+
+async function sampleAccount(role: string, name: string): Promise<{ shown: SampleAccount; passwordHash: string }> {
+  const password = newToken(9);
+  const shown = { role, fullName: `Sample ${name}`, email: `${name.toLowerCase()}@sample.example`, password };
+  return { shown, passwordHash: await hashPassword(password) };
+}
+
+/** A company to try things in: an administrator, a manager and the manager's report. */
+export async function setUpSample({ store, now }: Context, input: SampleSetupInput): Promise<SampleAccount[]> {
+  const { token, timezone, lat = -6.2, lng = 106.8 } = input;
+  const [employee, manager, hr] = await Promise.all([
+    sampleAccount('Employee', 'Employee'),
+    sampleAccount('Manager', 'Manager'),
+    sampleAccount('HR administrator', 'Administrator'),
+  ]);
+  await store.write(async (tx) => {
+    await checkSetupToken(tx, token);
+    const sample = {
+      name: 'Sample Company',
+      timezone,
+      currency: 'USD',
+      flagBrowser: false,
+      adminName: hr.shown.fullName,
+      adminEmail: hr.shown.email,
+      location: { name: 'Sample office', lat, lng, radiusM: 100 },
+    };
+    const { company, admin, adminId } = await insertCompany(tx, sample, hr.passwordHash, now());
+    await addSampleLeaveTypes(tx, company.id);
+    let managerId = adminId;
+    for (const [i, { shown, passwordHash }] of [manager, employee].entries()) {
+      const { fullName, email, role: position } = shown;
+      const job = { employeeNo: `S-00${i + 1}`, department: 'Operations', position, managerId };
+      const fields = { ...admin, ...job, fullName, email, isAdmin: false, isApprover: shown === manager.shown };
+      managerId = await insertEmployee(tx, company.id, fields, passwordHash);
+    }
+  });
+  return [employee.shown, manager.shown, hr.shown];
+}

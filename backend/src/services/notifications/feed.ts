@@ -1,0 +1,57 @@
+import { sql } from 'kysely';
+import type { FeedPage } from '@/domain/notifications/notifications';
+import type { Context } from '../../context';
+import { prepared } from '../../database/prepared';
+import { currentFeed } from '../announcements/release';
+import type { FeedWatcher, Hold } from './feedWatcher';
+import type { Actor } from '../auth/sessions';
+
+const MAX_ITEMS_PER_ANSWER = 100;
+/** Under the 60 seconds after which a proxy usually gives up. */
+const MAX_WAIT_SECONDS = 55;
+
+interface FeedQuery extends Pick<Hold, 'onHangUp'> {
+  after?: number;
+  revision?: number;
+  wait: number;
+}
+
+const findItems = prepared<{ employeeId: string; companyId: string; after: number; upTo: number }>()((db, values) =>
+  db
+    .selectFrom('notifications')
+    .select(['position', 'id', 'type', 'title', 'body', 'targetId'])
+    .where('audienceId', 'in', [values.employeeId, values.companyId])
+    .where('position', '>', values.after)
+    .where('position', '<=', values.upTo)
+    .where('withdrawn', '=', 0)
+    .orderBy('position')
+    .limit(sql.lit(MAX_ITEMS_PER_ANSWER + 1)),
+);
+
+/** What has come for this person since `after`. With nothing to tell, it waits. */
+export async function readFeed(
+  context: Context,
+  watcher: FeedWatcher,
+  actor: Actor,
+  query: FeedQuery,
+): Promise<FeedPage> {
+  const { after, wait, onHangUp } = query;
+  const feed = await currentFeed(context, actor.company.id);
+  const { companyId, position, revision } = feed;
+  const nothing: FeedPage = { items: [], cursor: String(position), more: false, revision };
+  // A cursor past the end was issued before the database was restored from a backup.
+  if (after === undefined || after > position) return nothing;
+
+  const rows =
+    after < position
+      ? await findItems(context.store.read, { employeeId: actor.id, companyId, after, upTo: position })
+      : [];
+  if (rows.length > 0) {
+    const more = rows.splice(MAX_ITEMS_PER_ANSWER).length > 0;
+    const items = rows.map(({ position: _, ...item }) => item);
+    return { items, cursor: String(more ? rows.at(-1)?.position : position), more, revision };
+  }
+  const wakesOnRevision = query.revision !== undefined;
+  if (wait === 0 || context.stopping.aborted || (wakesOnRevision && query.revision !== revision)) return nothing;
+  return watcher.wait(actor, feed, { ms: Math.min(wait, MAX_WAIT_SECONDS) * 1000, wakesOnRevision, onHangUp });
+}

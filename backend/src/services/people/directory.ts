@@ -1,0 +1,81 @@
+import type { Page } from '@/domain/contract/api';
+import type { Employee, EmployeeRecord, EmployeeStatus } from '@/domain/people/people';
+import type { Db } from '../../database/store';
+import type { EmployeeRow } from '../../database/tables/accounts';
+import { contains, inBatches } from '../../database/values';
+import { found } from '../../errors';
+import { pageOf, type Paging } from '../common/paging';
+
+export function toEmployee({ passwordHash, searchText, photoFile, ...row }: EmployeeRow): Employee {
+  return {
+    ...row,
+    authSubject: row.id,
+    photoUrl: photoFile && `/api/photos/${photoFile}`,
+    isApprover: !!row.isApprover,
+    isAdmin: !!row.isAdmin,
+  };
+}
+
+/** Adds each person's manager and sites. */
+export async function toRecords(db: Db, rows: EmployeeRow[]): Promise<EmployeeRecord[]> {
+  const records: EmployeeRecord[] = [];
+  for (const batch of inBatches(rows)) {
+    const byId = new Map<string, EmployeeRecord>();
+    for (const row of batch) {
+      byId.set(row.id, { ...toEmployee(row), manager: null, locationIds: [], hasPassword: row.passwordHash !== null });
+    }
+    const links = await db
+      .selectFrom('employees')
+      .leftJoin('employees as manager', 'manager.id', 'employees.managerId')
+      .leftJoin('employeeLocations', 'employeeLocations.employeeId', 'employees.id')
+      .select(['employees.id', 'manager.id as managerId', 'manager.fullName as managerName', 'locationId'])
+      .where('employees.id', 'in', [...byId.keys()])
+      .execute();
+    for (const { id, managerId, managerName, locationId } of links) {
+      const record = found(byId.get(id), 'Employee');
+      if (managerId && managerName) record.manager = { id: managerId, fullName: managerName };
+      if (locationId) record.locationIds.push(locationId);
+    }
+    records.push(...byId.values());
+  }
+  return records;
+}
+
+export async function findEmployee(db: Db, companyId: string, id: string): Promise<EmployeeRow> {
+  const row = await db
+    .selectFrom('employees')
+    .selectAll()
+    .where('id', '=', id)
+    .where('companyId', '=', companyId)
+    .executeTakeFirst();
+  return found(row, 'Employee');
+}
+
+export async function employeeRecord(db: Db, companyId: string, id: string): Promise<EmployeeRecord> {
+  const [record] = await toRecords(db, [await findEmployee(db, companyId, id)]);
+  return found(record, 'Employee');
+}
+
+export async function listEmployees(
+  db: Db,
+  companyId: string,
+  { search, status, ...paging }: Paging & { search?: string; status?: EmployeeStatus },
+): Promise<Page<EmployeeRecord> & { total: number }> {
+  let matching = db.selectFrom('employees').where('companyId', '=', companyId);
+  if (search) matching = matching.where(contains('searchText', search));
+  if (status) matching = matching.where('status', '=', status);
+  const { total } = await matching.select(db.fn.countAll<number>().as('total')).executeTakeFirstOrThrow();
+  const rows = await matching.selectAll().orderBy('searchText').limit(paging.limit).offset(paging.cursor).execute();
+  return pageOf(await toRecords(db, rows), paging, total);
+}
+
+export async function administratorsOf(db: Db, companyId: string): Promise<string[]> {
+  const rows = await db
+    .selectFrom('employees')
+    .select('id')
+    .where('companyId', '=', companyId)
+    .where('isAdmin', '=', 1)
+    .where('status', '=', 'active')
+    .execute();
+  return rows.map(({ id }) => id);
+}

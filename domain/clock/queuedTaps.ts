@@ -1,0 +1,58 @@
+import type { AttendanceDay, AttendanceEvent, ClockTap, DayRecord } from './attendance';
+import { judgeTap } from './judging';
+import { placeTap, type TapDays } from './order';
+import { dayToExtend, summariseDay, withEvent } from './day';
+import type { Me } from '../people/people';
+import { localDate, shiftDate, type Instant, type IsoDate } from '../common/time';
+
+/** A tap as the phone keeps it. */
+export type QueuedTap = {
+  tap: Omit<ClockTap, 'sentAt'>;
+  /** When it happened by the phone's best knowledge of the server's clock. Only for showing it. */
+  tappedAt: Instant;
+} & (
+  | { state: 'pending' }
+  | { state: 'failed'; reason: string; needsNote: boolean }
+  /** Kept for a while, since a cached or slow list may not have the event yet. */
+  | { state: 'synced'; event: AttendanceEvent }
+);
+
+export type FailedTap = Extract<QueuedTap, { state: 'failed' }>;
+
+export function tapDaysAt(at: number, days: DayRecord[], me: Me): TapDays {
+  const date = localDate(at, me.company.timezone);
+  const on = (wanted: IsoDate): DayRecord | undefined => days.find((day) => day.date === wanted);
+  return { own: dayToExtend(on(date), date, me), previous: on(shiftDate(date, -1)) };
+}
+
+/** The days as they will stand once the queue is sent, oldest first. Of two copies of a day, the later one is used. */
+export function withQueuedTaps(fetched: DayRecord[], queue: QueuedTap[], me: Me, today: IsoDate): AttendanceDay[] {
+  const days = new Map(fetched.map((day) => [day.date, day]));
+  const known = new Set([...days.values()].flatMap((day) => day.events.map((event) => event.clientId)));
+  let earliest = 0;
+  for (const entry of queue) {
+    if (entry.state === 'failed' || known.has(entry.tap.clientId)) continue;
+    if (entry.state === 'synced') {
+      const { date } = entry.event;
+      days.set(date, withEvent(dayToExtend(days.get(date), date, me), entry.event));
+      continue;
+    }
+    // The queue knows the order of its taps even if the phone's clock was changed between them.
+    earliest = Math.max(earliest, Date.parse(entry.tappedAt));
+    const placement = placeTap(entry.tap.kind, earliest, tapDaysAt(earliest, [...days.values()], me));
+    if (placement.refusal) continue;
+    const { event } = judgeTap(
+      { ...entry.tap, deviceTime: entry.tappedAt },
+      {
+        id: entry.tap.clientId,
+        employeeId: me.employee.id,
+        company: me.company,
+        sites: me.locations,
+        serverTime: earliest,
+        placement,
+      },
+    );
+    days.set(event.date, withEvent(placement.day, { ...event, syncState: 'pending' }));
+  }
+  return [...days.values()].sort((a, b) => (a.date < b.date ? -1 : 1)).map((day) => summariseDay(day, today));
+}

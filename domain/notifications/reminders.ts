@@ -1,0 +1,71 @@
+import type { ClockKind, DayRecord } from '../clock/attendance';
+import { isWorkday, type Calendar } from '../company/company';
+import { countedEvents, openIn } from '../clock/day';
+import {
+  datesFromTo,
+  HOUR_MS,
+  instantAt,
+  localDate,
+  localTime,
+  MINUTE_MS,
+  shiftDate,
+  type IsoDate,
+} from '../common/time';
+
+export const REMIND_BEFORE_START_MINUTES = 10;
+export const REMIND_AFTER_IN_HOURS = 9;
+/** How far ahead reminders are set, for a phone that stays closed. iOS keeps at most 64. */
+export const REMINDER_DAYS = 21;
+
+export interface Reminder {
+  kind: ClockKind;
+  /** Epoch milliseconds by the server's clock. */
+  at: number;
+  title: string;
+  body: string;
+}
+
+/** Approved time off, by date. */
+export type TimeOff = Record<IsoDate, DayRecord['absences']>;
+
+export interface ReminderFacts {
+  calendar: Calendar;
+  /** Yesterday and today, where they have events. */
+  days: DayRecord[];
+  timeOff: TimeOff;
+}
+
+function clockInReminder(date: IsoDate, { calendar: { company }, timeOff }: ReminderFacts): Reminder {
+  // A permission that covers the start of the day moves the start to its end.
+  const start = (timeOff[date] ?? []).reduce(
+    (time, absence) =>
+      absence.kind === 'permission' && absence.fromTime <= company.workStart && absence.toTime > time
+        ? absence.toTime
+        : time,
+    company.workStart,
+  );
+  const at = instantAt(date, start, company.timezone) - REMIND_BEFORE_START_MINUTES * MINUTE_MS;
+  return { kind: 'in', at, title: 'Time to clock in', body: `Your workday starts at ${start}.` };
+}
+
+function clockOutReminder(firstIn: number, timezone: string): Reminder {
+  const body = `You clocked in at ${localTime(firstIn, timezone)}. Clock out when you finish.`;
+  return { kind: 'out', at: firstIn + REMIND_AFTER_IN_HOURS * HOUR_MS, title: 'Still clocked in', body };
+}
+
+/** The reminders that are still to come if the person clocks nothing more, earliest day first. */
+export function planReminders(facts: ReminderFacts, now: number): Reminder[] {
+  const { calendar, days, timeOff } = facts;
+  const { timezone } = calendar.company;
+  const today = localDate(now, timezone);
+  return datesFromTo(shiftDate(today, -1), shiftDate(today, REMINDER_DAYS))
+    .filter((date) => isWorkday(date, calendar) && !timeOff[date]?.some((absence) => absence.kind === 'leave'))
+    .flatMap((date) => {
+      const day = days.find((candidate) => candidate.date === date);
+      const firstIn = countedEvents(day).find((event) => event.kind === 'in');
+      if (!firstIn) return clockInReminder(date, facts);
+      const movedOn = days.some((later) => later.date > date && countedEvents(later).length > 0);
+      return openIn(day) && !movedOn ? clockOutReminder(Date.parse(firstIn.occurredAt), timezone) : [];
+    })
+    .filter((reminder) => reminder.at > now);
+}

@@ -1,0 +1,86 @@
+import type { FieldErrors } from '../contract/api';
+import { isWorkday, type Calendar } from '../company/company';
+import { formatDate, plural } from '../common/format';
+import { balanceIn, isUnpaid, type LeaveBalance, type LeaveType } from './leaveTypes';
+import type { LeaveDates, RequestStatus } from './requests';
+import { formatDateRange } from './requestText';
+import { datesFromTo, daysBetween, type IsoDate } from '../common/time';
+
+/** Two years, which covers parental leave and sabbaticals. */
+const MAX_LEAVE_SPAN_DAYS = 731;
+
+/** Leave in these states keeps its dates from being asked for again. */
+export const BOOKED: RequestStatus[] = ['pending', 'approved'];
+
+interface LeaveDay {
+  date: IsoDate;
+  days: number;
+}
+
+export const yearOf = (date: IsoDate): number => Number(date.slice(0, 4));
+
+/** The workdays that leave takes. Both the balance and the person's history are written from this one list. */
+export function leaveDays({ startDate, endDate, startHalf, endHalf }: LeaveDates, calendar: Calendar): LeaveDay[] {
+  const isHalf = (date: IsoDate): boolean => (startHalf && date === startDate) || (endHalf && date === endDate);
+  return datesFromTo(startDate, endDate)
+    .filter((date) => isWorkday(date, calendar))
+    .map((date) => ({ date, days: isHalf(date) ? 0.5 : 1 }));
+}
+
+export function totalDays(taken: LeaveDay[]): number {
+  return taken.reduce((sum, { days }) => sum + days, 0);
+}
+
+export function leaveDateErrors(dates: LeaveDates, calendar: Calendar): FieldErrors {
+  const { startDate, endDate, startHalf, endHalf } = dates;
+  if (endDate < startDate) return { endDate: 'The end date is before the start date.' };
+  if (daysBetween(startDate, endDate) >= MAX_LEAVE_SPAN_DAYS) {
+    return { endDate: `One request covers at most ${MAX_LEAVE_SPAN_DAYS} days.` };
+  }
+  const noHalfDay = (date: IsoDate): string => `${formatDate(date, 'long')} is not a workday, so it has no half day.`;
+  if (startHalf && !isWorkday(startDate, calendar)) return { startHalf: noHalfDay(startDate) };
+  if (endHalf && !isWorkday(endDate, calendar)) return { endHalf: noHalfDay(endDate) };
+  if (startHalf && endHalf && startDate === endDate) {
+    return { endHalf: 'Two half days off one date leave 0 days. Choose one half day.' };
+  }
+  return leaveDays(dates, calendar).length === 0 ? { endDate: 'These dates hold no working day.' } : {};
+}
+
+export interface YearCharge {
+  year: number;
+  days: number;
+  /** What the year has left before this leave; null for unpaid leave, which has no limit. */
+  available: number | null;
+}
+
+/** Leave over New Year is charged to each year by its own days. */
+export function chargesByYear(taken: LeaveDay[], type: LeaveType, balances: LeaveBalance[]): YearCharge[] {
+  return [...new Set(taken.map(({ date }) => yearOf(date)))].map((year) => {
+    const { entitled, used } = balanceIn(year, type, balances);
+    const days = totalDays(taken.filter(({ date }) => yearOf(date) === year));
+    return { year, days, available: isUnpaid(type) ? null : entitled - used };
+  });
+}
+
+export function balanceProblem(charges: YearCharge[]): string | null {
+  for (const { year, days, available } of charges) {
+    if (available !== null && days > available) {
+      return `This takes ${plural(days, 'day')} in ${year}, and the balance has ${plural(available, 'day')} left.`;
+    }
+  }
+  return null;
+}
+
+type OtherLeave = Pick<LeaveDates, 'startDate' | 'endDate'> & { status: RequestStatus };
+
+/** What keeps well-formed leave from being submitted: the person's other leave, and their balance. */
+export function bookingErrors(dates: LeaveDates, others: OtherLeave[], charges: YearCharge[]): FieldErrors {
+  const errors: FieldErrors = {};
+  const clash = others.find(
+    (other) => BOOKED.includes(other.status) && other.startDate <= dates.endDate && other.endDate >= dates.startDate,
+  );
+  if (clash) errors.startDate = `These dates overlap your ${clash.status} leave on ${formatDateRange(clash)}.`;
+  const shortfall = balanceProblem(charges);
+  if (shortfall) errors.leaveTypeId = shortfall;
+  return errors;
+}
