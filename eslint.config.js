@@ -53,5 +53,23 @@ module.exports = defineConfig([
       'no-restricted-properties': ['error', { object: 'Date', property: 'now', message: 'Take "now" as a parameter.' }],
     },
   },
+  {
+    files: ['domain/contract/**'],
+    // A schema's type is the inferred one.
+    rules: { '@typescript-eslint/explicit-function-return-type': 'off' },
+  },
+  { files: ['domain/contract/{fields,client}.ts'], rules: { 'no-restricted-imports': 'off' } },
+  {
+    files: [...APP_LAYERS, 'console'].map((folder) => `${folder}/**/*.{ts,tsx}`),
+    ignores: ['domain/contract/fields.ts'],
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          patterns: [{ regex: '^zod|contract/fields$', allowTypeImports: true, message: 'Only the server loads zod.' }],
+        },
+      ],
+    },
+  },
   { files: ['*.js', 'scripts/**', ...TESTS], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
 ]);

@@ -12,7 +12,7 @@ const MeContext = createContext<Me | null>(null);
 export function MeProvider({ stored, children }: { stored: Me; children: ReactNode }): ReactElement {
   const { data: me } = useQuery({
     queryKey: ME_QUERY_KEY,
-    queryFn: async ({ signal }) => (await api.get<Me>('/me', { signal })).data,
+    queryFn: ({ signal }) => api.profile.get(undefined, { signal }),
     initialData: stored,
     staleTime: 0,
     // The session keeps it, so that it is there whatever becomes of the cache.

@@ -9,8 +9,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { MESSAGES } from '@/domain/contract/api';
-import { api, bearer, describeFailure } from '@/services/api';
+import { http, bearer, describeFailure } from '@/services/api';
 import { ClockQueue } from '@/services/clockQueue';
 import { openQueryCache, type QueryCache } from '@/services/queryCache';
 import { endSession, restoreSession, startSession, type Session } from '@/services/session';
@@ -73,15 +72,15 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactEle
 
   useEffect(() => {
     if (!account) return undefined;
-    const interceptor = api.interceptors.response.use(undefined, (error: unknown) => {
-      const { status, message } = describeFailure(error);
+    const interceptor = http.interceptors.response.use(undefined, (error: unknown) => {
+      const { status, code, message } = describeFailure(error);
       // A late answer to an earlier session must not end this one.
       if (status === 401 && isAxiosError(error) && error.config?.headers.Authorization === bearer(account.token)) {
-        void end(message === MESSAGES.inactive ? message : 'Your session has ended. Sign in again.');
+        void end(code === 'deactivated' ? message : 'Your session has ended. Sign in again.');
       }
       throw error;
     });
-    return () => api.interceptors.response.eject(interceptor);
+    return () => http.interceptors.response.eject(interceptor);
   }, [account, end]);
 
   const controls = useMemo<SessionControls>(

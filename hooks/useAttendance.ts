@@ -2,7 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useQueuedTaps } from '@/contexts/ClockQueueContext';
 import { useMe } from '@/contexts/MeContext';
-import type { AttendanceDay, AttendanceDays, AttendanceToday } from '@/domain/clock/attendance';
+import type { AttendanceDay, AttendanceDays } from '@/domain/clock/attendance';
 import { withQueuedTaps } from '@/domain/clock/queuedTaps';
 import { monthOf, type IsoMonth } from '@/domain/common/time';
 import { api } from '@/services/api';
@@ -17,7 +17,7 @@ export function useRecentDaysQuery(): DaysQuery {
     queryKey: ['attendance', 'today'],
     queryFn: async ({ signal }) => {
       const askedAt = Date.now();
-      const { days, now } = (await api.get<AttendanceToday>('/attendance/today', { signal })).data;
+      const { days, now } = await api.clock.today(undefined, { signal });
       learnServerTime(now, askedAt);
       return { days };
     },
@@ -56,7 +56,7 @@ export function useMonthAttendance(month: IsoMonth): { days: AttendanceDay[]; qu
   const recent = useRecentDaysQuery();
   const query = useQuery({
     queryKey: ['attendance', 'month', month],
-    queryFn: async ({ signal }) => (await api.get<AttendanceDays>('/attendance', { params: { month }, signal })).data,
+    queryFn: ({ signal }) => api.clock.month({ month }, { signal }),
     refetchOnMount: 'always',
   });
   const [older, newer] = query.dataUpdatedAt < recent.dataUpdatedAt ? [query, recent] : [recent, query];

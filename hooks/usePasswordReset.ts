@@ -40,10 +40,7 @@ export function usePasswordReset(initialEmail: string): PasswordReset {
     values,
     delivery,
     change: (changed) => setValues((current) => ({ ...current, ...changed })),
-    askForCode: () =>
-      submit(emailProblem, async () =>
-        setDelivery((await api.post<CodeDelivery>('/auth/reset-code', { email })).data.delivery),
-      ),
+    askForCode: () => submit(emailProblem, async () => setDelivery((await api.auth.askForCode({ email })).delivery)),
     enterHeldCode: () => submit(emailProblem, async () => setDelivery('held')),
     startOver: () => void submit({}, async () => setDelivery(null)),
     setPassword: () =>
@@ -53,7 +50,7 @@ export function usePasswordReset(initialEmail: string): PasswordReset {
           password: password.length < MIN_PASSWORD_LENGTH && `Use at least ${MIN_PASSWORD_LENGTH} characters.`,
         },
         async () => {
-          await api.post('/auth/reset', { email, code, password });
+          await api.auth.setPassword({ email, code, password });
           toast('Your new password is set');
           await signIn(email, password).catch(() => {
             throw new Error('Your new password is set. Go back and sign in with it.');

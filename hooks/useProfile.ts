@@ -20,7 +20,7 @@ export function useProfile(): Profile {
   }
   return {
     refresh: () => client.invalidateQueries({ queryKey: ME_QUERY_KEY }),
-    savePhone: async (phone) => show((await api.put<Me>('/me', { phone })).data),
-    savePhoto: async (file) => show(await upload<Me>({ method: 'put', url: '/me', field: 'photo', file })),
+    savePhone: async (phone) => show(await api.profile.update({ phone })),
+    savePhoto: async (file) => show(await upload(api.profile.update, {}, file)),
   };
 }

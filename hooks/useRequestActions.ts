@@ -14,9 +14,9 @@ export interface RequestActions {
 }
 
 function send(id: string, action: ActionName, reason?: string): Promise<unknown> {
-  if (action === 'deleted') return api.delete(`/requests/${id}`);
-  if (action === 'cancelled') return api.post(`/requests/${id}/cancel`);
-  return api.post(`/requests/${id}/decide`, { decision: action, reason } satisfies Decision);
+  if (action === 'deleted') return api.requests.remove({ id });
+  if (action === 'cancelled') return api.requests.cancel({ id });
+  return api.requests.decide({ id, decision: action, reason });
 }
 
 export function useRequestActions(id: string): RequestActions {

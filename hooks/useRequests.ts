@@ -30,8 +30,8 @@ export const itemsOf = (data: Pages | undefined): EmployeeRequest[] => [
 export function useRequestList(list: RequestListName, kind: RequestKind): UseInfiniteQueryResult<Pages> {
   return useInfiniteQuery({
     queryKey: [list, 'list', kind],
-    queryFn: async ({ pageParam: cursor, signal }) =>
-      (await api.get<Page<EmployeeRequest>>(`/${list}`, { params: { kind, cursor }, signal })).data,
+    queryFn: ({ pageParam: cursor, signal }) =>
+      api.requests[list === 'requests' ? 'list' : list]({ kind, cursor }, { signal }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
     staleTime: 0,
@@ -41,7 +41,7 @@ export function useRequestList(list: RequestListName, kind: RequestKind): UseInf
 export function useRequestCounts(): RequestCounts | undefined {
   return useQuery({
     queryKey: ['requests', 'counts'],
-    queryFn: async ({ signal }) => (await api.get<RequestCounts>('/requests/counts', { signal })).data,
+    queryFn: ({ signal }) => api.requests.counts(undefined, { signal }),
   }).data;
 }
 
@@ -63,8 +63,7 @@ export function useRequest(
   const client = useQueryClient();
   const { data, error, dataUpdatedAt, refetch } = useQuery<ShownRequest>({
     queryKey: ['requests', 'one', id],
-    queryFn: async ({ signal }) =>
-      (await api.get<ShownRequest>(`/requests/${encodeURIComponent(id)}`, { signal })).data,
+    queryFn: ({ signal }) => api.requests.get({ id }, { signal }),
     initialData: () => findInLists(client, id)?.request,
     initialDataUpdatedAt: () => findInLists(client, id)?.updatedAt,
     staleTime: 0,

@@ -7,29 +7,33 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useMe } from '@/contexts/MeContext';
+import type { Call } from '@/domain/contract/client';
 import type { Page } from '@/domain/contract/api';
-import type { AcceptInput, AttendanceDays, CorrectionInput, FlaggedDay, TeamMember } from '@/domain/clock/attendance';
+import type { AttendanceDays } from '@/domain/clock/attendance';
+import type { AcceptInput, CorrectionInput, FlaggedDay, TeamMember } from '@/domain/team/team';
 import type { PersonDays } from '@/domain/team/review';
 import type { IsoDate, IsoMonth } from '@/domain/common/time';
 import { api } from '@/services/api';
 
-function teamQuery<Data>(
-  path: string,
-  params?: object,
+function teamQuery<Input, Data>(
+  call: Call<Input, Data>,
+  input: NoInfer<Input>,
 ): { queryKey: unknown[]; queryFn(): Promise<Data>; staleTime: number } {
   return {
-    queryKey: ['team', path, params],
-    queryFn: async () => (await api.get<Data>(`/team/${path}`, { params })).data,
+    queryKey: ['team', call.route.path, input],
+    queryFn: () => call(input),
     // HR may be reviewing the same days.
     staleTime: 0,
   };
 }
 
-function useTeamList<Item>(path: string, search?: string): UseInfiniteQueryResult<Item[]> {
+function useTeamList<Item>(
+  call: Call<{ search?: string; cursor?: string }, Page<Item>>,
+  search?: string,
+): UseInfiniteQueryResult<Item[]> {
   return useInfiniteQuery({
-    queryKey: ['team', path, search],
-    queryFn: async ({ pageParam: cursor, signal }) =>
-      (await api.get<Page<Item>>(`/team/${path}`, { params: { search, cursor }, signal })).data,
+    queryKey: ['team', call.route.path, search],
+    queryFn: ({ pageParam: cursor, signal }) => call({ search, cursor }, { signal }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
     select: ({ pages }) => pages.flatMap((page) => page.items),
@@ -39,25 +43,25 @@ function useTeamList<Item>(path: string, search?: string): UseInfiniteQueryResul
   });
 }
 
-export const useFlaggedDays = (): UseInfiniteQueryResult<FlaggedDay[]> => useTeamList('flags');
+export const useFlaggedDays = (): UseInfiniteQueryResult<FlaggedDay[]> => useTeamList(api.team.flagged);
 
 export const useTeamMembers = (search: string): UseInfiniteQueryResult<TeamMember[]> =>
-  useTeamList('members', search.trim() || undefined);
+  useTeamList(api.team.members, search.trim() || undefined);
 
 export function useFlagCount(): number {
   const enabled = useMe().employee.isApprover;
-  return useQuery({ ...teamQuery<{ total: number }>('flags/count'), enabled }).data?.total ?? 0;
+  return useQuery({ ...teamQuery(api.team.flaggedCount, {}), enabled }).data?.total ?? 0;
 }
 
 export function useMemberMonth(
   employeeId: string,
   month: IsoMonth,
 ): UseQueryResult<AttendanceDays & { employee: TeamMember }> {
-  return useQuery(teamQuery(`${employeeId}/attendance`, { month }));
+  return useQuery(teamQuery(api.team.month, { employeeId, month }));
 }
 
 export function useMemberDay(employeeId: string, date: IsoDate): UseQueryResult<FlaggedDay> {
-  return useQuery(teamQuery(`${employeeId}/days/${date}`));
+  return useQuery(teamQuery(api.team.day, { employeeId, date }));
 }
 
 interface ReviewActions {
@@ -72,10 +76,13 @@ export function useReviewActions(): ReviewActions {
   const queries = useQueryClient();
   const refresh = (): void => void queries.invalidateQueries({ queryKey: ['team'] });
 
-  async function changeDay({ employeeId, date }: FlaggedDay, action: string, body: object): Promise<void> {
-    const path = `${employeeId}/days/${date}`;
+  async function changeDay(
+    { employeeId, date }: FlaggedDay,
+    change: (day: { employeeId: string; date: IsoDate }) => Promise<FlaggedDay>,
+  ): Promise<void> {
+    const day = { employeeId, date };
     try {
-      queries.setQueryData(teamQuery(path).queryKey, (await api.post(`/team/${path}/${action}`, body)).data);
+      queries.setQueryData(teamQuery(api.team.day, day).queryKey, await change(day));
     } finally {
       // A refusal often means that the screen is out of date.
       refresh();
@@ -83,12 +90,12 @@ export function useReviewActions(): ReviewActions {
   }
 
   return {
-    accept: (day, input) => changeDay(day, 'accept', { ...input, reviewKeys: day.reviewKeys }),
-    correct: (day, correction) => changeDay(day, 'corrections', correction),
+    accept: (day, input) =>
+      changeDay(day, (which) => api.team.accept({ ...which, ...input, reviewKeys: day.reviewKeys })),
+    correct: (day, correction) => changeDay(day, (which) => api.team.correct({ ...which, ...correction })),
     async acceptAll({ employee, days }, note) {
       const body = { note, reviewKeys: days.flatMap((day) => day.reviewKeys) };
-      return (await api.post<{ accepted: number }>(`/team/${employee.id}/accept-all`, body).finally(refresh)).data
-        .accepted;
+      return (await api.team.acceptAll({ employeeId: employee.id, ...body }).finally(refresh)).accepted;
     },
   };
 }

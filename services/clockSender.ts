@@ -1,4 +1,4 @@
-import type { AttendanceEvent, ClockTap } from '@/domain/clock/attendance';
+import type { ClockTap } from '@/domain/clock/attendance';
 import type { QueuedTap } from '@/domain/clock/queuedTaps';
 import { MINUTE_MS, toInstant } from '@/domain/common/time';
 import { api, bearer, describeFailure } from './api';
@@ -76,9 +76,7 @@ export class ClockSender {
     try {
       const body: ClockTap = { ...tap, sentAt: toInstant(Date.now()) };
       const headers = { Authorization: bearer(this.token) };
-      const event = (await api.post<AttendanceEvent>('/attendance-events', body, { headers })).data;
-      // A Wi-Fi sign-in page also answers 200.
-      if (event.clientId !== tap.clientId) throw new Error('The reply did not come from the attendance server.');
+      const event = await api.clock.tap(body, { headers });
       return { tap, tappedAt, state: 'synced', event };
     } catch (error) {
       const { status, message, fields } = describeFailure(error);

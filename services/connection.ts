@@ -1,7 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import { AppState } from 'react-native';
-import { api } from './api';
+import { http } from './api';
 
 /** Feeds the phone's network and foreground state to TanStack Query's managers, which the whole app listens to. */
 export function watchConnection(): () => void {
@@ -15,14 +15,14 @@ export function watchConnection(): () => void {
     if (state === 'active') check();
   });
   // The phone's word is only a hint, and a reply proves it wrong.
-  const replies = api.interceptors.response.use((response) => {
+  const replies = http.interceptors.response.use((response) => {
     if (!onlineManager.isOnline()) onlineManager.setOnline(true);
     return response;
   });
   return () => {
     network.remove();
     appState.remove();
-    api.interceptors.response.eject(replies);
+    http.interceptors.response.eject(replies);
   };
 }
 

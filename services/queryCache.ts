@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { QueryClient, type DehydratedState } from '@tanstack/react-query';
+import { MutationCache, QueryClient, type DehydratedState, type QueryKey } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSave,
@@ -14,6 +14,13 @@ const MAX_CACHE_CHARACTERS = 600_000;
 const CACHE_FORMAT = '1';
 const STALE_AFTER_MS = 30_000;
 const SAVE_AFTER_MS = 500;
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    /** `refreshes` names the queries that a change makes stale. */
+    mutationMeta: { refreshes?: QueryKey[] };
+  }
+}
 
 type SavedQuery = DehydratedState['queries'][number];
 
@@ -41,7 +48,13 @@ function serialize(persisted: PersistedClient): string {
 
 /** One person's cached lists, restored from the phone and saved as they change. */
 export async function openQueryCache(employeeId: string): Promise<QueryCache> {
-  const client = new QueryClient({
+  const client: QueryClient = new QueryClient({
+    mutationCache: new MutationCache({
+      // Also after a failure: a refusal or a lost reply often means that the screen is out of date.
+      onSettled(_data, _error, _input, _context, { meta }) {
+        for (const queryKey of meta?.refreshes ?? []) void client.invalidateQueries({ queryKey });
+      },
+    }),
     defaultOptions: {
       // Calls are tried whatever the phone says of its network.
       queries: {

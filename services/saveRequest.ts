@@ -30,16 +30,14 @@ async function saveFields({
   submit,
 }: Saving): Promise<{ request: EmployeeRequest; isNew: boolean }> {
   if ('clientId' in target) {
-    const { data, status } = await api.post<EmployeeRequest>('/requests', {
-      ...input,
-      ...target,
-      submit: submit && !files,
-    });
-    return { request: data, isNew: status === 201 };
+    let isNew = false;
+    const validateStatus = (status: number): boolean => (isNew = status === 201) || status === 200;
+    const request = await api.requests.create({ ...input, ...target, submit: submit && !files }, { validateStatus });
+    return { request, isNew };
   }
-  const path = `/requests/${target.draftId}`;
-  const { data: current } = await api.get<EmployeeRequest>(path);
-  const request = current.status === 'draft' ? (await api.put<EmployeeRequest>(path, input)).data : current;
+  const id = target.draftId;
+  const current = await api.requests.get({ id });
+  const request = current.status === 'draft' ? await api.requests.edit({ ...input, id }) : current;
   return { request, isNew: false };
 }
 
@@ -51,14 +49,14 @@ async function matchFiles(
   const isAmong = (list: FormFile[], file: FormFile): boolean =>
     list.some(({ clientId }) => clientId === file.clientId);
   for (const attachment of attachments) {
-    if (!isAmong(files, attachment)) await api.delete(`/attachments/${attachment.id}`);
+    if (!isAmong(files, attachment)) await api.requests.detach({ id: attachment.id });
   }
   for (const file of files) {
     if (!('uri' in file) || isAmong(attachments, file)) continue;
     const report = (fraction: number): void => onProgress({ name: file.name, fraction });
     const fields = { requestId: id, clientId: file.clientId };
     report(0);
-    await upload({ method: 'post', url: '/attachments', field: 'file', file, fields, onProgress: report });
+    await upload(api.requests.attach, fields, file, report);
   }
   onProgress(null);
 }
@@ -72,6 +70,6 @@ export async function saveRequest(saving: Saving): Promise<SaveOutcome> {
   if (request.status !== 'draft') return isNew ? 'submitted' : 'already sent';
   await matchFiles(request, saving.files ?? [], saving.onProgress);
   if (!saving.submit) return 'saved';
-  await api.post(`/requests/${request.id}/submit`);
+  await api.requests.submit({ id: request.id });
   return 'submitted';
 }

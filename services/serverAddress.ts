@@ -37,8 +37,8 @@ export async function saveServerUrl(url: string): Promise<void> {
 export async function connectToServer(typed: string): Promise<void> {
   const url = parseServerUrl(typed);
   if (!url) throw new Error('Enter an address such as attendance.example.com.');
-  const reply = await api.get<unknown>('/health', { baseURL: `${url}/api` }).catch(() => null);
-  if (typeof reply?.data !== 'object') {
+  const reply = await api.system.health(undefined, { baseURL: `${url}/api` }).catch(() => null);
+  if (!reply) {
     const advice =
       url.startsWith('http:') && !__DEV__
         ? 'The app needs an https:// address.'

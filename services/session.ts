@@ -38,8 +38,8 @@ export function saveMe(me: Me): Promise<void> {
 }
 
 export async function startSession(email: string, password: string): Promise<Session> {
-  const { token } = (await api.post<{ token: string }>('/auth/login', { email, password })).data;
-  const me = (await api.get<Me>('/me', { headers: { Authorization: bearer(token) } })).data;
+  const { token } = await api.auth.signIn({ email, password });
+  const me = await api.profile.get(undefined, { headers: { Authorization: bearer(token) } });
   // In this order, a crash part-way never pairs one person's token with another's records.
   await AsyncStorage.removeItem(ME_KEY);
   await tokenStore.write(token);
@@ -56,5 +56,5 @@ export async function endSession({ token, me }: Session): Promise<void> {
   });
   setToken(null);
   await Promise.allSettled([AsyncStorage.removeItem(ME_KEY), tokenStore.remove()]);
-  api.post('/auth/logout', undefined, { headers: { Authorization: bearer(token) } }).catch(() => undefined);
+  api.auth.signOut(undefined, { headers: { Authorization: bearer(token) } }).catch(() => undefined);
 }

@@ -1,13 +1,18 @@
 import { MESSAGES, type FieldErrors } from '@/domain/contract/api';
+import { ERROR_STATUS, type ErrorCode } from '@/domain/contract/errors';
 
 /** A request that is turned down for a reason the caller can act on. */
 export class Refusal extends Error {
   constructor(
-    readonly status: number,
+    readonly code: ErrorCode,
     message: string,
     readonly fields?: FieldErrors,
   ) {
     super(message);
+  }
+
+  get status(): number {
+    return ERROR_STATUS[this.code];
   }
 }
 
@@ -16,18 +21,19 @@ export class TooOften extends Refusal {
     message: string,
     readonly retryAfterMs: number,
   ) {
-    super(429, message);
+    super('too_often', message);
   }
 }
 
-export const notAllowed = (): Refusal => new Refusal(403, MESSAGES.notAllowed);
+export const notAllowed = (): Refusal => new Refusal('not_allowed', MESSAGES.notAllowed);
 
 /** Also the answer for another company's record. */
-export const notFound = (what: string): Refusal => new Refusal(404, `${what} not found.`);
+export const notFound = (what: string): Refusal => new Refusal('not_found', `${what} not found.`);
 
-export const conflict = (message: string): Refusal => new Refusal(409, message);
+export const conflict = (message: string): Refusal => new Refusal('conflict', message);
 
-export const invalid = (fields: FieldErrors): Refusal => new Refusal(422, Object.values(fields).join(' '), fields);
+export const invalid = (fields: FieldErrors): Refusal =>
+  new Refusal('invalid', Object.values(fields).join(' '), fields);
 
 export function found<Row>(row: Row | undefined, what: string): Row {
   if (row === undefined) throw notFound(what);

@@ -3,7 +3,7 @@ import { CheckField } from '@/components/fields/CheckField';
 import { ChipRow } from '@/components/history/chips';
 import { Banner } from '@/components/ui/Banner';
 import { Text } from '@/components/ui/Text';
-import type { FlaggedDay } from '@/domain/clock/attendance';
+import type { FlaggedDay } from '@/domain/team/team';
 import { formatDate, plural } from '@/domain/common/format';
 import { acceptanceWarning, awaitingMarks, type PersonDays } from '@/domain/team/review';
 import { useReviewActions } from '@/hooks/useTeam';

@@ -3,7 +3,7 @@ import { CheckField } from '@/components/fields/CheckField';
 import { DateTimeField } from '@/components/fields/DateTimeField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
-import type { FlaggedDay } from '@/domain/clock/attendance';
+import type { FlaggedDay } from '@/domain/team/team';
 import { formatDate } from '@/domain/common/format';
 import {
   additionOf,

@@ -10,7 +10,7 @@ import { QueryList } from '@/components/ui/QueryList';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
 import { colors, spacing } from '@/constants/theme';
-import type { FlaggedDay } from '@/domain/clock/attendance';
+import type { FlaggedDay } from '@/domain/team/team';
 import { dayMarks } from '@/domain/history/dayMarks';
 import { describeTimes } from '@/domain/history/dayWording';
 import { formatDate } from '@/domain/common/format';

@@ -1,18 +1,21 @@
 import axios, { isAxiosError, type AxiosRequestConfig } from 'axios';
 import type { ErrorBody } from '@/domain/contract/api';
+import { createClient } from '@/domain/contract/client';
 import { forgetToken, getToken } from './session';
 
-export const api = axios.create({ baseURL: '/api', timeout: 60_000 });
+const http = axios.create({ baseURL: '/api', timeout: 60_000 });
+
+export const api = createClient(http);
 
 export const asSession = (token: string): AxiosRequestConfig => ({ headers: { Authorization: `Bearer ${token}` } });
 
-api.interceptors.request.use((request) => {
+http.interceptors.request.use((request) => {
   const token = getToken();
   if (token) request.headers.Authorization ??= `Bearer ${token}`;
   return request;
 });
 
-api.interceptors.response.use(undefined, async (error: unknown) => {
+http.interceptors.response.use(undefined, async (error: unknown) => {
   if (isAxiosError(error) && error.response) {
     const { response, config } = error;
     // A late answer to an earlier session must not end the present one.
@@ -27,10 +30,12 @@ api.interceptors.response.use(undefined, async (error: unknown) => {
 export const endedSession = (error: unknown): boolean =>
   isAxiosError(error) && error.status === 401 && Boolean(error.config?.headers.Authorization);
 
-/** What to tell the user about a failure. */
-export function problemOf(error: unknown): ErrorBody {
+/** What to tell the user about a failure. Only the server's own have a `code`. */
+export type Problem = Pick<ErrorBody, 'message'> & Partial<ErrorBody>;
+
+export function problemOf(error: unknown): Problem {
   if (!isAxiosError<Partial<ErrorBody> | null>(error)) return { message: (error as Error).message };
   if (!error.response) return { message: 'The server could not be reached. Check your connection and try again.' };
   const { data, status } = error.response;
-  return { message: data?.message ?? `The server answered with error ${status}. Try again.`, fields: data?.fields };
+  return { message: `The server answered with error ${status}. Try again.`, ...data };
 }

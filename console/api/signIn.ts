@@ -1,4 +1,3 @@
-import type { Me } from '@/domain/people/people';
 import { api, asSession } from './client';
 import { forgetAccount, getToken, keepSession } from './session';
 
@@ -8,12 +7,11 @@ export interface Credentials {
 }
 
 /** A session that cannot be ended on the server is forgotten here all the same. */
-const endSession = (token: string): Promise<unknown> =>
-  api.post('/auth/logout', {}, asSession(token)).catch(() => null);
+const endSession = (token: string): Promise<unknown> => api.auth.signOut(undefined, asSession(token)).catch(() => null);
 
 export async function signIn({ email, password }: Credentials): Promise<void> {
-  const { token } = (await api.post<{ token: string }>('/auth/login', { email, password })).data;
-  const { employee } = (await api.get<Me>('/me', asSession(token))).data;
+  const { token } = await api.auth.signIn({ email, password });
+  const { employee } = await api.profile.get(undefined, asSession(token));
   if (!employee.isAdmin) {
     await endSession(token);
     throw new Error('The console is for HR administrators. Use the app to clock in and make requests.');

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { api, problemOf } from '../api/client';
+import type { Call } from '@/domain/contract/client';
+import { problemOf } from '../api/client';
 import { toast } from '../ui/Toasts';
-import type { Params } from './useResource';
 
 export interface Download {
-  start(path: string, fileName: string, params?: Params): Promise<void>;
+  start<Input>(call: Call<Input, unknown>, input: NoInfer<Input>, fileName: string): Promise<void>;
   /** Null while idle. `fraction` is undefined when the server does not know the size beforehand. */
   progress: { fileName: string; bytes: number; fraction?: number } | null;
 }
@@ -16,17 +16,16 @@ const KEEP_FILE_MS = 60_000;
 export function useDownload(): Download {
   const [progress, setProgress] = useState<Download['progress']>(null);
 
-  async function start(path: string, fileName: string, params?: Params): Promise<void> {
+  async function start<Input>(call: Call<Input, unknown>, input: NoInfer<Input>, fileName: string): Promise<void> {
     setProgress({ fileName, bytes: 0 });
     try {
-      const { data } = await api.get<Blob>(path, {
-        params,
+      const data = await call(input, {
         responseType: 'blob',
         timeout: 0,
         onDownloadProgress: (event) =>
           setProgress((running) => running && { fileName, bytes: event.loaded, fraction: event.progress }),
       });
-      const href = URL.createObjectURL(data);
+      const href = URL.createObjectURL(data as Blob);
       Object.assign(document.createElement('a'), { href, download: fileName }).click();
       setTimeout(() => URL.revokeObjectURL(href), KEEP_FILE_MS);
     } catch (error) {

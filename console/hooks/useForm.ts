@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import type { ErrorBody, FieldErrors } from '@/domain/contract/api';
-import { endedSession, problemOf } from '../api/client';
+import type { FieldErrors } from '@/domain/contract/api';
+import { endedSession, problemOf, type Problem } from '../api/client';
 import { toast } from '../ui/Toasts';
 
 export interface FieldBinding<Value> {
@@ -28,7 +28,7 @@ export interface FormControl {
   dirty: boolean;
   busy: boolean;
   /** The last refusal. Its identity changes with each one. */
-  problem: ErrorBody | null;
+  problem: Problem | null;
   /** What was refused and belongs to no field. */
   summary: string[];
   submit(element: HTMLFormElement): void;
@@ -55,7 +55,7 @@ export function useForm<Values extends object, Result = unknown>(
 ): FormState<Values> {
   const [values, setValues] = useState(options.initial);
   const [saved, setSaved] = useState(options.initial);
-  const [problem, setProblem] = useState<ErrorBody | null>(null);
+  const [problem, setProblem] = useState<Problem | null>(null);
   const [edited, setEdited] = useState<string[]>([]);
   const changed = Object.entries(values).filter(
     ([name, value]) => JSON.stringify(value) !== JSON.stringify(saved[name as keyof Values]),

@@ -1,7 +1,8 @@
 import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { Page } from '@/domain/contract/api';
-import { useResource, type Params } from './useResource';
+import type { Call } from '@/domain/contract/client';
+import { useResource } from './useResource';
 
 export interface PagedList<Item, Extra = unknown> {
   query: UseQueryResult<Page<Item> & Extra>;
@@ -11,17 +12,16 @@ export interface PagedList<Item, Extra = unknown> {
   next: (() => void) | undefined;
 }
 
-/** A list of the API, one page at a time. Other `params` start it again from the first page. */
-export function usePagedList<Item, Extra = unknown>(path: string, params: Params = {}): PagedList<Item, Extra> {
-  const list = JSON.stringify([path, params]);
+/** A list of the API, one page at a time. Another input starts it again from the first page. */
+export function usePagedList<Input extends { cursor?: string }, Data extends Page<unknown>>(
+  call: Call<Input, Data>,
+  input: NoInfer<Input>,
+): PagedList<Data['items'][number], Data> {
+  const list = JSON.stringify([call.route.path, input]);
   const [trail, setTrail] = useState({ list, cursors: [] as string[] });
   if (trail.list !== list) setTrail({ list, cursors: [] });
   const cursors = trail.list === list ? trail.cursors : [];
-  const query = useResource<Page<Item> & Extra>(
-    path,
-    { ...params, cursor: cursors.at(-1) },
-    { placeholderData: keepPreviousData },
-  );
+  const query = useResource(call, { ...input, cursor: cursors.at(-1) }, { placeholderData: keepPreviousData });
   const previous = cursors.length > 0 ? () => setTrail({ list, cursors: cursors.slice(0, -1) }) : undefined;
   const page = query.isPlaceholderData ? undefined : query.data;
   // The last row of a later page has just been dealt with.

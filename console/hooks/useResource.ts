@@ -1,17 +1,11 @@
 import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
-import { api } from '../api/client';
-
-export type Params = Record<string, string | number | boolean | undefined>;
+import type { Call } from '@/domain/contract/client';
 
 /** One GET of the API. It is read again after every save. */
-export function useResource<Data>(
-  path: string,
-  params: Params = {},
-  options: Omit<UseQueryOptions<Data>, 'queryKey' | 'queryFn'> = {},
+export function useResource<Input, Data>(
+  call: Call<Input, Data>,
+  input: NoInfer<Input>,
+  options: Omit<UseQueryOptions<NoInfer<Data>>, 'queryKey' | 'queryFn'> = {},
 ): UseQueryResult<Data> {
-  return useQuery({
-    queryKey: [path, params],
-    queryFn: async ({ signal }) => (await api.get<Data>(path, { params, signal })).data,
-    ...options,
-  });
+  return useQuery({ queryKey: [call.route.path, input], queryFn: ({ signal }) => call(input, { signal }), ...options });
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { NavLink } from 'react-router';
+import { api } from '../api/client';
 import { signOut } from '../api/signIn';
 import { useMe } from '../hooks/useMe';
 import { useResource } from '../hooks/useResource';
@@ -25,7 +26,7 @@ const SECTIONS: Record<string, { to: string; label: string; icon: IconName }[]> 
 
 export function SideNavigation(): ReactElement {
   const { company, employee } = useMe();
-  const flagged = useResource<{ total: number }>('/team/flags/count', { scope: 'company' }).data?.total ?? 0;
+  const flagged = useResource(api.team.flaggedCount, { scope: 'company' }).data?.total ?? 0;
 
   return (
     <nav className="side" aria-label="Console">

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Outlet, ScrollRestoration } from 'react-router';
-import type { Me } from '@/domain/people/people';
+import { api } from '../api/client';
 import { signOut } from '../api/signIn';
 import { useSession } from '../api/session';
 import { MeContext } from '../hooks/useMe';
@@ -22,7 +22,7 @@ export function SignedIn(): ReactElement {
 }
 
 function Workspace(): ReactElement {
-  const query = useResource<Me>('/me');
+  const query = useResource(api.profile.get, undefined);
   const me = query.data;
   if (!me) {
     return (

@@ -1,21 +1,19 @@
 import { useState, type ReactElement } from 'react';
-import { api } from '../api/client';
 import { useAction } from '../hooks/useAction';
 import { Button } from './Button';
 import { ConfirmDialog } from './Dialog';
 
 interface Props {
-  /** The list of the API that the record belongs to. */
-  path: string;
+  update(changes: { id: string; archived: boolean }): Promise<unknown>;
   record: { id: string; name: string; archived: boolean };
   /** What archiving changes. */
   effect: string;
 }
 
 /** Archives a record after asking, or restores it. */
-export function ArchiveButton({ path, record, effect }: Props): ReactElement {
+export function ArchiveButton({ update, record, effect }: Props): ReactElement {
   const [asking, setAsking] = useState(false);
-  const save = (archived: boolean): Promise<unknown> => api.patch(`${path}/${record.id}`, { archived });
+  const save = (archived: boolean): Promise<unknown> => update({ id: record.id, archived });
   const restore = useAction(() => save(false), 'Restored');
   const verb = record.archived ? 'Restore' : 'Archive';
   return (

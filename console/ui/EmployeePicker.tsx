@@ -1,9 +1,8 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useId, useState, type KeyboardEvent, type ReactElement } from 'react';
-import type { Page } from '@/domain/contract/api';
 import { MAX_LENGTH } from '@/domain/common/limits';
-import type { EmployeeRecord, PersonRef } from '@/domain/people/people';
-import { problemOf } from '../api/client';
+import type { PersonRef } from '@/domain/people/people';
+import { api, problemOf } from '../api/client';
 import { useDebounced } from '../hooks/useDebounced';
 import type { FieldBinding } from '../hooks/useForm';
 import { useResource } from '../hooks/useResource';
@@ -23,8 +22,8 @@ export function EmployeePicker(props: Props): ReactElement {
   const [active, setActive] = useState(0);
   const open = typed !== null;
   const search = useDebounced(typed ?? '');
-  const query = useResource<Page<EmployeeRecord>>(
-    '/admin/employees',
+  const query = useResource(
+    api.people.list,
     { search, status: includeInactive ? undefined : 'active', limit: MATCHES_SHOWN },
     { enabled: open, placeholderData: keepPreviousData },
   );

@@ -1,6 +1,6 @@
 import type { WorkLocation } from '../company/company';
 import type { Flag } from './flags';
-import type { Employee, PersonRef } from '../people/people';
+import type { PersonRef } from '../people/people';
 import type { Instant, IsoDate, TimeOfDay } from '../common/time';
 
 export type ClockKind = 'in' | 'out';
@@ -50,9 +50,6 @@ export interface AttendanceEvent {
   voided?: true;
 }
 
-/** `POST /team/:employeeId/days/:date/corrections` */
-export type CorrectionInput = { reason: string } & ({ kind: ClockKind; at: Instant } | { voidEventId: string });
-
 export interface Correction {
   id: string;
   action: 'add' | 'void';
@@ -60,14 +57,6 @@ export interface Correction {
   reason: string;
   author: PersonRef;
   createdAt: Instant;
-}
-
-/** `POST /team/:employeeId/days/:date/accept` */
-export interface AcceptInput {
-  note?: string | null;
-  excuseLate?: boolean;
-  /** The day's `reviewKeys` as the reviewer saw them. If the day has gained a flag since, the answer is 409. */
-  reviewKeys?: string[];
 }
 
 export interface Review {
@@ -130,12 +119,4 @@ export interface AttendanceDays {
 /** `GET /attendance/today`: yesterday and today, where they have anything on record. */
 export interface AttendanceToday extends AttendanceDays {
   now: Instant;
-}
-
-export type TeamMember = Pick<Employee, 'id' | 'fullName' | 'employeeNo' | 'department'>;
-
-/** An item of `GET /team/flags`. */
-export interface FlaggedDay extends AttendanceDay {
-  employeeId: string;
-  employee: TeamMember;
 }

@@ -1,4 +1,4 @@
-import type { TeamMember } from '../clock/attendance';
+import type { TeamMember } from '../team/team';
 import type { Tone } from '../clock/flags';
 import type { PersonRef } from '../people/people';
 import type { Instant, IsoDate, TimeOfDay } from '../common/time';

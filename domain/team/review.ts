@@ -1,11 +1,5 @@
-import type {
-  AttendanceDay,
-  AttendanceEvent,
-  ClockKind,
-  CorrectionInput,
-  FlaggedDay,
-  TeamMember,
-} from '../clock/attendance';
+import type { AttendanceDay, AttendanceEvent, ClockKind } from '../clock/attendance';
+import type { CorrectionInput, FlaggedDay, TeamMember } from './team';
 import type { Calendar } from '../company/company';
 import { countedEvents, emptyDay, openIn, summariseDay } from '../clock/day';
 import { flagMark, type Mark } from '../history/dayMarks';

@@ -1,4 +1,5 @@
-import type { AttendanceDay, TeamMember } from '../clock/attendance';
+import type { AttendanceDay } from '../clock/attendance';
+import type { TeamMember } from '../team/team';
 import type { Flag } from '../clock/flags';
 import type { EmployeeStatus } from '../people/people';
 import type { IsoDate } from '../common/time';

@@ -24,8 +24,8 @@ export function listQuery(
     queryKey: [...LISTS_KEY, filter, search],
     async queryFn({ pageParam: cursor, signal }) {
       await sendMarks(employeeId);
-      const params = { filter, search: search || undefined, cursor, brief: true };
-      return (await api.get<AnnouncementPage>('/announcements', { params, signal })).data;
+      const params = { filter, search: search || undefined, cursor: cursor ?? undefined, brief: true };
+      return api.announcements.list(params, { signal });
     },
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
@@ -38,7 +38,7 @@ export function detailQuery(employeeId: string, id: string): UseQueryOptions<Ann
     queryKey: [...DETAILS_KEY, id],
     async queryFn({ signal }) {
       await sendMarks(employeeId);
-      return (await api.get<Announcement>(`/announcements/${encodeURIComponent(id)}`, { signal })).data;
+      return api.announcements.get({ id }, { signal });
     },
   };
 }

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Mutex } from 'async-mutex';
-import { api, describeFailure } from '../api';
+import { api, describeFailure, http } from '../api';
 
 /** One announcement was read, or all up to a position. */
 export type ReadMark = { id: string } | { upTo: number };
@@ -31,8 +31,8 @@ export function saveMark(employeeId: string, mark: ReadMark): Promise<void> {
 async function send(mark: ReadMark, authorization: string): Promise<void> {
   const config = { headers: { Authorization: authorization } };
   try {
-    if ('id' in mark) await api.post(`/announcements/${mark.id}/read`, undefined, config);
-    else await api.post('/announcements/read-all', mark, config);
+    if ('id' in mark) await api.announcements.markRead(mark, config);
+    else await api.announcements.markAllRead(mark, config);
   } catch (error) {
     // An announcement that was withdrawn meanwhile needs no mark.
     if (describeFailure(error).status !== 404) throw error;
@@ -42,7 +42,7 @@ async function send(mark: ReadMark, authorization: string): Promise<void> {
 /** Resolves once the server has every mark, so that a list fetched afterwards agrees with the phone. */
 export function sendMarks(employeeId: string): Promise<void> {
   // Someone else may sign in before the last one is sent.
-  const authorization = String(api.defaults.headers.common.Authorization);
+  const authorization = String(http.defaults.headers.common.Authorization);
   return sendingLock.runExclusive(async () => {
     for (const mark of await unsentMarks(employeeId)) {
       await send(mark, authorization);

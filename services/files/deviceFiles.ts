@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { api } from '../api';
+import { http } from '../api';
 import { TRANSFER_TIMEOUT_MS, type DeviceFiles } from './types';
 
 export const deviceFiles: DeviceFiles = {
@@ -11,7 +11,7 @@ export const deviceFiles: DeviceFiles = {
     form.append(field, { uri, name, type: mime } as unknown as Blob),
 
   async open(path, { name, mime }) {
-    const { data } = await api.get<ArrayBuffer>(path, { responseType: 'arraybuffer', timeout: TRANSFER_TIMEOUT_MS });
+    const { data } = await http.get<ArrayBuffer>(path, { responseType: 'arraybuffer', timeout: TRANSFER_TIMEOUT_MS });
     // Only the last one is kept, so that other people's receipts do not gather on a manager's phone.
     const folder = new Directory(Paths.cache, 'opened');
     if (folder.exists) folder.delete();

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@/domain/common/time';
-import { api } from '../api';
+import { http } from '../api';
 import { TRANSFER_TIMEOUT_MS, type DeviceFiles } from './types';
 
 const read = async (uri: string): Promise<Blob> => (await fetch(uri)).blob();
@@ -10,7 +10,7 @@ export const deviceFiles: DeviceFiles = {
   addToForm: async (form, field, { uri, name }) => form.append(field, await read(uri), name),
 
   async open(path, { name }) {
-    const { data } = await api.get<Blob>(path, { responseType: 'blob', timeout: TRANSFER_TIMEOUT_MS });
+    const { data } = await http.get<Blob>(path, { responseType: 'blob', timeout: TRANSFER_TIMEOUT_MS });
     const link = Object.assign(document.createElement('a'), { href: URL.createObjectURL(data), download: name });
     link.click();
     setTimeout(() => URL.revokeObjectURL(link.href), MINUTE_MS);

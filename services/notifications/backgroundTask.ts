@@ -1,7 +1,5 @@
 import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
-import type { AttendanceToday } from '@/domain/clock/attendance';
-import type { Me } from '@/domain/people/people';
 import { withQueuedTaps } from '@/domain/clock/queuedTaps';
 import { localDate } from '@/domain/common/time';
 import { sendMarks } from '../announcements/readMarks';
@@ -18,10 +16,10 @@ const INTERVAL_MINUTES = 15;
 
 /** Leave may have been approved, or a holiday added, since the app was last open. */
 async function renewReminders(): Promise<void> {
-  const calendar = (await api.get<Me>('/me')).data;
+  const calendar = await api.profile.get();
   const today = localDate(serverNow(), calendar.company.timezone);
   const timeOff = await fetchTimeOff(today);
-  const { days } = (await api.get<AttendanceToday>('/attendance/today')).data;
+  const { days } = await api.clock.today();
   const queue = new ClockQueue(calendar.employee.id);
   await queue.load();
   await setReminders({ calendar, days: withQueuedTaps(days, queue.taps.get(), calendar, today), timeOff });

@@ -19,7 +19,7 @@ interface Reading {
 
 async function fetchPage(after: string | null, { wait = 0, revision, signal }: Reading): Promise<FeedPage> {
   const timeout = (wait + REPLY_MARGIN_SECONDS) * 1000;
-  return (await api.get<FeedPage>('/notifications', { params: { after, wait, revision }, timeout, signal })).data;
+  return api.notifications.feed({ after: after ?? undefined, wait, revision }, { timeout, signal });
 }
 
 /** False when another reader, such as the background task, has taken the same items first. */

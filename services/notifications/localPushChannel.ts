@@ -37,7 +37,7 @@ export class LocalPushChannel implements PushChannel {
     const { token } = this;
     this.close();
     await forgetCursor(this.employeeId);
-    if (token && Platform.OS !== 'web') await api.delete(`/devices/${encodeURIComponent(token)}`);
+    if (token && Platform.OS !== 'web') await api.notifications.removeDevice({ token });
   }
 
   /** Stops polling and keeps the cursor, so that the next start catches up. */
@@ -84,6 +84,8 @@ export class LocalPushChannel implements PushChannel {
   private introduce(token: string): void {
     if (this.knownToServer || !this.token || Platform.OS === 'web') return;
     this.knownToServer = true;
-    api.post('/devices', { token, platform: Platform.OS }).catch(() => (this.knownToServer = false));
+    api.notifications
+      .addDevice({ token, platform: Platform.OS === 'ios' ? 'ios' : 'android' })
+      .catch(() => (this.knownToServer = false));
   }
 }

@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { AttendanceDays } from '@/domain/clock/attendance';
 import { planReminders, REMINDER_DAYS, type ReminderFacts, type TimeOff } from '@/domain/notifications/reminders';
 import { monthOf, shiftDate, type IsoDate } from '@/domain/common/time';
 import { api } from '../api';
@@ -19,10 +18,8 @@ export function switchReminders(employeeId: string, on: boolean): Promise<void> 
 /** Approved time off on the days that reminders are set for. */
 export async function fetchTimeOff(today: IsoDate): Promise<TimeOff> {
   const months = new Set([shiftDate(today, -1), shiftDate(today, REMINDER_DAYS)].map(monthOf));
-  const replies = await Promise.all(
-    [...months].map((month) => api.get<AttendanceDays>('/attendance', { params: { month } })),
-  );
-  const days = replies.flatMap((reply) => reply.data.days).filter((day) => day.absences.length > 0);
+  const replies = await Promise.all([...months].map((month) => api.clock.month({ month })));
+  const days = replies.flatMap((reply) => reply.days).filter((day) => day.absences.length > 0);
   return Object.fromEntries(days.map((day) => [day.date, day.absences]));
 }
 

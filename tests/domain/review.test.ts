@@ -1,4 +1,4 @@
-import type { FlaggedDay } from '@/domain/clock/attendance';
+import type { FlaggedDay } from '@/domain/team/team';
 import { additionOf, groupByPerson } from '@/domain/team/review';
 
 describe('a time that a reviewer types', () => {

@@ -6,6 +6,14 @@ import { requests } from './migrations/004-requests';
 import { dayBriefs } from './migrations/005-day-briefs';
 import { pastHours } from './migrations/006-past-hours';
 import { reviewIndex } from './migrations/007-review-index';
+import { signInNames } from './migrations/008-sign-in-names';
+import { workPatterns } from './migrations/009-work-patterns';
+import { leaveReturns } from './migrations/010-leave-returns';
+import { closings } from './migrations/011-closings';
+import { fixes } from './migrations/012-fixes';
+import { dayFacts } from './migrations/013-day-facts';
+import { audiences } from './migrations/014-audiences';
+import { operations } from './migrations/015-operations';
 import { SchemaBuilder } from './schemaBuilder';
 import type { Db, Dialect, Store } from './store';
 
@@ -18,6 +26,14 @@ const MIGRATIONS = {
   '005-day-briefs': dayBriefs,
   '006-past-hours': pastHours,
   '007-review-index': reviewIndex,
+  '008-sign-in-names': signInNames,
+  '009-work-patterns': workPatterns,
+  '010-leave-returns': leaveReturns,
+  '011-closings': closings,
+  '012-fixes': fixes,
+  '013-day-facts': dayFacts,
+  '014-audiences': audiences,
+  '015-operations': operations,
 };
 
 async function migrate(db: Db, dialect: Dialect): Promise<void> {

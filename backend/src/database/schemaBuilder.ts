@@ -38,7 +38,7 @@ function unlessDoneBefore(error: unknown): void {
 /** MySQL cannot roll a schema change back, so each step here may be run again after an interrupted migration. */
 export class SchemaBuilder {
   constructor(
-    private readonly db: Db,
+    readonly db: Db,
     readonly dialect: Dialect,
   ) {}
 

@@ -2,9 +2,18 @@ import type { Kysely } from 'kysely';
 import type { AccountTables } from './tables/accounts';
 import type { AnnouncementTables } from './tables/announcements';
 import type { AttendanceTables } from './tables/attendance';
+import type { CompanyTables } from './tables/company';
+import type { OperationTables } from './tables/operations';
 import type { RequestTables } from './tables/requests';
+import type { TimesheetTables } from './tables/timesheet';
 
-export type Schema = AccountTables & AttendanceTables & AnnouncementTables & RequestTables;
+export type Schema = AccountTables &
+  AttendanceTables &
+  AnnouncementTables &
+  CompanyTables &
+  OperationTables &
+  RequestTables &
+  TimesheetTables;
 export type Db = Kysely<Schema>;
 export type Dialect = 'sqlite' | 'mysql';
 

@@ -13,16 +13,18 @@ interface HttpError extends Error {
 
 function toRefusal(error: HttpError): Refusal {
   if (error instanceof Refusal) return error;
-  if (error.type === 'entity.too.large') return new Refusal(413, `The request is larger than ${MAX_JSON_KB} kB.`);
-  if (error.type === 'entity.parse.failed') return new Refusal(400, 'The request body is not valid JSON.');
-  if (error.status && error.status < 500) return new Refusal(error.status, `The request is faulty: ${error.message}.`);
-  if (isUnavailable(error)) return new Refusal(503, 'The server cannot reach its storage. Try again shortly.');
-  return new Refusal(500, 'Something went wrong on the server. Try again.');
+  if (error.type === 'entity.too.large')
+    return new Refusal('too_large', `The request is larger than ${MAX_JSON_KB} kB.`);
+  if (error.type === 'entity.parse.failed') return new Refusal('malformed', 'The request body is not valid JSON.');
+  if (error.status && error.status < 500) return new Refusal('malformed', `The request is faulty: ${error.message}.`);
+  if (isUnavailable(error))
+    return new Refusal('unavailable', 'The server cannot reach its storage. Try again shortly.');
+  return new Refusal('internal', 'Something went wrong on the server. Try again.');
 }
 
 export const answerError: ErrorRequestHandler = (error: HttpError, request, response, _next) => {
   const refusal = toRefusal(error);
-  const { status, message, fields } = refusal;
+  const { status, code, message, fields } = refusal;
   if (status >= 500) {
     const route = (request.route as { path?: string } | undefined)?.path;
     log.error({ err: error, method: request.method, route, status }, 'A request failed');
@@ -34,5 +36,5 @@ export const answerError: ErrorRequestHandler = (error: HttpError, request, resp
   response
     .status(status)
     .type('json')
-    .json({ message, fields } satisfies ErrorBody);
+    .json({ code, message, fields } satisfies ErrorBody);
 };

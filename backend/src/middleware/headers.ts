@@ -1,5 +1,6 @@
 import type { RequestHandler } from 'express';
 import helmet from 'helmet';
+import { API_HEADER } from '@/domain/contract/api';
 
 export const pageHeaders: RequestHandler = helmet({
   contentSecurityPolicy: {
@@ -17,6 +18,7 @@ export const pageHeaders: RequestHandler = helmet({
 
 /** An API answer is data, never a page, so these few headers do for it all that the pages' dozen would. */
 export const apiHeaders: RequestHandler = (_request, response, next) => {
+  response.setHeader(API_HEADER, '1');
   response.setHeader('Cache-Control', 'no-store');
   response.setHeader('Content-Security-Policy', "default-src 'none'; frame-ancestors 'none'");
   response.setHeader('Strict-Transport-Security', 'max-age=31536000');

@@ -2,10 +2,7 @@ import { json, type RequestHandler, type Response } from 'express';
 
 export const MAX_JSON_KB = 256;
 
-const parseJson = json({ limit: MAX_JSON_KB * 1024 });
-
-export const readJson: RequestHandler = (request, response, next) =>
-  request.method === 'GET' ? next() : parseJson(request, response, next);
+export const readJson: RequestHandler = json({ limit: MAX_JSON_KB * 1024 });
 
 /** Answers with JSON that is already text. */
 export function sendJson(response: Response, text: string, status = 200): void {

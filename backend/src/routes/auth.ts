@@ -1,35 +1,11 @@
-import type { Router } from 'express';
-import { z } from 'zod';
 import type { Context } from '../context';
-import { signIn } from '../services/auth/sessions';
+import { signIn, signOut } from '../services/auth/sessions';
 import { askForCode, resetPassword } from '../services/auth/signInCodes';
-import { emailKey, parse, password } from './fields';
+import type { Handlers } from './serve';
 
-const credentials = z.object({ email: emailKey, password: z.string().min(1).max(1000) });
-const codeRequest = z.object({ email: emailKey });
-const reset = z.object({
-  email: emailKey,
-  // People copy a code with the spaces or dash that it was printed with.
-  code: z
-    .string()
-    .min(1)
-    .max(40)
-    .transform((code) => code.replace(/[\s-]/g, '')),
-  password,
+export const authRoutes = (context: Context): Handlers<'auth'> => ({
+  signIn: async ({ input }) => ({ token: await signIn(context, input.email, input.password) }),
+  askForCode: ({ input }) => askForCode(context, input.email),
+  setPassword: ({ input }) => resetPassword(context, input),
+  signOut: ({ actor }) => signOut(context, actor),
 });
-
-export function authRoutes(api: Router, context: Context): void {
-  api.post('/auth/login', async (request, response) => {
-    const input = parse(credentials, request.body);
-    response.json({ token: await signIn(context, input.email, input.password) });
-  });
-
-  api.post('/auth/reset-code', async (request, response) => {
-    response.json(await askForCode(context, parse(codeRequest, request.body).email));
-  });
-
-  api.post('/auth/reset', async (request, response) => {
-    await resetPassword(context, parse(reset, request.body));
-    response.status(204).end();
-  });
-}

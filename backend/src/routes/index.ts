@@ -1,57 +1,72 @@
-import { Router } from 'express';
+import { Router, type RequestHandler } from 'express';
+import { contract, type Contract } from '@/domain/contract';
+import { hasBody, type Route } from '@/domain/contract/route';
 import type { Context } from '../context';
 import { notFound } from '../errors';
 import { apiHeaders } from '../middleware/headers';
 import { readJson } from '../middleware/json';
 import { limitByAddress } from '../middleware/rateLimit';
-import { requireAdmin, requireSession } from '../middleware/session';
+import { accessGuards } from '../middleware/session';
 import { announcementRoutes } from './announcements';
-import { attendanceRoutes } from './attendance';
 import { authRoutes } from './auth';
+import { clockRoutes } from './clock';
 import { companyRoutes } from './company';
-import { employeeFileRoutes } from './employeeFiles';
-import { employeeRoutes } from './employees';
-import { leaveTypeRoutes } from './leaveTypes';
-import { meRoutes } from './me';
+import { staffFileRoutes } from './import';
+import { leaveRoutes } from './leave';
+import { locationRoutes } from './locations';
 import { notificationRoutes } from './notifications';
+import { peopleRoutes } from './people';
 import { profileRoutes } from './profile';
 import { requestRoutes } from './requests';
+import { scheduleRoutes } from './schedule';
+import { serve, type Handler, type Handlers } from './serve';
 import { setupRoutes } from './setup';
+import { systemRoutes } from './system';
 import { teamRoutes } from './team';
 import { timesheetRoutes } from './timesheet';
+import { todayRoutes } from './today';
 
-/** Every route of the API. Whatever is added below `requireSession` needs a session, and under /admin an administrator. */
-export function apiRoutes(context: Context): Router {
-  const api = Router();
-  api.use(apiHeaders);
+const HANDLERS: { [Feature in keyof Contract]: (context: Context) => Handlers<Feature> } = {
+  announcements: announcementRoutes,
+  auth: authRoutes,
+  clock: clockRoutes,
+  company: companyRoutes,
+  leave: leaveRoutes,
+  locations: locationRoutes,
+  notifications: notificationRoutes,
+  people: peopleRoutes,
+  profile: profileRoutes,
+  requests: requestRoutes,
+  schedule: scheduleRoutes,
+  setup: setupRoutes,
+  staffFile: staffFileRoutes,
+  system: systemRoutes,
+  team: teamRoutes,
+  timesheet: timesheetRoutes,
+  today: todayRoutes,
+};
 
-  api.get('/health', async (_request, response) => {
-    await context.store.read.selectFrom('companies').select('id').limit(1).execute();
-    response.json({ status: 'ok' });
+function routesWithHandlers(context: Context): [Route, Handler][] {
+  return (Object.keys(contract) as (keyof Contract)[]).flatMap((feature) => {
+    const handlers: Record<string, unknown> = HANDLERS[feature](context);
+    return Object.entries<Route>(contract[feature]).map(([name, route]): [Route, Handler] => [
+      route,
+      handlers[name] as Handler,
+    ]);
   });
-  api.use(/^\/(auth|setup)/, limitByAddress(), readJson);
-  authRoutes(api, context);
-  setupRoutes(api, context);
+}
 
-  api.use(requireSession(context));
-  api.use('/admin', requireAdmin);
-  api.use(readJson);
-  // Routes are tried in order, so the ones that everyone calls at 09:00 come first.
-  attendanceRoutes(api, context);
-  announcementRoutes(api, context);
-  notificationRoutes(api, context);
-  meRoutes(api, context);
-  profileRoutes(api, context);
-  requestRoutes(api, context);
-  teamRoutes(api, context);
-  companyRoutes(api, context);
-  employeeFileRoutes(api, context);
-  employeeRoutes(api, context);
-  leaveTypeRoutes(api, context);
-  timesheetRoutes(api, context);
-
-  api.use(() => {
+/** Serves every route of the contract, behind the guard that its `access` names. */
+export function apiRoutes(context: Context): Router {
+  const api = Router().use(apiHeaders);
+  const guards = { ...accessGuards(context), anyone: limitByAddress() };
+  // `/requests/counts` must be tried before `/requests/:id`.
+  const hasParameter = ([{ path }]: [Route, Handler]): number => Number(path.includes(':'));
+  for (const [route, handler] of routesWithHandlers(context).sort((a, b) => hasParameter(a) - hasParameter(b))) {
+    const steps: RequestHandler[] = [guards[route.access], ...(hasBody(route) ? [readJson] : [])];
+    api[route.method.toLowerCase() as Lowercase<Route['method']>](route.path, ...steps, serve(route, handler));
+  }
+  return api.use(guards.employee, () => {
     throw notFound('Route');
   });
-  return api;
 }

@@ -1,15 +1,8 @@
-import type { Router } from 'express';
-import { z } from 'zod';
-import { MAX_LENGTH } from '@/domain/common/limits';
-import {
-  CATEGORIES,
-  REQUEST_KINDS,
-  type Category,
-  type RequestInput,
-  type RequestKind,
-} from '@/domain/requests/requests';
+import * as fields from '@/domain/contract/fields';
+import { requestInput } from '@/domain/contract/requests';
 import type { Context } from '../context';
-import { actorOf } from '../middleware/session';
+import { required } from '../middleware/upload';
+import { addAttachment, readableAttachment, removeAttachment } from '../services/requests/attachments';
 import { decideRequest } from '../services/requests/decisions';
 import { cancelRequest, createRequest, deleteDraft, editDraft, submitDraft } from '../services/requests/lifecycle';
 import {
@@ -19,75 +12,38 @@ import {
   listWithoutApprover,
   showRequest,
 } from '../services/requests/lists';
-import { attachmentRoutes } from './attachments';
-import { currency, date, id, note, paging, parse, text, timeOfDay } from './fields';
+import { parse } from './parse';
+import { createdOnce, storedFile } from './replies';
+import type { Handlers } from './serve';
 
-const kind = z.enum(REQUEST_KINDS);
-const reason = text(MAX_LENGTH.note);
-const half = z.boolean().default(false);
-const amount = z.preprocess((value) => (typeof value === 'number' ? String(value) : value), z.string());
-const category = z.enum(Object.keys(CATEGORIES) as Category[]);
+const wholeRequest = requestInput(fields);
 
-const DETAILS = {
-  leave: z.object({ leaveTypeId: id, startDate: date, endDate: date, startHalf: half, endHalf: half, reason }),
-  permission: z.object({ date, fromTime: timeOfDay, toTime: timeOfDay, reason }),
-  reimbursement: z.object({ category, expenseDate: date, amount, currency: currency.optional(), description: reason }),
-};
-
-const creation = z.object({ kind, submit: z.boolean().optional(), clientId: id.optional() });
-const listQuery = paging.extend({ kind: kind.optional() });
-const decision = z.object({ decision: z.enum(['approved', 'rejected']), reason: note });
-
-function parseInput(ofKind: RequestKind, body: unknown): RequestInput {
-  return { kind: ofKind, ...parse(DETAILS[ofKind], body) } as RequestInput;
-}
-
-export function requestRoutes(api: Router, context: Context): void {
+export function requestRoutes(context: Context): Handlers<'requests'> {
   const db = context.store.read;
-  const lists = { '/requests': listOwnRequests, '/approvals': listApprovals, '/admin/requests': listWithoutApprover };
-  for (const [path, list] of Object.entries(lists)) {
-    api.get(path, async (request, response) => {
-      response.json(await list(db, actorOf(response), parse(listQuery, request.query)));
-    });
-  }
-
-  api.get('/requests/counts', async (_request, response) => {
-    response.json(await countRequests(db, actorOf(response)));
-  });
-
-  api.get('/requests/:id', async (request, response) => {
-    response.json(await showRequest(db, actorOf(response), request.params.id));
-  });
-
-  api.post('/requests', async (request, response) => {
-    const options = parse(creation, request.body);
-    const input = parseInput(options.kind, request.body);
-    const { saved, repeated } = await createRequest(context, actorOf(response), input, options);
-    response.status(repeated ? 200 : 201).json(saved);
-  });
-
-  api.put('/requests/:id', async (request, response) => {
-    const changes = parse(z.looseObject({}), request.body);
-    const edit = (draft: RequestInput): RequestInput =>
-      parseInput(draft.kind, { ...draft, currency: undefined, ...changes });
-    response.json(await editDraft(context, actorOf(response), request.params.id, edit));
-  });
-
-  api.delete('/requests/:id', async (request, response) => {
-    response.json(await deleteDraft(context, actorOf(response), request.params.id));
-  });
-
-  api.post('/requests/:id/submit', async (request, response) => {
-    response.json(await submitDraft(context, actorOf(response), request.params.id));
-  });
-
-  api.post('/requests/:id/cancel', async (request, response) => {
-    response.json(await cancelRequest(context, actorOf(response), request.params.id));
-  });
-
-  api.post('/requests/:id/decide', async (request, response) => {
-    response.json(await decideRequest(context, actorOf(response), request.params.id, parse(decision, request.body)));
-  });
-
-  attachmentRoutes(api, context);
+  return {
+    list: ({ actor, input }) => listOwnRequests(db, actor, input),
+    approvals: ({ actor, input }) => listApprovals(db, actor, input),
+    listForHr: ({ actor, input }) => listWithoutApprover(db, actor, input),
+    counts: ({ actor }) => countRequests(db, actor),
+    get: ({ actor, input }) => showRequest(db, actor, input.id),
+    async create({ actor, input: { submit, clientId, ...input } }) {
+      const { saved, repeated } = await createRequest(context, actor, input, { submit, clientId });
+      return createdOnce(saved, !repeated);
+    },
+    edit: ({ actor, input: { id, ...changes } }) =>
+      editDraft(context, actor, id, (draft) => parse(wholeRequest, { ...draft, currency: undefined, ...changes })),
+    remove: ({ actor, input }) => deleteDraft(context, actor, input.id),
+    submit: ({ actor, input }) => submitDraft(context, actor, input.id),
+    cancel: ({ actor, input }) => cancelRequest(context, actor, input.id),
+    decide: ({ actor, input }) => decideRequest(context, actor, input.id, input),
+    async attach({ actor, input, upload }) {
+      const { attachment, repeated } = await addAttachment(context, actor, { ...input, ...required(upload) });
+      return createdOnce(attachment, !repeated);
+    },
+    async attachment({ actor, input }) {
+      const { name, storagePath } = await readableAttachment(db, actor, input.id);
+      return storedFile(context, storagePath, name);
+    },
+    detach: ({ actor, input }) => removeAttachment(context, actor, input.id),
+  };
 }

@@ -59,11 +59,11 @@ export function AnnouncementForm({ announcement, onClose }: AnnouncementFormProp
       const retimed = !announcement || when !== undefined || publishedAt !== undefined;
       const changes: AnnouncementChanges = retimed ? { ...edits, publishedAt: chosenTime(values, timezone) } : edits;
       return announcement
-        ? api.patch<ManagedAnnouncement>(`/admin/announcements/${announcement.id}`, changes)
-        : api.post<ManagedAnnouncement>('/admin/announcements', changes);
+        ? api.announcements.revise({ id: announcement.id, ...changes })
+        : api.announcements.publish({ title: values.title, body: values.body, ...changes });
     },
-    onDone({ data }) {
-      toast(released || data.archived ? 'Announcement saved' : `Announcement ${data.status}`);
+    onDone(saved) {
+      toast(released || saved.archived ? 'Announcement saved' : `Announcement ${saved.status}`);
       onClose();
     },
   });

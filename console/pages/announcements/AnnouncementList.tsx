@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Link } from 'react-router';
 import type { TrackedAnnouncement } from '@/domain/announcements/announcements';
 import { formatDateTime } from '@/domain/common/format';
+import { api } from '../../api/client';
 import { useDebounced } from '../../hooks/useDebounced';
 import { useMe } from '../../hooks/useMe';
 import { usePagedList } from '../../hooks/usePagedList';
@@ -14,7 +15,7 @@ export function AnnouncementList(): ReactElement {
   const [typed, setTyped] = useState('');
   const [writing, setWriting] = useState(false);
   const search = useDebounced(typed);
-  const list = usePagedList<TrackedAnnouncement>('/admin/announcements', { search, limit: 20 });
+  const list = usePagedList(api.announcements.listManaged, { search, limit: 20 });
 
   const columns: Column<TrackedAnnouncement>[] = [
     { header: 'Title', cell: (row) => <Link to={`/announcements/${row.id}`}>{row.title}</Link> },

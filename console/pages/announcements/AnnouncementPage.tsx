@@ -12,7 +12,7 @@ import { Readers } from './Readers';
 import { StatusChips } from './StatusChips';
 
 export function AnnouncementPage(): ReactElement {
-  const query = useResource<ManagedAnnouncement>(`/admin/announcements/${useParams().id}`);
+  const query = useResource(api.announcements.getManaged, { id: useParams().id ?? '' });
   return <Loaded query={query}>{(announcement) => <Details announcement={announcement} />}</Loaded>;
 }
 
@@ -21,7 +21,7 @@ function Details({ announcement }: { announcement: ManagedAnnouncement }): React
   const { timezone } = useMe().company;
   const [dialog, setDialog] = useState<'edit' | 'withdraw' | 'restore' | null>(null);
   const close = (): void => setDialog(null);
-  const change = (changes: AnnouncementChanges): Promise<unknown> => api.patch(`/admin/announcements/${id}`, changes);
+  const change = (changes: AnnouncementChanges): Promise<unknown> => api.announcements.revise({ id, ...changes });
   const pin = useAction(change, 'Announcement saved');
 
   return (

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import type { Reader } from '@/domain/announcements/announcements';
 import { formatDateTime } from '@/domain/common/format';
+import { api } from '../../api/client';
 import { useDebounced } from '../../hooks/useDebounced';
 import { useMe } from '../../hooks/useMe';
 import { usePagedList } from '../../hooks/usePagedList';
@@ -34,11 +35,10 @@ export function Readers({ announcementId }: { announcementId: string }): ReactEl
   const [group, setGroup] = useState<Group>('unread');
   const [typed, setTyped] = useState('');
   const search = useDebounced(typed);
-  const path = `/admin/announcements/${announcementId}/readers`;
-  const list = usePagedList<Reader>(path, { read: group === 'read', search });
+  const list = usePagedList(api.announcements.readers, { id: announcementId, read: group === 'read', search });
   const totals = {
-    unread: useResource<{ total: number }>(path, { read: false, limit: 1 }).data?.total,
-    read: useResource<{ total: number }>(path, { read: true, limit: 1 }).data?.total,
+    unread: useResource(api.announcements.readers, { id: announcementId, read: false, limit: 1 }).data?.total,
+    read: useResource(api.announcements.readers, { id: announcementId, read: true, limit: 1 }).data?.total,
   };
   const options = (['unread', 'read'] as const).map((value) => ({
     value,

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import type { Page } from '@/domain/contract/api';
 import type { Holiday } from '@/domain/company/company';
 import { formatDate } from '@/domain/common/format';
 import { MAX_LENGTH } from '@/domain/common/limits';
@@ -27,7 +26,7 @@ const VIEWS = [
 
 export function HolidaysPage(): ReactElement {
   const today = useToday();
-  const query = useResource<Page<Holiday>>('/admin/holidays');
+  const query = useResource(api.schedule.holidays, undefined);
   const [view, setView] = useState('upcoming');
   const [editing, setEditing] = useState<{ holiday?: Holiday }>();
   const viewOf = ({ archived, date }: Holiday): string => (archived ? 'archived' : date < today ? 'past' : 'upcoming');
@@ -43,7 +42,11 @@ export function HolidaysPage(): ReactElement {
           <Button variant="plain" aria-label={`Edit ${holiday.name}`} onClick={() => setEditing({ holiday })}>
             Edit
           </Button>
-          <ArchiveButton path="/admin/holidays" record={holiday} effect="The date becomes an ordinary day again." />
+          <ArchiveButton
+            update={api.schedule.updateHoliday}
+            record={holiday}
+            effect="The date becomes an ordinary day again."
+          />
         </>
       ),
     },
@@ -91,12 +94,10 @@ function HolidayDialog({
   const form = useForm({
     initial: { date: holiday?.date ?? '', name: holiday?.name ?? '' },
     submit: (values) =>
-      holiday
-        ? api.patch<Holiday>(`/admin/holidays/${holiday.id}`, values)
-        : api.post<Holiday>('/admin/holidays', values),
+      holiday ? api.schedule.updateHoliday({ id: holiday.id, ...values }) : api.schedule.addHoliday(values),
     success: 'Holiday saved',
-    onDone({ data }) {
-      onSaved(data);
+    onDone(saved) {
+      onSaved(saved);
       onClose();
     },
   });

@@ -16,7 +16,7 @@ export function SettingsPage(): ReactElement {
   const form = useForm({
     initial: { ...company, graceMinutes: String(company.graceMinutes) },
     submit: (_values, { graceMinutes, ...changes }) =>
-      api.patch('/admin/company', { ...changes, graceMinutes: graceMinutes && Number(graceMinutes) }),
+      api.company.update({ ...changes, graceMinutes: graceMinutes ? Number(graceMinutes) : undefined }),
     success: 'Settings saved',
   });
 

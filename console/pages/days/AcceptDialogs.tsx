@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { AcceptInput, FlaggedDay } from '@/domain/clock/attendance';
+import type { FlaggedDay } from '@/domain/team/team';
 import { formatDate, plural } from '@/domain/common/format';
 import { MAX_LENGTH } from '@/domain/common/limits';
 import { acceptanceWarning, awaitingMarks, type PersonDays } from '@/domain/team/review';
@@ -25,10 +25,12 @@ export function AcceptDialog({ day, onClose }: { day: FlaggedDay; onClose(): voi
   const form = useForm({
     initial: { note: '', excuseLate: excuseOnly },
     submit: (values) =>
-      api.post(`/team/${day.employeeId}/days/${day.date}/accept`, {
+      api.team.accept({
+        employeeId: day.employeeId,
+        date: day.date,
         ...values,
         reviewKeys: day.reviewKeys,
-      } satisfies AcceptInput),
+      }),
     success: excuseOnly ? 'Lateness excused' : 'Day accepted',
     onDone: onClose,
   });
@@ -47,12 +49,13 @@ export function AcceptAllDialog({ employee, days, onClose }: PersonDays & { onCl
   const form = useForm({
     initial: { note: '' },
     submit: ({ note }) =>
-      api.post<{ accepted: number }>(`/team/${employee.id}/accept-all`, {
+      api.team.acceptAll({
+        employeeId: employee.id,
         note,
         reviewKeys: days.flatMap((day) => day.reviewKeys),
       }),
-    onDone({ data }) {
-      toast(`${plural(data.accepted, 'day')} accepted`);
+    onDone({ accepted }) {
+      toast(`${plural(accepted, 'day')} accepted`);
       onClose();
     },
   });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { CorrectionInput, FlaggedDay } from '@/domain/clock/attendance';
+import type { CorrectionInput, FlaggedDay } from '@/domain/team/team';
 import { formatDate } from '@/domain/common/format';
 import { MAX_LENGTH } from '@/domain/common/limits';
 import { additionOf, afterMidnightLabel, blankEvent, CLOCK_KINDS, type EventRemedy } from '@/domain/team/review';
@@ -13,7 +13,7 @@ interface Props {
 }
 
 const correct = (day: FlaggedDay, correction: CorrectionInput): Promise<unknown> =>
-  api.post(`/team/${day.employeeId}/days/${day.date}/corrections`, correction);
+  api.team.correct({ employeeId: day.employeeId, date: day.date, ...correction });
 
 function ReasonField(field: FieldBinding<string>): ReactElement {
   return (

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useParams } from 'react-router';
-import type { Page } from '@/domain/contract/api';
-import type { FlaggedDay } from '@/domain/clock/attendance';
+import type { FlaggedDay } from '@/domain/team/team';
 import { dayMarks } from '@/domain/history/dayMarks';
 import { describeHours, describeReview, describeTimes } from '@/domain/history/dayWording';
 import { formatDate } from '@/domain/common/format';
 import { sceneOfDay } from '@/domain/map/mapLayout';
 import { monthOf } from '@/domain/common/time';
+import { api } from '../../api/client';
 import { useResource } from '../../hooks/useResource';
 import { Button, Card, Facts, LinkButton, Loaded, PageHeader } from '../../ui';
 import { PlanMap } from '../../ui/PlanMap';
@@ -16,13 +16,13 @@ import { Detail, EventItem } from './EventItem';
 import { Marks } from './Marks';
 
 export function DayPage(): ReactElement {
-  const { employeeId, date } = useParams();
-  const query = useResource<FlaggedDay>(`/team/${employeeId}/days/${date}`);
+  const { employeeId = '', date = '' } = useParams();
+  const query = useResource(api.team.day, { employeeId, date });
   return <Loaded query={query}>{(day) => <DayReview key={`${employeeId} ${date}`} day={day} />}</Loaded>;
 }
 
 function NextFlaggedDay({ after }: { after: FlaggedDay }): ReactElement | null {
-  const { data } = useResource<Page<FlaggedDay>>('/team/flags', { scope: 'company', limit: 1 });
+  const { data } = useResource(api.team.flagged, { scope: 'company', limit: 1 });
   const next = data?.items[0];
   if (!next || (next.employeeId === after.employeeId && next.date === after.date)) return null;
   return (

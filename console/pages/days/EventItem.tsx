@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import type { AttendanceEvent, FlaggedDay } from '@/domain/clock/attendance';
+import type { AttendanceEvent } from '@/domain/clock/attendance';
+import type { FlaggedDay } from '@/domain/team/team';
 import { eventMarks } from '@/domain/history/dayMarks';
 import { describeCorrection, describePlace, describeTiming, timeOnDay } from '@/domain/history/dayWording';
 import { remedyFor, type EventRemedy } from '@/domain/team/review';

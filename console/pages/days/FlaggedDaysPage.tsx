@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { Link, useNavigate } from 'react-router';
-import type { FlaggedDay } from '@/domain/clock/attendance';
+import type { FlaggedDay } from '@/domain/team/team';
 import { dayMarks } from '@/domain/history/dayMarks';
 import { describeHours, describeTimes } from '@/domain/history/dayWording';
 import { formatDate, plural } from '@/domain/common/format';
 import { describeCause, eventsToReview, groupByPerson, type PersonDays } from '@/domain/team/review';
+import { api } from '../../api/client';
 import { useMe } from '../../hooks/useMe';
 import { usePagedList } from '../../hooks/usePagedList';
 import { Button, EmployeePicker, EmptyState, Loaded, PageHeader, Pager, Table, type Column } from '../../ui';
@@ -14,7 +15,7 @@ import { Marks } from './Marks';
 export function FlaggedDaysPage(): ReactElement {
   const navigate = useNavigate();
   const { employee } = useMe();
-  const list = usePagedList<FlaggedDay, { total: number }>('/team/flags', { scope: 'company' });
+  const list = usePagedList(api.team.flagged, { scope: 'company' });
   const total = list.query.data?.total;
 
   return (

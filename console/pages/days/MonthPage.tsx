@@ -1,23 +1,23 @@
 import type { ReactElement } from 'react';
 import { Link, useParams, useSearchParams } from 'react-router';
-import type { AttendanceDays, TeamMember } from '@/domain/clock/attendance';
 import { dayMarks } from '@/domain/history/dayMarks';
 import { describeHours, describeTimes } from '@/domain/history/dayWording';
 import { formatDate } from '@/domain/common/format';
 import { everyDayOf } from '@/domain/team/review';
 import { isIsoDate, monthOf } from '@/domain/common/time';
+import { api } from '../../api/client';
 import { useMe, useToday } from '../../hooks/useMe';
 import { useResource } from '../../hooks/useResource';
 import { Chip, Loaded, MonthSwitch, PageHeader, Table } from '../../ui';
 import { Marks } from './Marks';
 
 export function MonthPage(): ReactElement {
-  const { employeeId } = useParams();
+  const { employeeId = '' } = useParams();
   const [calendar, today] = [useMe(), useToday()];
   const [address, setAddress] = useSearchParams();
   const asked = address.get('month');
   const month = asked && isIsoDate(`${asked}-01`) ? asked : monthOf(today);
-  const query = useResource<AttendanceDays & { employee: TeamMember }>(`/team/${employeeId}/attendance`, { month });
+  const query = useResource(api.team.month, { employeeId, month });
 
   return (
     <>

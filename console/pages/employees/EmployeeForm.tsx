@@ -33,26 +33,18 @@ export function EmployeeForm({ employee, locations, onSaved }: Props): ReactElem
       isApprover: employee?.isApprover ?? false,
       isAdmin: employee?.isAdmin ?? false,
     },
-    async submit(values, changes) {
-      const body = {
-        ...(employee ? changes : values),
-        ...('managerId' in changes && { managerId: values.managerId?.id ?? null }),
-      };
-      const saving = employee
-        ? api.patch<EmployeeRecord>(`/admin/employees/${employee.id}`, body)
-        : api.post<EmployeeRecord>('/admin/employees', body);
-      return (await saving).data;
+    submit(values, { managerId: picked, ...changes }) {
+      const managerId = picked && picked.id;
+      return employee
+        ? api.people.update({ id: employee.id, ...changes, managerId })
+        : api.people.add({ ...values, managerId });
     },
     success: 'Employee saved',
     onDone: onSaved,
   });
 
   const managerId = form.values.managerId?.id;
-  const manager = useResource<EmployeeRecord>(
-    `/admin/employees/${managerId}`,
-    {},
-    { enabled: Boolean(managerId) },
-  ).data;
+  const manager = useResource(api.people.get, { id: managerId ?? '' }, { enabled: Boolean(managerId) }).data;
   const managerDecides = manager?.isApprover && manager.status === 'active';
 
   return (

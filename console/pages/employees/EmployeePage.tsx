@@ -25,11 +25,11 @@ export function NewEmployeePage(): ReactElement {
 }
 
 export function EmployeePage(): ReactElement {
-  const { id } = useParams();
+  const { id = '' } = useParams();
   const isSelf = useMe().employee.id === id;
   const locations = useLocations();
   // The form starts from the first answer, which must not be a remembered one.
-  const query = useResource<EmployeeRecord>(`/admin/employees/${id}`, {}, { gcTime: 0 });
+  const query = useResource(api.people.get, { id }, { gcTime: 0 });
 
   return (
     <Loaded query={query}>
@@ -68,7 +68,7 @@ const STATUS_CHANGES = {
       'They are signed out and can no longer sign in. Their records stay, and HR takes over reviews and requests from their reports.',
   },
   inactive: { status: 'active', verb: 'Reactivate', effect: 'They can sign in and clock again.' },
-};
+} as const;
 
 function StatusButton({ employee }: { employee: EmployeeRecord }): ReactElement {
   const [asking, setAsking] = useState(false);
@@ -84,7 +84,7 @@ function StatusButton({ employee }: { employee: EmployeeRecord }): ReactElement 
           confirmLabel={verb}
           danger={status === 'inactive'}
           success={`${verb}d`}
-          onConfirm={() => api.patch(`/admin/employees/${employee.id}`, { status })}
+          onConfirm={() => api.people.update({ id: employee.id, status })}
           onClose={() => setAsking(false)}
         >
           <p>{effect}</p>

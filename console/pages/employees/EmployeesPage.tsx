@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Link, useSearchParams } from 'react-router';
 import { plural } from '@/domain/common/format';
 import type { EmployeeRecord } from '@/domain/people/people';
+import { api } from '../../api/client';
 import { useDebounced } from '../../hooks/useDebounced';
 import { usePagedList } from '../../hooks/usePagedList';
 import { Chip, LinkButton, PagedTable, PageHeader, SearchBox, Segmented, type Column } from '../../ui';
@@ -49,10 +50,10 @@ const COLUMNS: Column<EmployeeRecord>[] = [
 export function EmployeesPage(): ReactElement {
   // The filters are in the address, so that going back from an employee finds the list as it was.
   const [address, setAddress] = useSearchParams();
-  const status = address.get('status') ?? 'active';
+  const status = address.get('status') === 'inactive' ? 'inactive' : 'active';
   const [text, setText] = useState(address.get('search') ?? '');
   const search = useDebounced(text);
-  const list = usePagedList<EmployeeRecord, { total: number }>('/admin/employees', { search, status });
+  const list = usePagedList(api.people.list, { search, status });
   const total = list.query.data?.total;
 
   function filter(next: { search: string; status: string }): void {

@@ -81,7 +81,7 @@ export function IssueAllCodes(): ReactElement {
     <IssueCodes
       label="Sign-in codes"
       question="Create a code for every active employee who has no password yet? Codes that they were given before stop working."
-      issue={async () => (await api.post<{ items: SignInCode[] }>('/admin/employees/reset-codes')).data.items}
+      issue={async () => (await api.people.issueFirstCodes()).items}
     />
   );
 }
@@ -91,7 +91,7 @@ export function IssueOneCode({ employee }: { employee: EmployeeRecord }): ReactE
     <IssueCodes
       label="Sign-in code"
       question={`Create a code with which ${employee.fullName} sets a new password? A code that they were given before stops working.`}
-      issue={async () => [(await api.post<SignInCode>(`/admin/employees/${employee.id}/reset-code`)).data]}
+      issue={async () => [await api.people.issueCode({ id: employee.id })]}
     />
   );
 }

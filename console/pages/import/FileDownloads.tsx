@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
+import type { Call } from '@/domain/contract/client';
 import { useDownload } from '../../hooks/useDownload';
-import type { Params } from '../../hooks/useResource';
 import { Button, ProgressBar } from '../../ui';
 
-interface FileDownloadsProps {
-  path: string;
-  params?: Params;
+interface FileDownloadsProps<Input> {
+  /** A route that takes a `format`. */
+  call: Call<Input, unknown>;
+  input: NoInfer<Input>;
   /** Without its extension. */
   fileName: string;
   /** The words before the format on each button. */
@@ -13,7 +14,7 @@ interface FileDownloadsProps {
 }
 
 /** One table, offered as XLSX and as CSV. */
-export function FileDownloads({ path, params, fileName, label }: FileDownloadsProps): ReactElement {
+export function FileDownloads<Input>({ call, input, fileName, label }: FileDownloadsProps<Input>): ReactElement {
   const { start, progress } = useDownload();
   return (
     <div className="stack">
@@ -24,7 +25,7 @@ export function FileDownloads({ path, params, fileName, label }: FileDownloadsPr
             icon="download-outline"
             busy={progress?.fileName.endsWith(format)}
             disabled={progress !== null && !progress.fileName.endsWith(format)}
-            onClick={() => start(path, `${fileName}.${format}`, { ...params, format })}
+            onClick={() => start(call, { ...input, format }, `${fileName}.${format}`)}
           >
             {label} {format.toUpperCase()}
           </Button>

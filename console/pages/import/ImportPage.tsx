@@ -7,6 +7,7 @@ import {
   REQUIRED_COLUMNS,
   type FileColumn,
 } from '@/domain/import/employeeFile';
+import { api } from '../../api/client';
 import { Card, Field, PageHeader, ProgressBar } from '../../ui';
 import { FileDownloads } from './FileDownloads';
 import { ImportPreview } from './ImportPreview';
@@ -36,14 +37,14 @@ export function ImportPage(): ReactElement {
             Required: {labels(REQUIRED_COLUMNS)}. Optional: {labels(OPTIONAL_COLUMNS)}. Name a manager by number or
             email, write Yes or No under Approver, and put semicolons between locations.
           </p>
-          <FileDownloads path="/admin/employees/template" fileName="employee-template" label="Template as" />
+          <FileDownloads call={api.staffFile.template} input={{}} fileName="employee-template" label="Template as" />
         </Card>
         <Card title="Or from your employees" icon="people-outline">
           <p className="muted">
             Edit the export and import it again: a known employee number updates that person. An empty optional cell
             clears its value, and a column that you leave out changes nothing. XLSX keeps leading zeros best.
           </p>
-          <FileDownloads path="/admin/employees/export" fileName="employees" label="Export as" />
+          <FileDownloads call={api.staffFile.export} input={{}} fileName="employees" label="Export as" />
         </Card>
       </div>
       <Card title={job.fileName ?? 'Import a file'} icon="cloud-upload-outline">

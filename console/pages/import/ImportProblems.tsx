@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { ErrorBody } from '@/domain/contract/api';
+import { type Problem } from '../../api/client';
 import { Button, Notice, Table, type Column } from '../../ui';
 
 const COLUMNS: Column<[string, string]>[] = [
@@ -7,7 +7,7 @@ const COLUMNS: Column<[string, string]>[] = [
   { header: 'What to mend', cell: ([, message]) => <span className="prose">{message}</span> },
 ];
 
-export function ImportProblems({ problem, onRetry }: { problem: ErrorBody; onRetry(): void }): ReactElement {
+export function ImportProblems({ problem, onRetry }: { problem: Problem; onRetry(): void }): ReactElement {
   const cells = Object.entries(problem.fields ?? {}).filter(([place]) => place.startsWith('Row '));
   // The message's further lines repeat the first cells.
   const [summary] = problem.message.split('\n');

@@ -1,8 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import type { ErrorBody } from '@/domain/contract/api';
 import { MAX_IMPORT_MB, type ImportOptions, type ImportResult } from '@/domain/import/employeeFile';
-import { api, problemOf } from '../../api/client';
+import { api, problemOf, type Problem } from '../../api/client';
 
 /** What HR has said about how to read the file. */
 export type Answers = Omit<ImportOptions, 'preview'>;
@@ -17,7 +16,7 @@ export interface Import {
   /** Null while idle. `sent` is the share of the file that has been uploaded. */
   progress: { storing: boolean; sent: number } | null;
   result: ImportResult | undefined;
-  problem: ErrorBody | null;
+  problem: Problem | null;
   choose(file: File): void;
   answer(answers: Answers): void;
   confirm(): void;
@@ -42,12 +41,11 @@ export function useImport(): Import {
   const { mutate, variables, data, error, isPending } = useMutation({
     async mutationFn({ file, ...params }: Attempt) {
       setSent(0);
-      const response = await api.post<ImportResult>('/admin/employees/import', await formWith(file), {
-        params,
+      return api.staffFile.import(params, {
+        data: await formWith(file),
         timeout: 0,
         onUploadProgress: (event) => setSent(event.progress ?? 0),
       });
-      return response.data;
     },
   });
   const again = (changes: ImportOptions): void => variables && mutate({ ...variables, ...changes });

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { yearOf } from '@/domain/requests/leave';
 import { balanceIn, isUnpaid, MAX_ANNUAL_DAYS, type LeaveType } from '@/domain/requests/leaveTypes';
-import type { Me } from '@/domain/people/people';
 import { api } from '../../api/client';
 import { useForm } from '../../hooks/useForm';
 import { useToday } from '../../hooks/useMe';
@@ -15,11 +14,20 @@ interface Row {
   used: number;
 }
 
-function EntitlementDialog({ path, row, onClose }: { path: string; row: Row; onClose(): void }): ReactElement {
+function EntitlementDialog({
+  employeeId,
+  row,
+  onClose,
+}: {
+  employeeId: string;
+  row: Row;
+  onClose(): void;
+}): ReactElement {
   const { type, year } = row;
   const form = useForm({
     initial: { entitled: String(row.entitled) },
-    submit: ({ entitled }) => api.put(path, { leaveTypeId: type.id, year, entitled: Number(entitled) }),
+    submit: ({ entitled }) =>
+      api.leave.setEntitlement({ id: employeeId, leaveTypeId: type.id, year, entitled: Number(entitled) }),
     success: 'Entitlement saved',
     onDone: onClose,
   });
@@ -42,8 +50,7 @@ export function EmployeeBalances({ employeeId }: { employeeId: string }): ReactE
   const thisYear = yearOf(useToday());
   const [year, setYear] = useState(thisYear);
   const [editing, setEditing] = useState<Row | null>(null);
-  const path = `/admin/employees/${employeeId}/balances`;
-  const query = useResource<Pick<Me, 'leaveTypes' | 'balances'>>(path, { year });
+  const query = useResource(api.leave.balances, { id: employeeId, year });
   const years = [thisYear - 1, thisYear, thisYear + 1].map((option) => ({
     value: String(option),
     label: String(option),
@@ -90,7 +97,7 @@ export function EmployeeBalances({ employeeId }: { employeeId: string }): ReactE
           />
         )}
       </Loaded>
-      {editing && <EntitlementDialog path={path} row={editing} onClose={() => setEditing(null)} />}
+      {editing && <EntitlementDialog employeeId={employeeId} row={editing} onClose={() => setEditing(null)} />}
     </Card>
   );
 }

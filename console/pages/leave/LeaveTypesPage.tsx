@@ -3,20 +3,19 @@ import { isUnpaid, MAX_ANNUAL_DAYS, type LeaveType } from '@/domain/requests/lea
 import { MAX_LENGTH } from '@/domain/common/limits';
 import { api } from '../../api/client';
 import { useForm } from '../../hooks/useForm';
-import { usePagedList } from '../../hooks/usePagedList';
+import { useResource } from '../../hooks/useResource';
 import {
   ArchiveButton,
   Button,
   Checkbox,
   Chip,
   FormDialog,
-  PagedTable,
+  Table,
+  Loaded,
   PageHeader,
   TextField,
   type Column,
 } from '../../ui';
-
-const PATH = '/admin/leave-types';
 
 function LeaveTypeDialog({ type, onClose }: { type?: LeaveType; onClose(): void }): ReactElement {
   const form = useForm({
@@ -27,7 +26,7 @@ function LeaveTypeDialog({ type, onClose }: { type?: LeaveType; onClose(): void 
     },
     submit(values) {
       const fields = { ...values, annualDays: Number(values.annualDays) };
-      return type ? api.patch(`${PATH}/${type.id}`, fields) : api.post(PATH, fields);
+      return type ? api.leave.updateType({ id: type.id, ...fields }) : api.leave.addType(fields);
     },
     success: 'Leave type saved',
     onDone: onClose,
@@ -51,7 +50,7 @@ function LeaveTypeDialog({ type, onClose }: { type?: LeaveType; onClose(): void 
 }
 
 export function LeaveTypesPage(): ReactElement {
-  const list = usePagedList<LeaveType>(PATH);
+  const query = useResource(api.leave.types, undefined);
   const [editing, setEditing] = useState<{ type?: LeaveType } | null>(null);
 
   const columns: Column<LeaveType>[] = [
@@ -68,7 +67,7 @@ export function LeaveTypesPage(): ReactElement {
             Edit
           </Button>
           <ArchiveButton
-            path={PATH}
+            update={api.leave.updateType}
             record={type}
             effect="Nobody can ask for this leave any more. Past requests stay."
           />
@@ -84,17 +83,21 @@ export function LeaveTypesPage(): ReactElement {
           Add leave type
         </Button>
       </PageHeader>
-      <PagedTable
-        list={list}
-        label="Leave types"
-        columns={columns}
-        rowKey={(type) => type.id}
-        empty={{
-          icon: 'airplane-outline',
-          title: 'No leave types yet',
-          text: 'Add one so that employees can ask for leave.',
-        }}
-      />
+      <Loaded query={query}>
+        {({ items }) => (
+          <Table
+            rows={items}
+            label="Leave types"
+            columns={columns}
+            rowKey={(type) => type.id}
+            empty={{
+              icon: 'airplane-outline',
+              title: 'No leave types yet',
+              text: 'Add one so that employees can ask for leave.',
+            }}
+          />
+        )}
+      </Loaded>
       {editing && <LeaveTypeDialog type={editing.type} onClose={() => setEditing(null)} />}
     </>
   );

@@ -3,6 +3,7 @@ import { formatDistance } from '@/domain/common/format';
 import { isPoorAccuracy, parseCoordinates, type Point } from '@/domain/clock/geo';
 import { MAX_LENGTH, MAX_RADIUS_M, MIN_RADIUS_M } from '@/domain/common/limits';
 import type { FieldBinding } from '../../hooks/useForm';
+import type { SetupInput } from '@/domain/company/setup';
 import { usePosition } from '../../hooks/usePosition';
 import { Button, Notice, TextField } from '../../ui';
 import { PlanMap } from '../../ui/PlanMap';
@@ -21,8 +22,10 @@ export function coordinatesError(text: string): string | undefined {
     : 'Enter latitude (-90 to 90), then longitude (-180 to 180), like -6.2, 106.8.';
 }
 
-export function toLocation({ name, coordinates, radiusM }: TypedLocation): object {
-  return { name, ...parseCoordinates(coordinates), radiusM: Number(radiusM) };
+export function toLocation({ name, coordinates, radiusM }: TypedLocation): SetupInput['location'] {
+  const point = parseCoordinates(coordinates);
+  if (!point) throw new Error('The coordinates cannot be read.');
+  return { name, ...point, radiusM: Number(radiusM) };
 }
 
 export function CoordinatesField(field: FieldBinding<string> & { required?: boolean }): ReactElement {

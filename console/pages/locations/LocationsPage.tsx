@@ -23,7 +23,7 @@ export function LocationsPage(): ReactElement {
             Edit
           </Button>
           <ArchiveButton
-            path="/admin/locations"
+            update={api.locations.update}
             record={location}
             effect="Clocking there will count as outside the radius. Past days stay as they are."
           />
@@ -70,8 +70,8 @@ function LocationDialog({ location, onClose }: { location?: WorkLocation; onClos
     validate: ({ coordinates }) => ({ coordinates: coordinatesError(coordinates) }),
     submit: (values) =>
       location
-        ? api.patch(`/admin/locations/${location.id}`, toLocation(values))
-        : api.post('/admin/locations', toLocation(values)),
+        ? api.locations.update({ id: location.id, ...toLocation(values) })
+        : api.locations.add(toLocation(values)),
     success: location ? 'Location saved' : 'Location saved. Assign it under Employees.',
     onDone: onClose,
   });

@@ -20,7 +20,7 @@ interface DecisionProps {
   onDone(): void;
 }
 
-const decide = (id: string, decision: Decision): Promise<unknown> => api.post(`/requests/${id}/decide`, decision);
+const decide = (id: string, decision: Decision): Promise<unknown> => api.requests.decide({ id, ...decision });
 
 function RejectDialog({ id, onDone, onClose }: DecisionProps & { onClose(): void }): ReactElement {
   const form = useForm<Decision & { reason: string }>({
@@ -75,7 +75,7 @@ function RequestFacts({ request }: { request: ShownRequest }): ReactElement {
       key={id}
       icon="download-outline"
       busy={download.progress?.fileName === name}
-      onClick={() => download.start(`/attachments/${id}`, name)}
+      onClick={() => download.start(api.requests.attachment, { id }, name)}
     >
       {name} ({formatFileSize(sizeBytes)})
     </Button>
@@ -95,7 +95,7 @@ function RequestFacts({ request }: { request: ShownRequest }): ReactElement {
 }
 
 export function RequestDialog({ id, onClose }: { id: string; onClose(): void }): ReactElement {
-  const query = useResource<ShownRequest>(`/requests/${id}`);
+  const query = useResource(api.requests.get, { id });
   return (
     <Dialog title="Review request" wide onClose={onClose}>
       <Loaded query={query}>

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { formatDateTime } from '@/domain/common/format';
 import type { EmployeeRequest } from '@/domain/requests/requests';
 import { summaryOf, titleOf } from '@/domain/requests/requestText';
+import { api } from '../../api/client';
 import { useMe } from '../../hooks/useMe';
 import { usePagedList } from '../../hooks/usePagedList';
 import { Button, PagedTable, PageHeader, type Column } from '../../ui';
@@ -9,7 +10,7 @@ import { RequestDialog } from './RequestDialog';
 
 export function RequestsPage(): ReactElement {
   const { timezone } = useMe().company;
-  const list = usePagedList<EmployeeRequest>('/admin/requests');
+  const list = usePagedList(api.requests.listForHr, {});
   const [openId, setOpenId] = useState<string | null>(null);
 
   const columns: Column<EmployeeRequest>[] = [

@@ -27,14 +27,14 @@ export function OwnCompanyForm({ token, onDone }: { token: string; onDone(): voi
       repeated: repeated === password ? undefined : 'The two passwords differ.',
     }),
     submit: ({ repeated, coordinates, 'location.name': name, 'location.radiusM': radiusM, ...company }) =>
-      api.post<{ token: string }>('/setup', {
+      api.setup.ownCompany({
         token,
         ...company,
         location: toLocation({ name, coordinates, radiusM }),
       }),
-    onDone({ data }) {
+    onDone(session) {
       onDone();
-      keepSession(data.token, form.values.adminEmail);
+      keepSession(session.token, form.values.adminEmail);
     },
   });
 

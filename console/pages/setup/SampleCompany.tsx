@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { parseCoordinates } from '@/domain/clock/geo';
-import type { SampleAccount, SampleSetupInput } from '@/domain/people/people';
+import type { SampleAccount, SampleSetupInput } from '@/domain/company/setup';
 import { api } from '../../api/client';
 import { useForm } from '../../hooks/useForm';
 import { Form, Notice, Table } from '../../ui';
@@ -20,9 +20,9 @@ export function SampleCompanyForm({
     submit({ coordinates }) {
       const { timeZone: timezone } = Intl.DateTimeFormat().resolvedOptions();
       const input: SampleSetupInput = { token, timezone, ...parseCoordinates(coordinates) };
-      return api.post<{ accounts: SampleAccount[] }>('/setup/sample', input);
+      return api.setup.sampleCompany(input);
     },
-    onDone: ({ data }) => onDone(data.accounts),
+    onDone: ({ accounts }) => onDone(accounts),
   });
   return (
     <Form form={form} submitLabel="Create sample company">

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { isAxiosError } from 'axios';
 import { useState, type ReactElement } from 'react';
 import { useLocation } from 'react-router';
-import type { SampleAccount } from '@/domain/people/people';
+import type { SampleAccount } from '@/domain/company/setup';
 import { api, problemOf } from '../../api/client';
 import { FrontPage } from '../../shell/FrontPage';
 import { Icon, LinkButton, Loaded, Segmented } from '../../ui';
@@ -21,7 +21,7 @@ export function SetupPage(): ReactElement {
   const [done, setDone] = useState<{ accounts?: SampleAccount[] }>();
   const check = useQuery({
     queryKey: ['/setup/check', token],
-    queryFn: () => api.post('/setup/check', { token }).then(() => true),
+    queryFn: () => api.setup.check({ token }).then(() => true),
     enabled: !done,
     staleTime: 'static',
   });

@@ -44,13 +44,13 @@ function PasswordReset({ email, onBack }: { email: string; onBack(): void }): Re
   const form = useForm({
     initial: { email, code: '', password: '' },
     async submit(values) {
-      await api.post('/auth/reset', values);
+      await api.auth.setPassword(values);
       await signIn(values).catch((error: unknown) => {
         throw new Error(`Your password is set. ${problemOf(error).message}`);
       });
     },
   });
-  const askForCode = useAction(() => api.post<CodeDelivery>('/auth/reset-code', { email: form.values.email }));
+  const askForCode = useAction(() => api.auth.askForCode({ email: form.values.email }));
 
   return (
     <FrontPage title="Set your password" description="Enter the code that HR gave you, or have one sent to your email.">
@@ -59,7 +59,7 @@ function PasswordReset({ email, onBack }: { email: string; onBack(): void }): Re
         <Button icon="mail-outline" busy={askForCode.isPending} onClick={() => askForCode.mutate()}>
           Send me a code
         </Button>
-        <div role="status">{askForCode.data && <Notice>{DELIVERY_NOTES[askForCode.data.data.delivery]}</Notice>}</div>
+        <div role="status">{askForCode.data && <Notice>{DELIVERY_NOTES[askForCode.data.delivery]}</Notice>}</div>
         <TextField label="Code" autoComplete="one-time-code" required {...form.field('code')} />
         <TextField
           label="New password"

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { Link } from 'react-router';
-import type { Page } from '@/domain/contract/api';
 import { FLAGS } from '@/domain/clock/flags';
 import { formatDate, formatDuration, formatMonth } from '@/domain/common/format';
 import type { IsoMonth } from '@/domain/common/time';
 import { DAY_STATUSES, type PersonTimesheet, type TimesheetDay } from '@/domain/timesheet/timesheet';
+import { api } from '../../api/client';
 import { useResource } from '../../hooks/useResource';
 import { Card, Chip, Facts, Loaded, PageHeader, Table, type Column } from '../../ui';
 import { OpenItems, totalHours } from './totalColumns';
@@ -86,7 +86,7 @@ interface PersonDaysProps {
 }
 
 export function PersonDays({ employeeId, month, monthSwitch }: PersonDaysProps): ReactElement {
-  const query = useResource<Page<PersonTimesheet>>('/admin/timesheet', { month, employeeId });
+  const query = useResource(api.timesheet.get, { month, employeeId });
   const employee = query.data?.items[0]?.employee;
   return (
     <>

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Link, useSearchParams } from 'react-router';
 import { formatMonth, plural } from '@/domain/common/format';
 import { isIsoDate, monthOf } from '@/domain/common/time';
-import type { PersonTimesheet, TimesheetSummary } from '@/domain/timesheet/timesheet';
+import { api } from '../../api/client';
 import { useDebounced } from '../../hooks/useDebounced';
 import { useMe, useToday } from '../../hooks/useMe';
 import { usePagedList } from '../../hooks/usePagedList';
@@ -10,8 +10,6 @@ import { MonthSwitch, Notice, PagedTable, PageHeader, SearchBox } from '../../ui
 import { FileDownloads } from '../import/FileDownloads';
 import { PersonDays } from './PersonDays';
 import { totalColumns } from './totalColumns';
-
-const PATH = '/admin/timesheet';
 
 /** The month and the person are in the address, so that coming back from a day's review finds them again. */
 export function TimesheetPage(): ReactElement {
@@ -22,7 +20,7 @@ export function TimesheetPage(): ReactElement {
   const month = isIsoDate(`${asked}-01`) ? asked : thisMonth;
   const [typed, setTyped] = useState('');
   const search = useDebounced(typed);
-  const list = usePagedList<PersonTimesheet, TimesheetSummary>(PATH, { month, search });
+  const list = usePagedList(api.timesheet.get, { month, search });
   const awaiting = list.query.data?.daysAwaitingReview ?? 0;
 
   const monthSwitch = (
@@ -36,7 +34,7 @@ export function TimesheetPage(): ReactElement {
   return (
     <>
       <PageHeader title="Timesheet" description={`Times are in ${timezone}. Downloads hold every employee and day.`}>
-        <FileDownloads path={PATH} params={{ month }} fileName={`timesheet-${month}`} label="Download" />
+        <FileDownloads call={api.timesheet.get} input={{ month }} fileName={`timesheet-${month}`} label="Download" />
       </PageHeader>
       <div className="row spread">
         {monthSwitch}

@@ -1,20 +1,6 @@
 import type { EmployeeStatus } from '@/domain/people/people';
 import type { Bit } from '../values';
 
-export interface CompanyRow {
-  id: string;
-  name: string;
-  timezone: string;
-  currency: string;
-  /** One digit a day, such as `12345`. */
-  workdays: string;
-  workStart: string;
-  graceMinutes: number;
-  flagBrowser: Bit;
-  /** Rises with each change to the company, its sites or its holidays, so that every process drops its copy. */
-  revision: number;
-}
-
 export interface EmployeeRow {
   id: string;
   companyId: string;
@@ -47,14 +33,6 @@ export interface WorkLocationRow {
   archived: Bit;
 }
 
-export interface HolidayRow {
-  id: string;
-  companyId: string;
-  date: string;
-  name: string;
-  archived: Bit;
-}
-
 interface SignInCodeRow {
   id: string;
   employeeId: string;
@@ -69,14 +47,10 @@ interface SignInCodeRow {
 }
 
 export interface AccountTables {
-  companies: CompanyRow;
   employees: EmployeeRow;
   workLocations: WorkLocationRow;
   employeeLocations: { employeeId: string; locationId: string };
-  holidays: HolidayRow;
-  pastHours: Pick<CompanyRow, 'workdays' | 'workStart' | 'graceMinutes'> & { companyId: string; lastDate: string };
   sessions: { tokenHash: string; employeeId: string; expiresAt: number };
   signInCodes: SignInCodeRow;
   attempts: { keyHash: string; count: number; resetsAt: number };
-  setupLinks: { tokenHash: string };
 }

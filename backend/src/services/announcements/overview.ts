@@ -5,7 +5,7 @@ import type {
   Reader,
   TrackedAnnouncement,
 } from '@/domain/announcements/announcements';
-import type { Page } from '@/domain/contract/api';
+import type { CountedPage } from '@/domain/contract/api';
 import { toInstant } from '@/domain/common/time';
 import type { Context } from '../../context';
 import type { Db, Schema } from '../../database/store';
@@ -69,7 +69,7 @@ export async function listManaged(
   context: Context,
   companyId: string,
   options: Paging & { search?: string },
-): Promise<Page<TrackedAnnouncement>> {
+): Promise<CountedPage<TrackedAnnouncement>> {
   const db = context.store.read;
   await currentFeed(context, companyId);
   const query = matching(ofCompany(db, companyId), options.search);
@@ -89,7 +89,7 @@ export async function listReaders(
   companyId: string,
   id: string,
   options: Paging & { read?: boolean; search?: string },
-): Promise<Page<Reader>> {
+): Promise<CountedPage<Reader>> {
   const stored = ofCompany(store.read, companyId).select('position').where('id', '=', id);
   const { position } = found(await stored.executeTakeFirst(), 'Announcement');
   let query = staffOf(store.read, companyId)

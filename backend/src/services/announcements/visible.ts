@@ -66,8 +66,6 @@ export async function newestOf(query: AnnouncementQuery): Promise<{ rows: ShownR
   return { rows, nextCursor: last ? `${last.publishedAt}_${last.position}` : null };
 }
 
-export const CURSOR_PATTERN = /^-?\d{1,15}_\d{1,15}$/;
-
 export function olderThan(query: AnnouncementQuery, cursor: string): AnnouncementQuery {
   const [publishedAt = 0, position = 0] = cursor.split('_').map(Number);
   return query

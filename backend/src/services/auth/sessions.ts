@@ -46,12 +46,14 @@ export async function signIn(context: Context, email: string, password: string):
   const account = (db: Db): SelectQueryBuilder<Schema, 'employees', Account> =>
     db.selectFrom('employees').select(['id', 'status', 'passwordHash']).where('email', '=', email);
   const checked = await account(context.store.read).executeTakeFirst();
-  if (!(await isPassword(password, checked?.passwordHash))) throw new Refusal(401, MESSAGES.wrongCredentials);
+  if (!(await isPassword(password, checked?.passwordHash)))
+    throw new Refusal('wrong_credentials', MESSAGES.wrongCredentials);
   return context.store.write(async (tx) => {
     // A reset that lands while the password is being checked must not leave this session behind.
     const current = await account(tx).forUpdate().executeTakeFirst();
-    if (!current || current.passwordHash !== checked?.passwordHash) throw new Refusal(401, MESSAGES.wrongCredentials);
-    if (current.status !== 'active') throw new Refusal(403, MESSAGES.inactive);
+    if (!current || current.passwordHash !== checked?.passwordHash)
+      throw new Refusal('wrong_credentials', MESSAGES.wrongCredentials);
+    if (current.status !== 'active') throw new Refusal('account_inactive', MESSAGES.inactive);
     await forgetSignInAttempts(tx, email);
     return startSession(tx, current.id, context.now());
   });
@@ -70,8 +72,8 @@ const findSession = prepared<{ tokenHash: string }>()((db, { tokenHash }) =>
 export async function authenticate({ store, now }: Context, token: string): Promise<Actor> {
   const tokenHash = digest(token);
   const [session] = await findSession(store.read, { tokenHash });
-  if (!session || session.expiresAt <= now()) throw new Refusal(401, 'Your session has ended. Sign in again.');
-  if (session.status !== 'active') throw new Refusal(401, MESSAGES.inactive);
+  if (!session || session.expiresAt <= now()) throw new Refusal('signed_out', 'Your session has ended. Sign in again.');
+  if (session.status !== 'active') throw new Refusal('deactivated', MESSAGES.inactive);
   const expiresAt = now() + SESSION_MS;
   if (expiresAt - session.expiresAt > RENEW_AFTER_MS) {
     await store

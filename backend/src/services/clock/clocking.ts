@@ -7,7 +7,7 @@ import type { Context } from '../../context';
 import { prepared } from '../../database/prepared';
 import type { Db } from '../../database/store';
 import { newId } from '../../database/values';
-import { conflict, found, invalid } from '../../errors';
+import { found, invalid, Refusal } from '../../errors';
 import { dropRefusedTap, loadDay, loadDays, lockEmployee, saveDay, type DayOwner } from './days';
 import { eventRow, insertEvent } from './events';
 import { assignedSites } from '../company/locations';
@@ -83,6 +83,6 @@ export async function recordTap({ store, now }: Context, actor: Actor, tap: Cloc
     if (placement.overnight) await dropRefusedTap(tx, own, tap.clientId, owner);
     return { event, created: true };
   });
-  if ('refusal' in outcome) throw conflict(outcome.refusal);
+  if ('refusal' in outcome) throw new Refusal('out_of_order', outcome.refusal);
   return outcome;
 }

@@ -94,7 +94,7 @@ export function dayRow(day: AttendanceDay, { employeeId, today }: DayOwner): Day
 export async function saveDay(tx: Db, record: DayRecord, owner: DayOwner, isStored: boolean): Promise<AttendanceDay> {
   const entries = record.events.length + record.refused.length + record.corrections.length + record.reviews.length;
   if (entries > MAX_ENTRIES_PER_DAY) {
-    throw new Refusal(422, `A day holds at most ${MAX_ENTRIES_PER_DAY} clock events and corrections.`);
+    throw new Refusal('invalid', `A day holds at most ${MAX_ENTRIES_PER_DAY} clock events and corrections.`);
   }
   const day = summariseDay(record, owner.today);
   await (isStored ? updateDay : insertDay)(tx, dayRow(day, owner));

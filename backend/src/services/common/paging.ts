@@ -1,4 +1,4 @@
-import type { Page } from '@/domain/contract/api';
+import type { CountedPage } from '@/domain/contract/api';
 
 /** `cursor` counts the rows that earlier pages held. */
 export interface Paging {
@@ -6,7 +6,7 @@ export interface Paging {
   limit: number;
 }
 
-export function pageOf<Item>(items: Item[], { cursor }: Paging, total: number): Page<Item> & { total: number } {
+export function pageOf<Item>(items: Item[], { cursor }: Paging, total: number): CountedPage<Item> {
   const next = cursor + items.length;
   return { items, nextCursor: items.length > 0 && next < total ? String(next) : null, total };
 }

@@ -3,7 +3,8 @@ import type { Calendar, Company, Holiday, PastHours, WorkLocation } from '@/doma
 import { localDate, shiftDate } from '@/domain/common/time';
 import type { Context } from '../../context';
 import type { Db } from '../../database/store';
-import type { CompanyRow, HolidayRow, WorkLocationRow } from '../../database/tables/accounts';
+import type { WorkLocationRow } from '../../database/tables/accounts';
+import type { CompanyRow, HolidayRow } from '../../database/tables/company';
 import { bit } from '../../database/values';
 
 /** A company with its holidays and sites, leaving out the archived ones. */

@@ -1,4 +1,4 @@
-import type { SampleAccount, SampleSetupInput } from '@/domain/people/people';
+import type { SampleAccount, SampleSetupInput } from '@/domain/company/setup';
 import type { Context } from '../../context';
 import { insertEmployee } from '../people/employees';
 import { addSampleLeaveTypes } from '../requests/leaveTypes';

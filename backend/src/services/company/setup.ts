@@ -1,5 +1,5 @@
 import type { Company } from '@/domain/company/company';
-import type { SetupInput } from '@/domain/people/people';
+import type { SetupInput } from '@/domain/company/setup';
 import { localDate } from '@/domain/common/time';
 import type { Context } from '../../context';
 import type { Db } from '../../database/store';
@@ -76,7 +76,7 @@ export function issueSetupToken({ store }: Context): Promise<string | null> {
 export async function checkSetupToken(db: Db, token: string): Promise<void> {
   const links = await db.selectFrom('setupLinks').select('tokenHash').forUpdate().execute();
   if (!links.some((link) => link.tokenHash === digest(token))) {
-    throw new Refusal(403, 'This set-up link is not valid or has been used. Sign in instead.');
+    throw new Refusal('setup_link_dead', 'This set-up link is not valid or has been used. Sign in instead.');
   }
 }
 

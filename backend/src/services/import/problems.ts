@@ -1,3 +1,4 @@
+import type { ErrorCode } from '@/domain/contract/errors';
 import { COLUMN_LABELS, type FileColumn } from '@/domain/import/employeeFile';
 import { plural } from '@/domain/common/format';
 import { Refusal } from '../../errors';
@@ -7,7 +8,8 @@ const MAX_IN_MESSAGE = 5;
 const MAX_QUOTED_LENGTH = 60;
 
 /** A refusal of the file as a whole. */
-export const badFile = (message: string, status = 422): Refusal => new Refusal(status, message, { file: message });
+export const badFile = (message: string, code: ErrorCode = 'invalid'): Refusal =>
+  new Refusal(code, message, { file: message });
 
 export const quoted = (text: string): string =>
   `"${text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text}"`;
@@ -30,6 +32,6 @@ export class Problems {
       .map(([place, { message }]) => [place, message]);
     const first = listed.slice(0, MAX_IN_MESSAGE).map((parts) => parts.join(': '));
     const summary = `The file has ${plural(count, 'problem')}, so nothing was imported.`;
-    throw new Refusal(422, [summary, ...first].join('\n'), Object.fromEntries(listed));
+    throw new Refusal('invalid', [summary, ...first].join('\n'), Object.fromEntries(listed));
   }
 }

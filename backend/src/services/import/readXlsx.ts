@@ -22,7 +22,7 @@ async function checkUnzippedSize(bytes: Buffer): Promise<void> {
     size += entry.uncompressedSize;
     if (size > MAX_UNZIPPED_MB * 1024 * 1024) {
       const advice = 'Delete unused rows and sheets, or save the employees as CSV.';
-      throw badFile(`The workbook is larger than ${MAX_UNZIPPED_MB} MB once unzipped. ${advice}`, 413);
+      throw badFile(`The workbook is larger than ${MAX_UNZIPPED_MB} MB once unzipped. ${advice}`, 'too_large');
     }
     await finished((await zip.openReadStreamPromise(entry)).resume());
   }

@@ -1,5 +1,6 @@
 import { fork } from 'node:child_process';
 import { extname, join } from 'node:path';
+import type { ErrorBody } from '@/domain/contract/api';
 import type { Encoding } from '@/domain/import/employeeFile';
 import { badFile } from './problems';
 import type { EmployeeTable } from './table';
@@ -12,7 +13,7 @@ export interface ReaderJob {
   encoding?: Encoding;
 }
 
-export type ReaderAnswer = EmployeeTable | { status: number; message: string };
+export type ReaderAnswer = EmployeeTable | ErrorBody;
 
 function runReader(job: ReaderJob, signal: AbortSignal): Promise<EmployeeTable> {
   signal.throwIfAborted();
@@ -27,12 +28,12 @@ function runReader(job: ReaderJob, signal: AbortSignal): Promise<EmployeeTable> 
     reader.on('error', reject);
     reader.once('message', (answer: ReaderAnswer) => {
       if ('rows' in answer) resolve(answer);
-      else reject(badFile(answer.message, answer.status));
+      else reject(badFile(answer.message, answer.code));
     });
     reader.once('close', (code) => {
       // Running out of memory or time ends it by a signal or, on Windows, with a code of its own.
       if (code === 1) reject(new Error('The process that reads a file did not start.'));
-      else reject(badFile('The file is too complex to read. Copy the employees into a new file.', 413));
+      else reject(badFile('The file is too complex to read. Copy the employees into a new file.', 'too_large'));
     });
     reader.send(job);
   });

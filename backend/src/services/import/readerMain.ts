@@ -15,8 +15,8 @@ async function read({ bytes, encoding }: ReaderJob): Promise<EmployeeTable> {
 }
 
 function toAnswer(error: unknown): ReaderAnswer {
-  if (error instanceof Refusal) return { status: error.status, message: error.message };
-  return { status: 422, message: 'The file is damaged, or is no table. Open it and save it again as XLSX or CSV.' };
+  if (error instanceof Refusal) return { code: error.code, message: error.message };
+  return { code: 'invalid', message: 'The file is damaged, or is no table. Open it and save it again as XLSX or CSV.' };
 }
 
 process.once('message', async (job: ReaderJob) => {

@@ -80,7 +80,10 @@ export const notATable = (): Refusal =>
   badFile(`This is not a table of employees. Send a CSV or XLSX file with the headings ${labels(REQUIRED_COLUMNS)}.`);
 
 export const tooManyRows = (): Refusal =>
-  badFile(`The file has more than ${MAX_IMPORT_ROWS.toLocaleString('en')} rows. Delete unused ones, or split it.`, 413);
+  badFile(
+    `The file has more than ${MAX_IMPORT_ROWS.toLocaleString('en')} rows. Delete unused ones, or split it.`,
+    'too_large',
+  );
 
 function columnsOf(header: GridRow): Map<FileColumn, number> {
   const columns = new Map<FileColumn, number>();

@@ -2,7 +2,6 @@ import type { Context } from '../../context';
 import type { AnnouncementTables } from '../../database/tables/announcements';
 import { digest } from '../auth/secrets';
 
-export const MAX_DEVICE_TOKEN_LENGTH = 4096;
 /** A phone that is wiped never unregisters, so the oldest make way. */
 const MAX_DEVICES_PER_EMPLOYEE = 20;
 

@@ -1,4 +1,4 @@
-import type { Page } from '@/domain/contract/api';
+import type { CountedPage } from '@/domain/contract/api';
 import type { Employee, EmployeeRecord, EmployeeStatus } from '@/domain/people/people';
 import type { Db } from '../../database/store';
 import type { EmployeeRow } from '../../database/tables/accounts';
@@ -60,7 +60,7 @@ export async function listEmployees(
   db: Db,
   companyId: string,
   { search, status, ...paging }: Paging & { search?: string; status?: EmployeeStatus },
-): Promise<Page<EmployeeRecord> & { total: number }> {
+): Promise<CountedPage<EmployeeRecord>> {
   let matching = db.selectFrom('employees').where('companyId', '=', companyId);
   if (search) matching = matching.where(contains('searchText', search));
   if (status) matching = matching.where('status', '=', status);

@@ -1,4 +1,4 @@
-import type { Page } from '@/domain/contract/api';
+import type { CountedPage } from '@/domain/contract/api';
 import type { EmployeeRequest, RequestCounts, RequestKind, ShownRequest } from '@/domain/requests/requests';
 import type { Db } from '../../database/store';
 import { notAllowed } from '../../errors';
@@ -9,7 +9,7 @@ import { teamLeave } from './leave';
 import { describeRequest, describeRequests } from './views';
 
 type Filter = Paging & { kind?: RequestKind };
-type RequestPage = Promise<Page<EmployeeRequest>>;
+type RequestPage = Promise<CountedPage<EmployeeRequest>>;
 
 async function listed(db: Db, actor: Actor, all: RoutedQuery, { kind, ...paging }: Filter): RequestPage {
   const matching = kind ? all.where('kind', '=', kind) : all;

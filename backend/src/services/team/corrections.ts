@@ -1,4 +1,5 @@
-import type { AttendanceEvent, ClockKind, CorrectionInput, DayRecord, FlaggedDay } from '@/domain/clock/attendance';
+import type { AttendanceEvent, ClockKind, DayRecord } from '@/domain/clock/attendance';
+import type { CorrectionInput, FlaggedDay } from '@/domain/team/team';
 import { additionProblem, type DayAndNeighbours } from '@/domain/team/corrections';
 import { countedEvents, dayToExtend, withEvent } from '@/domain/clock/day';
 import { localDate, shiftDate, type Instant, type IsoDate } from '@/domain/common/time';

@@ -1,4 +1,5 @@
-import type { AcceptInput, AttendanceDay, DayRecord, FlaggedDay, TeamMember } from '@/domain/clock/attendance';
+import type { AttendanceDay, DayRecord } from '@/domain/clock/attendance';
+import type { AcceptInput, FlaggedDay, TeamMember } from '@/domain/team/team';
 import { dayToExtend, summariseDay } from '@/domain/clock/day';
 import type { PersonRef } from '@/domain/people/people';
 import { toInstant, type Instant, type IsoDate } from '@/domain/common/time';

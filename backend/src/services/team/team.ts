@@ -1,6 +1,7 @@
 import type { Expression, ExpressionBuilder, SelectQueryBuilder, SqlBool } from 'kysely';
-import type { Page } from '@/domain/contract/api';
-import type { AttendanceDay, FlaggedDay, TeamMember } from '@/domain/clock/attendance';
+import type { CountedPage } from '@/domain/contract/api';
+import type { AttendanceDay } from '@/domain/clock/attendance';
+import type { FlaggedDay, TeamMember } from '@/domain/team/team';
 import type { Context } from '../../context';
 import type { Db, Schema } from '../../database/store';
 import { contains } from '../../database/values';
@@ -44,7 +45,7 @@ export async function listMembers(
   db: Db,
   actor: Actor,
   { search, scope, ...paging }: Paging & TeamFilter & { search?: string },
-): Promise<Page<TeamMember>> {
+): Promise<CountedPage<TeamMember>> {
   let members = db.selectFrom('employees').where(inTeam(actor, { scope }));
   if (search) members = members.where(contains('searchText', search));
   const { total } = await members.select(db.fn.countAll<number>().as('total')).executeTakeFirstOrThrow();
@@ -72,7 +73,7 @@ export async function listFlagged(
   context: Context,
   actor: Actor,
   query: Paging & TeamFilter,
-): Promise<Page<FlaggedDay>> {
+): Promise<CountedPage<FlaggedDay>> {
   const { total } = await countFlagged(context, actor, query);
   // Only keys are sorted; the summaries of one page are joined on afterwards.
   const keys = flagged(context, actor, query)

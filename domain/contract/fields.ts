@@ -1,14 +1,9 @@
+// What routes build their input from. Only the server loads this file, so zod stays out of the app and the console.
 import { z } from 'zod';
-import type { FieldErrors } from '@/domain/contract/api';
-import {
-  MAX_LENGTH,
-  MAX_PASSWORD_BYTES,
-  MAX_RADIUS_M,
-  MIN_PASSWORD_LENGTH,
-  MIN_RADIUS_M,
-} from '@/domain/common/limits';
-import { isIsoDate, isTimeOfDay } from '@/domain/common/time';
-import { Refusal } from '../errors';
+import { MAX_LENGTH, MAX_PASSWORD_BYTES, MAX_RADIUS_M, MIN_PASSWORD_LENGTH, MIN_RADIUS_M } from '../common/limits';
+import { isIsoDate, isTimeOfDay } from '../common/time';
+
+export { z };
 
 const TYPE_NAMES: Record<string, string> = {
   string: 'text',
@@ -31,23 +26,11 @@ z.config({
   },
 });
 
-/** The input as the schema reads it, or a 422 that names each faulty field. */
-export function parse<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
-  const result = schema.safeParse(input ?? {});
-  if (result.success) return result.data;
-  const fields: FieldErrors = {};
-  for (const { path, message } of result.error.issues) {
-    fields[path.filter((step) => typeof step === 'string').join('.') || 'body'] ??= message;
-  }
-  const summary = Object.entries(fields).map(([field, message]) => `${field}: ${message}`);
-  throw new Refusal(422, summary.join(' '), fields);
-}
-
 /** Trimmed text that may not be empty. */
 export const text = (maxLength: number): z.ZodString => z.string().trim().min(1).max(maxLength);
 
 /** Trimmed text; empty becomes null. */
-export const textOrNull = (maxLength: number): z.ZodType<string | null> =>
+export const textOrNull = (maxLength: number): z.ZodType<string | null, string | null> =>
   z
     .string()
     .trim()
@@ -59,6 +42,18 @@ export const name = text(MAX_LENGTH.name);
 export const note = textOrNull(MAX_LENGTH.note).optional();
 export const search = z.string().trim().max(MAX_LENGTH.search).optional();
 export const id = z.guid('This must be a UUID.').toLowerCase();
+/** An id in a path. One that is no UUID names nothing, so it gets 404 and not 422. */
+export const ref = z.string();
+export const byId = z.object({ id: ref });
+/** What a change to a record that is archived, never deleted, takes beside its own fields. */
+export const archivable = { id: ref, archived: z.boolean().optional() };
+
+/** A boolean in a query. */
+export const trueOrFalse = z
+  .preprocess((value: boolean) => String(value), z.enum(['true', 'false']))
+  .transform((value) => value === 'true');
+
+export const fileFormat = z.enum(['csv', 'xlsx']);
 
 /** An email as it is looked up. */
 export const emailKey = text(MAX_LENGTH.email).toLowerCase();
@@ -70,7 +65,10 @@ export const email = emailKey.regex(
 export const password = z
   .string()
   .min(MIN_PASSWORD_LENGTH)
-  .refine((value) => Buffer.byteLength(value) <= MAX_PASSWORD_BYTES, `Use at most ${MAX_PASSWORD_BYTES} bytes.`);
+  .refine(
+    (value) => new TextEncoder().encode(value).length <= MAX_PASSWORD_BYTES,
+    `Use at most ${MAX_PASSWORD_BYTES} bytes.`,
+  );
 
 /** Years that keep four digits when a day or a month is added. */
 const isSaneYear = (value: string): boolean => value >= '1900' && value < '9000';
@@ -111,6 +109,6 @@ export const newCompany = z.object({ name, timezone, currency, adminName: name, 
 
 /** The query of a list whose cursor counts rows. */
 export const paging = z.object({
-  cursor: z.coerce.number().int().min(0).default(0),
-  limit: z.coerce.number().int().min(1).max(500).default(50),
+  cursor: z.coerce.number<string>().int().min(0).default(0),
+  limit: z.coerce.number<number>().int().min(1).max(500).default(50),
 });

@@ -1,0 +1,51 @@
+import type { AttendanceDays, AttendanceEvent, AttendanceToday } from '../clock/attendance';
+import { created, json, route, type Fields } from './route';
+
+export const clockErrors = { out_of_order: 409 } as const;
+
+const tap = ({ z, id, instant, lat, lng, note }: Fields) =>
+  z
+    .object({
+      clientId: id,
+      kind: z.enum(['in', 'out']),
+      deviceTime: instant,
+      sentAt: instant.optional(),
+      lat: lat.nullable(),
+      lng: lng.nullable(),
+      accuracyM: z.number().min(0).nullable(),
+      note,
+      mocked: z.boolean().optional(),
+      platform: z.enum(['ios', 'android', 'web']).optional(),
+    })
+    .check(({ value, issues }) => {
+      const missing = (['lat', 'lng', 'accuracyM'] as const).filter((field) => value[field] === null);
+      if (missing.length === 3) return;
+      const message = 'lat, lng and accuracyM must all be given, or all be null.';
+      for (const field of missing) issues.push({ code: 'custom', input: null, path: [field], message });
+    });
+
+export const clock = {
+  tap: route({
+    summary: 'Store a clock event. A repeated clientId answers 200 with the stored event',
+    method: 'POST',
+    path: '/attendance-events',
+    access: 'employee',
+    input: tap,
+    output: created<AttendanceEvent>(),
+  }),
+  today: route({
+    summary: 'Yesterday and today, and the time on the server',
+    method: 'GET',
+    path: '/attendance/today',
+    access: 'employee',
+    output: json<AttendanceToday>(),
+  }),
+  month: route({
+    summary: 'The days of a month that have anything on record',
+    method: 'GET',
+    path: '/attendance',
+    access: 'employee',
+    input: ({ z, month }) => z.object({ month }),
+    output: json<AttendanceDays>(),
+  }),
+};

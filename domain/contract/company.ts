@@ -1,0 +1,25 @@
+import { MAX_GRACE_MINUTES } from '../common/limits';
+import type { Company } from '../company/company';
+import { json, route } from './route';
+
+export const company = {
+  update: route({
+    summary: 'Change the company’s settings',
+    method: 'PATCH',
+    path: '/admin/company',
+    access: 'admin',
+    input: ({ z, name, timezone, currency, timeOfDay }) =>
+      z
+        .object({
+          name,
+          timezone,
+          currency,
+          workdays: z.array(z.int().min(0).max(6)).min(1).max(7),
+          workStart: timeOfDay,
+          graceMinutes: z.int().min(0).max(MAX_GRACE_MINUTES),
+          flagBrowser: z.boolean(),
+        })
+        .partial(),
+    output: json<Company>(),
+  }),
+};
