@@ -19,7 +19,7 @@ export interface TeamFilter {
 
 const MEMBER = ['id', 'fullName', 'employeeNo', 'department'] as const;
 
-function inTeam(actor: Actor, { scope, employeeId }: TeamFilter) {
+export function inTeam(actor: Actor, { scope, employeeId }: TeamFilter) {
   if (!actor.isAdmin && (scope === 'company' || !actor.isApprover)) throw notAllowed();
   return (eb: ExpressionBuilder<Schema, 'employees'>): Expression<SqlBool> =>
     eb.and([
