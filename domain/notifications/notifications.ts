@@ -1,13 +1,24 @@
 import { plural } from '../common/format';
+import type { IsoDate } from '../common/time';
+import type { RequestKind } from '../requests/requests';
 
-export type NotificationType = 'announcement' | 'request_submitted' | 'request_decided';
+export type NotificationType =
+  'announcement' | 'request_submitted' | 'request_decided' | 'fix_proposed' | 'fix_decided' | 'day_corrected';
 
-export interface NotificationContent {
+/** What a notification is about, and so what a tap opens. */
+export interface Subject {
   type: NotificationType;
+  /** The announcement or request, or the employee whose day it is. */
+  targetId: string;
+  /** For a fix or a corrected day. */
+  date?: IsoDate;
+  /** For a request. */
+  requestKind?: RequestKind;
+}
+
+export interface NotificationContent extends Subject {
   title: string;
   body: string;
-  /** The announcement or request that a tap opens. */
-  targetId: string;
 }
 
 export interface FeedItem extends NotificationContent {
@@ -18,6 +29,8 @@ export interface FeedItem extends NotificationContent {
 export interface FeedPage {
   /** Oldest first. */
   items: FeedItem[];
+  /** The keys of notices that no longer hold, such as that of a cancelled request. */
+  retracted: string[];
   /** Pass as `after` to get what follows. */
   cursor: string;
   /** More items are ready now. */
@@ -41,35 +54,60 @@ interface NewsNotice extends Notice {
   line: string;
 }
 
-export function noticeKey({ type, targetId }: Pick<NotificationContent, 'type' | 'targetId'>): string {
-  return `${type}:${targetId}`;
+interface Kind {
+  noun: string;
+  /** The screen of one. */
+  one(subject: Subject): string;
+  /** The screen that lists several, given the latest. */
+  several(latest: Subject): string;
+}
+
+const request = ({ targetId }: Subject): string => `/requests/${targetId}`;
+const tabOf = ({ requestKind }: Subject): string => (requestKind ? `?kind=${requestKind}` : '');
+const ownDay = ({ date }: Subject): string => `/history/${date}`;
+
+const KINDS: Record<NotificationType, Kind> = {
+  announcement: {
+    noun: 'announcement',
+    one: ({ targetId }) => `/announcements/${targetId}`,
+    several: () => '/announcements',
+  },
+  request_submitted: { noun: 'new request', one: request, several: (latest) => `/approvals${tabOf(latest)}` },
+  request_decided: { noun: 'decided request', one: request, several: (latest) => `/requests${tabOf(latest)}` },
+  fix_proposed: {
+    noun: 'fix request',
+    one: ({ targetId, date }) => `/team/${targetId}/${date}`,
+    several: () => '/team',
+  },
+  fix_decided: { noun: 'fix decision', one: ownDay, several: () => '/history' },
+  day_corrected: { noun: 'corrected day', one: ownDay, several: () => '/history' },
+};
+
+export function noticeKey({ type, targetId, date }: Subject): string {
+  return date ? `${type}:${targetId}:${date}` : `${type}:${targetId}`;
 }
 
 function noticeOf(item: FeedItem): NewsNotice {
-  const { type, title, body, targetId } = item;
-  const [list, line] = type === 'announcement' ? ['announcements', `New announcement: ${title}`] : ['requests', title];
-  return { key: noticeKey(item), title, body, line, route: `/${list}/${targetId}` };
+  const { type, title, body } = item;
+  const line = type === 'announcement' ? `New announcement: ${title}` : title;
+  return { key: noticeKey(item), title, body, line, route: KINDS[type].one(item) };
 }
 
-function summaryOf(items: FeedItem[]): NewsNotice {
-  const count = (type: NotificationType): number => items.filter((item) => item.type === type).length;
-  const kinds = [
-    { count: count('announcement'), noun: 'announcement', route: '/announcements' },
-    { count: count('request_submitted'), noun: 'new request', route: '/approvals' },
-    { count: count('request_decided'), noun: 'decided request', route: '/requests' },
-  ].filter((kind) => kind.count > 0);
+function summaryOf(items: FeedItem[], latest: FeedItem): NewsNotice {
+  const { noun, several } = KINDS[latest.type];
   const title = plural(items.length, 'update');
-  const body = kinds.map((kind) => plural(kind.count, kind.noun)).join(', ');
-  return {
-    key: `summary:${items.at(-1)?.id}`,
-    title,
-    body,
-    line: `${title}: ${body}`,
-    route: (kinds.length === 1 && kinds[0]?.route) || '/',
-  };
+  const body = plural(items.length, noun);
+  return { key: `summary:${latest.id}`, title, body, line: `${title}: ${body}`, route: several(latest) };
 }
 
-/** One notice for each item, or a single summary when there are more than `most`. */
+/** One notice for each subject. Past `most`, those that one screen lists become a summary that opens it. */
 export function noticesFor(items: FeedItem[], most: number): NewsNotice[] {
-  return items.length > most ? [summaryOf(items)] : items.map(noticeOf);
+  const bySubject = new Map(items.map((item) => [noticeKey(item), item]));
+  if (bySubject.size <= most) return [...bySubject.values()].map(noticeOf);
+  const byList = new Map<string, [FeedItem, ...FeedItem[]]>();
+  for (const item of bySubject.values()) {
+    const list = `${item.type} ${item.requestKind}`;
+    byList.set(list, [item, ...(byList.get(list) ?? [])]);
+  }
+  return [...byList.values()].map((listed) => (listed.length > 1 ? summaryOf(listed, listed[0]) : noticeOf(listed[0])));
 }

@@ -1,4 +1,5 @@
 import type { NotificationContent } from '@/domain/notifications/notifications';
+import type { RequestKind } from '@/domain/requests/requests';
 import type { Bit } from '../values';
 
 export interface FeedRow {
@@ -15,13 +16,15 @@ export interface FeedRow {
   nextDueAt: number | null;
 }
 
-interface NotificationRow extends NotificationContent {
+export interface NotificationRow extends Omit<NotificationContent, 'date' | 'requestKind'> {
   id: string;
   companyId: string;
   position: number;
   /** An employee's id, or the company's for a notification to everyone. */
   audienceId: string;
   withdrawn: Bit;
+  date: string | null;
+  requestKind: RequestKind | null;
 }
 
 export interface AnnouncementRow {

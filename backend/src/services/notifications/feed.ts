@@ -4,6 +4,7 @@ import type { Context } from '../../context';
 import { prepared } from '../../database/prepared';
 import { currentFeed } from '../announcements/release';
 import type { FeedWatcher, Hold } from './feedWatcher';
+import { newsOf, NO_NEWS } from './news';
 import type { Actor } from '../auth/sessions';
 
 const MAX_ITEMS_PER_ANSWER = 100;
@@ -19,11 +20,10 @@ interface FeedQuery extends Pick<Hold, 'onHangUp'> {
 const findItems = prepared<{ employeeId: string; companyId: string; after: number; upTo: number }>()((db, values) =>
   db
     .selectFrom('notifications')
-    .select(['position', 'id', 'type', 'title', 'body', 'targetId'])
+    .selectAll()
     .where('audienceId', 'in', [values.employeeId, values.companyId])
     .where('position', '>', values.after)
     .where('position', '<=', values.upTo)
-    .where('withdrawn', '=', 0)
     .orderBy('position')
     .limit(sql.lit(MAX_ITEMS_PER_ANSWER + 1)),
 );
@@ -38,7 +38,7 @@ export async function readFeed(
   const { after, wait, onHangUp } = query;
   const feed = await currentFeed(context, actor.company.id);
   const { companyId, position, revision } = feed;
-  const nothing: FeedPage = { items: [], cursor: String(position), more: false, revision };
+  const nothing: FeedPage = { ...NO_NEWS, cursor: String(position), more: false, revision };
   // A cursor past the end was issued before the database was restored from a backup.
   if (after === undefined || after > position) return nothing;
 
@@ -46,12 +46,10 @@ export async function readFeed(
     after < position
       ? await findItems(context.store.read, { employeeId: actor.id, companyId, after, upTo: position })
       : [];
-  if (rows.length > 0) {
-    const more = rows.splice(MAX_ITEMS_PER_ANSWER).length > 0;
-    const items = rows.map(({ position: _, ...item }) => item);
-    return { items, cursor: String(more ? rows.at(-1)?.position : position), more, revision };
-  }
+  const more = rows.splice(MAX_ITEMS_PER_ANSWER).length > 0;
+  const page = { ...newsOf(rows), cursor: String(more ? rows.at(-1)?.position : position), more, revision };
   const wakesOnRevision = query.revision !== undefined;
-  if (wait === 0 || context.stopping.aborted || (wakesOnRevision && query.revision !== revision)) return nothing;
+  const changed = wakesOnRevision && (query.revision !== revision || page.retracted.length > 0);
+  if (page.items.length > 0 || more || changed || wait === 0 || context.stopping.aborted) return page;
   return watcher.wait(actor, feed, { ms: Math.min(wait, MAX_WAIT_SECONDS) * 1000, wakesOnRevision, onHangUp });
 }

@@ -1,10 +1,11 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { FeedItem, FeedPage } from '@/domain/notifications/notifications';
+import type { FeedPage } from '@/domain/notifications/notifications';
 import type { Context } from '../../context';
 import type { FeedRow } from '../../database/tables/announcements';
 import { inBatches } from '../../database/values';
 import { log } from '../../log';
 import { currentFeed, isDue } from '../announcements/release';
+import { newsOf, NO_NEWS, type News } from './news';
 import type { Actor } from '../auth/sessions';
 
 /** The database is the only link between server processes, so each looks this often while a phone waits. */
@@ -17,7 +18,7 @@ interface Waiter {
   position: number;
   revision: number;
   wakesOnRevision: boolean;
-  answer(items: FeedItem[]): void;
+  answer(news: News): void;
 }
 
 export interface Hold {
@@ -34,7 +35,7 @@ export class FeedWatcher {
 
   constructor(private readonly context: Context) {
     context.stopping.addEventListener('abort', () => {
-      for (const waiters of this.waiting.values()) for (const waiter of waiters) waiter.answer([]);
+      for (const waiters of this.waiting.values()) for (const waiter of waiters) waiter.answer(NO_NEWS);
     });
   }
 
@@ -42,20 +43,20 @@ export class FeedWatcher {
   wait(actor: Actor, { companyId, position, revision }: FeedRow, hold: Hold): Promise<FeedPage> {
     return new Promise((resolve) => {
       const waiters = this.waiting.get(companyId) ?? new Set();
-      const timer = setTimeout(() => waiter.answer([]), hold.ms);
+      const timer = setTimeout(() => waiter.answer(NO_NEWS), hold.ms);
       const waiter: Waiter = {
         actor,
         position,
         revision,
         wakesOnRevision: hold.wakesOnRevision,
-        answer: (items) => {
+        answer: (news) => {
           clearTimeout(timer);
           if (waiters.delete(waiter) && waiters.size === 0) this.waiting.delete(companyId);
-          resolve({ items, cursor: String(waiter.position), more: false, revision: waiter.revision });
+          resolve({ ...news, cursor: String(waiter.position), more: false, revision: waiter.revision });
         },
       };
       this.waiting.set(companyId, waiters.add(waiter));
-      hold.onHangUp(() => waiter.answer([]));
+      hold.onHangUp(() => waiter.answer(NO_NEWS));
       if (!this.watching) void this.watch();
     });
   }
@@ -94,7 +95,7 @@ export class FeedWatcher {
     if (behind.length === 0) return;
     const rows = await this.context.store.read
       .selectFrom('notifications')
-      .select(['position', 'audienceId', 'id', 'type', 'title', 'body', 'targetId'])
+      .selectAll()
       .where('companyId', '=', companyId)
       .where(
         'position',
@@ -102,27 +103,27 @@ export class FeedWatcher {
         behind.reduce((least, waiter) => Math.min(least, waiter.position), position),
       )
       .where('position', '<=', position)
-      .where('withdrawn', '=', 0)
       .orderBy('position')
       .execute();
 
-    const woken: [Waiter, FeedItem[]][] = [];
+    const woken: [Waiter, News][] = [];
     for (const waiter of behind) {
-      const items = rows
-        .filter(
+      const news = newsOf(
+        rows.filter(
           (row) =>
             row.position > waiter.position && (row.audienceId === companyId || row.audienceId === waiter.actor.id),
-        )
-        .map(({ id, type, title, body, targetId }) => ({ id, type, title, body, targetId }));
-      if (items.length > 0 || (waiter.wakesOnRevision && waiter.revision < revision)) woken.push([waiter, items]);
+        ),
+      );
+      const changed = waiter.revision < revision || news.retracted.length > 0;
+      if (news.items.length > 0 || (waiter.wakesOnRevision && changed)) woken.push([waiter, news]);
       else Object.assign(waiter, { position, revision });
     }
     for (const batch of inBatches(woken)) {
       const stillSignedIn = await this.activeSessions(batch.map(([waiter]) => waiter.actor.tokenHash));
-      for (const [waiter, items] of batch) {
+      for (const [waiter, news] of batch) {
         // The position moves only with the answer: a wait that runs out meanwhile must not pass these items.
-        if (stillSignedIn.has(waiter.actor.tokenHash)) Object.assign(waiter, { position, revision }).answer(items);
-        else waiter.answer([]);
+        if (stillSignedIn.has(waiter.actor.tokenHash)) Object.assign(waiter, { position, revision }).answer(news);
+        else waiter.answer(NO_NEWS);
       }
     }
   }
