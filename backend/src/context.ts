@@ -1,12 +1,15 @@
 import { mkdirSync } from 'node:fs';
 import { openStore } from './database/open';
 import type { Store } from './database/store';
+import { identifyStore } from './services/operations/storeState';
 import type { Settings } from './settings';
 
 /** What a service needs from the running process. */
 export interface Context {
   settings: Settings;
   store: Store;
+  /** Differs after each restore, by which phones know to send their taps again. */
+  storeId: string;
   /** The server's clock in epoch milliseconds. */
   now(): number;
   /** Fires when the server starts to shut down: held requests answer and timers stop. */
@@ -20,5 +23,6 @@ export async function openContext(
   stopping: AbortSignal = new AbortController().signal,
 ): Promise<Context> {
   mkdirSync(settings.uploadsDir, { recursive: true, mode: 0o700 });
-  return { settings, store: await openStore(settings.database), now, stopping };
+  const store = await openStore(settings.database);
+  return { settings, store, storeId: await identifyStore(store), now, stopping };
 }

@@ -1,4 +1,4 @@
-import { destination, pino } from 'pino';
+import { pino } from 'pino';
 
 /** Database and mail errors quote the values they were given, so an error is logged without its message. */
 function describeError(error: NodeJS.ErrnoException): object {
@@ -6,5 +6,8 @@ function describeError(error: NodeJS.ErrnoException): object {
   return { type: error.name, code: error.code, stack: frames?.map((line) => line.trim()) };
 }
 
+// On a full disk a line is lost, and the next is tried. An error that nobody hears would end the process.
+for (const stream of [process.stdout, process.stderr]) stream.on('error', () => undefined);
+
 /** JSON lines on standard error. Never hand it a request's body, query or headers. */
-export const log = pino({ serializers: { err: describeError } }, destination({ dest: 2, sync: true }));
+export const log = pino({ serializers: { err: describeError } }, process.stderr);

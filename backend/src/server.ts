@@ -44,6 +44,7 @@ export async function startServer(settings: Settings, now: () => number = Date.n
   const context = await openContext(settings, now, stopping.signal);
   const setupToken = await issueSetupToken(context);
   const app = createApp(context);
+  app.locals.uploadsDir = settings.uploadsDir;
   const options = { ...messageClassesFor(app), keepAliveTimeout: KEEP_ALIVE_MS };
   const server = credentials ? createHttpsServer({ ...options, ...credentials }, app) : createHttpServer(options, app);
   await once(server.listen(port, host, CONNECTION_BACKLOG), 'listening');

@@ -37,6 +37,8 @@ const environment = z
   .refine((env) => !env.TLS_CERT || env.TLS_KEY, { path: ['TLS_KEY'], error: 'is needed with TLS_CERT' })
   .refine((env) => !env.TLS_KEY || env.TLS_CERT, { path: ['TLS_CERT'], error: 'is needed with TLS_KEY' });
 
+export const isMysql = ({ database }: Settings): boolean => database.startsWith('mysql://');
+
 export function sqliteFileIn(dataDir: string): string {
   return join(dataDir, 'attendance.sqlite');
 }

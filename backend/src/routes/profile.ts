@@ -11,7 +11,7 @@ export const profileRoutes = (context: Context): Handlers<'profile'> => ({
   async update({ actor, input: { phone }, upload }) {
     const problem = phoneProblem(phone ?? '');
     if (problem) throw invalid({ phone: problem });
-    await updateProfile(context, actor, { phone, photo: upload?.bytes });
+    await updateProfile(context, actor, { phone, photo: upload });
     return describeMe(context, actor);
   },
   photo: async ({ actor, input }) =>

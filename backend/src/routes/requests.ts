@@ -37,7 +37,7 @@ export function requestRoutes(context: Context): Handlers<'requests'> {
     cancel: ({ actor, input }) => cancelRequest(context, actor, input.id),
     decide: ({ actor, input }) => decideRequest(context, actor, input.id, input),
     async attach({ actor, input, upload }) {
-      const { attachment, repeated } = await addAttachment(context, actor, { ...input, ...required(upload) });
+      const { attachment, repeated } = await addAttachment(context, actor, input, required(upload));
       return createdOnce(attachment, !repeated);
     },
     async attachment({ actor, input }) {

@@ -1,3 +1,5 @@
 import type { SchemaBuilder } from '../schemaBuilder';
 
-export async function operations(_schema: SchemaBuilder): Promise<void> {}
+export async function operations(schema: SchemaBuilder): Promise<void> {
+  await schema.table('storeState', { columns: { slot: 'integer', storeId: 'id', probe: 'text' }, key: ['slot'] });
+}

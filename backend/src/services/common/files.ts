@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { open, rename, rm, writeFile } from 'node:fs/promises';
+import { createReadStream } from 'node:fs';
+import { chmod, open, opendir, rename, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
+import { buffer } from 'node:stream/consumers';
+import { HOUR_MS } from '@/domain/common/time';
 import type { FileRule } from '@/domain/requests/requestRules';
 import type { Context } from '../../context';
 import type { Db } from '../../database/store';
@@ -9,27 +12,41 @@ import { log } from '../../log';
 
 /** Long enough for each accepted signature, and too short for one that sits further in. */
 const SIGNATURE_BYTES = 8;
+/** PDF readers look this far for the signature, so some programs put blank lines or a byte order mark first. */
+const PDF_LEAD_BYTES = 1024;
+const PDF_LEAD = /^(?:\xEF\xBB\xBF|[\s\0])*(?=%PDF-)/;
+const MAX_NAME_LENGTH = 100;
+const UNFINISHED = '.unfinished';
 
-interface StoredFile {
-  /** A random name in the uploads folder, with the extension of its checked type. */
-  storagePath: string;
-  mime: string;
+/** A file that has arrived. It is gone once its request is answered, unless `storeFile` keeps it. */
+export interface Upload {
+  /** The name that the sender gave it, which says nothing reliable about its content. */
+  name: string;
+  path: string;
+  sizeBytes: number;
+  readonly bytes: Buffer;
 }
 
-/** Gives the file its name only once it is whole and on disk, so that neither a crash nor a backup meets half of it. */
-async function writeDurably(dir: string, name: string, bytes: Buffer): Promise<void> {
-  const unfinished = join(dir, `${name}.unfinished`);
-  try {
-    await writeFile(unfinished, bytes, { mode: 0o600, flush: true });
-    await rename(unfinished, join(dir, name));
-  } catch (error) {
-    await rm(unfinished, { force: true });
-    throw error;
-  }
+export interface StoredFile {
+  /** A random name in the uploads folder, with the extension of its checked type. */
+  storagePath: string;
+  /** The sender's name for it, made safe to save under, with the same extension. */
+  name: string;
+  mime: string;
+  sizeBytes: number;
+}
+
+/** A name in the uploads folder for a file that no row names. */
+export const unfinishedName = (): string => `${randomUUID()}${UNFINISHED}`;
+
+export async function flushFile(path: string, flags = 'r+'): Promise<void> {
+  const file = await open(path, flags);
+  await file.sync().finally(() => file.close());
+}
+
+export async function flushFolder(path: string): Promise<void> {
   // Windows cannot flush a folder.
-  if (process.platform === 'win32') return;
-  const folder = await open(dir, 'r');
-  await folder.sync().finally(() => folder.close());
+  if (process.platform !== 'win32') await flushFile(path, 'r');
 }
 
 /** For files that no row names any more. One that cannot be removed only takes up space. */
@@ -41,17 +58,50 @@ export async function removeFiles({ settings }: Context, storagePaths: string[])
   }
 }
 
-/** Checks a file by its content, stores it, and then runs the transaction that records it. */
+/** Removes what was still arriving when a process was killed. */
+export async function sweepUnfinished(context: Context): Promise<void> {
+  const { uploadsDir } = context.settings;
+  for await (const { name } of await opendir(uploadsDir)) {
+    const file = name.endsWith(UNFINISHED) && (await stat(join(uploadsDir, name)).catch(() => null));
+    if (file && file.mtimeMs < Date.now() - HOUR_MS) await removeFiles(context, [name]);
+  }
+}
+
+function safeStem(sentName: string): string {
+  const stem = sentName
+    .replace(/\.\w{1,5}$/, '')
+    .replace(/[\p{C}\\/:*?"<>|]/gu, '')
+    .replace(/^[\s.]+/, '');
+  return [...stem].slice(0, MAX_NAME_LENGTH).join('') || 'attachment';
+}
+
+async function identify({ name, path, sizeBytes }: Upload, rule: FileRule): Promise<StoredFile | null> {
+  const { filetypeinfo } = await import('magic-bytes.js');
+  const head = await buffer(createReadStream(path, { end: PDF_LEAD_BYTES + SIGNATURE_BYTES }));
+  const start = PDF_LEAD.exec(head.toString('latin1'))?.[0].length ?? 0;
+  const signature = head.subarray(start, start + SIGNATURE_BYTES);
+  const { mime, typename } = filetypeinfo(signature).find((type) => rule.mimes.includes(type.mime ?? '')) ?? {};
+  if (!mime) return null;
+  return { storagePath: `${randomUUID()}.${typename}`, name: `${safeStem(name)}.${typename}`, mime, sizeBytes };
+}
+
+/**
+ * Checks an upload by its content, stores it, and then runs the transaction that records it. A backup takes the files
+ * that a column called `storagePath` names.
+ */
 export async function storeFile<Result>(
   context: Context,
-  { bytes, rule, field }: { bytes: Buffer; rule: FileRule; field: string },
+  { upload, rule, field }: { upload: Upload; rule: FileRule; field: string },
   record: (tx: Db, file: StoredFile) => Promise<Result>,
 ): Promise<Result> {
-  const { filetypeinfo } = await import('magic-bytes.js');
-  const type = filetypeinfo(bytes.subarray(0, SIGNATURE_BYTES)).find(({ mime = '' }) => rule.mimes.includes(mime));
-  if (!type?.mime) throw invalid({ [field]: rule.refusal });
-  const file = { storagePath: `${randomUUID()}.${type.typename}`, mime: type.mime };
-  await writeDurably(context.settings.uploadsDir, file.storagePath, bytes);
+  const { uploadsDir } = context.settings;
+  const file = await identify(upload, rule);
+  if (!file) throw invalid({ [field]: rule.refusal });
+  // It gets its name only once it is whole and on disk, so that neither a crash nor a backup meets half of it.
+  await chmod(upload.path, 0o600);
+  await flushFile(upload.path);
+  await rename(upload.path, join(uploadsDir, file.storagePath));
+  await flushFolder(uploadsDir);
   try {
     return await context.store.write((tx) => record(tx, file));
   } catch (error) {

@@ -5,13 +5,13 @@ import type { EmployeeRow } from '../../database/tables/accounts';
 import { found } from '../../errors';
 import { lockEmployee } from '../clock/days';
 import { findEmployee } from '../people/directory';
-import { removeFiles, storeFile } from '../common/files';
+import { removeFiles, storeFile, type Upload } from '../common/files';
 import type { Actor } from '../auth/sessions';
 
 export async function updateProfile(
   context: Context,
   actor: Actor,
-  { phone, photo }: { phone?: string | null; photo?: Buffer },
+  { phone, photo }: { phone?: string | null; photo?: Upload },
 ): Promise<void> {
   async function update(tx: Db, photoFile?: string): Promise<EmployeeRow> {
     await lockEmployee(tx, actor.id);
@@ -21,8 +21,8 @@ export async function updateProfile(
   }
 
   if (photo) {
-    const upload = { bytes: photo, rule: PHOTO_FILES, field: 'photo' };
-    const before = await storeFile(context, upload, (tx, file) => update(tx, file.storagePath));
+    const sent = { upload: photo, rule: PHOTO_FILES, field: 'photo' };
+    const before = await storeFile(context, sent, (tx, file) => update(tx, file.storagePath));
     if (before.photoFile) await removeFiles(context, [before.photoFile]);
   } else if (phone !== undefined) {
     await context.store.write((tx) => update(tx));

@@ -4,42 +4,24 @@ import type { Context } from '../../context';
 import type { Db } from '../../database/store';
 import { newId } from '../../database/values';
 import { found, invalid } from '../../errors';
-import { removeFiles, storeFile } from '../common/files';
+import { removeFiles, storeFile, type Upload } from '../common/files';
 import type { Actor } from '../auth/sessions';
 import { lockOwnRequest, readableRequest } from './access';
-
-const MAX_NAME_LENGTH = 100;
-
-interface NewAttachment {
-  requestId: string;
-  clientId?: string;
-  name: string;
-  bytes: Buffer;
-}
-
-/** The sender's name for the file, made safe to save under, with the extension of what it really is. */
-function displayName(sent: string, storagePath: string): string {
-  const stem = sent
-    .replace(/\.\w{1,5}$/, '')
-    .replace(/[\p{C}\\/:*?"<>|]/gu, '')
-    .replace(/^[\s.]+/, '');
-  return `${[...stem].slice(0, MAX_NAME_LENGTH).join('') || 'attachment'}.${storagePath.split('.').at(-1)}`;
-}
 
 export async function addAttachment(
   context: Context,
   actor: Actor,
-  { requestId, clientId = newId(), name, bytes }: NewAttachment,
+  { requestId, clientId = newId() }: { requestId: string; clientId?: string },
+  upload: Upload,
 ): Promise<{ attachment: Attachment; repeated: boolean }> {
-  const result = await storeFile(context, { bytes, rule: ATTACHMENT_FILES, field: 'file' }, async (tx, file) => {
+  const result = await storeFile(context, { upload, rule: ATTACHMENT_FILES, field: 'file' }, async (tx, file) => {
     const draft = await lockOwnRequest(tx, actor, requestId, 'draft');
     if (draft.kind === 'permission') throw invalid({ requestId: 'A permission request takes no attachments.' });
     const present = await tx.selectFrom('attachments').selectAll().where('requestId', '=', requestId).execute();
     const earlier = present.find((attachment) => attachment.clientId === clientId);
     if (earlier) return { attachment: earlier, spare: file.storagePath };
     if (present.length >= MAX_ATTACHMENTS) throw invalid({ file: ATTACHMENT_MESSAGES.tooMany });
-    const shownAs = displayName(name, file.storagePath);
-    const attachment = { id: newId(), requestId, clientId, name: shownAs, ...file, sizeBytes: bytes.length };
+    const attachment = { id: newId(), requestId, clientId, ...file };
     await tx.insertInto('attachments').values(attachment).execute();
     return { attachment };
   });

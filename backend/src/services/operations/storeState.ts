@@ -1,0 +1,45 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import { rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import type { Context } from '../../context';
+import type { Store } from '../../database/store';
+import { Refusal } from '../../errors';
+import { log } from '../../log';
+import { isMysql } from '../../settings';
+import { unfinishedName } from '../common/files';
+
+/** About what a tap adds to SQLite's log. A smaller write can still fit where a tap no longer does. */
+const TAP_BYTES = 64 * 1024;
+
+/** Names the store the first time that it is opened. A backup leaves the id out, so a restored store has a new one. */
+export function identifyStore(store: Store): Promise<string> {
+  return store.write(async (tx) => {
+    const known = await tx.selectFrom('storeState').select('storeId').executeTakeFirst();
+    if (known) return known.storeId;
+    const storeId = randomUUID();
+    await tx.insertInto('storeState').values({ slot: 1, storeId, probe: '' }).execute();
+    return storeId;
+  });
+}
+
+function unwritable(what: string): (error: unknown) => never {
+  return (error) => {
+    log.error({ err: error }, `The ${what} cannot be written`);
+    throw new Refusal('unavailable', `The server cannot write to its ${what}.`);
+  };
+}
+
+async function tryWriting({ store, settings }: Context): Promise<void> {
+  const probe = randomBytes(isMysql(settings) ? 8 : TAP_BYTES / 2).toString('hex');
+  await store.write((tx) => tx.updateTable('storeState').set({ probe }).execute()).catch(unwritable('database'));
+  const path = join(settings.uploadsDir, unfinishedName());
+  await writeFile(path, probe)
+    .finally(() => rm(path, { force: true }))
+    .catch(unwritable('uploads folder'));
+}
+
+/** Writes to the database and the uploads folder. Anyone may ask, so callers who overlap share one try. */
+export function storageCheck(context: Context): () => Promise<void> {
+  let underWay: Promise<void> | null = null;
+  return () => (underWay ??= tryWriting(context).finally(() => (underWay = null)));
+}
