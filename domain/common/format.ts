@@ -38,6 +38,11 @@ export function formatRecent(instant: Instant, timezone: string, today: IsoDate)
   return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'short' : 'full');
 }
 
+/** "New York" for America/New_York. */
+export function formatZone(timezone: string): string {
+  return timezone.slice(timezone.lastIndexOf('/') + 1).replace(/_/g, ' ');
+}
+
 /** "8h 06m" */
 export function formatDuration(minutes: number): string {
   return `${Math.floor(minutes / 60)}h ${String(minutes % 60).padStart(2, '0')}m`;

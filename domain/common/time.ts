@@ -1,5 +1,4 @@
-import { TZDateMini } from '@date-fns/tz/date/mini';
-import { tzOffset } from '@date-fns/tz/tzOffset';
+import { offsetAt } from './zones';
 
 /** `YYYY-MM-DD`: a calendar date, in no time zone. */
 export type IsoDate = string;
@@ -14,30 +13,12 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-/** Zones change their offset only on a quarter hour. */
-const OFFSET_STEP_MS = 15 * MINUTE_MS;
-const MAX_REMEMBERED = 10_000;
-const remembered = new Map<string, number>();
-
-/** Asking Intl about a zone costs more than the rest of a clock-in, and a company asks the same all day. */
-function remember(key: string, compute: () => number): number {
-  let value = remembered.get(key);
-  if (value === undefined) {
-    if (remembered.size >= MAX_REMEMBERED) remembered.clear();
-    value = compute();
-    remembered.set(key, value);
-  }
-  return value;
-}
-
 export function toInstant(ms: number): Instant {
   return new Date(ms).toISOString();
 }
 
 function wallClock(ms: number, timezone: string): string {
-  const step = Math.floor(ms / OFFSET_STEP_MS);
-  const offset = remember(`${timezone} ${step}`, () => tzOffset(timezone, new Date(ms)));
-  return toInstant(ms + offset * MINUTE_MS);
+  return toInstant(ms + offsetAt(ms, timezone) * MINUTE_MS);
 }
 
 export function localDate(ms: number, timezone: string): IsoDate {
@@ -48,12 +29,16 @@ export function localTime(ms: number, timezone: string): TimeOfDay {
   return wallClock(ms, timezone).slice(11, 16);
 }
 
-/** The moment, in epoch milliseconds, at which clocks in the zone show this date and time. */
+/**
+ * The moment, in epoch milliseconds, at which clocks in the zone show this date and time. Of an hour that they repeat
+ * it is the first. A time that they skip is read as if they had not yet been put forward.
+ */
 export function instantAt(date: IsoDate, time: TimeOfDay, timezone: string): number {
-  return remember(`${timezone} ${date} ${time}`, () => {
-    const [year = 0, month = 1, day = 1] = date.split('-').map(Number);
-    return new TZDateMini(year, month - 1, day, 0, minutesOfDay(time), timezone).getTime();
-  });
+  const wall = Date.parse(date) + minutesOfDay(time) * MINUTE_MS;
+  const before = offsetAt(wall - DAY_MS, timezone);
+  const after = offsetAt(wall + DAY_MS, timezone);
+  const holds = (offset: number): boolean => offsetAt(wall - offset * MINUTE_MS, timezone) === offset;
+  return wall - (before === after || holds(before) || !holds(after) ? before : after) * MINUTE_MS;
 }
 
 export function minutesOfDay(time: TimeOfDay): number {

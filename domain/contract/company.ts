@@ -1,5 +1,7 @@
 import { MAX_GRACE_MINUTES } from '../common/limits';
 import type { Company } from '../company/company';
+import type { ZoneChoice } from '../common/zones';
+import type { Page } from './api';
 import { json, route } from './route';
 
 export const company = {
@@ -21,5 +23,12 @@ export const company = {
         })
         .partial(),
     output: json<Company>(),
+  }),
+  timeZones: route({
+    summary: 'The time zones to choose from',
+    method: 'GET',
+    path: '/time-zones',
+    access: 'anyone',
+    output: json<Page<ZoneChoice>>(),
   }),
 };

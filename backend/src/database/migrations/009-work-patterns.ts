@@ -1,3 +1,12 @@
 import type { SchemaBuilder } from '../schemaBuilder';
+import { mendZoneName } from './formerZoneNames';
 
-export async function workPatterns(_schema: SchemaBuilder): Promise<void> {}
+export async function workPatterns({ db }: SchemaBuilder): Promise<void> {
+  for (const { id, timezone } of await db.selectFrom('companies').select(['id', 'timezone']).execute()) {
+    await db
+      .updateTable('companies')
+      .set({ timezone: mendZoneName(timezone) })
+      .where('id', '=', id)
+      .execute();
+  }
+}
