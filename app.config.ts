@@ -63,6 +63,7 @@ const config: ExpoConfig = {
       },
     ],
   ],
+  experiments: { typedRoutes: true },
   extra: { serverUrl: process.env.SERVER_URL, hasGoogleMapsKey: Boolean(GOOGLE_MAPS_API_KEY) },
 };
 
