@@ -10,7 +10,7 @@ export const ME_QUERY_KEY = ['me'];
 const MeContext = createContext<Me | null>(null);
 
 export function MeProvider({ stored, children }: { stored: Me; children: ReactNode }): ReactElement {
-  const { data: me } = useQuery({
+  const { data: me = stored } = useQuery({
     queryKey: ME_QUERY_KEY,
     queryFn: ({ signal }) => api.profile.get(undefined, { signal }),
     initialData: stored,

@@ -2,7 +2,8 @@ import type { ClockTap } from '@/domain/clock/attendance';
 import type { QueuedTap } from '@/domain/clock/queuedTaps';
 import { MINUTE_MS, toInstant } from '@/domain/common/time';
 import { api, bearer, describeFailure } from './api';
-import type { ClockQueue } from './clockQueue';
+import { ClockQueue } from './clockQueue';
+import type { Session } from './session';
 
 const FIRST_RETRY_MS = 2000;
 const LONGEST_RETRY_MS = 2 * MINUTE_MS;
@@ -84,4 +85,13 @@ export class ClockSender {
       return { tap, tappedAt, state: 'failed', reason: fields.note ?? message, needsNote: 'note' in fields };
     }
   }
+}
+
+/** One round of sending with no screen, for a background task. Gives the queue as it then stands. */
+export async function sendWaitingTaps({ token, me }: Session): Promise<QueuedTap[]> {
+  const queue = new ClockQueue(me.employee.id);
+  const sender = new ClockSender(queue, token, () => undefined);
+  await sender.send();
+  sender.stop();
+  return queue.taps.get();
 }

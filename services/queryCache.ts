@@ -1,5 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { MutationCache, QueryClient, type DehydratedState, type QueryKey } from '@tanstack/react-query';
+import {
+  MutationCache,
+  QueryCache as Queries,
+  QueryClient,
+  type DehydratedState,
+  type QueryKey,
+} from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSave,
@@ -7,11 +13,12 @@ import {
   type Persister,
   type PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
+import { describeFailure } from './api';
 
 /** Android's store holds 6 MB in all and 2 MB a row, a character can take three bytes, and the queue needs room. */
 const MAX_CACHE_CHARACTERS = 600_000;
 /** Raise this when a cached reply changes shape: older caches are then dropped. */
-const CACHE_FORMAT = '1';
+const CACHE_FORMAT = '2';
 const STALE_AFTER_MS = 30_000;
 const SAVE_AFTER_MS = 500;
 
@@ -49,6 +56,13 @@ function serialize(persisted: PersistedClient): string {
 /** One person's cached lists, restored from the phone and saved as they change. */
 export async function openQueryCache(employeeId: string): Promise<QueryCache> {
   const client: QueryClient = new QueryClient({
+    queryCache: new Queries({
+      // What is gone, or no longer this person's to see, must not live on as a cached copy.
+      onError(error, query) {
+        const { status } = describeFailure(error);
+        if (status === 403 || status === 404) query.setState({ data: undefined, dataUpdatedAt: 0 });
+      },
+    }),
     mutationCache: new MutationCache({
       // Also after a failure: a refusal or a lost reply often means that the screen is out of date.
       onSettled(_data, _error, _input, _context, { meta }) {
