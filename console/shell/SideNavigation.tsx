@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { NavLink } from 'react-router';
+import { MINUTE_MS } from '@/domain/common/time';
 import { api } from '../api/client';
 import { signOut } from '../api/signIn';
 import { useMe } from '../hooks/useMe';
@@ -24,9 +25,14 @@ const SECTIONS: Record<string, { to: string; label: string; icon: IconName }[]> 
   ],
 };
 
+const EVERY_MINUTE = { refetchInterval: MINUTE_MS };
+
 export function SideNavigation(): ReactElement {
   const { company, employee } = useMe();
-  const flagged = useResource(api.team.flaggedCount, { scope: 'company' }).data?.total ?? 0;
+  const badges: Record<string, number | undefined> = {
+    '/days': useResource(api.team.flaggedCount, { scope: 'company' }, EVERY_MINUTE).data?.total,
+    '/requests': useResource(api.requests.listForHr, { limit: 1 }, EVERY_MINUTE).data?.total,
+  };
 
   return (
     <nav className="side" aria-label="Console">
@@ -46,7 +52,7 @@ export function SideNavigation(): ReactElement {
             <NavLink key={to} to={to}>
               <Icon name={icon} />
               {label}
-              {to === '/days' && flagged > 0 && <span className="badge">{flagged}</span>}
+              {!!badges[to] && <span className="badge">{badges[to]}</span>}
             </NavLink>
           ))}
         </div>
