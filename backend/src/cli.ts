@@ -1,14 +1,13 @@
 #!/usr/bin/env node
 import { setFlagsFromString } from 'node:v8';
 import { program } from 'commander';
-import { backUp } from './backup';
-import { openContext } from './context';
+import { openContext, type Context } from './context';
 import { Refusal } from './errors';
 import { parse } from './routes/parse';
 import { newCompany } from '@/domain/contract/fields';
 import { startServer } from './server';
 import { createCompany } from './services/company/setup';
-import { readSettings } from './settings';
+import { readSettings, uploadsIn } from './settings';
 
 async function serve(): Promise<void> {
   // Left alone on a machine with much memory, V8 lets the heap grow to four times what is in use before it collects.
@@ -18,6 +17,11 @@ async function serve(): Promise<void> {
   for (const signal of ['SIGTERM', 'SIGINT']) process.on(signal, () => (stopped ??= server.stop().catch(fail)));
   console.log(`App:        ${server.url}\nHR console: ${server.url}/console`);
   if (server.setupUrl) console.log(`\nOpen this link to set up your company. It works once:\n${server.setupUrl}`);
+}
+
+async function withContext<Result>(job: (context: Context) => Promise<Result>): Promise<Result> {
+  const context = await openContext(readSettings(process.env));
+  return job(context).finally(() => context.store.close());
 }
 
 async function askPassword(): Promise<string> {
@@ -30,9 +34,25 @@ async function askPassword(): Promise<string> {
 
 async function addCompany(options: Record<string, string>): Promise<void> {
   const input = parse(newCompany, { ...options, password: process.env.ADMIN_PASSWORD || (await askPassword()) });
-  const context = await openContext(readSettings(process.env));
-  await createCompany(context, input).finally(() => context.store.close());
+  await withContext((context) => createCompany(context, input));
   console.log(`Created ${input.name}. ${input.adminEmail} can sign in at /console.`);
+}
+
+function reportCopy(done: string, missing: string[], folder: string): void {
+  if (missing.length > 0)
+    throw new Error(`${done}, but these files are missing from ${folder}:\n${missing.join('\n')}`);
+  console.log(`${done}.`);
+}
+
+async function backUpTo(dir: string): Promise<void> {
+  const { backUp } = await import('./services/operations/backup');
+  const settings = readSettings(process.env);
+  reportCopy(`Backed up to ${dir}`, await backUp(settings, dir), settings.uploadsDir);
+}
+
+async function restoreFrom(dir: string): Promise<void> {
+  const { restore } = await import('./services/operations/restore');
+  reportCopy(`Restored ${dir}`, await withContext((context) => restore(context, dir)), uploadsIn(dir));
 }
 
 function optionFor(field: string): string {
@@ -63,10 +83,12 @@ program
 
 program
   .command('backup <dir>')
-  .description('copy the embedded database and the uploads to a new folder, also while serving')
-  .action(async (dir: string) => {
-    await backUp(readSettings(process.env), dir);
-    console.log(`Backed up to ${dir}. Serve it with DATA_DIR set to that folder.`);
-  });
+  .description('copy the database and the uploads to a new folder, also while serving')
+  .action(backUpTo);
+
+program
+  .command('restore <dir>')
+  .description('copy a backup into the configured store, which must be empty')
+  .action(restoreFrom);
 
 program.parseAsync().catch(fail);

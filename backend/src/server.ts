@@ -1,15 +1,15 @@
 import { once, setMaxListeners } from 'node:events';
-import { readFileSync } from 'node:fs';
-import { createServer as createHttpServer, type Server } from 'node:http';
-import { createServer as createHttpsServer } from 'node:https';
+import { createServer, type Server } from 'node:http';
 import { isIPv6, type AddressInfo } from 'node:net';
 import { HOUR_MS } from '@/domain/common/time';
 import { createApp, messageClassesFor } from './app';
 import { openContext, type Context } from './context';
 import { log } from './log';
 import { sweepExpired } from './services/auth/sessions';
+import { sweepUnfinished } from './services/common/files';
 import { issueSetupToken } from './services/company/setup';
 import type { Settings } from './settings';
+import { createTlsServer } from './tls';
 
 const DRAIN_LIMIT_MS = 20_000;
 /** Longer than a proxy's usual 60 seconds, so that it never reuses a connection just as this side closes it. */
@@ -38,7 +38,6 @@ async function drain(server: Server): Promise<void> {
 
 export async function startServer(settings: Settings, now: () => number = Date.now): Promise<RunningServer> {
   const { tls, host, port } = settings;
-  const credentials = tls && { cert: readFileSync(tls.certFile), key: readFileSync(tls.keyFile) };
   const stopping = new AbortController();
   setMaxListeners(0, stopping.signal);
   const context = await openContext(settings, now, stopping.signal);
@@ -46,10 +45,11 @@ export async function startServer(settings: Settings, now: () => number = Date.n
   const app = createApp(context);
   app.locals.uploadsDir = settings.uploadsDir;
   const options = { ...messageClassesFor(app), keepAliveTimeout: KEEP_ALIVE_MS };
-  const server = credentials ? createHttpsServer({ ...options, ...credentials }, app) : createHttpServer(options, app);
+  const server = tls ? createTlsServer(tls, options, app) : createServer(options, app);
   await once(server.listen(port, host, CONNECTION_BACKLOG), 'listening');
   const sweeper = setInterval(() => {
     sweepExpired(context).catch((error: unknown) => log.warn({ err: error }, 'Expired sessions were not cleared'));
+    sweepUnfinished(context).catch((error: unknown) => log.warn({ err: error }, 'Broken-off uploads were not cleared'));
   }, HOUR_MS);
 
   const shownHost = ['0.0.0.0', '::'].includes(host) ? 'localhost' : isIPv6(host) ? `[${host}]` : host;

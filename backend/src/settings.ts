@@ -1,6 +1,11 @@
 import { join, resolve } from 'node:path';
 import { z } from 'zod';
 
+export interface TlsFiles {
+  certFile: string;
+  keyFile: string;
+}
+
 export interface Settings {
   port: number;
   host: string;
@@ -11,9 +16,11 @@ export interface Settings {
   /** `mysql://…`, or the SQLite file, which may be `:memory:`. */
   database: string;
   mail: { url: string; from: string } | null;
-  tls: { certFile: string; keyFile: string } | null;
+  tls: TlsFiles | null;
   /** How many proxies stand in front, or their addresses. */
   trustProxy: number | string;
+  /** The company's own build of the app, which links to this server open. */
+  nativeApp: { id: string; appleTeamId?: string; androidCertificates?: string[] } | null;
 }
 
 const PORT_RULE = 'must be a number from 0 to 65535';
@@ -32,6 +39,22 @@ const environment = z
     TLS_CERT: z.string().optional(),
     TLS_KEY: z.string().optional(),
     TRUST_PROXY: z.string().default('0'),
+    APP_ID: z.string().optional(),
+    APPLE_TEAM_ID: z
+      .string()
+      .regex(/^[A-Z0-9]{10}$/, 'must be ten capitals and digits')
+      .optional(),
+    ANDROID_CERT_SHA256: z
+      .string()
+      .regex(
+        /^([0-9A-F]{2}(:[0-9A-F]{2}){31}(,(?!$)|$))+$/i,
+        'must be SHA-256 fingerprints like AB:01:…, separated by commas',
+      )
+      .optional(),
+  })
+  .refine((env) => env.APP_ID || !(env.APPLE_TEAM_ID || env.ANDROID_CERT_SHA256), {
+    path: ['APP_ID'],
+    error: 'is needed with APPLE_TEAM_ID or ANDROID_CERT_SHA256',
   })
   .refine((env) => !env.SMTP_URL || env.MAIL_FROM, { path: ['MAIL_FROM'], error: 'is needed with SMTP_URL' })
   .refine((env) => !env.TLS_CERT || env.TLS_KEY, { path: ['TLS_KEY'], error: 'is needed with TLS_CERT' })
@@ -55,6 +78,7 @@ export function readSettings(variables: NodeJS.ProcessEnv): Settings {
   const env = result.data;
   const dataDir = resolve(env.DATA_DIR);
   const proxies = { true: '1', false: '0' }[env.TRUST_PROXY] ?? env.TRUST_PROXY;
+  const androidCertificates = env.ANDROID_CERT_SHA256?.toUpperCase().split(',');
   return {
     port: env.PORT,
     host: env.HOST,
@@ -65,5 +89,6 @@ export function readSettings(variables: NodeJS.ProcessEnv): Settings {
     mail: env.SMTP_URL && env.MAIL_FROM ? { url: env.SMTP_URL, from: env.MAIL_FROM } : null,
     tls: env.TLS_CERT && env.TLS_KEY ? { certFile: env.TLS_CERT, keyFile: env.TLS_KEY } : null,
     trustProxy: /^\d+$/.test(proxies) ? Number(proxies) : proxies,
+    nativeApp: env.APP_ID ? { id: env.APP_ID, appleTeamId: env.APPLE_TEAM_ID, androidCertificates } : null,
   };
 }

@@ -1,4 +1,4 @@
-import { phoneProblem } from '@/domain/profile/phoneNumber';
+import { cleanPhone, phoneProblem } from '@/domain/profile/phoneNumber';
 import type { Context } from '../context';
 import { invalid } from '../errors';
 import { describeMe } from '../services/profile/me';
@@ -11,7 +11,7 @@ export const profileRoutes = (context: Context): Handlers<'profile'> => ({
   async update({ actor, input: { phone }, upload }) {
     const problem = phoneProblem(phone ?? '');
     if (problem) throw invalid({ phone: problem });
-    await updateProfile(context, actor, { phone, photo: upload });
+    await updateProfile(context, actor, { phone: phone && (cleanPhone(phone) || null), photo: upload });
     return describeMe(context, actor);
   },
   photo: async ({ actor, input }) =>
