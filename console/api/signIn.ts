@@ -16,7 +16,7 @@ export async function signIn({ email, password }: Credentials): Promise<void> {
     await endSession(token);
     throw new Error('The console is for HR administrators. Use the app to clock in and make requests.');
   }
-  keepSession(token, employee.email);
+  keepSession(token, employee.email ?? employee.signInName);
 }
 
 export function signOut(): void {

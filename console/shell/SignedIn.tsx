@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Outlet, ScrollRestoration } from 'react-router';
+import { learnZones } from '@/domain/common/zones';
 import { api } from '../api/client';
 import { signOut } from '../api/signIn';
 import { useSession } from '../api/session';
@@ -31,6 +32,7 @@ function Workspace(): ReactElement {
       </main>
     );
   }
+  learnZones(me);
   if (!me.employee.isAdmin) {
     return (
       <FrontPage title="No access" description="You are no longer an HR administrator. The app still works for you.">

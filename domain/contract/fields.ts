@@ -2,6 +2,9 @@
 import { z } from 'zod';
 import { MAX_LENGTH, MAX_PASSWORD_BYTES, MAX_RADIUS_M, MIN_PASSWORD_LENGTH, MIN_RADIUS_M } from '../common/limits';
 import { isIsoDate, isTimeOfDay } from '../common/time';
+import { isZoneName } from '../common/zones';
+import { isEmail, plainLine } from '../people/rules';
+import { phoneProblem } from '../profile/phoneNumber';
 
 export { z };
 
@@ -38,7 +41,10 @@ export const textOrNull = (maxLength: number): z.ZodType<string | null, string |
     .nullable()
     .transform((value) => value || null);
 
-export const name = text(MAX_LENGTH.name);
+/** Text of one line that may not be empty. */
+export const line = (maxLength: number): z.ZodString => z.string().overwrite(plainLine).min(1).max(maxLength);
+
+export const name = line(MAX_LENGTH.name);
 export const note = textOrNull(MAX_LENGTH.note).optional();
 export const search = z.string().trim().max(MAX_LENGTH.search).optional();
 export const id = z.guid('This must be a UUID.').toLowerCase();
@@ -55,11 +61,27 @@ export const trueOrFalse = z
 
 export const fileFormat = z.enum(['csv', 'xlsx']);
 
-/** An email as it is looked up. */
-export const emailKey = text(MAX_LENGTH.email).toLowerCase();
-export const email = emailKey.regex(
-  /^[^\s@<>,;"]+@[^\s@<>,;"]+\.[^\s@<>,;"]+$/,
-  'Enter an email like name@example.com.',
+/** An email or sign-in name as it is looked up. Lower case can be longer, so the length is checked last. */
+export const emailKey = z.string().overwrite(plainLine).toLowerCase().min(1).max(MAX_LENGTH.email);
+export const email = emailKey.refine(isEmail, 'Enter an email like name@example.com.');
+
+/** Empty becomes null, and anything else has to pass `rule`. */
+const blankOr = (rule: z.ZodType<string, string>): z.ZodType<string | null, string | null> =>
+  z
+    .string()
+    .nullable()
+    .transform((value) => plainLine(value ?? '') || null)
+    .pipe(rule.nullable());
+
+export const emailOrNull = blankOr(email);
+export const phone = blankOr(
+  z
+    .string()
+    .max(MAX_LENGTH.phone)
+    .superRefine((value, context) => {
+      const problem = phoneProblem(value);
+      if (problem) context.addIssue(problem);
+    }),
 );
 
 export const password = z
@@ -67,7 +89,7 @@ export const password = z
   .min(MIN_PASSWORD_LENGTH)
   .refine(
     (value) => new TextEncoder().encode(value).length <= MAX_PASSWORD_BYTES,
-    `Use at most ${MAX_PASSWORD_BYTES} bytes.`,
+    `This is too long. Use at most ${MAX_PASSWORD_BYTES} characters, or fewer with accents, emoji or other alphabets.`,
   );
 
 /** Years that keep four digits when a day or a month is added. */
@@ -89,16 +111,7 @@ export const lng = z.number().min(-180).max(180);
 
 export const location = z.object({ name, lat, lng, radiusM: z.int().min(MIN_RADIUS_M).max(MAX_RADIUS_M) });
 
-function isTimezone(value: string): boolean {
-  try {
-    new Intl.DateTimeFormat('en', { timeZone: value });
-    return /^[A-Za-z]/.test(value);
-  } catch {
-    return false;
-  }
-}
-
-export const timezone = text(MAX_LENGTH.name).refine(isTimezone, 'Enter a time zone like Asia/Jakarta.');
+export const timezone = text(MAX_LENGTH.name).refine(isZoneName, 'Enter a time zone like Asia/Jakarta.');
 export const currency = z
   .string()
   .trim()

@@ -4,18 +4,20 @@ import type { CountedPage, Page } from './api';
 import { created, json, route, type Fields } from './route';
 
 /** The rules of the employee form, which the import applies too. */
-export const employeeFields = ({ z, text, textOrNull, name, email, id, date }: Fields) =>
+export const employeeFields = ({ z, line, name, emailOrNull, phone, id, date }: Fields) =>
   z.object({
-    employeeNo: text(MAX_LENGTH.employeeNo),
+    employeeNo: line(MAX_LENGTH.employeeNo),
     fullName: name,
-    email,
-    phone: textOrNull(MAX_LENGTH.phone),
+    email: emailOrNull,
+    phone,
     department: name,
     position: name,
     managerId: id.nullable(),
     isApprover: z.boolean(),
     isAdmin: z.boolean(),
+    offSite: z.boolean(),
     joinDate: date,
+    leavingDate: date.nullable(),
     status: z.enum(['active', 'inactive']),
     locationIds: z.array(id).max(1000),
   });
@@ -30,6 +32,13 @@ export const people = {
       fields.paging.extend({ search: fields.search, status: employeeFields(fields).shape.status.optional() }),
     output: json<CountedPage<EmployeeRecord>>(),
   }),
+  departments: route({
+    summary: 'The departments that people are in, by name',
+    method: 'GET',
+    path: '/admin/departments',
+    access: 'admin',
+    output: json<Page<string>>(),
+  }),
   add: route({
     summary: 'Add an employee',
     method: 'POST',
@@ -37,7 +46,10 @@ export const people = {
     access: 'admin',
     input: (fields) =>
       employeeFields(fields).partial({
+        email: true,
         phone: true,
+        offSite: true,
+        leavingDate: true,
         managerId: true,
         isApprover: true,
         isAdmin: true,
@@ -59,7 +71,7 @@ export const people = {
     method: 'PATCH',
     path: '/admin/employees/:id',
     access: 'admin',
-    input: (fields) => employeeFields(fields).partial().extend({ id: fields.ref }),
+    input: (fields) => employeeFields(fields).partial().extend({ id: fields.ref, returnDate: fields.date.optional() }),
     output: json<EmployeeRecord>(),
   }),
   issueCode: route({

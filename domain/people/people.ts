@@ -1,6 +1,7 @@
 import type { Calendar, WorkLocation } from '../company/company';
 import type { LeaveBalance, LeaveType } from '../requests/leaveTypes';
 import type { Instant, IsoDate } from '../common/time';
+import type { ZoneTable } from '../common/zones';
 
 export type EmployeeStatus = 'active' | 'inactive';
 
@@ -11,7 +12,9 @@ export interface Employee {
   authSubject: string;
   employeeNo: string;
   fullName: string;
-  email: string;
+  email: string | null;
+  /** What `/auth/…` takes as `email`: the email, or the employee number of someone who came without one. */
+  signInName: string;
   phone: string | null;
   photoUrl: string | null;
   department: string;
@@ -19,9 +22,16 @@ export interface Employee {
   managerId: string | null;
   isApprover: boolean;
   isAdmin: boolean;
+  /** Clocking outside a site's radius awaits no review. */
+  offSite: boolean;
   joinDate: IsoDate;
+  /** The last day of employment. Everyone who is inactive has one. */
+  leavingDate: IsoDate | null;
   status: EmployeeStatus;
 }
+
+/** What HR says of a person, on the form or in a staff file. */
+export type EmployeeDetails = Omit<Employee, 'id' | 'companyId' | 'authSubject' | 'photoUrl' | 'signInName'>;
 
 export interface PersonRef {
   id: string;
@@ -37,11 +47,15 @@ export interface EmployeeRecord extends Employee {
 
 /** `GET /me` */
 export interface Me extends Calendar {
-  employee: Employee;
+  employee: Employee & { email: string };
   manager: PersonRef | null;
   locations: WorkLocation[];
   leaveTypes: LeaveType[];
   balances: LeaveBalance[];
+  /** Every zone that the company uses or has used. A copy that an earlier release stored has none. */
+  zones?: ZoneTable;
+  /** Changes when the server is restored from a backup. */
+  storeId: string;
 }
 
 /** `POST /auth/reset-code` answers the same for every email. */
@@ -55,7 +69,7 @@ export interface SignInCode {
   employeeId: string;
   employeeNo: string;
   fullName: string;
-  email: string;
+  email: string | null;
   code: string;
   expiresAt: Instant;
 }

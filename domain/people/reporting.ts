@@ -1,13 +1,15 @@
-/** People who, through each other, would be their own manager; null when there are none. */
-export function managerLoop<Id>(managerOf: Map<Id, Id | null>): Id[] | null {
-  const cleared = new Set<Id>();
-  for (const start of managerOf.keys()) {
-    const chain = new Set<Id>();
-    for (let id: Id | null = start; id !== null && !cleared.has(id); id = managerOf.get(id) ?? null) {
-      if (chain.has(id)) return [...chain].slice([...chain].indexOf(id));
-      chain.add(id);
+/** Each ring of people who, through each other, would be their own manager. */
+export function managerLoops<Id>(managerOf: Map<Id, Id | null>): Id[][] {
+  const seen = new Set<Id>();
+  return [...managerOf.keys()].flatMap((start) => {
+    const chain: Id[] = [];
+    let id: Id | null = start;
+    for (; id !== null && !seen.has(id); id = managerOf.get(id) ?? null) {
+      seen.add(id);
+      chain.push(id);
     }
-    for (const id of chain) cleared.add(id);
-  }
-  return null;
+    return id !== null && chain.includes(id) ? [chain.slice(chain.indexOf(id))] : [];
+  });
 }
+
+export const managerLoop = <Id>(managerOf: Map<Id, Id | null>): Id[] | null => managerLoops(managerOf)[0] ?? null;

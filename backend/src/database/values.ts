@@ -1,6 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import { v7 } from 'uuid';
-import { foldText } from '@/domain/common/search';
+import { foldedWords } from '@/domain/common/search';
 
 /** Neither driver binds a boolean. */
 export type Bit = 0 | 1;
@@ -10,9 +10,10 @@ export const bit = (value: boolean): Bit => (value ? 1 : 0);
 /** Ids rise with time, so that a new row goes at the end of its index. */
 export const newId = (): string => v7();
 
-/** Whether a column of folded text holds what was typed. `%` and `_` mean themselves. */
+/** Whether a column of folded text holds each word that was typed, in any order. `%` and `_` mean themselves. */
 export function contains(column: string, search: string): RawBuilder<boolean> {
-  return sql<boolean>`instr(${sql.ref(column)}, ${foldText(search)}) > 0`;
+  const tests = foldedWords(search).map((word) => sql`instr(${sql.ref(column)}, ${word}) > 0`);
+  return sql<boolean>`(${sql.join([sql`1 = 1`, ...tests], sql` and `)})`;
 }
 
 /** Splits rows so that one statement stays within both databases' limits. An empty list gives no batch. */

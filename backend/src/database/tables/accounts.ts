@@ -1,3 +1,4 @@
+import type { ColumnType } from 'kysely';
 import type { EmployeeStatus } from '@/domain/people/people';
 import type { Bit } from '../values';
 
@@ -6,8 +7,12 @@ export interface EmployeeRow {
   companyId: string;
   employeeNo: string;
   fullName: string;
+  /** The number as it is compared with others. */
+  numberKey: string;
   /** In lower case. */
-  email: string;
+  email: string | null;
+  /** The sign-in name in lower case, which no other account on the server has. */
+  signInKey: string;
   phone: string | null;
   /** The photo's name in the uploads folder. */
   photoFile: string | null;
@@ -16,7 +21,11 @@ export interface EmployeeRow {
   managerId: string | null;
   isApprover: Bit;
   isAdmin: Bit;
+  offSite: Bit;
   joinDate: string;
+  leavingDate: string | null;
+  /** The times between leaving and returning, as JSON. `employmentOf` reads it. */
+  employmentGaps: string | null;
   status: EmployeeStatus;
   passwordHash: string | null;
   /** Folded text that starts with the name, so it also sorts people. */
@@ -47,7 +56,7 @@ interface SignInCodeRow {
 }
 
 export interface AccountTables {
-  employees: EmployeeRow;
+  employees: Omit<EmployeeRow, 'email'> & { email: ColumnType<string, string | null, string | null> };
   workLocations: WorkLocationRow;
   employeeLocations: { employeeId: string; locationId: string };
   sessions: { tokenHash: string; employeeId: string; expiresAt: number };

@@ -8,6 +8,7 @@ import type { Db, Schema } from '../../database/store';
 import type { EmployeeRow } from '../../database/tables/accounts';
 import { Refusal } from '../../errors';
 import { log } from '../../log';
+import { accountColumn } from './signInNames';
 import { countAttempt, forgetSignInAttempts } from './attempts';
 import { workplaceOf, type Workplace } from '../company/companies';
 import { digest, isPassword, newToken } from './secrets';
@@ -44,7 +45,7 @@ type Account = Pick<EmployeeRow, 'id' | 'status' | 'passwordHash'>;
 export async function signIn(context: Context, email: string, password: string): Promise<string> {
   await countAttempt(context, 'sign-in', email);
   const account = (db: Db): SelectQueryBuilder<Schema, 'employees', Account> =>
-    db.selectFrom('employees').select(['id', 'status', 'passwordHash']).where('email', '=', email);
+    db.selectFrom('employees').select(['id', 'status', 'passwordHash']).where(accountColumn(email), '=', email);
   const checked = await account(context.store.read).executeTakeFirst();
   if (!(await isPassword(password, checked?.passwordHash)))
     throw new Refusal('wrong_credentials', MESSAGES.wrongCredentials);

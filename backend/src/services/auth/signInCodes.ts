@@ -8,6 +8,7 @@ import type { EmployeeRow } from '../../database/tables/accounts';
 import { inBatches, newId } from '../../database/values';
 import { conflict, found, invalid } from '../../errors';
 import { log } from '../../log';
+import { accountColumn } from './signInNames';
 import { countAttempt, forgetSignInAttempts } from './attempts';
 import { sendMail } from '../common/mail';
 import { digest, hashPassword } from './secrets';
@@ -52,7 +53,7 @@ function activeHolder(tx: Db, email: string): Promise<Holder | undefined> {
   return tx
     .selectFrom('employees')
     .select(HOLDER)
-    .where('email', '=', email)
+    .where(accountColumn(email), '=', email)
     .where('status', '=', 'active')
     .forUpdate()
     .executeTakeFirst();
@@ -67,9 +68,9 @@ export async function askForCode(context: Context, email: string): Promise<CodeD
       const holder = await activeHolder(tx, email);
       return holder ? issue(tx, [holder], null, context.now()) : [];
     });
-    if (!issued) return;
+    if (!issued?.email) return;
     await sendMail(mail, {
-      to: email,
+      to: issued.email,
       subject: 'Your attendance sign-in code',
       text: `Your code is ${issued.code}\n\nEnter it within ${MAILED_CODE_MINUTES} minutes to choose a password. If you did not ask for it, ignore this message.\n`,
     });

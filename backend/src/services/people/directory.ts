@@ -1,16 +1,22 @@
 import type { CountedPage } from '@/domain/contract/api';
 import type { Employee, EmployeeRecord, EmployeeStatus } from '@/domain/people/people';
+import { signInNameOf } from '@/domain/people/signInName';
 import type { Db } from '../../database/store';
 import type { EmployeeRow } from '../../database/tables/accounts';
 import { contains, inBatches } from '../../database/values';
 import { found } from '../../errors';
 import { pageOf, type Paging } from '../common/paging';
 
-export function toEmployee({ passwordHash, searchText, photoFile, ...row }: EmployeeRow): Employee {
+export function toEmployee(row: EmployeeRow): Employee {
+  const { id, companyId, employeeNo, fullName, email, phone, department, position, managerId } = row;
+  const { joinDate, leavingDate, status } = row;
   return {
-    ...row,
-    authSubject: row.id,
-    photoUrl: photoFile && `/api/photos/${photoFile}`,
+    ...{ id, companyId, employeeNo, fullName, email, phone, department, position, managerId },
+    ...{ joinDate, leavingDate, status },
+    authSubject: id,
+    signInName: signInNameOf(row),
+    photoUrl: row.photoFile && `/api/photos/${row.photoFile}`,
+    offSite: !!row.offSite,
     isApprover: !!row.isApprover,
     isAdmin: !!row.isAdmin,
   };
@@ -78,4 +84,14 @@ export async function administratorsOf(db: Db, companyId: string): Promise<strin
     .where('status', '=', 'active')
     .execute();
   return rows.map(({ id }) => id);
+}
+
+export async function listDepartments(db: Db, companyId: string): Promise<string[]> {
+  const rows = await db
+    .selectFrom('employees')
+    .select('department')
+    .distinct()
+    .where('companyId', '=', companyId)
+    .execute();
+  return rows.map(({ department }) => department).sort(new Intl.Collator().compare);
 }

@@ -1,46 +1,49 @@
-import type { EmployeeRecord } from '@/domain/people/people';
-import { managerLoop } from '@/domain/people/reporting';
-import { foldText } from '@/domain/common/search';
+import type { IsoDate } from '@/domain/common/time';
+import type { EmployeeDetails, EmployeeRecord } from '@/domain/people/people';
+import { managerLoops } from '@/domain/people/reporting';
+import { employeeProblems, numberKey } from '@/domain/people/rules';
 import type { Context } from '../../context';
 import type { Db } from '../../database/store';
-import type { EmployeeRow } from '../../database/tables/accounts';
-import { bit, newId } from '../../database/values';
+import { newId } from '../../database/values';
 import { invalid } from '../../errors';
+import { todayOf, type Actor } from '../auth/sessions';
 import { changeCompany, listLocations } from '../company/companies';
-import { administratorsOf, employeeRecord, findEmployee, toEmployee } from './directory';
-import { endSessions } from '../auth/sessions';
-import { endCodes } from '../auth/signInCodes';
+import { detailColumns } from './columns';
+import { employeeRecord, findEmployee, toEmployee } from './directory';
+import { insertPeople, savePeople } from './saving';
 
-export type EmployeeFields = Omit<
-  EmployeeRecord,
-  'id' | 'companyId' | 'authSubject' | 'photoUrl' | 'manager' | 'hasPassword'
->;
+export type NewEmployee = Omit<EmployeeDetails, 'offSite' | 'leavingDate'> &
+  Partial<EmployeeDetails> & { locationIds: string[] };
 
-type EditableColumns = Omit<EmployeeRow, 'id' | 'companyId' | 'passwordHash' | 'photoFile'>;
+export type EmployeeFields = NewEmployee & { email: string };
 
-export function employeeColumns(fields: Omit<EmployeeFields, 'locationIds'>): EditableColumns {
-  const { employeeNo, fullName, email, phone, department, position, managerId, joinDate, status } = fields;
-  return {
-    ...{ employeeNo, fullName, email, phone, department, position, managerId, joinDate, status },
-    isApprover: bit(fields.isApprover),
-    isAdmin: bit(fields.isAdmin),
-    searchText: foldText([fullName, employeeNo, email, department, position].join('\n')),
-  };
+export function employeeColumns(
+  fields: Omit<EmployeeFields, 'locationIds'>,
+): ReturnType<typeof detailColumns> & { email: string; signInKey: string } {
+  const { email } = fields;
+  return { ...detailColumns({ offSite: false, leavingDate: null, ...fields }), email, signInKey: email };
 }
 
+/** Stored numbers may differ only in case, so a number is checked only when it changes. */
 async function checkUnique(
   tx: Db,
   companyId: string,
-  id: string,
-  { email, employeeNo }: EditableColumns,
+  { id, email, employeeNo }: EmployeeDetails & { id: string },
+  before?: EmployeeDetails,
 ): Promise<void> {
   const others = tx.selectFrom('employees').select('id').where('id', '!=', id);
-  if (await others.where('email', '=', email).executeTakeFirst()) {
+  if (email && (await others.where('email', '=', email).executeTakeFirst())) {
     throw invalid({ email: 'Another account has this email.' });
   }
-  if (await others.where('companyId', '=', companyId).where('employeeNo', '=', employeeNo).executeTakeFirst()) {
+  const namesakes = others.where('companyId', '=', companyId).where('numberKey', '=', numberKey(employeeNo));
+  if (employeeNo !== before?.employeeNo && (await namesakes.executeTakeFirst())) {
     throw invalid({ employeeNo: 'Another employee has this number.' });
   }
+}
+
+function checkRules(after: EmployeeDetails, before: EmployeeDetails | undefined, today: IsoDate): void {
+  const problems = employeeProblems(after, before, today);
+  if (Object.keys(problems).length > 0) throw invalid(problems);
 }
 
 /** Reads only the chain of managers above the person. */
@@ -56,7 +59,8 @@ async function checkManager(tx: Db, companyId: string, id: string, managerId: st
     if (!manager) throw invalid({ managerId: 'This manager is not an employee of the company.' });
     managerOf.set(next, manager.managerId);
   }
-  if (managerLoop(managerOf)) throw invalid({ managerId: 'This would make the employee their own manager.' });
+  if (managerLoops(managerOf).length > 0)
+    throw invalid({ managerId: 'This would make the employee their own manager.' });
 }
 
 async function assignSites(tx: Db, companyId: string, employeeId: string, locationIds: string[]): Promise<void> {
@@ -72,49 +76,42 @@ async function assignSites(tx: Db, companyId: string, employeeId: string, locati
 export async function insertEmployee(
   tx: Db,
   companyId: string,
-  fields: EmployeeFields,
+  fields: NewEmployee,
   passwordHash: string | null,
 ): Promise<string> {
-  const [id, columns] = [newId(), employeeColumns(fields)];
-  await checkUnique(tx, companyId, id, columns);
-  await checkManager(tx, companyId, id, fields.managerId);
-  await tx
-    .insertInto('employees')
-    .values({ id, companyId, passwordHash, photoFile: null, ...columns })
-    .execute();
-  await assignSites(tx, companyId, id, fields.locationIds);
-  return id;
+  const person = { offSite: false, leavingDate: null, ...fields, id: newId(), passwordHash };
+  await checkUnique(tx, companyId, person);
+  await checkManager(tx, companyId, person.id, person.managerId);
+  await insertPeople(tx, companyId, [person]);
+  await assignSites(tx, companyId, person.id, person.locationIds);
+  return person.id;
 }
 
-export function addEmployee(context: Context, companyId: string, fields: EmployeeFields): Promise<EmployeeRecord> {
+export function addEmployee(context: Context, actor: Actor, fields: NewEmployee): Promise<EmployeeRecord> {
+  const [companyId, today] = [actor.company.id, todayOf(context, actor)];
+  const leavingDate = fields.leavingDate ?? (fields.status === 'inactive' ? today : null);
+  const person = { offSite: false, ...fields, leavingDate };
+  checkRules(person, undefined, today);
   return changeCompany(context, companyId, async (tx) =>
-    employeeRecord(tx, companyId, await insertEmployee(tx, companyId, fields, null)),
+    employeeRecord(tx, companyId, await insertEmployee(tx, companyId, person, null)),
   );
-}
-
-async function checkAdminRemains(tx: Db, companyId: string, field: 'isAdmin' | 'status'): Promise<void> {
-  const admins = await administratorsOf(tx, companyId);
-  if (admins.length === 0)
-    throw invalid({ [field]: 'This is the last active HR administrator. Appoint another first.' });
 }
 
 export function updateEmployee(
   context: Context,
-  companyId: string,
+  actor: Actor,
   id: string,
-  { locationIds, ...changes }: Partial<EmployeeFields>,
+  { locationIds, ...changes }: Partial<NewEmployee> & { returnDate?: IsoDate },
 ): Promise<EmployeeRecord> {
+  const [companyId, today] = [actor.company.id, todayOf(context, actor)];
   return changeCompany(context, companyId, async (tx) => {
-    const before = await findEmployee(tx, companyId, id);
-    const after = employeeColumns({ ...toEmployee(before), ...changes });
-    await checkUnique(tx, companyId, id, after);
+    const before = toEmployee(await findEmployee(tx, companyId, id));
+    const after = { ...before, ...changes };
+    checkRules(after, before, today);
+    await checkUnique(tx, companyId, after, before);
     await checkManager(tx, companyId, id, after.managerId);
-    await tx.updateTable('employees').set(after).where('id', '=', id).execute();
+    await savePeople(tx, companyId, [after], { now: context.now(), today });
     if (locationIds) await assignSites(tx, companyId, id, locationIds);
-    if (before.isAdmin) await checkAdminRemains(tx, companyId, after.isAdmin ? 'status' : 'isAdmin');
-    if (after.email !== before.email || after.status !== before.status) await endCodes(tx, id, context.now());
-    // Sessions outlive a deactivation only to tell the person why they are signed out.
-    if (before.status === 'inactive' && after.status === 'active') await endSessions(tx, id);
     return employeeRecord(tx, companyId, id);
   });
 }

@@ -2,6 +2,7 @@ import type { Me } from '@/domain/people/people';
 import type { Context } from '../../context';
 import { employeeRecord } from '../people/directory';
 import { leaveOf } from '../requests/leaveBalances';
+import { companyZones } from '../schedule/zones';
 import { todayOf, type Actor } from '../auth/sessions';
 
 export async function describeMe(context: Context, actor: Actor): Promise<Me> {
@@ -10,12 +11,14 @@ export async function describeMe(context: Context, actor: Actor): Promise<Me> {
   const { manager, locationIds, hasPassword, ...employee } = await employeeRecord(db, company.id, actor.id);
   const locations = sites.filter((site) => locationIds.includes(site.id));
   return {
-    employee,
+    employee: { ...employee, email: employee.email ?? '' },
     company,
     manager,
     locations,
     holidays,
     pastHours,
+    zones: companyZones(context, actor),
+    storeId: context.storeId,
     ...(await leaveOf(db, actor, todayOf(context, actor))),
   };
 }
