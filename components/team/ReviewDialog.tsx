@@ -1,3 +1,4 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -6,7 +7,7 @@ import { Dialog } from '@/components/ui/Dialog';
 import { TextField } from '@/components/ui/TextField';
 import { useToast } from '@/contexts/FeedbackContext';
 import { MAX_LENGTH } from '@/domain/common/limits';
-import { useSubmit } from '@/hooks/useSubmit';
+import { describeFailure } from '@/services/api';
 
 interface Props {
   title: string;
@@ -23,16 +24,28 @@ interface Props {
 
 export function ReviewDialog({ title, verb, text: label, incomplete, save, onClose, children }: Props): ReactElement {
   const toast = useToast();
-  const { busy, message, submit } = useSubmit();
+  const client = useQueryClient();
+  const mutationKey = ['team', title];
+  const {
+    mutate,
+    isPending: busy,
+    error,
+  } = useMutation({
+    mutationKey,
+    mutationFn: (text: string) => save(text),
+    onSuccess(done) {
+      toast(done);
+      onClose();
+    },
+  });
+  const message = error && describeFailure(error).message;
   const [text, setText] = useState('');
   const [leaving, setLeaving] = useState(false);
   const required = label === 'Reason';
   const close = (): void => (text.trim() ? setLeaving(true) : onClose());
-  const send = (): Promise<void> =>
-    submit({}, async () => {
-      toast(await save(text));
-      onClose();
-    });
+  const send = (): void => {
+    if (!client.isMutating({ mutationKey })) mutate(text);
+  };
 
   return (
     <Dialog title={title} onClose={close}>
