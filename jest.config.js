@@ -10,6 +10,7 @@ const node = (displayName, testMatch, more) => ({
   transform: { '\\.tsx?$': '<rootDir>/tests/support/transform.js' },
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/.cache'],
+  setupFiles: ['<rootDir>/backend/src/zoneRules.ts'],
   setupFilesAfterEnv: ['<rootDir>/tests/support/cleanUp.ts'],
   ...more,
 });

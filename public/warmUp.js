@@ -1,4 +1,3 @@
-// A page's first use of time zones and of sorted text loads their tables. Both are needed for the first screen, so they
-// are loaded here, while the page would otherwise only wait for the app's scripts.
-new Intl.DateTimeFormat('en-US', { timeZoneName: 'longOffset' }).format();
+// A page's first use of sorted text loads its tables. The first screen needs them, so they are loaded here, while the
+// page would otherwise only wait for the app's scripts.
 'a'.localeCompare('b');

@@ -1,5 +1,5 @@
 // Builds the server, the app's web version and the console into dist/, skipping each one whose sources are unchanged.
-// Name targets to build only those: `npm run build -- server`.
+// Name targets to build only those: `npm run build -- server`. `routes` writes the types of the app's links.
 import { execSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { chmodSync, existsSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
@@ -10,7 +10,7 @@ import { splitBundle } from './splitBundle';
 
 interface Target {
   sources: string[];
-  build(outDir: string): void;
+  build(outDir: string): void | Promise<void>;
 }
 
 const SHARED_SOURCES = ['domain', 'constants', 'package-lock.json', 'scripts/build.ts'];
@@ -36,7 +36,7 @@ const targets: Record<string, Target> = {
     sources: ['backend'],
     build(outDir) {
       buildSync({
-        entryPoints: ['backend/src/cli.ts', 'backend/src/services/import/readerMain.ts'],
+        entryPoints: ['backend/src/cli.ts', 'backend/src/services/**/*Main.ts'],
         entryNames: '[name]',
         outdir: outDir,
         bundle: true,
@@ -51,11 +51,14 @@ const targets: Record<string, Target> = {
   app: {
     sources: [
       ...['app', 'components', 'hooks', 'contexts', 'services', 'assets', 'public'],
-      ...['index.ts', 'app.config.ts', 'metro.config.js', 'babel.config.js', 'scripts/splitBundle.ts'],
+      ...['index.ts', 'app.config.ts', 'metro.config.js', 'babel.config.js'],
+      ...['scripts/splitBundle.ts', 'scripts/installable.ts'],
     ],
-    build(outDir) {
+    async build(outDir) {
       run(`npx expo export --platform web --output-dir ${outDir}`);
       splitBundle(outDir);
+      // Workbox is slow to load, and most starts build nothing.
+      await (await import('./installable')).makeInstallable(outDir);
       compress(outDir);
     },
   },
@@ -68,19 +71,27 @@ const targets: Record<string, Target> = {
   },
 };
 
-const wanted = process.argv.slice(2);
-mkdirSync(STAMPS, { recursive: true });
-for (const [name, target] of Object.entries(targets)) {
-  if (wanted.length > 0 && !wanted.includes(name)) continue;
+async function buildIfChanged(name: string, target: Target): Promise<void> {
   const hash = createHash('sha256');
   for (const file of [...target.sources, ...SHARED_SOURCES].flatMap(filesIn).sort()) {
     hash.update(file).update(readFileSync(file));
   }
   const [digest, stamp, outDir] = [hash.digest('hex'), join(STAMPS, name), `dist/${name}`];
-  if (existsSync(outDir) && existsSync(stamp) && readFileSync(stamp, 'utf8') === digest) continue;
+  if (existsSync(outDir) && existsSync(stamp) && readFileSync(stamp, 'utf8') === digest) return;
   console.log(`Building the ${name}`);
   rmSync(stamp, { force: true });
   rmSync(outDir, { recursive: true, force: true });
-  target.build(outDir);
+  await target.build(outDir);
   writeFileSync(stamp, digest);
 }
+
+async function main(wanted: string[]): Promise<void> {
+  mkdirSync(STAMPS, { recursive: true });
+  // This is Expo's command for writing .expo/types without a dev server.
+  if (wanted.includes('routes')) run('npx expo customize tsconfig.json');
+  for (const [name, target] of Object.entries(targets)) {
+    if (wanted.length === 0 || wanted.includes(name)) await buildIfChanged(name, target);
+  }
+}
+
+void main(process.argv.slice(2));

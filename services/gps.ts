@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Linking from 'expo-linking';
 import * as Location from 'expo-location';
 import { Platform } from 'react-native';
@@ -6,6 +7,8 @@ import { serverNow } from './serverClock';
 
 /** A watch often starts with the last fix that the phone remembers, from another time and place. */
 const MAX_FIX_AGE_MS = 15_000;
+/** Android reports a refusal and an expired "Only this time" alike, so the app notes which it was. */
+const REFUSED_KEY = 'location-refused';
 
 /** Some phones stamp a fix with the satellites' time, which is right even when the phone's own clock is not. */
 function isFresh({ timestamp }: Location.LocationObject): boolean {
@@ -17,13 +20,18 @@ export const gps: Gps = {
     // iOS reports permission as denied while services are off, so they are checked first.
     if (!(await Location.hasServicesEnabledAsync())) return 'servicesOff';
     const { granted, status, canAskAgain, ios, android } = await Location.getForegroundPermissionsAsync();
-    if (granted) return ios?.accuracy === 'reduced' || android?.accuracy === 'coarse' ? 'approximate' : 'granted';
+    if (granted) {
+      AsyncStorage.removeItem(REFUSED_KEY).catch(() => undefined);
+      return ios?.accuracy === 'reduced' || android?.accuracy === 'coarse' ? 'approximate' : 'granted';
+    }
     if (status === Location.PermissionStatus.UNDETERMINED) return 'unasked';
-    return canAskAgain ? 'declined' : 'denied';
+    if (!canAskAgain) return 'denied';
+    return (await AsyncStorage.getItem(REFUSED_KEY)) ? 'declined' : 'unasked';
   },
 
   async askAccess() {
-    await Location.requestForegroundPermissionsAsync();
+    const { granted } = await Location.requestForegroundPermissionsAsync();
+    if (!granted) await AsyncStorage.setItem(REFUSED_KEY, 'true');
   },
 
   watch(onReading) {
@@ -41,6 +49,14 @@ export const gps: Gps = {
     }).catch(() => null);
     return () => void watching.then((subscription) => subscription?.remove());
   },
+
+  // A watch says nothing when they are missing. Only a single reading fails, with their own words.
+  lacksPlayServices: async () =>
+    Platform.OS === 'android' &&
+    Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Lowest, mayShowUserSettingsDialog: false }).then(
+      () => false,
+      (error: Error) => error.message.includes('LocationServices.API is not available'),
+    ),
 
   openSettings: (access) =>
     access === 'servicesOff' && Platform.OS === 'android'

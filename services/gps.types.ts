@@ -1,6 +1,7 @@
 import type { Fix } from '@/domain/clock/geo';
 
 export type LocationAccess =
+  /** Never asked, or allowed only for a time that has ended. */
   | 'unasked'
   | 'granted'
   /** Granted, but the phone gives only a rough position. */
@@ -22,6 +23,8 @@ export interface Gps {
   askAccess(): Promise<void>;
   /** Reports fresh fixes until the returned function is called. */
   watch(onReading: (reading: Reading) => void): () => void;
+  /** Android's position comes through Google Play services, which some phones lack. */
+  lacksPlayServices(): Promise<boolean>;
   /** Null where no app can open them. */
   openSettings: ((access: LocationAccess) => Promise<void>) | null;
 }

@@ -1,4 +1,6 @@
+import { isOnIos } from '@/domain/common/browser';
 import type { Gps } from './gps.types';
+import { webApp } from './webApp.web';
 
 const OPTIONS = { enableHighAccuracy: true, maximumAge: 0 };
 
@@ -8,12 +10,12 @@ let lastAnswer: 'granted' | 'denied' | null = null;
 // expo-location's web watch files its fixes under the browser's id in place of its own, and loses them when those differ.
 export const gps: Gps = {
   async checkAccess() {
-    if (!('geolocation' in navigator) || !window.isSecureContext) return 'servicesOff';
     const { state } = await navigator.permissions.query({ name: 'geolocation' });
     return state === 'prompt' ? (lastAnswer ?? 'unasked') : state;
   },
 
   async askAccess() {
+    const refusedBefore = lastAnswer === 'denied';
     lastAnswer = await new Promise((resolve) =>
       navigator.geolocation.getCurrentPosition(
         () => resolve('granted'),
@@ -22,6 +24,9 @@ export const gps: Gps = {
         { ...OPTIONS, timeout: 1 },
       ),
     );
+    // WebKit repeats a refusal for as long as the page lives, whatever the settings say by then.
+    const isWebKit = isOnIos(webApp.browser) || webApp.browser.name === 'Safari';
+    if (isWebKit && refusedBefore && lastAnswer === 'denied' && !webApp.holdsWork()) webApp.restart();
   },
 
   watch(onReading) {
@@ -34,5 +39,6 @@ export const gps: Gps = {
     return () => navigator.geolocation.clearWatch(id);
   },
 
+  lacksPlayServices: async () => false,
   openSettings: null,
 };

@@ -17,7 +17,9 @@ export const DESKTOP = { viewport: { width: 1280, height: 800 } };
 /** A page in a profile of its own, closed after the test. An uncaught error in it fails the test. */
 export async function openPage(options: BrowserContextOptions) {
   browser ??= chromium.launch({ executablePath: findChromium() });
-  const context = await (await browser).newContext({ timezoneId: 'America/Toronto', locale: 'en-GB', ...options });
+  // A service worker takes over at a moment of its own, and `page.route` may miss requests from then on.
+  const defaults = { timezoneId: 'America/Toronto', locale: 'en-GB', serviceWorkers: 'block' } as const;
+  const context = await (await browser).newContext({ ...defaults, ...options });
   context.setDefaultTimeout(20_000);
   context.on('weberror', (error) => pageErrors.push(error.error()));
   return context.newPage();

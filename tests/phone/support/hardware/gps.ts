@@ -9,10 +9,12 @@ interface FakeFix {
 }
 
 const onSite = () => ({
-  permission: 'granted' as 'granted' | 'approximate' | 'denied' | 'undetermined',
+  /** `askable` is how Android reports both a first refusal and an "Only this time" that has expired. */
+  permission: 'granted' as 'granted' | 'approximate' | 'denied' | 'askable' | 'undetermined',
   /** What the person answers when the system asks. */
-  answer: 'granted' as 'granted' | 'denied',
+  answer: 'granted' as 'granted' | 'denied' | 'askable',
   servicesOn: true,
+  playServices: true,
   /** What a watch reports as it starts. */
   fixes: [{ ...metresAway(30), accuracy: 12 }] as FakeFix[],
   watchesStarted: 0,
@@ -37,21 +39,29 @@ jest.mock('expo-location', () => ({
   hasServicesEnabledAsync: async () => mockGps.servicesOn,
   async getForegroundPermissionsAsync() {
     const rough = mockGps.permission === 'approximate';
-    const status = rough ? 'granted' : mockGps.permission;
+    const status = rough ? 'granted' : mockGps.permission.replace('askable', 'denied');
     const details =
       jest.requireActual('react-native').Platform.OS === 'ios'
         ? { ios: { accuracy: rough ? 'reduced' : 'full' } }
         : { android: { accuracy: rough ? 'coarse' : 'fine' } };
-    return { status, granted: status === 'granted', canAskAgain: status !== 'denied', ...details };
+    return { status, granted: status === 'granted', canAskAgain: mockGps.permission !== 'denied', ...details };
   },
   async requestForegroundPermissionsAsync() {
     mockGps.permission = mockGps.answer;
+    return jest.requireMock('expo-location').getForegroundPermissionsAsync();
+  },
+  async getCurrentPositionAsync() {
+    throw new Error(
+      mockGps.playServices
+        ? 'Current location is unavailable. Make sure that location services are enabled'
+        : 'Location request has been rejected: 17: API: LocationServices.API is not available on this device.',
+    );
   },
   async watchPositionAsync(_options: object, watcher: (location: object) => void) {
     mockGps.watchesStarted += 1;
     mockGps.watchers.add(watcher);
     await Promise.resolve();
-    mockGps.fixes.forEach(mockGps.report);
+    if (mockGps.playServices) mockGps.fixes.forEach(mockGps.report);
     return { remove: () => mockGps.watchers.delete(watcher) };
   },
 }));

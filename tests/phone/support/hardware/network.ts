@@ -1,6 +1,6 @@
 import { act } from '@testing-library/react-native';
 import axios, { AxiosError, type InternalAxiosRequestConfig } from 'axios';
-import { api } from '@/services/api';
+import { http } from '@/services/api';
 
 const mockRadio = { connected: true, listeners: new Set<(state: object) => void>() };
 jest.mock('expo-network', () => ({
@@ -11,7 +11,13 @@ jest.mock('expo-network', () => ({
   },
 }));
 
-export type Fate = 'delivered' | 'request lost' | 'reply lost';
+/** What something between the phone and the server, such as a proxy, answers in the server's place. */
+interface StrangeReply {
+  status: number;
+  headers?: Record<string, string>;
+  data?: unknown;
+}
+export type Fate = 'delivered' | 'request lost' | 'reply lost' | StrangeReply;
 
 export const network = {
   /** Decides what becomes of each call that the app makes. It may hold one back by answering late. */
@@ -23,13 +29,18 @@ export const network = {
   },
 };
 
-const http = axios.getAdapter('http');
-api.defaults.proxy = false;
-api.defaults.adapter = async (call) => {
+const overTheWire = axios.getAdapter('http');
+http.defaults.proxy = false;
+http.defaults.adapter = async (call) => {
   const lost = () => new AxiosError('Network Error', AxiosError.ERR_NETWORK, call);
   const fate = mockRadio.connected ? await network.fate(call) : 'request lost';
   if (fate === 'request lost') throw lost();
-  const reply = http(call);
+  if (typeof fate === 'object') {
+    const response = { statusText: '', headers: {}, data: '', config: call, ...fate };
+    if (call.validateStatus?.(fate.status) ?? true) return response;
+    throw new AxiosError(`Request failed with status code ${fate.status}`, undefined, call, null, response);
+  }
+  const reply = overTheWire(call);
   await reply.catch(() => undefined);
   if (fate === 'reply lost' || !mockRadio.connected) throw lost();
   return reply;

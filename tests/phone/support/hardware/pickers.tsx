@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { api } from '@/services/api';
+import { http } from '@/services/api';
 
 /** The phone's files, by address. */
 const mockFiles = new Map<string, Buffer>();
@@ -77,7 +77,7 @@ jest.mock('@react-native-community/datetimepicker', () => {
 
 // A phone's network layer reads each `{ uri }` part from its file. Here the body is put together for Node's.
 globalThis.FormData = jest.requireActual('react-native/Libraries/Network/FormData').default;
-api.interceptors.request.use((call) => {
+http.interceptors.request.use((call) => {
   if (!(call.data instanceof FormData)) return call;
   const parts = (call.data as any)
     .getParts()
