@@ -9,6 +9,8 @@ const DATE_STYLES = {
   short: 'EEE d MMM',
   /** 11 Jan 2027 */
   full: 'd MMM yyyy',
+  /** 11 Jan */
+  day: 'd MMM',
   /** Mon */
   weekday: 'EEE',
 } as const;

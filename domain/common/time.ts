@@ -63,6 +63,11 @@ export function weekdayOf(date: IsoDate): number {
   return new Date(date).getUTCDay();
 }
 
+/** The first day of the date's week. */
+export function mondayOf(date: IsoDate): IsoDate {
+  return shiftDate(date, -((weekdayOf(date) + 6) % 7));
+}
+
 export function monthOf(date: IsoDate): IsoMonth {
   return date.slice(0, 7);
 }

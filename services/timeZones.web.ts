@@ -1,2 +1,0 @@
-// Browsers know every time zone by themselves.
-export {};
