@@ -19,8 +19,18 @@ export async function signIn({ email, password }: Credentials): Promise<void> {
   keepSession(token, employee.email ?? employee.signInName);
 }
 
-export function signOut(): void {
+export function signOutNow(): void {
   const token = getToken();
   forgetAccount();
   if (token) void endSession(token);
 }
+
+let askFirst: (() => void) | undefined;
+
+/** Until the result is called, `signOut` leaves the decision to `ask`. */
+export function holdSignOut(ask: () => void): () => void {
+  askFirst = ask;
+  return () => (askFirst = undefined);
+}
+
+export const signOut = (): void => (askFirst ?? signOutNow)();

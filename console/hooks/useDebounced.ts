@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-const TYPING_PAUSE_MS = 200;
+export const TYPING_PAUSE_MS = 200;
 
 /** The text as it stood at the last pause in typing, trimmed; undefined while it is empty. */
 export function useDebounced(text: string): string | undefined {

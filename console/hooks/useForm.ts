@@ -1,8 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { FieldErrors } from '@/domain/contract/api';
 import { endedSession, problemOf, type Problem } from '../api/client';
 import { toast } from '../ui/Toasts';
+import { useSingleMutation } from './useSingleMutation';
 
 export interface FieldBinding<Value> {
   name?: string;
@@ -14,6 +14,8 @@ export interface FieldBinding<Value> {
 interface FormOptions<Values, Result> {
   /** Named like the API's fields, so that the server's errors find their place. */
   initial: Values;
+  /** `initial` is a stored record: when it is read anew, the fields that were not edited follow it. */
+  live?: boolean;
   /** Checks beyond the fields' own `required`, `min`, `max` and `type`. */
   validate?(values: Values): Partial<FieldErrors>;
   /** `changes` holds what differs from the last save, for a PATCH that leaves others' edits alone. */
@@ -40,6 +42,8 @@ export interface FormState<Values> extends FormControl {
   field<Name extends keyof Values & string>(name: Name): FieldBinding<Values[Name]>;
 }
 
+const differ = (a: unknown, b: unknown): boolean => JSON.stringify(a) !== JSON.stringify(b);
+
 function constraintErrors(element: HTMLFormElement): FieldErrors {
   const errors: FieldErrors = {};
   for (const input of element.querySelectorAll<HTMLInputElement>('[name]:invalid')) {
@@ -57,10 +61,14 @@ export function useForm<Values extends object, Result = unknown>(
   const [saved, setSaved] = useState(options.initial);
   const [problem, setProblem] = useState<Problem | null>(null);
   const [edited, setEdited] = useState<string[]>([]);
-  const changed = Object.entries(values).filter(
-    ([name, value]) => JSON.stringify(value) !== JSON.stringify(saved[name as keyof Values]),
-  );
-  const mutation = useMutation({
+  const [lastRead, setLastRead] = useState(options.initial);
+  const changed = Object.entries(values).filter(([name, value]) => differ(value, saved[name as keyof Values]));
+  if (options.live && differ(options.initial, lastRead)) {
+    setLastRead(options.initial);
+    setSaved(options.initial);
+    setValues({ ...options.initial, ...Object.fromEntries(changed) });
+  }
+  const mutation = useSingleMutation({
     mutationFn: (sent: Values) => options.submit(sent, Object.fromEntries(changed) as Partial<Values>),
     // The sign-in page tells of an ended session, which is past by the time the form shows again.
     onError: (error) => setProblem(endedSession(error) ? null : problemOf(error)),
@@ -77,7 +85,6 @@ export function useForm<Values extends object, Result = unknown>(
   }
 
   function submit(element: HTMLFormElement): void {
-    if (mutation.isPending) return;
     const own = Object.entries(options.validate?.(values) ?? {}).filter(([, message]) => message);
     const fields = { ...(Object.fromEntries(own) as FieldErrors), ...constraintErrors(element) };
     const valid = Object.keys(fields).length === 0;

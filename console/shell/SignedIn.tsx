@@ -1,11 +1,13 @@
-import type { ReactElement } from 'react';
-import { Outlet, ScrollRestoration } from 'react-router';
+import { useEffect, type ReactElement } from 'react';
+import { Outlet, ScrollRestoration, useLocation } from 'react-router';
 import { learnZones } from '@/domain/common/zones';
 import { api } from '../api/client';
 import { signOut } from '../api/signIn';
+import { queryClient } from '../api/queryClient';
 import { useSession } from '../api/session';
 import { MeContext } from '../hooks/useMe';
 import { useResource } from '../hooks/useResource';
+import { useVisits } from '../hooks/useVisits';
 import { SignInPage } from '../pages/signIn/SignInPage';
 import { Button, Loaded } from '../ui';
 import { FrontPage } from './FrontPage';
@@ -25,6 +27,10 @@ export function SignedIn(): ReactElement {
 function Workspace(): ReactElement {
   const query = useResource(api.profile.get, undefined);
   const me = query.data;
+  const { pathname } = useLocation();
+  // A page reads its own data as it opens. This does the same for what outlasts pages: settings, rights and counts.
+  useEffect(() => void queryClient.refetchQueries({ type: 'active' }, { cancelRefetch: false }), [pathname]);
+  useVisits();
   if (!me) {
     return (
       <main className="page">

@@ -78,6 +78,26 @@ textarea {
     color: var(--secondary-text);
   }
 }
+/* WebKit draws a grey box inside a select, and a made-up value in an empty date or time. */
+select {
+  appearance: none;
+  padding-right: 2.25rem;
+  background:
+    linear-gradient(45deg, transparent 50%, var(--secondary-text) 50%) right 1.2rem center / 0.35rem 0.35rem no-repeat,
+    linear-gradient(135deg, var(--secondary-text) 50%, transparent 50%) right 0.85rem center / 0.35rem 0.35rem no-repeat,
+    var(--card);
+  text-overflow: ellipsis;
+  &.filter {
+    width: auto;
+    max-width: min(100%, 14rem);
+  }
+}
+input:is([type='date'], [type='time'], [type='datetime-local'])[value='']:not(
+    :focus,
+    [aria-invalid='true']
+  )::-webkit-datetime-edit {
+  opacity: 0;
+}
 textarea {
   display: block;
   resize: vertical;
@@ -162,6 +182,9 @@ input[type='file'] {
   position: relative;
   flex: 1 1 14rem;
   max-width: 26rem;
+  .stack > & {
+    flex: none;
+  }
   .icon {
     position: absolute;
     top: 50%;

@@ -1,6 +1,7 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useId, useState, type KeyboardEvent, type ReactElement } from 'react';
 import { MAX_LENGTH } from '@/domain/common/limits';
+import { foldText } from '@/domain/common/search';
 import type { PersonRef } from '@/domain/people/people';
 import { api, problemOf } from '../api/client';
 import { useDebounced } from '../hooks/useDebounced';
@@ -17,10 +18,11 @@ type Props = Labelled & FieldBinding<PersonRef | null> & { includeInactive?: boo
 export function EmployeePicker(props: Props): ReactElement {
   const { label, name, value, onChange, includeInactive, excludeId } = props;
   const listId = useId();
-  /** Null while the list is closed. */
+  /** Null while the field shows the person who is chosen. */
   const [typed, setTyped] = useState<string | null>(null);
   const [active, setActive] = useState(0);
-  const open = typed !== null;
+  const [focused, setFocused] = useState(false);
+  const open = focused && typed !== null;
   const search = useDebounced(typed ?? '');
   const query = useResource(
     api.people.list,
@@ -33,6 +35,17 @@ export function EmployeePicker(props: Props): ReactElement {
   function choose(person: PersonRef | null): void {
     onChange(person && { id: person.id, fullName: person.fullName });
     setTyped(null);
+  }
+
+  /** Text that names one person in full is as good as picking them. Any other stays, and stops the form. */
+  function onBlur(): void {
+    setFocused(false);
+    const text = foldText(typed?.trim() ?? '');
+    if (!text) return setTyped(null);
+    const [named, namesake] = matches.filter(({ fullName, employeeNo, email }) =>
+      [fullName, employeeNo, email].some((known) => known && foldText(known) === text),
+    );
+    if (upToDate && named && !namesake && !query.data?.nextCursor) choose(named);
   }
 
   function onKeyDown(event: KeyboardEvent): void {
@@ -58,6 +71,9 @@ export function EmployeePicker(props: Props): ReactElement {
         <div className="picker">
           <input
             {...control}
+            ref={(input) =>
+              input?.setCustomValidity(typed?.trim() ? 'Pick a person from the list, or clear this.' : '')
+            }
             name={name}
             role="combobox"
             autoComplete="off"
@@ -69,11 +85,13 @@ export function EmployeePicker(props: Props): ReactElement {
             maxLength={MAX_LENGTH.search}
             value={typed ?? value?.fullName ?? ''}
             onChange={(event) => {
+              if (typed === null && !event.target.value) onChange(null);
               setTyped(event.target.value);
               setActive(0);
             }}
             onClick={() => setTyped(typed ?? '')}
-            onBlur={() => setTyped(null)}
+            onFocus={() => setFocused(true)}
+            onBlur={onBlur}
             onKeyDown={onKeyDown}
           />
           {value && <Button variant="plain" icon="close" aria-label={`Clear ${label}`} onClick={() => choose(null)} />}

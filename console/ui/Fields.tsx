@@ -68,6 +68,14 @@ export interface Option<Value> {
   label: string;
 }
 
+export function Options({ options }: { options: Option<string>[] }): ReactNode {
+  return options.map(({ value, label }) => (
+    <option key={value} value={value}>
+      {label}
+    </option>
+  ));
+}
+
 export function SelectField<Value extends string>(
   props: Labelled & FieldBinding<Value> & { options: Option<Value>[] },
 ): ReactElement {
@@ -76,11 +84,7 @@ export function SelectField<Value extends string>(
     <Field {...props}>
       {(control) => (
         <select {...control} name={name} value={value} onChange={(event) => onChange(event.target.value as Value)}>
-          {options.map((option) => (
-            <option key={option.value} value={option.value}>
-              {option.label}
-            </option>
-          ))}
+          <Options options={options} />
         </select>
       )}
     </Field>

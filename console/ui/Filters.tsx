@@ -4,7 +4,7 @@ import { MAX_LENGTH } from '@/domain/common/limits';
 import { shiftMonth, type IsoMonth } from '@/domain/common/time';
 import type { FieldBinding } from '../hooks/useForm';
 import { Button } from './Button';
-import type { Option } from './Fields';
+import { Options, type Option } from './Fields';
 import { Icon } from './Icon';
 
 export function SearchBox({ label, value, onChange }: FieldBinding<string> & { label: string }): ReactElement {
@@ -20,6 +20,21 @@ export function SearchBox({ label, value, onChange }: FieldBinding<string> & { l
         onChange={(event) => onChange(event.target.value)}
       />
     </div>
+  );
+}
+
+type FilterSelectProps = FieldBinding<string> & {
+  label: string;
+  /** The label of the first choice, whose value is ''. */
+  all: string;
+  options: Option<string>[];
+};
+
+export function FilterSelect({ label, all, options, value, onChange }: FilterSelectProps): ReactElement {
+  return (
+    <select className="filter" aria-label={label} value={value} onChange={(event) => onChange(event.target.value)}>
+      <Options options={[{ value: '', label: all }, ...options]} />
+    </select>
   );
 }
 

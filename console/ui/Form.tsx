@@ -23,6 +23,10 @@ export function Form({ form, submitLabel, danger, actions, children }: FormProps
       ref={element}
       className="stack"
       noValidate
+      onKeyDown={(event) => {
+        if (event.key === 'Enter' && event.repeat && !(event.target instanceof HTMLTextAreaElement))
+          event.preventDefault();
+      }}
       onSubmit={(event) => {
         event.preventDefault();
         // React passes a dialog's events on to the form that opened it.

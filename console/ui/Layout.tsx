@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Link } from 'react-router';
+import { useWayBack } from '../hooks/useVisits';
 import { Icon, type IconName } from './Icon';
 
 interface PageHeaderProps {
@@ -10,17 +11,21 @@ interface PageHeaderProps {
   children?: ReactNode;
 }
 
+function BackLink({ to, label }: { to: string; label: string }): ReactElement {
+  return (
+    <Link className="back" to={useWayBack(to)}>
+      <Icon name="chevron-back" />
+      {label}
+    </Link>
+  );
+}
+
 export function PageHeader({ title, description, back, children }: PageHeaderProps): ReactElement {
   return (
     <header className="page-header">
       <title>{`${title} · HR console`}</title>
       <div>
-        {back && (
-          <Link className="back" to={back.to}>
-            <Icon name="chevron-back" />
-            {back.label}
-          </Link>
-        )}
+        {back && <BackLink {...back} />}
         <h1>{title}</h1>
         {description && <p className="muted">{description}</p>}
       </div>

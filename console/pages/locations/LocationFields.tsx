@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { formatDistance } from '@/domain/common/format';
-import { isPoorAccuracy, parseCoordinates, type Point } from '@/domain/clock/geo';
+import { isPoorAccuracy, type Point } from '@/domain/clock/geo';
+import { parseCoordinates } from '@/domain/company/coordinates';
 import { MAX_LENGTH, MAX_RADIUS_M, MIN_RADIUS_M } from '@/domain/common/limits';
 import type { FieldBinding } from '../../hooks/useForm';
 import type { SetupInput } from '@/domain/company/setup';
@@ -19,7 +20,7 @@ export const formatCoordinates = ({ lat, lng }: Point): string =>
 export function coordinatesError(text: string): string | undefined {
   return parseCoordinates(text)
     ? undefined
-    : 'Enter latitude (-90 to 90), then longitude (-180 to 180), like -6.2, 106.8.';
+    : 'Enter latitude (-90 to 90), then longitude (-180 to 180), like -6.2, 106.8 or 6.2° S, 106.8° E.';
 }
 
 export function toLocation({ name, coordinates, radiusM }: TypedLocation): SetupInput['location'] {
