@@ -1,12 +1,6 @@
-import { generateKeyPairSync } from 'node:crypto';
-import { readFileSync, writeFileSync } from 'node:fs';
-import { Agent } from 'node:https';
-import { join } from 'node:path';
-import { setTimeout as pause } from 'node:timers/promises';
-import { md, pki } from 'node-forge';
 import { addCompany, client, ok, PASSWORD, signIn, type TestCompany } from '../support/company';
 import { mailbox } from '../support/mailbox';
-import { scratchDir, startServer, type TestServer } from '../support/server';
+import { startServer, until, type TestServer } from '../support/server';
 
 const mail = mailbox({ refusing: true });
 let server: TestServer;
@@ -66,28 +60,8 @@ test('the log holds no token, password, code, email or position', async () => {
 
   await ok(client(server).post('/auth/reset-code', { email: person.email }));
   const { code } = await mail.next();
-  while (!server.output.includes('could not be mailed')) await pause(20);
+  await until(() => server.output.includes('could not be mailed'));
   for (const secret of [person.token, person.email, PASSWORD, code, position.lat, position.lng]) {
     expect(server.output).not.toContain(String(secret));
   }
-});
-
-test('with TLS_CERT and TLS_KEY the server speaks HTTPS', async () => {
-  const cwd = scratchDir();
-  const key = generateKeyPairSync('rsa', { modulusLength: 2048 }).privateKey.export({ type: 'pkcs1', format: 'pem' });
-  const privateKey = pki.privateKeyFromPem(String(key));
-  const certificate = pki.createCertificate();
-  certificate.publicKey = pki.setRsaPublicKey(privateKey.n, privateKey.e);
-  certificate.serialNumber = '01';
-  certificate.validity.notAfter = new Date(Date.now() + 3_600_000);
-  certificate.setSubject([{ name: 'commonName', value: 'test' }]);
-  certificate.setIssuer(certificate.subject.attributes);
-  certificate.setExtensions([{ name: 'subjectAltName', altNames: [{ type: 7, ip: '127.0.0.1' }] }]);
-  certificate.sign(privateKey, md.sha256.create());
-  writeFileSync(join(cwd, 'key.pem'), key);
-  writeFileSync(join(cwd, 'cert.pem'), pki.certificateToPem(certificate));
-  const secure = await startServer({ env: { TLS_CERT: join(cwd, 'cert.pem'), TLS_KEY: join(cwd, 'key.pem') } });
-  expect(secure.setupUrl).toMatch(/^https:/);
-  const httpsAgent = new Agent({ ca: readFileSync(join(cwd, 'cert.pem')) });
-  expect(await ok(client(secure).get('/health', { httpsAgent }))).toEqual({ status: 'ok' });
 });

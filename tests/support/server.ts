@@ -1,9 +1,10 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, openSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { setTimeout as pause } from 'node:timers/promises';
 import { createConnection } from 'mysql2/promise';
 
 export const onMariaDb = (globalThis as any).ON_MARIADB === true;
@@ -19,6 +20,11 @@ export function scratchDir() {
   const dir = mkdtempSync(join(tmpdir(), 'attendance-test-'));
   cleanUps.push(() => rmSync(dir, { recursive: true, force: true }));
   return dir;
+}
+
+/** Waits for something that the server does in its own time. */
+export async function until(holds: () => boolean | Promise<boolean>) {
+  while (!(await holds())) await pause(20);
 }
 
 async function onMariaDbServer(statement: string) {
@@ -46,7 +52,15 @@ export class TestServer {
   private clock: { at: number; setAt: number; running: boolean } | null = null;
   private replies = new Map<string, (reply: any) => void>();
 
-  constructor(public env: Record<string, string>) {}
+  /** With `logFile`, standard error goes there and not to `output`. */
+  constructor(
+    public env: Record<string, string>,
+    private logFile?: string,
+  ) {}
+
+  get pid() {
+    return this.child.pid;
+  }
 
   /** The server's clock, in epoch milliseconds. */
   now() {
@@ -65,9 +79,9 @@ export class TestServer {
     this.child = fork(join(__dirname, 'serverMain.ts'), {
       execArgv: ['--import', 'tsx'],
       env: { ...process.env, TZ: 'Pacific/Auckland', PORT: port, ...this.env, TEST_CLOCK: JSON.stringify(this.clock) },
-      silent: true,
+      stdio: ['pipe', 'pipe', this.logFile ? openSync(this.logFile, 'a') : 'pipe', 'ipc'],
     });
-    for (const stream of [this.child.stdout!, this.child.stderr!]) stream.on('data', (text) => (this.output += text));
+    for (const stream of [this.child.stdout, this.child.stderr]) stream?.on('data', (text) => (this.output += text));
     this.child.on('message', (reply: any) => this.replies.get(reply.id)?.(reply));
     ({ url: this.url, setupUrl: this.setupUrl } = await this.reply('ready'));
   }
@@ -105,9 +119,11 @@ export class TestServer {
  * Starts the real backend on a free loopback port; it is removed when the test file ends. `env` adds settings: pass
  * another server's `env` to share its store. With `time`, the clock stands still there, or runs on from there.
  */
-export async function startServer(options: { env?: Record<string, string>; time?: string; running?: boolean } = {}) {
-  const { env = {}, time, running } = options;
-  const server = new TestServer({ ...(env.DATA_DIR ? {} : await emptyStore()), ...env });
+export async function startServer(
+  options: { env?: Record<string, string>; time?: string; running?: boolean; logFile?: string } = {},
+) {
+  const { env = {}, time, running, logFile } = options;
+  const server = new TestServer({ ...(env.DATA_DIR ? {} : await emptyStore()), ...env }, logFile);
   if (time) await server.setTime(time, { running });
   cleanUps.push(() => server.stop('SIGKILL'));
   await server.start();

@@ -9,7 +9,8 @@ let clock: Clock = JSON.parse(process.env.TEST_CLOCK!);
 const now = () => (clock ? clock.at + (clock.running ? Date.now() - clock.setAt : 0) : Date.now());
 
 startServer({ ...readSettings(process.env), pagesDir: 'dist' }, now).then((server) => {
-  process.on('message', async ({ id, clock: next, company }: any) => {
+  process.on('message', async ({ id, clock: next, company, peakMemory }: any) => {
+    if (peakMemory) return process.send!({ id, result: process.resourceUsage().maxRSS * 1024 });
     if (company) await createCompany(server.context, company);
     else clock = next;
     process.send!({ id });
