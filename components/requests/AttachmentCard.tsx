@@ -10,10 +10,15 @@ import { useSubmit } from '@/hooks/useSubmit';
 import { deviceFiles } from '@/services/files/deviceFiles';
 import { PrivateImage } from './PrivateImage';
 
-export function AttachmentCard({ attachment }: { attachment: Attachment }): ReactElement {
-  const { id, name, mime, sizeBytes } = attachment;
+interface Props {
+  attachment: Pick<Attachment, 'name' | 'mime' | 'sizeBytes'>;
+  /** Where the file is, below `/api`. */
+  path: string;
+}
+
+export function AttachmentCard({ attachment, path }: Props): ReactElement {
+  const { name, mime, sizeBytes } = attachment;
   const { busy, message, submit } = useSubmit();
-  const path = `/attachments/${id}`;
   const isImage = mime.startsWith('image/');
   return (
     <Card>

@@ -28,7 +28,7 @@ export function RequestView({ request }: { request: ShownRequest }): ReactElemen
       </Card>
       {attachments.length > 0 && <SectionTitle>Attachments</SectionTitle>}
       {attachments.map((attachment) => (
-        <AttachmentCard key={attachment.id} attachment={attachment} />
+        <AttachmentCard key={attachment.id} attachment={attachment} path={`/attachments/${attachment.id}`} />
       ))}
       {teamLeave && (
         <>

@@ -1,24 +1,9 @@
-import type { WorkLocation } from './company';
+import type { ParsedOf } from '../contract/route';
+import type { setup } from '../contract/setup';
 
-/** `POST /setup`: a person's own company. */
-export interface SetupInput {
-  token: string;
-  name: string;
-  timezone: string;
-  currency: string;
-  adminName: string;
-  adminEmail: string;
-  password: string;
-  location: Pick<WorkLocation, 'name' | 'lat' | 'lng' | 'radiusM'>;
-}
+export type SetupInput = ParsedOf<typeof setup.ownCompany>;
 
-/** `POST /setup/sample`. The sample site is put at the given position, so that clocking can be tried on site. */
-export interface SampleSetupInput {
-  token: string;
-  timezone: string;
-  lat?: number;
-  lng?: number;
-}
+export const SAMPLE_ADMIN_EMAIL = 'administrator@sample.example';
 
 export interface SampleAccount {
   role: string;

@@ -1,4 +1,3 @@
-import { MAX_LENGTH } from '../common/limits';
 import type { Me } from '../people/people';
 import { MAX_UPLOAD_MB } from '../requests/requestRules';
 import { file, json, route } from './route';
@@ -17,9 +16,9 @@ export const profile = {
     path: '/me',
     access: 'employee',
     upload: { field: 'photo', maxMegabytes: MAX_UPLOAD_MB, optional: true },
-    input: ({ z, textOrNull }) =>
+    input: ({ z, phone }) =>
       z.object({
-        phone: textOrNull(MAX_LENGTH.phone).optional(),
+        phone: phone.optional(),
         photo: z.never('Send the photo as a file in a multipart form.').optional(),
       }),
     output: json<Me>(),

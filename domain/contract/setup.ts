@@ -13,7 +13,7 @@ export const setup = {
     output: nothing,
   }),
   ownCompany: route({
-    summary: 'Create the first company, and start its administrator’s session',
+    summary: 'Create the first company, end the sample’s accounts, and start its administrator’s session',
     method: 'POST',
     path: '/setup',
     access: 'anyone',
@@ -28,5 +28,12 @@ export const setup = {
     input: (fields) =>
       link(fields).extend({ timezone: fields.timezone, lat: fields.lat.optional(), lng: fields.lng.optional() }),
     output: created<{ accounts: SampleAccount[] }>(),
+  }),
+  leaveSample: route({
+    summary: 'From the sample company, get the token of a link that sets up a company in its place',
+    method: 'POST',
+    path: '/admin/setup-link',
+    access: 'admin',
+    output: created<{ token: string }>(),
   }),
 };

@@ -25,7 +25,10 @@ export default memo(function ProfileScreen(): ReactElement {
       <ScreenScroll onRefresh={useProfile().refresh}>
         <ProfileHeader />
         <Card>
-          <IconRow icon="mail-outline" label="Email" value={employee.email} />
+          {!!employee.email && <IconRow icon="mail-outline" label="Email" value={employee.email} />}
+          {!!employee.signInName && employee.signInName !== employee.email && (
+            <IconRow icon="key-outline" label="Sign-in name" value={employee.signInName} />
+          )}
           <PhoneRow />
         </Card>
         <SectionTitle>Employment</SectionTitle>

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
+import { basename, dirname, join } from 'node:path';
 import type { Request, Response } from 'express';
 import multer, { diskStorage, MulterError } from 'multer';
 import type { UploadRule } from '@/domain/contract/route';
@@ -51,10 +52,10 @@ function nameAsTyped(sent: string): string {
  * Writes the one file of a multipart form to disk as it arrives, so that neither large files nor slow senders take up
  * memory. The form's other fields land in `request.body`. Undefined when the request carries no file.
  */
-function readUpload(request: Request, response: Response, rule: UploadRule): Promise<Upload | undefined> {
+function readUpload(request: Request, response: Response, rule: UploadRule, path: string): Promise<Upload | undefined> {
   const storage = diskStorage({
-    destination: (_request, _file, done) => done(null, request.app.locals.uploadsDir as string),
-    filename: (_request, _file, done) => done(null, unfinishedName()),
+    destination: (_request, _file, done) => done(null, dirname(path)),
+    filename: (_request, _file, done) => done(null, basename(path)),
   });
   const limits = { ...FORM_LIMITS, fileSize: rule.maxMegabytes * 1024 * 1024 };
   const read = multer({ storage, limits, defParamCharset: 'utf8' }).single(rule.field);
@@ -66,7 +67,7 @@ function readUpload(request: Request, response: Response, rule: UploadRule): Pro
         resolve(
           file && {
             name: nameAsTyped(file.originalname),
-            path: file.path,
+            path,
             sizeBytes: file.size,
             get bytes() {
               return readFileSync(file.path);
@@ -97,16 +98,16 @@ export async function withUpload(
   // The parser would wait for ever on a sender who has already gone.
   if (response.closed) return;
   const { id } = actorOf(response);
-  let upload: Upload | undefined;
+  const path = join(request.app.locals.uploadsDir as string, unfinishedName());
   try {
     if (countUpload(id, 1) > MAX_UPLOADS_PER_PERSON) {
       throw new TooOften(`Send at most ${MAX_UPLOADS_PER_PERSON} files at a time.`, RETRY_AFTER_MS);
     }
-    upload = await readUpload(request, response, rule);
+    const upload = await readUpload(request, response, rule, path);
     await job(rule.optional ? upload : required(upload));
   } finally {
     countUpload(id, -1);
-    if (upload) await rm(upload.path, { force: true });
+    await rm(path, { force: true });
   }
 }
 

@@ -1,6 +1,6 @@
 import type { Context } from '../context';
 import { setUpSample } from '../services/company/sampleCompany';
-import { checkSetupToken, setUp } from '../services/company/setup';
+import { checkSetupToken, leaveSample, setUp } from '../services/company/setup';
 import type { Handlers } from './serve';
 
 export function setupRoutes(context: Context): Handlers<'setup'> {
@@ -16,5 +16,6 @@ export function setupRoutes(context: Context): Handlers<'setup'> {
       await check({ input });
       return { accounts: await setUpSample(context, input) };
     },
+    leaveSample: async ({ actor }) => ({ token: await leaveSample(context, actor.company.id) }),
   };
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { parseCoordinates } from '@/domain/clock/geo';
-import type { SampleAccount, SampleSetupInput } from '@/domain/company/setup';
+import { parseCoordinates } from '@/domain/company/coordinates';
+import type { SampleAccount } from '@/domain/company/setup';
 import { api } from '../../api/client';
 import { useForm } from '../../hooks/useForm';
 import { Form, Notice, Table } from '../../ui';
@@ -19,8 +19,7 @@ export function SampleCompanyForm({
     validate: ({ coordinates }) => ({ coordinates: coordinates.trim() && coordinatesError(coordinates) }),
     submit({ coordinates }) {
       const { timeZone: timezone } = Intl.DateTimeFormat().resolvedOptions();
-      const input: SampleSetupInput = { token, timezone, ...parseCoordinates(coordinates) };
-      return api.setup.sampleCompany(input);
+      return api.setup.sampleCompany({ token, timezone, ...parseCoordinates(coordinates) });
     },
     onDone: ({ accounts }) => onDone(accounts),
   });

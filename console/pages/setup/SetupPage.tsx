@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { isAxiosError } from 'axios';
 import { useState, type ReactElement } from 'react';
-import { useLocation } from 'react-router';
+import { Link, useLocation } from 'react-router';
 import type { SampleAccount } from '@/domain/company/setup';
 import { api, problemOf } from '../../api/client';
 import { FrontPage } from '../../shell/FrontPage';
-import { Icon, LinkButton, Loaded, Segmented } from '../../ui';
+import { Icon, LinkButton, Loaded, Notice, Segmented } from '../../ui';
 import { OwnCompanyForm } from './OwnCompanyForm';
 import { SampleAccounts, SampleCompanyForm } from './SampleCompany';
 
@@ -16,7 +16,8 @@ const CHOICES = [
 
 export function SetupPage(): ReactElement {
   // A fragment never reaches the server's or a proxy's logs.
-  const token = new URLSearchParams(useLocation().hash.slice(1)).get('token') ?? '';
+  const link = new URLSearchParams(useLocation().hash.slice(1));
+  const token = link.get('token') ?? '';
   const [choice, setChoice] = useState('own');
   const [done, setDone] = useState<{ accounts?: SampleAccount[] }>();
   const check = useQuery({
@@ -41,7 +42,13 @@ export function SetupPage(): ReactElement {
       <Loaded query={check}>
         {() => (
           <>
-            <Segmented label="What to set up" options={CHOICES} value={choice} onChange={setChoice} />
+            {link.get('after') === 'sample' ? (
+              <Notice tone="warning">
+                Creating your company ends every account of the sample company. <Link to="/">Back to the sample</Link>
+              </Notice>
+            ) : (
+              <Segmented label="What to set up" options={CHOICES} value={choice} onChange={setChoice} />
+            )}
             <div hidden={choice !== 'own'}>
               <OwnCompanyForm token={token} onDone={() => setDone({})} />
             </div>

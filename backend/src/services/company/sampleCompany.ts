@@ -1,23 +1,32 @@
-import type { SampleAccount, SampleSetupInput } from '@/domain/company/setup';
+import { SAMPLE_ADMIN_EMAIL, type SampleAccount } from '@/domain/company/setup';
+import type { Contract } from '@/domain/contract';
+import type { ParsedOf } from '@/domain/contract/route';
 import type { Context } from '../../context';
 import { insertEmployee } from '../people/employees';
 import { addSampleLeaveTypes } from '../requests/leaveTypes';
 import { hashPassword, newToken } from '../auth/secrets';
 import { checkSetupToken, insertCompany } from './setup';
 
-async function sampleAccount(role: string, name: string): Promise<{ shown: SampleAccount; passwordHash: string }> {
+async function sampleAccount(
+  role: string,
+  name: string,
+  email: string,
+): Promise<{ shown: SampleAccount; passwordHash: string }> {
   const password = newToken(9);
-  const shown = { role, fullName: `Sample ${name}`, email: `${name.toLowerCase()}@sample.example`, password };
+  const shown = { role, fullName: `Sample ${name}`, email, password };
   return { shown, passwordHash: await hashPassword(password) };
 }
 
 /** A company to try things in: an administrator, a manager and the manager's report. */
-export async function setUpSample({ store, now }: Context, input: SampleSetupInput): Promise<SampleAccount[]> {
+export async function setUpSample(
+  { store, now }: Context,
+  input: ParsedOf<Contract['setup']['sampleCompany']>,
+): Promise<SampleAccount[]> {
   const { token, timezone, lat = -6.2, lng = 106.8 } = input;
   const [employee, manager, hr] = await Promise.all([
-    sampleAccount('Employee', 'Employee'),
-    sampleAccount('Manager', 'Manager'),
-    sampleAccount('HR administrator', 'Administrator'),
+    sampleAccount('Employee', 'Employee', 'employee@sample.example'),
+    sampleAccount('Manager', 'Manager', 'manager@sample.example'),
+    sampleAccount('HR administrator', 'Administrator', SAMPLE_ADMIN_EMAIL),
   ]);
   await store.write(async (tx) => {
     await checkSetupToken(tx, token);

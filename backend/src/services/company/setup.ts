@@ -1,12 +1,12 @@
 import type { Company } from '@/domain/company/company';
-import type { SetupInput } from '@/domain/company/setup';
+import { SAMPLE_ADMIN_EMAIL, type SetupInput } from '@/domain/company/setup';
 import { localDate } from '@/domain/common/time';
 import type { Context } from '../../context';
 import type { Db } from '../../database/store';
 import { newId } from '../../database/values';
-import { invalid, Refusal } from '../../errors';
+import { conflict, invalid, Refusal } from '../../errors';
 import { companyColumns } from './companies';
-import { insertEmployee, type EmployeeFields } from '../people/employees';
+import { insertEmployee, type NewEmployee } from '../people/employees';
 import { insertLocation, type LocationFields } from './locations';
 import { digest, hashPassword, newToken } from '../auth/secrets';
 import { startSession } from '../auth/sessions';
@@ -16,7 +16,7 @@ export type NewCompany = Omit<SetupInput, 'token' | 'location'> & { location?: L
 interface Founded {
   company: Company;
   adminId: string;
-  admin: EmployeeFields;
+  admin: NewEmployee & { email: string };
 }
 
 export async function insertCompany(
@@ -35,7 +35,7 @@ export async function insertCompany(
     .insertInto('companies')
     .values({ ...companyColumns(company), revision: 0 })
     .execute();
-  const admin: EmployeeFields = {
+  const admin: Founded['admin'] = {
     // No staff list uses this number, so a first import cannot overwrite the administrator by accident.
     employeeNo: 'ADMIN',
     fullName: input.adminName,
@@ -59,17 +59,56 @@ export async function createCompany({ store, now }: Context, input: NewCompany):
   return (await store.write((tx) => insertCompany(tx, input, passwordHash, now()))).company;
 }
 
+async function addSetupLink(tx: Db): Promise<string> {
+  const token = newToken();
+  await tx
+    .insertInto('setupLinks')
+    .values({ tokenHash: digest(token) })
+    .execute();
+  return token;
+}
+
+const firstCompany = (db: Db): Promise<{ id: string } | undefined> =>
+  db.selectFrom('companies').select('id').orderBy('id').limit(1).executeTakeFirst();
+
 /** The token of a link that sets up the first company; null once there is one. */
 export function issueSetupToken({ store }: Context): Promise<string | null> {
+  return store.write(async (tx) => ((await firstCompany(tx)) ? null : addSetupLink(tx)));
+}
+
+/** The sample is a server's first company. It stops being one when its administrator gets a real email. */
+async function findSample(db: Db): Promise<string | undefined> {
+  const admin = await db
+    .selectFrom('employees')
+    .select('companyId')
+    .where('email', '=', SAMPLE_ADMIN_EMAIL)
+    .executeTakeFirst();
+  return admin?.companyId === (await firstCompany(db))?.id ? admin?.companyId : undefined;
+}
+
+/** The token of a link that sets up a company in place of the sample. */
+export function leaveSample({ store }: Context, companyId: string): Promise<string> {
   return store.write(async (tx) => {
-    if (await tx.selectFrom('companies').select('id').limit(1).executeTakeFirst()) return null;
-    const token = newToken();
-    await tx
-      .insertInto('setupLinks')
-      .values({ tokenHash: digest(token) })
-      .execute();
-    return token;
+    if ((await findSample(tx)) !== companyId) throw conflict('Only the sample company can be replaced.');
+    return addSetupLink(tx);
   });
+}
+
+/** Also frees their emails and sign-in names, since people add themselves to the sample while they try it. */
+async function endAccountsOf(tx: Db, companyId: string): Promise<void> {
+  const people = tx.selectFrom('employees').select('id').where('companyId', '=', companyId);
+  await tx.deleteFrom('sessions').where('employeeId', 'in', people).execute();
+  await tx
+    .updateTable('employees')
+    .set((eb) => ({
+      status: 'inactive',
+      passwordHash: null,
+      email: null,
+      signInKey: eb.ref('id'),
+      leavingDate: eb.ref('joinDate'),
+    }))
+    .where('companyId', '=', companyId)
+    .execute();
 }
 
 /** Inside a transaction this holds every link, so that two people setting up at once make one company. */
@@ -85,6 +124,8 @@ export async function setUp({ store, now }: Context, input: SetupInput): Promise
   const passwordHash = await hashPassword(input.password);
   return store.write(async (tx) => {
     await checkSetupToken(tx, input.token);
+    const sampleId = await findSample(tx);
+    if (sampleId) await endAccountsOf(tx, sampleId);
     const { adminId } = await insertCompany(tx, input, passwordHash, now());
     return startSession(tx, adminId, now());
   });

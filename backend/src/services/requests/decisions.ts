@@ -1,14 +1,13 @@
 import { decisionProblem, KIND_LABELS, type Decision, type EmployeeRequest } from '@/domain/requests/requests';
-import { summaryOf, titleOf } from '@/domain/requests/requestText';
 import type { IsoDate } from '@/domain/common/time';
 import type { Context } from '../../context';
 import type { Db } from '../../database/store';
 import { invalid, notAllowed } from '../../errors';
 import { addAbsence, lockEmployee } from '../clock/days';
-import { notify } from '../notifications/notifications';
 import { todayOf, type Actor } from '../auth/sessions';
 import { checkStatus, isDecider, readableRequest } from './access';
 import { grantLeave } from './leave';
+import { retractSubmission, tellOwner } from './notices';
 import { describeRequest, loadRequest } from './views';
 
 async function grant(tx: Db, approver: Actor, request: EmployeeRequest, today: IsoDate): Promise<void> {
@@ -42,12 +41,8 @@ export function decideRequest(context: Context, actor: Actor, id: string, input:
       .where('id', '=', row.id)
       .execute();
     const decided = await loadRequest(tx, actor, row.id);
-    await notify(tx, actor.company.id, row.employeeId, {
-      type: 'request_decided',
-      title: `${KIND_LABELS[row.kind]} request ${input.decision}`,
-      body: `${titleOf(request)}, ${summaryOf(request)}`,
-      targetId: row.id,
-    });
+    await retractSubmission(tx, row.companyId, row.id);
+    await tellOwner(tx, row.companyId, decided, `${KIND_LABELS[row.kind]} request ${input.decision}`);
     return decided;
   });
 }

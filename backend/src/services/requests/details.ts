@@ -86,7 +86,10 @@ const LOADERS: Record<RequestKind, Loader> = {
 };
 
 /** The details of these requests, by the request's id. */
-export async function loadDetails(db: Db, requests: RequestRow[]): Promise<Map<string, RequestDetail>> {
+export async function loadDetails(
+  db: Db,
+  requests: Pick<RequestRow, 'id' | 'kind'>[],
+): Promise<Map<string, RequestDetail>> {
   const details = new Map<string, RequestDetail>();
   for (const kind of new Set(requests.map((request) => request.kind))) {
     const ids = requests.filter((request) => request.kind === kind).map(({ id }) => id);

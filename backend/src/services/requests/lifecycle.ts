@@ -1,18 +1,16 @@
 import { ATTACHMENT_MESSAGES } from '@/domain/requests/requestRules';
 import type { EmployeeRequest, RequestInput } from '@/domain/requests/requests';
-import { summaryOf, titleOf } from '@/domain/requests/requestText';
 import type { Context } from '../../context';
 import type { Db } from '../../database/store';
 import { newId } from '../../database/values';
 import { conflict, invalid } from '../../errors';
 import { lockEmployee } from '../clock/days';
 import { removeFiles } from '../common/files';
-import { notify } from '../notifications/notifications';
 import { todayOf, type Actor } from '../auth/sessions';
-import { administratorsOf } from '../people/directory';
 import { lockOwnRequest } from './access';
 import { checkFields, deleteDetail, insertDetail } from './details';
 import { checkLeaveFits } from './leave';
+import { retractSubmission, tellDeciders } from './notices';
 import { describeRequest, loadRequest } from './views';
 
 async function saveDetail(
@@ -39,17 +37,8 @@ async function submit(context: Context, tx: Db, actor: Actor, draft: EmployeeReq
     .where('id', '=', draft.id)
     .execute();
 
-  const request = await loadRequest(tx, actor, draft.id);
-  const deciders = request.approverId ? [request.approverId] : await administratorsOf(tx, actor.company.id);
-  for (const deciderId of deciders.filter((id) => id !== actor.id)) {
-    await notify(tx, actor.company.id, deciderId, {
-      type: 'request_submitted',
-      title: `New ${request.kind} request`,
-      body: `${actor.fullName}: ${titleOf(request)}, ${summaryOf(request)}`,
-      targetId: request.id,
-    });
-  }
-  return request;
+  await tellDeciders(tx, actor.company.id, draft.id);
+  return loadRequest(tx, actor, draft.id);
 }
 
 /** A `clientId` that is sent again names the same request: still a draft, it takes the new fields; otherwise it stands. */
@@ -139,6 +128,7 @@ export function cancelRequest({ store, now }: Context, actor: Actor, id: string)
       .set({ status: 'cancelled', closedAt: now() })
       .where('id', '=', request.id)
       .execute();
+    await retractSubmission(tx, request.companyId, request.id);
     return loadRequest(tx, actor, request.id);
   });
 }
