@@ -5,6 +5,7 @@ import { useMe } from '@/contexts/MeContext';
 import type { AttendanceDay, AttendanceDays } from '@/domain/clock/attendance';
 import { withQueuedTaps } from '@/domain/clock/queuedTaps';
 import { monthOf, type IsoMonth } from '@/domain/common/time';
+import { scheduleFor } from '@/domain/schedule/schedule';
 import { api } from '@/services/api';
 import { learnServerTime } from '@/services/serverClock';
 import { useToday } from './useNow';
@@ -29,7 +30,13 @@ export function useRecentDaysQuery(): DaysQuery {
 function useWithQueue(older: AttendanceDays | undefined, newer?: AttendanceDays): AttendanceDay[] {
   const [me, taps, today] = [useMe(), useQueuedTaps(), useToday()];
   return useMemo(
-    () => withQueuedTaps([...(older?.days ?? []), ...(newer?.days ?? [])], taps, me, today),
+    () =>
+      withQueuedTaps(
+        [...(older?.days ?? []), ...(newer?.days ?? [])],
+        taps,
+        me,
+        Date.parse(scheduleFor(me, today).dayBegins),
+      ),
     [older, newer, taps, me, today],
   );
 }

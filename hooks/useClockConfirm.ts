@@ -60,8 +60,7 @@ export function useClockConfirm(kind: ClockKind, leave: () => void): ClockConfir
     const current = await position.current();
     if (!current) return 'idle';
     const { fix = null, mocked = false } = current.reading ?? {};
-    if (!note.trim() && noteRequirement(checkLocation(fix, me.locations), placeAt(tappedAt).overnight))
-      return 'noteMissing';
+    if (!note.trim() && noteRequirement(checkLocation(fix, me.locations), placeAt(tappedAt))) return 'noteMissing';
     const platform = Platform.OS as ClientPlatform;
     const tap = { clientId, kind, deviceTime, ...(fix ?? NO_FIX), note: note.trim() || null, mocked, platform };
     await queue.add({ tap, tappedAt: toInstant(tappedAt) });
@@ -83,6 +82,6 @@ export function useClockConfirm(kind: ClockKind, leave: () => void): ClockConfir
     setStatus(outcome);
   }
 
-  const noteReason = canSubmit ? noteRequirement(check, placement.overnight) : null;
+  const noteReason = canSubmit ? noteRequirement(check, placement) : null;
   return { kind, minute, position, check, placement, note, setNote, noteReason, status, canSubmit, submit };
 }

@@ -1,6 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { useMe } from '@/contexts/MeContext';
-import { localDate, MINUTE_MS, type IsoDate } from '@/domain/common/time';
+import { MINUTE_MS, type IsoDate } from '@/domain/common/time';
+import { dateAt } from '@/domain/schedule/schedule';
 import { clockOffset, serverNow } from '@/services/serverClock';
 
 /** Looking every second also catches a phone that slept or whose clock was changed. Only a new value redraws. */
@@ -23,8 +24,8 @@ export function useMinute(): number {
   return useClockValue(() => Math.floor(serverNow() / MINUTE_MS) * MINUTE_MS);
 }
 
-/** The company's date. It changes at the company's midnight. */
+/** The person's date. It changes where their day ends. */
 export function useToday(): IsoDate {
-  const { timezone } = useMe().company;
-  return useClockValue(() => localDate(serverNow(), timezone));
+  const me = useMe();
+  return useClockValue(() => dateAt(me, serverNow()));
 }

@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { setFlagsFromString } from 'node:v8';
 import { program } from 'commander';
+import { checkDays } from './checkDays';
 import { openContext, type Context } from './context';
 import { Refusal } from './errors';
 import { parse } from './routes/parse';
@@ -90,5 +91,11 @@ program
   .command('restore <dir>')
   .description('copy a backup into the configured store, which must be empty')
   .action(restoreFrom);
+
+program
+  .command('check')
+  .description('rebuild every day from its recorded facts, change nothing, and list the days that differ')
+  .option('--repair', 'replace the summaries that differ')
+  .action(checkDays);
 
 program.parseAsync().catch(fail);

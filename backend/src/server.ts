@@ -7,6 +7,8 @@ import { openContext, type Context } from './context';
 import { log } from './log';
 import { sweepExpired } from './services/auth/sessions';
 import { sweepUnfinished } from './services/common/files';
+import { finishJudging } from './services/clock/judgingAgain';
+import { ensureSummaries } from './services/clock/rebuilding';
 import { issueSetupToken } from './services/company/setup';
 import type { Settings } from './settings';
 import { createTlsServer } from './tls';
@@ -41,6 +43,8 @@ export async function startServer(settings: Settings, now: () => number = Date.n
   const stopping = new AbortController();
   setMaxListeners(0, stopping.signal);
   const context = await openContext(settings, now, stopping.signal);
+  await ensureSummaries(context);
+  finishJudging(context).catch((error: unknown) => log.warn({ err: error }, 'Some days were not judged again'));
   const setupToken = await issueSetupToken(context);
   const app = createApp(context);
   app.locals.uploadsDir = settings.uploadsDir;

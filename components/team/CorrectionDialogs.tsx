@@ -42,7 +42,7 @@ export function AddEventDialog({ day, onClose }: Props): ReactElement {
         label="Time"
         required
         hint={`${day.schedule.timezone} time`}
-        startAt={day.schedule.workStart}
+        startAt={day.schedule.workStart ?? undefined}
         value={typed.time}
         onChange={(time) => change({ time })}
       />

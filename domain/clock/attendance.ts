@@ -1,6 +1,7 @@
 import type { WorkLocation } from '../company/company';
 import type { Flag } from './flags';
 import type { PersonRef } from '../people/people';
+import type { Schedule } from '../schedule/schedule';
 import type { Instant, IsoDate, TimeOfDay } from '../common/time';
 
 export type ClockKind = 'in' | 'out';
@@ -21,6 +22,14 @@ export interface ClockTap {
   note?: string | null;
   mocked?: boolean;
   platform?: ClientPlatform;
+  /** It was not first sent within two minutes, in the run of the app that saved it. */
+  waited?: boolean;
+  /** A random id of the app's installation. */
+  deviceId?: string;
+  /** The kind of device, in a few words. */
+  device?: string;
+  /** The `clientId` of the last tap that this phone knows to be stored. */
+  follows?: string;
 }
 
 export interface AttendanceEvent {
@@ -28,7 +37,7 @@ export interface AttendanceEvent {
   employeeId: string;
   clientId: string;
   kind: ClockKind;
-  /** The day it counts for. An Out past midnight counts for the day of its In. */
+  /** The day it counts for. An Out past the day's end counts for the day of its In. */
   date: IsoDate;
   deviceTime: Instant;
   serverTime: Instant;
@@ -44,11 +53,24 @@ export interface AttendanceEvent {
   note: string | null;
   syncState: SyncState;
   flags: Flag[];
+  /** Those of its flags that show but await no review. */
+  waived?: Flag[];
+  deviceId?: string;
+  /** The kind of device, where it is a browser that no reviewer had accepted. */
+  device?: string;
+  /** With `clock_changed`: what the phone's clock read when it sent the tap. */
+  sentAt?: Instant;
+  /** With `shared_device`: who else clocked from it. */
+  sharedWith?: PersonRef[];
+  /** Set on a refused tap that a reviewer put on the day: that correction's id. */
+  usedBy?: string;
   /** Set on an event that a reviewer added. */
   correctionId?: string;
   /** Set, within a day, on an event that a reviewer voided. It stays on record and counts for nothing. */
   voided?: true;
 }
+
+export type Verdict = Pick<AttendanceEvent, 'flags' | 'waived' | 'sharedWith'>;
 
 export interface Correction {
   id: string;
@@ -57,6 +79,23 @@ export interface Correction {
   reason: string;
   author: PersonRef;
   createdAt: Instant;
+  /** The employee, where this is their fix and the author approved it. */
+  requestedBy?: PersonRef;
+  /** The refused tap that the added event stands for. */
+  usesTapId?: string;
+}
+
+/** An employee's proposal for a day of their own. */
+export interface DayFix {
+  id: string;
+  status: 'pending' | 'approved' | 'rejected' | 'cancelled';
+  reason: string;
+  add: { kind: ClockKind; at: Instant }[];
+  voidEventIds: string[];
+  createdAt: Instant;
+  decidedAt: Instant | null;
+  decidedBy: PersonRef | null;
+  decisionNote: string | null;
 }
 
 export interface Review {
@@ -64,6 +103,10 @@ export interface Review {
   /** The `reviewKeys` that were accepted. */
   covers: string[];
   excuseLate: boolean;
+  /** What is excused, as `late:` or `left_early:` and the event's id. */
+  excuses?: string[];
+  /** Earlier excuses that are taken back. */
+  withdraws?: string[];
   note: string | null;
   author: PersonRef;
   createdAt: Instant;
@@ -74,18 +117,11 @@ export type Absence =
   | { kind: 'leave'; requestId: string; label: string; days: number }
   | { kind: 'permission'; requestId: string; fromTime: TimeOfDay; toTime: TimeOfDay };
 
-/** The company's settings as they were when the day got its first event. */
-export interface DaySchedule {
-  timezone: string;
-  isWorkday: boolean;
-  workStart: TimeOfDay;
-  graceMinutes: number;
-}
-
 /** All that is on record for one person's day. */
 export interface DayRecord {
   date: IsoDate;
-  schedule: DaySchedule;
+  /** The person's, or the one under which the day got its first event. */
+  schedule: Schedule;
   /** In the order in which they happened. */
   events: AttendanceEvent[];
   /** Taps that came out of order and have not been stored since. They count for nothing. */
@@ -93,6 +129,9 @@ export interface DayRecord {
   corrections: Correction[];
   reviews: Review[];
   absences: Absence[];
+  fixes: DayFix[];
+  /** Flags that this day does not raise, since it was recorded before they existed. */
+  exempt?: Flag[];
 }
 
 export interface AttendanceDay extends DayRecord {
@@ -104,6 +143,8 @@ export interface AttendanceDay extends DayRecord {
   /** An In or an Out is missing. */
   incomplete: boolean;
   lateness: 'late' | 'excused' | null;
+  /** Known once the day is over. */
+  leftEarly: 'early' | 'excused' | null;
   flags: Flag[];
   /** The flags that the manager has yet to accept. */
   awaitingReview: Flag[];
@@ -119,4 +160,6 @@ export interface AttendanceDays {
 /** `GET /attendance/today`: yesterday and today, where they have anything on record. */
 export interface AttendanceToday extends AttendanceDays {
   now: Instant;
+  /** Approved absences by date, from yesterday to three weeks ahead. */
+  timeOff: Record<IsoDate, Absence[]>;
 }

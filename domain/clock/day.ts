@@ -1,28 +1,37 @@
-import type { AttendanceDay, AttendanceEvent, DayRecord, DaySchedule } from './attendance';
-import { hoursOn, isWorkday, type Calendar } from '../company/company';
-import { inFlagOrder, type Flag } from './flags';
-import { instantAt, MINUTE_MS, type IsoDate, type TimeOfDay } from '../common/time';
+import { MINUTE_MS, type IsoDate } from '../common/time';
+import { scheduleFor, type Calendar, type Schedule } from '../schedule/schedule';
+import type { AttendanceEvent, DayRecord } from './attendance';
 
-export function emptyDay(date: IsoDate, calendar: Calendar): DayRecord {
-  const { timezone } = calendar.company;
-  const { workStart, graceMinutes } = hoursOn(date, calendar);
-  const schedule: DaySchedule = { timezone, isWorkday: isWorkday(date, calendar), workStart, graceMinutes };
-  return { date, schedule, events: [], refused: [], corrections: [], reviews: [], absences: [] };
+export function blankDay(schedule: Schedule): DayRecord {
+  const { date } = schedule;
+  return { date, schedule, events: [], refused: [], corrections: [], reviews: [], absences: [], fixes: [] };
 }
 
-/** The day that a new entry is added to. Its schedule follows the company's until its first event fixes it. */
+export const emptyDay = (date: IsoDate, calendar: Calendar): DayRecord => blankDay(scheduleFor(calendar, date));
+
+export function isBlank({ events, refused, corrections, reviews, absences, fixes }: DayRecord): boolean {
+  return [events, refused, corrections, reviews, absences, fixes].every((entries) => entries.length === 0);
+}
+
+/** The day that a new entry is added to. Its schedule follows the calendar until its first event fixes it. */
 export function dayToExtend(day: DayRecord | undefined, date: IsoDate, calendar: Calendar): DayRecord {
   if (!day) return emptyDay(date, calendar);
-  return day.events.length > 0 ? day : { ...day, schedule: emptyDay(date, calendar).schedule };
+  return day.events.length > 0 ? day : { ...day, schedule: scheduleFor(calendar, date) };
 }
 
-export function countedEvents(day: DayRecord | undefined): AttendanceEvent[] {
+/** The events that decide whose turn it is: all that no reviewer has voided. */
+export function standingEvents(day: DayRecord | undefined): AttendanceEvent[] {
   return day ? day.events.filter((event) => !event.voided) : [];
+}
+
+/** The events that make the hours. One that arrived after its day was closed waits for a reopening. */
+export function countedEvents(day: DayRecord | undefined): AttendanceEvent[] {
+  return standingEvents(day).filter((event) => !event.flags.includes('after_close'));
 }
 
 /** The In that no Out has followed yet. */
 export function openIn(day: DayRecord | undefined): AttendanceEvent | undefined {
-  const last = countedEvents(day).at(-1);
+  const last = standingEvents(day).pop();
   return last?.kind === 'in' ? last : undefined;
 }
 
@@ -36,33 +45,18 @@ export function withEvent(day: DayRecord, event: AttendanceEvent): DayRecord {
   };
 }
 
-export function leaveDaysOn(day: DayRecord): number {
-  return day.absences.reduce((sum, absence) => sum + (absence.kind === 'leave' ? absence.days : 0), 0);
-}
-
-function graceEnd({ date, schedule }: DayRecord, time: TimeOfDay): number {
-  return instantAt(date, time, schedule.timezone) + schedule.graceMinutes * MINUTE_MS;
-}
-
-/** How a day stands if its first In reached the server at `arrival`. */
-export function latenessOf(day: DayRecord, arrival: number): AttendanceDay['lateness'] {
-  const { isWorkday: works, workStart } = day.schedule;
-  if (!works || arrival <= graceEnd(day, workStart)) return null;
-  const permitted = day.absences.some(
-    (absence) =>
-      absence.kind === 'permission' && absence.fromTime <= workStart && arrival <= graceEnd(day, absence.toTime),
-  );
-  return permitted || leaveDaysOn(day) >= 1 || day.reviews.some((review) => review.excuseLate) ? 'excused' : 'late';
+export function leaveDaysOn({ absences }: Pick<DayRecord, 'absences'>): number {
+  return absences.reduce((sum, absence) => sum + (absence.kind === 'leave' ? absence.days : 0), 0);
 }
 
 interface Pairing {
   workedMs: number;
-  /** Ins with no Out and Outs with no In. Only corrections leave one anywhere but at the end. */
+  /** Ins with no Out and Outs with no In. Taps alone leave one only at the end. */
   unpaired: AttendanceEvent[];
   open: AttendanceEvent | undefined;
 }
 
-function pairUp(events: AttendanceEvent[]): Pairing {
+export function pairUp(events: AttendanceEvent[]): Pairing {
   const pairing: Pairing = { workedMs: 0, unpaired: [], open: undefined };
   for (const event of events) {
     if (event.kind === 'in') {
@@ -80,52 +74,6 @@ function pairUp(events: AttendanceEvent[]): Pairing {
 
 /** The minutes worked, counting an open In up to `now`. */
 export function minutesSoFar(day: DayRecord, now: number): number {
-  const { workedMs, open } = pairUp(countedEvents(day));
+  const { workedMs, open } = pairUp(standingEvents(day));
   return Math.floor((workedMs + (open ? Math.max(0, now - Date.parse(open.occurredAt)) : 0)) / MINUTE_MS);
-}
-
-/** Works out a day's times, hours and flags as they stand on the company's date `today`. */
-export function summariseDay(day: DayRecord, today: IsoDate): AttendanceDay {
-  const events = countedEvents(day);
-  const { workedMs, unpaired, open } = pairUp(events);
-  if (open && day.date < today) unpaired.push(open);
-  const firstIn = events.find((event) => event.kind === 'in');
-  const lateness = firstIn ? latenessOf(day, Date.parse(firstIn.serverTime)) : null;
-
-  const accepted = new Set(day.reviews.flatMap((review) => review.covers));
-  const flags: Flag[] = [];
-  const awaitingReview: Flag[] = [];
-  const reviewKeys: string[] = [];
-  const raise = (flag: Flag, cause: AttendanceEvent, goesToManager = true): void => {
-    flags.push(flag);
-    const key = `${flag}:${cause.id}`;
-    if (!goesToManager || accepted.has(key)) return;
-    awaitingReview.push(flag);
-    reviewKeys.push(key);
-  };
-  // An event keeps the verdict it got on arrival, but voiding or excusing can change whether its day is late.
-  for (const event of events) {
-    for (const flag of event.flags) if (flag !== 'late') raise(flag, event, !event.correctionId);
-  }
-  if (firstIn && lateness === 'late') raise('late', firstIn, firstIn.flags.includes('delayed') || leaveDaysOn(day) > 0);
-  for (const event of unpaired) raise(event.kind === 'in' ? 'missing_clock_out' : 'missing_clock_in', event);
-  for (const tap of day.refused) raise('refused_event', tap);
-
-  return {
-    date: day.date,
-    clockIn: firstIn?.occurredAt ?? null,
-    clockOut: open ? null : (events.at(-1)?.occurredAt ?? null),
-    workedMinutes: Math.round(workedMs / MINUTE_MS),
-    incomplete: unpaired.length > 0,
-    lateness,
-    flags: inFlagOrder(flags),
-    awaitingReview: inFlagOrder(awaitingReview),
-    reviewKeys,
-    schedule: day.schedule,
-    events: day.events,
-    refused: day.refused,
-    corrections: day.corrections,
-    reviews: day.reviews,
-    absences: day.absences,
-  };
 }

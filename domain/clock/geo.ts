@@ -44,6 +44,12 @@ export interface LocationCheck {
   site: WorkLocation | null;
   distanceM: number | null;
   withinRadius: boolean;
+  /** Another assigned site that holds the position, where the nearest does not. */
+  containing: WorkLocation | null;
+}
+
+function holds(site: WorkLocation, fix: Fix): boolean {
+  return distanceBetween(fix, site) <= site.radiusM + Math.min(Math.max(fix.accuracyM, 0), MAX_ACCURACY_ALLOWANCE_M);
 }
 
 export function checkLocation(fix: Fix | null, sites: WorkLocation[]): LocationCheck {
@@ -55,18 +61,8 @@ export function checkLocation(fix: Fix | null, sites: WorkLocation[]): LocationC
       if (distance < distanceM) [site, distanceM] = [candidate, distance];
     }
   }
-  if (!fix || !site) return { fix, site: null, distanceM: null, withinRadius: false };
-  const allowance = Math.min(Math.max(fix.accuracyM, 0), MAX_ACCURACY_ALLOWANCE_M);
-  return { fix, site, distanceM, withinRadius: distanceM <= site.radiusM + allowance };
-}
-
-/** Reads "lat, lng" as map apps copy it, with or without brackets. Null when it is no position on Earth. */
-export function parseCoordinates(text: string): Point | null {
-  const match = /^\(?\s*([+-]?\d+(?:\.\d+)?)\s*(?:[,;]\s*|\s)([+-]?\d+(?:\.\d+)?)\s*\)?$/.exec(
-    text.trim().replace(/−/g, '-'),
-  );
-  // "52,5" is one number written with a decimal comma, not latitude 52 and longitude 5.
-  if (!match || /^[+-]?\d+,\d+$/.test(text.trim())) return null;
-  const point = { lat: Number(match[1]), lng: Number(match[2]) };
-  return Math.abs(point.lat) <= 90 && Math.abs(point.lng) <= 180 ? point : null;
+  if (!fix || !site) return { fix, site: null, distanceM: null, withinRadius: false, containing: null };
+  const withinRadius = holds(site, fix);
+  const containing = withinRadius ? null : (sites.find((other) => holds(other, fix)) ?? null);
+  return { fix, site, distanceM, withinRadius, containing };
 }

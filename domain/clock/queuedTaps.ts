@@ -1,9 +1,10 @@
 import type { AttendanceDay, AttendanceEvent, ClockTap, DayRecord } from './attendance';
 import { judgeTap } from './judging';
-import { placeTap, type TapDays } from './order';
-import { dayToExtend, summariseDay, withEvent } from './day';
+import { placeTap, daysAround, type TapDays } from './order';
+import { dayToExtend, withEvent } from './day';
+import { summariseDay } from './summary';
 import type { Me } from '../people/people';
-import { localDate, shiftDate, type Instant, type IsoDate } from '../common/time';
+import { type Instant } from '../common/time';
 
 /** A tap as the phone keeps it. */
 export type QueuedTap = {
@@ -20,13 +21,17 @@ export type QueuedTap = {
 export type FailedTap = Extract<QueuedTap, { state: 'failed' }>;
 
 export function tapDaysAt(at: number, days: DayRecord[], me: Me): TapDays {
-  const date = localDate(at, me.company.timezone);
-  const on = (wanted: IsoDate): DayRecord | undefined => days.find((day) => day.date === wanted);
-  return { own: dayToExtend(on(date), date, me), previous: on(shiftDate(date, -1)) };
+  return daysAround(at, me, (date) =>
+    dayToExtend(
+      days.find((day) => day.date === date),
+      date,
+      me,
+    ),
+  );
 }
 
 /** The days as they will stand once the queue is sent, oldest first. Of two copies of a day, the later one is used. */
-export function withQueuedTaps(fetched: DayRecord[], queue: QueuedTap[], me: Me, today: IsoDate): AttendanceDay[] {
+export function withQueuedTaps(fetched: DayRecord[], queue: QueuedTap[], me: Me, now: number): AttendanceDay[] {
   const days = new Map(fetched.map((day) => [day.date, day]));
   const known = new Set([...days.values()].flatMap((day) => day.events.map((event) => event.clientId)));
   let earliest = 0;
@@ -48,11 +53,12 @@ export function withQueuedTaps(fetched: DayRecord[], queue: QueuedTap[], me: Me,
         employeeId: me.employee.id,
         company: me.company,
         sites: me.locations,
+        standing: { ...me.employee, gaps: [] },
         serverTime: earliest,
         placement,
       },
     );
     days.set(event.date, withEvent(placement.day, { ...event, syncState: 'pending' }));
   }
-  return [...days.values()].sort((a, b) => (a.date < b.date ? -1 : 1)).map((day) => summariseDay(day, today));
+  return [...days.values()].sort((a, b) => (a.date < b.date ? -1 : 1)).map((day) => summariseDay(day, now));
 }

@@ -20,5 +20,8 @@ export const MIN_RADIUS_M = 50;
 export const MAX_RADIUS_M = 1000;
 export const MAX_GRACE_MINUTES = 240;
 
-/** Clock events, refused taps, corrections and reviews of one person on one day, together. */
-export const MAX_ENTRIES_PER_DAY = 1000;
+// Of one person on one day. Each kind has its own limit, so that no flood of taps leaves a day beyond review.
+export const MAX_TAPS_PER_DAY = 100;
+/** Further ones are refused all the same, and stay on the phone. */
+export const MAX_REFUSED_PER_DAY = 20;
+export const MAX_DECISIONS_PER_DAY = 200;

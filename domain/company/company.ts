@@ -1,4 +1,4 @@
-import { weekdayOf, type IsoDate, type TimeOfDay } from '../common/time';
+import type { IsoDate, TimeOfDay } from '../common/time';
 
 export interface Company {
   id: string;
@@ -11,7 +11,18 @@ export interface Company {
   graceMinutes: number;
   /** Whether clocking from a browser, where a position is easy to fake, goes to the manager. */
   flagBrowser: boolean;
+  /** The most that one claim can be for, in whole units of the currency. */
+  maxClaimAmount: number;
+  /** The last date of the closed pay periods. */
+  closedThrough: IsoDate | null;
+  /** The earliest day on which anyone has a clock event. */
+  firstClockDate: IsoDate | null;
 }
+
+export const DEFAULT_MAX_CLAIM_AMOUNT = 100_000;
+
+export const isClosed = (date: IsoDate, { closedThrough }: Pick<Company, 'closedThrough'>): boolean =>
+  !!closedThrough && date <= closedThrough;
 
 export interface WorkLocation {
   id: string;
@@ -27,28 +38,12 @@ export interface Holiday {
   id: string;
   date: IsoDate;
   name: string;
+  /** The patterns that it is limited to; empty for everyone. */
+  patternIds: string[];
   archived: boolean;
 }
 
-export type WorkingHours = Pick<Company, 'workdays' | 'workStart' | 'graceMinutes'>;
+export type WorkingHours = Pick<Company, 'timezone' | 'workdays' | 'workStart' | 'graceMinutes'>;
 
 /** Settings that HR has since changed, and the last date on which they held. */
 export type PastHours = WorkingHours & { lastDate: IsoDate };
-
-/** What decides whether a date is a workday. `Me` is one. */
-export interface Calendar {
-  company: Company;
-  /** Archived holidays are left out. */
-  holidays: Holiday[];
-  /** Oldest first. A copy of `Me` that an earlier release stored has none. */
-  pastHours?: PastHours[];
-}
-
-export function hoursOn(date: IsoDate, { company, pastHours }: Calendar): WorkingHours {
-  return pastHours?.find(({ lastDate }) => date <= lastDate) ?? company;
-}
-
-export function isWorkday(date: IsoDate, calendar: Calendar): boolean {
-  const { workdays } = hoursOn(date, calendar);
-  return workdays.includes(weekdayOf(date)) && !calendar.holidays.some((holiday) => holiday.date === date);
-}

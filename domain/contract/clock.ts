@@ -1,9 +1,10 @@
 import type { AttendanceDays, AttendanceEvent, AttendanceToday } from '../clock/attendance';
+import { MAX_LENGTH } from '../common/limits';
 import { created, json, route, type Fields } from './route';
 
-export const clockErrors = { out_of_order: 409 } as const;
+export const clockErrors = { out_of_order: 409, earlier_tap_missing: 409, day_full: 422 } as const;
 
-const tap = ({ z, id, instant, lat, lng, note }: Fields) =>
+const tap = ({ z, id, instant, lat, lng, note, line }: Fields) =>
   z
     .object({
       clientId: id,
@@ -16,6 +17,10 @@ const tap = ({ z, id, instant, lat, lng, note }: Fields) =>
       note,
       mocked: z.boolean().optional(),
       platform: z.enum(['ios', 'android', 'web']).optional(),
+      waited: z.boolean().optional(),
+      deviceId: id.optional(),
+      device: line(MAX_LENGTH.name).optional(),
+      follows: id.optional(),
     })
     .check(({ value, issues }) => {
       const missing = (['lat', 'lng', 'accuracyM'] as const).filter((field) => value[field] === null);

@@ -3,6 +3,14 @@ import { describeAbsence } from './dayWording';
 import { FLAGS, type Flag, type Tone } from '../clock/flags';
 
 const FLAG_ICONS = {
+  fix_requested: 'create-outline',
+  after_close: 'lock-closed-outline',
+  clock_changed: 'timer-outline',
+  shared_device: 'people-outline',
+  long_day: 'hourglass-outline',
+  not_employed: 'person-remove-outline',
+  on_leave: 'calendar-outline',
+  left_early: 'exit-outline',
   missing_clock_out: 'alert-circle-outline',
   missing_clock_in: 'alert-circle-outline',
   refused_event: 'close-circle-outline',

@@ -1,16 +1,8 @@
 import type { ClockKind, DayRecord } from '../clock/attendance';
-import { isWorkday, type Calendar } from '../company/company';
+import { dateAt, scheduleFor, type Calendar } from '../schedule/schedule';
+import { dueAt } from '../clock/punctuality';
 import { countedEvents, openIn } from '../clock/day';
-import {
-  datesFromTo,
-  HOUR_MS,
-  instantAt,
-  localDate,
-  localTime,
-  MINUTE_MS,
-  shiftDate,
-  type IsoDate,
-} from '../common/time';
+import { datesFromTo, HOUR_MS, localTime, MINUTE_MS, shiftDate, type IsoDate } from '../common/time';
 
 export const REMIND_BEFORE_START_MINUTES = 10;
 export const REMIND_AFTER_IN_HOURS = 9;
@@ -35,16 +27,11 @@ export interface ReminderFacts {
   timeOff: TimeOff;
 }
 
-function clockInReminder(date: IsoDate, { calendar: { company }, timeOff }: ReminderFacts): Reminder {
-  // A permission that covers the start of the day moves the start to its end.
-  const start = (timeOff[date] ?? []).reduce(
-    (time, absence) =>
-      absence.kind === 'permission' && absence.fromTime <= company.workStart && absence.toTime > time
-        ? absence.toTime
-        : time,
-    company.workStart,
-  );
-  const at = instantAt(date, start, company.timezone) - REMIND_BEFORE_START_MINUTES * MINUTE_MS;
+function clockInReminder(date: IsoDate, { calendar, timeOff }: ReminderFacts): Reminder | [] {
+  const schedule = scheduleFor(calendar, date);
+  const due = dueAt({ schedule, absences: timeOff[date] ?? [] });
+  if (due === null || schedule.daysVary) return [];
+  const [start, at] = [localTime(due, schedule.timezone), due - REMIND_BEFORE_START_MINUTES * MINUTE_MS];
   return { kind: 'in', at, title: 'Time to clock in', body: `Your workday starts at ${start}.` };
 }
 
@@ -56,10 +43,12 @@ function clockOutReminder(firstIn: number, timezone: string): Reminder {
 /** The reminders that are still to come if the person clocks nothing more, earliest day first. */
 export function planReminders(facts: ReminderFacts, now: number): Reminder[] {
   const { calendar, days, timeOff } = facts;
-  const { timezone } = calendar.company;
-  const today = localDate(now, timezone);
+  const today = dateAt(calendar, now);
+  const { timezone } = scheduleFor(calendar, today);
   return datesFromTo(shiftDate(today, -1), shiftDate(today, REMINDER_DAYS))
-    .filter((date) => isWorkday(date, calendar) && !timeOff[date]?.some((absence) => absence.kind === 'leave'))
+    .filter(
+      (date) => scheduleFor(calendar, date).isWorkday && !timeOff[date]?.some((absence) => absence.kind === 'leave'),
+    )
     .flatMap((date) => {
       const day = days.find((candidate) => candidate.date === date);
       const firstIn = countedEvents(day).find((event) => event.kind === 'in');

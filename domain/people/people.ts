@@ -1,4 +1,5 @@
-import type { Calendar, WorkLocation } from '../company/company';
+import type { Company, PastHours, WorkLocation } from '../company/company';
+import type { Calendar } from '../schedule/schedule';
 import type { LeaveBalance, LeaveType } from '../requests/leaveTypes';
 import type { Instant, IsoDate } from '../common/time';
 import type { ZoneTable } from '../common/zones';
@@ -47,6 +48,9 @@ export interface EmployeeRecord extends Employee {
 
 /** `GET /me` */
 export interface Me extends Calendar {
+  company: Company;
+  /** The company's earlier hours, oldest first. */
+  pastHours: PastHours[];
   employee: Employee & { email: string };
   manager: PersonRef | null;
   locations: WorkLocation[];

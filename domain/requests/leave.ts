@@ -1,5 +1,5 @@
 import type { FieldErrors } from '../contract/api';
-import { isWorkday, type Calendar } from '../company/company';
+import { scheduleFor, type Calendar } from '../schedule/schedule';
 import { formatDate, plural } from '../common/format';
 import { balanceIn, isUnpaid, type LeaveBalance, type LeaveType } from './leaveTypes';
 import type { LeaveDates, RequestStatus } from './requests';
@@ -23,7 +23,7 @@ export const yearOf = (date: IsoDate): number => Number(date.slice(0, 4));
 export function leaveDays({ startDate, endDate, startHalf, endHalf }: LeaveDates, calendar: Calendar): LeaveDay[] {
   const isHalf = (date: IsoDate): boolean => (startHalf && date === startDate) || (endHalf && date === endDate);
   return datesFromTo(startDate, endDate)
-    .filter((date) => isWorkday(date, calendar))
+    .filter((date) => scheduleFor(calendar, date).isWorkday)
     .map((date) => ({ date, days: isHalf(date) ? 0.5 : 1 }));
 }
 
@@ -38,8 +38,8 @@ export function leaveDateErrors(dates: LeaveDates, calendar: Calendar): FieldErr
     return { endDate: `One request covers at most ${MAX_LEAVE_SPAN_DAYS} days.` };
   }
   const noHalfDay = (date: IsoDate): string => `${formatDate(date, 'long')} is not a workday, so it has no half day.`;
-  if (startHalf && !isWorkday(startDate, calendar)) return { startHalf: noHalfDay(startDate) };
-  if (endHalf && !isWorkday(endDate, calendar)) return { endHalf: noHalfDay(endDate) };
+  if (startHalf && !scheduleFor(calendar, startDate).isWorkday) return { startHalf: noHalfDay(startDate) };
+  if (endHalf && !scheduleFor(calendar, endDate).isWorkday) return { endHalf: noHalfDay(endDate) };
   if (startHalf && endHalf && startDate === endDate) {
     return { endHalf: 'Two half days off one date leave 0 days. Choose one half day.' };
   }

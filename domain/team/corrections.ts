@@ -1,5 +1,5 @@
 import type { AttendanceEvent, ClockKind, DayRecord } from '../clock/attendance';
-import { OVERNIGHT_WINDOW_MS } from '../clock/order';
+import { LONGEST_SHIFT_MS } from '../clock/order';
 import { countedEvents } from '../clock/day';
 import { formatDate, formatTime } from '../common/format';
 import { HOUR_MS, localDate, shiftDate } from '../common/time';
@@ -28,8 +28,8 @@ export function additionProblem(kind: ClockKind, at: number, days: DayAndNeighbo
       : null;
   }
   if (kind === 'in' || date !== shiftDate(day.date, 1)) return `Choose a time on ${formatDate(day.date, 'full')}.`;
-  if (!countedEvents(day).some((event) => event.kind === 'in' && at - timeOf(event) <= OVERNIGHT_WINDOW_MS)) {
-    return `An Out past midnight needs an In no more than ${OVERNIGHT_WINDOW_MS / HOUR_MS} hours before it.`;
+  if (!countedEvents(day).some((event) => event.kind === 'in' && at - timeOf(event) <= LONGEST_SHIFT_MS)) {
+    return `An Out past midnight needs an In no more than ${LONGEST_SHIFT_MS / HOUR_MS} hours before it.`;
   }
   const nextStart = countedEvents(next)[0];
   return nextStart && timeOf(nextStart) < at

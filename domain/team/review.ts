@@ -1,7 +1,8 @@
 import type { AttendanceDay, AttendanceEvent, ClockKind } from '../clock/attendance';
 import type { CorrectionInput, FlaggedDay, TeamMember } from './team';
-import type { Calendar } from '../company/company';
-import { countedEvents, emptyDay, openIn, summariseDay } from '../clock/day';
+import type { Calendar } from '../schedule/schedule';
+import { countedEvents, emptyDay, openIn } from '../clock/day';
+import { summariseDay } from '../clock/summary';
 import { flagMark, type Mark } from '../history/dayMarks';
 import { describePlace, describeTiming, timeOnDay } from '../history/dayWording';
 import { inFlagOrder } from '../clock/flags';
@@ -126,5 +127,5 @@ export function everyDayOf(
 ): AttendanceDay[] {
   return datesOfMonth(month)
     .filter((date) => date <= today)
-    .map((date) => days.find((day) => day.date === date) ?? summariseDay(emptyDay(date, calendar), today));
+    .map((date) => days.find((day) => day.date === date) ?? summariseDay(emptyDay(date, calendar), 0));
 }

@@ -22,7 +22,7 @@ async function renewReminders(): Promise<void> {
   const { days } = await api.clock.today();
   const queue = new ClockQueue(calendar.employee.id);
   await queue.load();
-  await setReminders({ calendar, days: withQueuedTaps(days, queue.taps.get(), calendar, today), timeOff });
+  await setReminders({ calendar, days: withQueuedTaps(days, queue.taps.get(), calendar, serverNow()), timeOff });
 }
 
 defineTask(TASK, async () => {

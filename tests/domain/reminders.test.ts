@@ -1,25 +1,23 @@
 import type { AttendanceEvent, ClockKind } from '@/domain/clock/attendance';
-import type { Calendar } from '@/domain/company/company';
+import { periodsOf } from '@/domain/schedule/periods';
 import { emptyDay } from '@/domain/clock/day';
 import { planReminders, type ReminderFacts } from '@/domain/notifications/reminders';
 
-const calendar: Calendar = {
-  company: {
-    id: 'c',
-    name: 'Sample Company',
-    timezone: 'Europe/London',
-    currency: 'GBP',
-    workdays: [1, 2, 3, 4, 5],
-    workStart: '09:00',
-    graceMinutes: 10,
-    flagBrowser: true,
-  },
-  holidays: [],
+const company: any = {
+  id: 'c',
+  name: 'Sample Company',
+  timezone: 'Europe/London',
+  currency: 'GBP',
+  workdays: [1, 2, 3, 4, 5],
+  workStart: '09:00',
+  graceMinutes: 10,
+  flagBrowser: true,
 };
+const calendar = { periods: periodsOf({ company, pastHours: [], patterns: [] }, []), holidays: [] };
 
 const day = (date: string, ...events: [ClockKind, string][]) => ({
   ...emptyDay(date, calendar),
-  events: events.map(([kind, time]) => ({ kind, occurredAt: `${date}T${time}:00.000Z` }) as AttendanceEvent),
+  events: events.map(([kind, time]) => ({ kind, flags: [], occurredAt: `${date}T${time}:00.000Z` }) as AttendanceEvent),
 });
 
 /** The next reminders, with times in UTC, which is London's time in winter. */

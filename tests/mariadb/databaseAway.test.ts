@@ -82,9 +82,9 @@ test('with the database away every call gets 503, nobody is signed out, and all 
 });
 
 test.each([
-  ['halfway through storing a tap', /insert into `attendanceEvents`/, 201, false],
+  ['halfway through storing a tap', /insert into `clockEvents`/, 201, false],
   ['before the commit is confirmed', /commit$/, 200, false],
-  ['without a word', /insert into `attendanceEvents`/, 201, true],
+  ['without a word', /insert into `clockEvents`/, 201, true],
 ])(
   'a link that breaks %s gives 503, and the resent tap is stored once',
   async (_when, statement, statusOfResend, quiet) => {

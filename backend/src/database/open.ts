@@ -1,4 +1,5 @@
 import { Migrator } from 'kysely';
+import '../zoneRules';
 import { accounts } from './migrations/001-accounts';
 import { attendance } from './migrations/002-attendance';
 import { announcements } from './migrations/003-announcements';
@@ -11,9 +12,12 @@ import { workPatterns } from './migrations/009-work-patterns';
 import { leaveReturns } from './migrations/010-leave-returns';
 import { closings } from './migrations/011-closings';
 import { fixes } from './migrations/012-fixes';
-import { dayFacts } from './migrations/013-day-facts';
+import { schedules } from './migrations/013-schedules';
 import { audiences } from './migrations/014-audiences';
 import { operations } from './migrations/015-operations';
+import { dayFacts } from './migrations/016-day-facts';
+import { factsFromSummaries } from './migrations/017-facts-from-summaries';
+import { dropOldDays } from './migrations/018-drop-old-days';
 import { SchemaBuilder } from './schemaBuilder';
 import type { Db, Dialect, Store } from './store';
 
@@ -31,31 +35,34 @@ const MIGRATIONS = {
   '010-leave-returns': leaveReturns,
   '011-closings': closings,
   '012-fixes': fixes,
-  '013-day-facts': dayFacts,
+  '013-schedules': schedules,
   '014-audiences': audiences,
   '015-operations': operations,
+  '016-day-facts': dayFacts,
+  '017-facts-from-summaries': factsFromSummaries,
+  '018-drop-old-days': dropOldDays,
 };
 
-async function migrate(db: Db, dialect: Dialect): Promise<void> {
+async function migrate(db: Db, dialect: Dialect, upTo?: string): Promise<void> {
   const migrations = Object.entries(MIGRATIONS).map(([name, up]) => [
     name,
     { up: (connection: Db) => up(new SchemaBuilder(connection, dialect)) },
   ]);
   const migrator = new Migrator({ db, provider: { getMigrations: async () => Object.fromEntries(migrations) } });
-  const { error } = await migrator.migrateToLatest();
+  const { error } = await (upTo ? migrator.migrateTo(upTo) : migrator.migrateToLatest());
   if (error) throw error;
 }
 
 /** Opens a `mysql://` URL or a SQLite file and brings its schema up to date. Processes may do so at the same time. */
-export async function openStore(database: string): Promise<Store> {
+export async function openStore(database: string, { upTo }: { upTo?: string } = {}): Promise<Store> {
   if (database.startsWith('mysql://')) {
     const { openMysql } = await import('./mysql');
     // Kysely takes a named lock, and schema changes cannot be part of a transaction.
     const migrating = openMysql(database, { patient: true });
-    await migrate(migrating.read, 'mysql').finally(() => migrating.close());
+    await migrate(migrating.read, 'mysql', upTo).finally(() => migrating.close());
     return openMysql(database);
   }
   const store = (await import('./sqlite')).openSqlite(database);
-  await store.write((tx) => migrate(tx, 'sqlite'));
+  await store.write((tx) => migrate(tx, 'sqlite', upTo));
   return store;
 }

@@ -12,6 +12,7 @@ const TYPES = {
   line: 'varchar(255)',
   text: 'mediumtext',
   flag: 'smallint',
+  small: 'integer',
   integer: 'bigint',
   instant: 'bigint',
   real: 'double precision',
@@ -41,6 +42,11 @@ export class SchemaBuilder {
     readonly db: Db,
     readonly dialect: Dialect,
   ) {}
+
+  /** On SQLite the whole migration is one transaction already. */
+  atomically(job: (tx: Db) => Promise<void>): Promise<void> {
+    return this.dialect === 'mysql' ? this.db.transaction().execute(job) : job(this.db);
+  }
 
   async table<Column extends string>(name: string, spec: TableSpec<Column>): Promise<void> {
     let table: CreateTableBuilder<string, string> = this.db.schema.createTable(name).ifNotExists();

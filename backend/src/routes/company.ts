@@ -1,5 +1,5 @@
 import type { Context } from '../context';
-import { updateCompany } from '../services/company/companies';
+import { updateCompany } from '../services/company/settings';
 import { zoneChoices } from '../zoneRules';
 import { wholeList } from './replies';
 import type { Handlers } from './serve';

@@ -3,7 +3,6 @@ import type { ParsedOf } from '@/domain/contract/route';
 import type { CorrectionInput } from '@/domain/team/team';
 import type { Context } from '../context';
 import { invalid } from '../errors';
-import { todayOf } from '../services/auth/sessions';
 import { loadDays, monthSpan } from '../services/clock/days';
 import { correctDay } from '../services/team/corrections';
 import { acceptAllDays, acceptDay, showDay } from '../services/team/reviews';
@@ -24,7 +23,7 @@ export const teamRoutes = (context: Context): Handlers<'team'> => ({
   async month({ actor, input }) {
     const db = context.store.read;
     const employee = await reviewableMember(db, actor, input.employeeId);
-    return { employee, days: await loadDays(db, monthSpan(employee.id, input.month), todayOf(context, actor)) };
+    return { employee, days: await loadDays(db, actor.workplace, monthSpan(employee.id, input.month), context.now()) };
   },
   day: ({ actor, input }) => showDay(context, actor, input.employeeId, input.date),
   accept: ({ actor, input }) => acceptDay(context, actor, input, input),

@@ -8,7 +8,7 @@ import type { Handlers } from './serve';
 export const timesheetRoutes = (context: Context): Handlers<'timesheet'> => ({
   async get({ actor, input: { format, cursor, limit, ...wanted } }) {
     const db = context.store.read;
-    const query = { ...wanted, calendar: actor, today: todayOf(context, actor) };
+    const query = { ...wanted, workplace: actor.workplace, now: context.now(), today: todayOf(context, actor) };
     if (format === 'json') return timesheetPage(db, query, { cursor, limit });
     return download(`timesheet-${query.month}.${format}`, (to) => writeTimesheet(db, query, format, to));
   },

@@ -1,52 +1,78 @@
-import type { ClockKind, Correction } from '@/domain/clock/attendance';
+import type { AttendanceDay, ClockKind } from '@/domain/clock/attendance';
 import type { Bit } from '../values';
 
-export interface EventRow {
-  id: string;
+/** `position` counts a day's facts from 0, through both tables that hold them. */
+export interface FactKey {
   employeeId: string;
+  date: string;
+  position: number;
+}
+
+/** An event with the verdicts that it got on arrival, under the date that it was first counted for. */
+export interface EventRow extends FactKey {
+  id: string;
   clientId: string;
   kind: ClockKind;
-  date: string;
   deviceTime: number;
   serverTime: number;
   occurredAt: number;
   lat: number | null;
   lng: number | null;
   accuracyM: number | null;
-  locationId: string | null;
   distanceM: number | null;
   withinRadius: Bit;
+  locationId: string | null;
+  siteName: string | null;
+  siteLat: number | null;
+  siteLng: number | null;
+  siteRadiusM: number | null;
   note: string | null;
-  /** Separated by commas. */
+  /** Separated by commas, as every list of flags here. */
   flags: string;
+  waived: string;
+  deviceId: string | null;
+  /** JSON of the fields that few events have. */
+  extras: string | null;
 }
 
-interface DayEntryRow {
-  id: string;
+/** A day's figures as they are, or will be if nothing is added, once it is over. */
+export interface SummaryRow extends Pick<AttendanceDay, 'date' | 'workedMinutes' | 'lateness' | 'leftEarly'> {
   employeeId: string;
-  date: string;
-  authorId: string;
-  createdAt: number;
-}
-
-export interface DayRow {
-  employeeId: string;
-  date: string;
-  /** The `AttendanceDay` as JSON, rewritten in the transaction that adds anything to the day. */
-  summary: string;
-  /** The summary was made before midnight with an In still open, so it changes once the day is over. */
+  factCount: number;
+  /** The day is an In and at most one Out with nothing to explain, so these columns and the calendar tell all of it. */
+  plain: Bit;
+  /** From when the day awaits review: 0, or its end. Null when it never will as it stands. */
+  reviewFrom: number | null;
+  clockIn: number | null;
+  clockOut: number | null;
+  /** The last event is an In. */
   open: Bit;
-  /** The first date on which the day awaits review; null when it never will as it stands. */
-  reviewFrom: string | null;
-  /** An ordinary day's timesheet row, written with the summary. Null where the summary must be read. */
-  brief: string | null;
+  incomplete: Bit;
+  flags: string;
+  awaitingReview: string;
+  leaveDays: number;
+  /** The site nearest to the last event. */
+  locationId: string | null;
 }
 
-/** Rows of all but `attendanceDays` are only ever added. */
+/** One person's days that a change has yet to reach. */
+export interface JudgingRow {
+  changeId: string;
+  employeeId: string;
+  companyId: string;
+  fromDate: string;
+  toDate: string;
+  mode: 'keep' | 'judge' | 'place';
+  reason: string;
+}
+
 export interface AttendanceTables {
-  attendanceEvents: EventRow;
-  refusedTaps: EventRow;
-  corrections: DayEntryRow & Pick<Correction, 'action' | 'eventId' | 'reason'>;
-  reviews: DayEntryRow & { covers: string; excuseLate: Bit; note: string | null };
-  attendanceDays: DayRow;
+  /** These two are the record, and are only ever added to. */
+  clockEvents: EventRow;
+  dayFacts: FactKey & { fact: string };
+  clockDevices: { deviceId: string; employeeId: string; trusted: Bit };
+  /** A cache of the record, made by the rules of `summaryVersion`. */
+  daySummaries: SummaryRow;
+  summaryVersion: { version: number };
+  pendingJudgings: JudgingRow;
 }

@@ -10,6 +10,12 @@ export interface CompanyRow {
   workStart: string;
   graceMinutes: number;
   flagBrowser: Bit;
+  /** Null for the default. */
+  maxClaimAmount: number | null;
+  closedThrough: string | null;
+  firstClockDate: string | null;
+  /** JSON: the zones of days that were clocked before past hours had one. */
+  formerZones?: string | null;
   /** Rises with each change to the company, its sites or its holidays, so that every process drops its copy. */
   revision: number;
 }
@@ -19,11 +25,30 @@ export interface HolidayRow {
   companyId: string;
   date: string;
   name: string;
+  /** JSON; null for everyone. */
+  patternIds: string | null;
   archived: Bit;
+}
+
+export interface PatternVersionRow {
+  patternId: string;
+  fromDate: string;
+  /** JSON */
+  days: string;
+  firstDate: string;
+  timezone: string | null;
+  graceMinutes: number | null;
+  daysVary: Bit;
 }
 
 export interface CompanyTables {
   companies: CompanyRow;
   holidays: HolidayRow;
-  pastHours: Pick<CompanyRow, 'workdays' | 'workStart' | 'graceMinutes'> & { companyId: string; lastDate: string };
+  workPatterns: { id: string; companyId: string; name: string; archived: Bit };
+  patternVersions: PatternVersionRow;
+  patternAssignments: { companyId: string; employeeId: string; fromDate: string; patternId: string | null };
+  pastHours: Pick<CompanyRow, 'timezone' | 'workdays' | 'workStart' | 'graceMinutes'> & {
+    companyId: string;
+    lastDate: string;
+  };
 }

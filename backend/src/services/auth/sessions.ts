@@ -1,7 +1,8 @@
 import type { SelectQueryBuilder } from 'kysely';
 import { MESSAGES } from '@/domain/contract/api';
-import type { Calendar } from '@/domain/company/company';
-import { DAY_MS, localDate, type IsoDate } from '@/domain/common/time';
+import type { Company } from '@/domain/company/company';
+import { dateAt } from '@/domain/schedule/schedule';
+import { DAY_MS, type IsoDate } from '@/domain/common/time';
 import type { Context } from '../../context';
 import { prepared } from '../../database/prepared';
 import type { Db, Schema } from '../../database/store';
@@ -11,14 +12,17 @@ import { log } from '../../log';
 import { accountColumn } from './signInNames';
 import { countAttempt, forgetSignInAttempts } from './attempts';
 import { workplaceOf, type Workplace } from '../company/companies';
+import { calendarOf } from '../schedule/calendars';
 import { digest, isPassword, newToken } from './secrets';
 
 /** A session ends after this long without use. */
 const SESSION_MS = 90 * DAY_MS;
 const RENEW_AFTER_MS = 7 * DAY_MS;
 
-/** The signed-in person, with their company's settings, sites and holidays. */
-export interface Actor extends Workplace {
+/** Who is acting. Whose calendar applies is another question, which `calendarOf` answers. */
+export interface Actor {
+  workplace: Workplace;
+  company: Company;
   id: string;
   fullName: string;
   isApprover: boolean;
@@ -27,8 +31,9 @@ export interface Actor extends Workplace {
   tokenHash: string;
 }
 
-export function todayOf({ now }: Context, { company }: Calendar): IsoDate {
-  return localDate(now(), company.timezone);
+/** The date that it is for a person: the actor, unless another is named. */
+export function todayOf({ now }: Context, actor: Actor, employeeId = actor.id): IsoDate {
+  return dateAt(calendarOf(actor.workplace, employeeId), now());
 }
 
 export async function startSession(tx: Db, employeeId: string, now: number): Promise<string> {
@@ -81,7 +86,7 @@ export async function authenticate({ store, now }: Context, token: string): Prom
       .write((tx) => tx.updateTable('sessions').set({ expiresAt }).where('tokenHash', '=', tokenHash).execute())
       .catch((error: unknown) => log.warn({ err: error }, 'A session could not be renewed'));
   }
-  const { company, holidays, pastHours, sites } = await workplaceOf(store.read, session.companyId, session.revision);
+  const workplace = await workplaceOf(store.read, session.companyId, session.revision);
   const { id, fullName } = session;
   return {
     id,
@@ -89,10 +94,8 @@ export async function authenticate({ store, now }: Context, token: string): Prom
     isApprover: !!session.isApprover,
     isAdmin: !!session.isAdmin,
     tokenHash,
-    company,
-    holidays,
-    pastHours,
-    sites,
+    workplace,
+    company: workplace.company,
   };
 }
 

@@ -1,17 +1,18 @@
-import type { AttendanceDay, AttendanceEvent, ClockTap } from '@/domain/clock/attendance';
+import type { AttendanceEvent, ClockTap } from '@/domain/clock/attendance';
 import { judgeTap, occurredAtOf } from '@/domain/clock/judging';
-import { placeTap } from '@/domain/clock/order';
-import { dayToExtend, withEvent } from '@/domain/clock/day';
-import { localDate, shiftDate, type IsoDate } from '@/domain/common/time';
+import { DAYS_BEFORE, placeTap, daysAround } from '@/domain/clock/order';
+import { MAX_REFUSED_PER_DAY, MAX_TAPS_PER_DAY } from '@/domain/common/limits';
+import { shiftDate, type IsoDate } from '@/domain/common/time';
+import { dateAt } from '@/domain/schedule/schedule';
 import type { Context } from '../../context';
-import { prepared } from '../../database/prepared';
+import { batched } from '../../database/batching';
+import { prepared, preparedInsert } from '../../database/prepared';
 import type { Db } from '../../database/store';
 import { newId } from '../../database/values';
 import { found, invalid, Refusal } from '../../errors';
-import { dropRefusedTap, loadDay, loadDays, lockEmployee, saveDay, type DayOwner } from './days';
-import { eventRow, insertEvent } from './events';
-import { assignedSites } from '../company/locations';
 import type { Actor } from '../auth/sessions';
+import { usersOfDevices, withSharing, type DeviceUser } from './devices';
+import { loadInto, openDays, openLedgers, saveLedgers, type Ledger } from './ledger';
 
 export interface Recorded {
   event: AttendanceEvent;
@@ -19,70 +20,159 @@ export interface Recorded {
   created: boolean;
 }
 
-const byClientId = prepared<{ clientId: string }>()((db, { clientId }) =>
-  db.selectFrom('attendanceEvents').select(['employeeId', 'date']).where('clientId', '=', clientId),
+export interface Arrival {
+  actor: Pick<Actor, 'id' | 'fullName'>;
+  tap: ClockTap;
+  serverTime: number;
+}
+
+/** What a batch of taps has read and added so far. */
+interface Batch {
+  ledgers: Map<string, Ledger>;
+  /** By `clientId`. */
+  stored: Map<string, { employeeId: string; date: IsoDate }>;
+  assigned: { employeeId: string; locationId: string }[];
+  deviceUsers: DeviceUser[];
+}
+
+/** So that a batch that waits for one person's lock does not hold up everyone else. */
+const BATCHES_AT_ONCE = 4;
+
+const byClientIds = prepared<{ clientIds: string[] }>()((db, { clientIds }) =>
+  db.selectFrom('clockEvents').select(['clientId', 'employeeId', 'date']).where('clientId', 'in', clientIds),
 );
+const sitesOfPeople = prepared<{ ids: string[] }>()((db, { ids }) =>
+  db.selectFrom('employeeLocations').select(['employeeId', 'locationId']).where('employeeId', 'in', ids),
+);
+const insertDevices = preparedInsert('clockDevices');
 
-async function storedBefore(tx: Db, { clientId }: ClockTap, owner: DayOwner): Promise<AttendanceEvent | undefined> {
-  const [row] = await byClientId(tx, { clientId });
+async function storedBefore(ledger: Ledger, clientId: string, { stored }: Batch): Promise<Recorded | undefined> {
+  const row = stored.get(clientId);
   if (!row) return undefined;
-  if (row.employeeId !== owner.employeeId)
+  if (row.employeeId !== ledger.employeeId)
     throw invalid({ clientId: "This clientId belongs to someone else's event." });
-  const day = await loadDay(tx, row.employeeId, row.date, owner.today);
-  return found(
-    day?.events.find((event) => event.clientId === clientId),
-    'Event',
-  );
+  // A new pattern may have moved it to a neighbouring day.
+  const days = await ledger.days(shiftDate(row.date, -DAYS_BEFORE), shiftDate(row.date, DAYS_BEFORE));
+  const event = days.flatMap((day) => day.events).find((candidate) => candidate.clientId === clientId);
+  return { event: found(event, 'Event'), created: false };
 }
 
-async function refusedBefore(tx: Db, { employeeId, clientId }: AttendanceEvent): Promise<boolean> {
-  const row = await tx
-    .selectFrom('refusedTaps')
-    .select('date')
-    .where('employeeId', '=', employeeId)
-    .where('clientId', '=', clientId)
-    .executeTakeFirst();
-  return row !== undefined;
+async function noteDevice(
+  event: AttendanceEvent,
+  ledger: Ledger,
+  { actor }: Arrival,
+  batch: Batch,
+): Promise<AttendanceEvent> {
+  const { deviceId, date } = event;
+  if (!deviceId || ledger.isClosed(date)) return event;
+  const companyId = ledger.workplace.company.id;
+  const users = batch.deviceUsers.filter((user) => user.deviceId === deviceId && user.companyId === companyId);
+  if (!users.some(({ id }) => id === actor.id))
+    batch.deviceUsers.push({ deviceId, id: actor.id, fullName: actor.fullName, companyId, trusted: 0 });
+  let noted = event;
+  for (const person of users.filter(({ id }) => id !== actor.id)) {
+    const theirs = batch.ledgers.get(person.id) ?? (await openDays(ledger.tx, person.id, ledger.now));
+    batch.ledgers.set(person.id, theirs);
+    noted = await withSharing(noted, { person: actor, day: ledger.record(date) }, { person, ledger: theirs });
+  }
+  return noted;
 }
 
-/** Stores a tap exactly once. One that is out of order is kept apart, for a reviewer, and answered with 409. */
-export async function recordTap({ store, now }: Context, actor: Actor, tap: ClockTap): Promise<Recorded> {
-  const { id: employeeId, company } = actor;
-  const serverTime = now();
+async function enter(arrival: Arrival, ledger: Ledger, batch: Batch): Promise<Recorded> {
+  const { tap, serverTime } = arrival;
+  const { employeeId, workplace, calendar } = ledger;
+  const repeated = await storedBefore(ledger, tap.clientId, batch);
+  if (repeated) return repeated;
+  // The store has been put back to an earlier time. Taken now, this tap would stand in the way of the earlier ones.
+  if (tap.follows && batch.stored.get(tap.follows)?.employeeId !== employeeId) {
+    throw new Refusal('earlier_tap_missing', 'An earlier clock event from this phone is missing. Send it first.');
+  }
+
   const at = occurredAtOf(tap, serverTime);
-  if (at < 0) throw invalid({ deviceTime: 'deviceTime and sentAt put this event before 1970.' });
-  const date = localDate(at, company.timezone);
-  const dayBefore = shiftDate(date, -1);
-  const owner = { employeeId, today: localDate(serverTime, company.timezone) };
-
-  const outcome = await store.write(async (tx): Promise<Recorded | { refusal: string }> => {
-    await lockEmployee(tx, employeeId);
-    const repeated = await storedBefore(tx, tap, owner);
-    if (repeated) return { event: repeated, created: false };
-
-    const stored = await loadDays(tx, { employeeId, from: dayBefore, to: date }, owner.today);
-    const storedOn = (wanted: IsoDate): AttendanceDay | undefined => stored.find((day) => day.date === wanted);
-    const own = dayToExtend(storedOn(date), date, actor);
-    const placement = placeTap(tap.kind, at, { own, previous: storedOn(dayBefore) });
-    const { day, refusal } = placement;
-    const sites = await assignedSites(tx, actor);
-    const { event, missingNote } = judgeTap(tap, { id: newId(), employeeId, company, sites, serverTime, placement });
-    const isStored = storedOn(day.date) !== undefined;
-
-    if (refusal) {
-      if (!(await refusedBefore(tx, event))) {
-        await tx.insertInto('refusedTaps').values(eventRow(event)).execute();
-        await saveDay(tx, { ...day, refused: [...day.refused, event] }, owner, isStored);
-      }
-      return { refusal };
-    }
-    if (missingNote) throw invalid({ note: missingNote });
-    await insertEvent(tx, event);
-    await saveDay(tx, withEvent(day, event), owner, isStored);
-    // An Out past midnight that was refused while its In had not arrived was kept under its own date.
-    if (placement.overnight) await dropRefusedTap(tx, own, tap.clientId, owner);
-    return { event, created: true };
+  const days = daysAround(at, calendar, (date) => ledger.record(date));
+  const placement = placeTap(tap.kind, at, days);
+  const { day } = placement;
+  const trusted = batch.deviceUsers.filter((user) => user.id === employeeId && user.trusted);
+  const siteIds = new Set(batch.assigned.filter((row) => row.employeeId === employeeId).map((row) => row.locationId));
+  const { event, missingNote } = judgeTap(tap, {
+    id: newId(),
+    employeeId,
+    company: workplace.company,
+    sites: workplace.sites.filter(({ id }) => siteIds.has(id)),
+    standing: { ...ledger.standing, trustedDevices: trusted.map(({ deviceId }) => deviceId) },
+    serverTime,
+    placement,
   });
-  if ('refusal' in outcome) throw new Refusal('out_of_order', outcome.refusal);
-  return outcome;
+
+  const refusedBefore = [...days.own.refused, ...day.refused].find(({ clientId }) => clientId === tap.clientId);
+  if (refusedBefore?.usedBy) throw new Refusal('out_of_order', 'A reviewer has already put this tap on your day.');
+  if (placement.refusal && event.syncState === 'failed') {
+    if (!refusedBefore && day.refused.length < MAX_REFUSED_PER_DAY)
+      ledger.add(day.date, { type: 'refused', tap: event });
+    throw new Refusal('out_of_order', placement.refusal);
+  }
+  if (missingNote) throw invalid({ note: missingNote });
+  if (day.events.length >= MAX_TAPS_PER_DAY)
+    throw new Refusal('day_full', `A day holds at most ${MAX_TAPS_PER_DAY} clock events.`);
+
+  const noted = await noteDevice(event, ledger, arrival, batch);
+  ledger.add(day.date, { type: 'event', event: noted });
+  batch.stored.set(tap.clientId, noted);
+  // An Out past the day's end that was refused while its In had not arrived was kept under its own date.
+  if (refusedBefore && refusedBefore.date !== day.date && !ledger.isClosed(refusedBefore.date)) {
+    ledger.add(refusedBefore.date, { type: 'removed', ids: [refusedBefore.id] });
+  }
+  return { event: noted, created: true };
+}
+
+/** Stores taps in the order given, with the same few queries for any number of them. */
+export async function storeTaps(tx: Db, arrivals: Arrival[], now: number): Promise<(Recorded | Refusal)[]> {
+  const ids = [...new Set(arrivals.map(({ actor }) => actor.id))];
+  const clientIds = arrivals.flatMap(({ tap }) => (tap.follows ? [tap.clientId, tap.follows] : tap.clientId));
+  const batch: Batch = {
+    ledgers: new Map((await openLedgers(tx, ids, now)).map((ledger) => [ledger.employeeId, ledger])),
+    stored: new Map((await byClientIds(tx, { clientIds })).map((row) => [row.clientId, row])),
+    assigned: await sitesOfPeople(tx, { ids }),
+    deviceUsers: await usersOfDevices(tx, { deviceIds: arrivals.flatMap(({ tap }) => tap.deviceId ?? []) }),
+  };
+  const knownDevices = batch.deviceUsers.length;
+  const ledgerOf = ({ actor }: Arrival): Ledger => found(batch.ledgers.get(actor.id), 'Employee');
+
+  const dates = arrivals.map((arrival) =>
+    dateAt(ledgerOf(arrival).calendar, occurredAtOf(arrival.tap, arrival.serverTime)),
+  );
+  for (const date of new Set(dates)) {
+    await loadInto(arrivals.filter((_, i) => dates[i] === date).map(ledgerOf), shiftDate(date, -DAYS_BEFORE), date);
+  }
+  const outcomes: (Recorded | Refusal)[] = [];
+  for (const arrival of arrivals) {
+    try {
+      outcomes.push(await enter(arrival, ledgerOf(arrival), batch));
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      outcomes.push(error);
+    }
+  }
+  await saveLedgers([...batch.ledgers.values()]);
+  await insertDevices(
+    tx,
+    batch.deviceUsers.slice(knownDevices).map(({ deviceId, id }) => ({ deviceId, employeeId: id, trusted: 0 })),
+  );
+  return outcomes;
+}
+
+/** Gives the function that stores a tap exactly once. One that is out of order is kept apart, and answered with 409. */
+export function tapRecorder({ store, now }: Context): (actor: Actor, tap: ClockTap) => Promise<Recorded> {
+  const storeTap = batched(
+    (arrivals: Arrival[]) => store.write((tx) => storeTaps(tx, arrivals, now())),
+    BATCHES_AT_ONCE,
+  );
+  return async (actor, tap) => {
+    const serverTime = now();
+    if (occurredAtOf(tap, serverTime) < 0)
+      throw invalid({ deviceTime: 'deviceTime and sentAt put this event before 1970.' });
+    const outcome = await storeTap({ actor, tap, serverTime });
+    if (outcome instanceof Refusal) throw outcome;
+    return outcome;
+  };
 }

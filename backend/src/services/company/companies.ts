@@ -1,23 +1,39 @@
 import { LRUCache } from 'lru-cache';
-import type { Calendar, Company, Holiday, PastHours, WorkLocation } from '@/domain/company/company';
-import { localDate, shiftDate } from '@/domain/common/time';
+import type { Assignment, WorkingRules } from '@/domain/schedule/periods';
+import {
+  DEFAULT_MAX_CLAIM_AMOUNT,
+  type Company,
+  type Holiday,
+  type PastHours,
+  type WorkLocation,
+} from '@/domain/company/company';
 import type { Context } from '../../context';
 import type { Db } from '../../database/store';
 import type { WorkLocationRow } from '../../database/tables/accounts';
 import type { CompanyRow, HolidayRow } from '../../database/tables/company';
 import { bit } from '../../database/values';
+import { loadAssignments, loadPatterns } from '../schedule/calendars';
 
-/** A company with its holidays and sites, leaving out the archived ones. */
-export interface Workplace extends Calendar {
+/** A company's settings, leaving out archived holidays and sites. It is nobody's calendar: see `calendarOf`. */
+export interface Workplace extends WorkingRules {
+  holidays: Holiday[];
   sites: WorkLocation[];
+  /** By person. Those who have always had the company's hours are left out. */
+  assignments: Map<string, Assignment[]>;
+  formerZones: string[];
 }
 
-const HOURS = ['workdays', 'workStart', 'graceMinutes'] as const;
+export const HOURS = ['timezone', 'workdays', 'workStart', 'graceMinutes'] as const;
 
 const toWeekdays = (digits: string): number[] => [...digits].map(Number);
 
-function toCompany({ revision, ...row }: CompanyRow): Company {
-  return { ...row, workdays: toWeekdays(row.workdays), flagBrowser: !!row.flagBrowser };
+function toCompany({ revision, formerZones, ...row }: CompanyRow): Company {
+  return {
+    ...row,
+    maxClaimAmount: row.maxClaimAmount ?? DEFAULT_MAX_CLAIM_AMOUNT,
+    workdays: toWeekdays(row.workdays),
+    flagBrowser: !!row.flagBrowser,
+  };
 }
 
 export function companyColumns(company: Company): Omit<CompanyRow, 'revision'> {
@@ -45,11 +61,13 @@ export async function listHolidays(db: Db, companyId: string): Promise<Holiday[]
     .where('companyId', '=', companyId)
     .orderBy('date')
     .execute();
-  return rows.map(({ id, date, name, archived }) => ({ id, date, name, archived: !!archived }));
-}
-
-async function loadCompany(db: Db, id: string): Promise<Company> {
-  return toCompany(await db.selectFrom('companies').selectAll().where('id', '=', id).executeTakeFirstOrThrow());
+  return rows.map(({ id, date, name, patternIds, archived }) => ({
+    id,
+    date,
+    name,
+    patternIds: JSON.parse(patternIds ?? '[]') as string[],
+    archived: !!archived,
+  }));
 }
 
 async function loadPastHours(db: Db, companyId: string): Promise<PastHours[]> {
@@ -63,23 +81,39 @@ async function loadPastHours(db: Db, companyId: string): Promise<PastHours[]> {
 }
 
 export async function loadWorkplace(db: Db, companyId: string): Promise<Workplace> {
+  const row = await db.selectFrom('companies').selectAll().where('id', '=', companyId).executeTakeFirstOrThrow();
   return {
-    company: await loadCompany(db, companyId),
+    company: toCompany(row),
+    formerZones: JSON.parse(row.formerZones ?? '[]') as string[],
+    patterns: await loadPatterns(db, companyId),
+    assignments: await loadAssignments(db, companyId),
     holidays: (await listHolidays(db, companyId)).filter((holiday) => !holiday.archived),
     pastHours: await loadPastHours(db, companyId),
     sites: (await listLocations(db, companyId)).filter((site) => !site.archived),
   };
 }
 
-const workplaces = new LRUCache<string, { revision: number; workplace: Workplace }>({ max: 1000 });
+const workplaces = new LRUCache<string, { revision: number; workplace: Promise<Workplace>; loaded?: Workplace }>({
+  max: 1000,
+});
 
 /** Every request needs this and it rarely changes, so a process keeps it until the company's revision moves. */
-export async function workplaceOf(db: Db, companyId: string, revision: number): Promise<Workplace> {
+export function workplaceOf(db: Db, companyId: string, revision: number): Promise<Workplace> {
   const kept = workplaces.get(companyId);
   if (kept?.revision === revision) return kept.workplace;
-  const workplace = await loadWorkplace(db, companyId);
-  workplaces.set(companyId, { revision, workplace });
-  return workplace;
+  const loading = { revision, workplace: loadWorkplace(db, companyId) };
+  workplaces.set(companyId, loading);
+  loading.workplace.then(
+    (loaded) => Object.assign(loading, { loaded }),
+    () => workplaces.delete(companyId),
+  );
+  return loading.workplace;
+}
+
+/** The same inside a transaction, which may wait for no other and whose changes must not be kept before they commit. */
+export async function workplaceWithin(tx: Db, companyId: string, revision: number): Promise<Workplace> {
+  const kept = workplaces.get(companyId);
+  return (kept?.revision === revision && kept.loaded) || loadWorkplace(tx, companyId);
 }
 
 /** Runs a change to a company's settings, sites, holidays or staff. Such changes take turns, so their checks hold. */
@@ -95,23 +129,5 @@ export function changeCompany<Result>(
       .where('id', '=', companyId)
       .execute();
     return job(tx);
-  });
-}
-
-/** Keeps the hours that held until yesterday. On a later change of the same day, they are kept already. */
-async function keepPastHours(tx: Db, company: Omit<CompanyRow, 'revision'>, now: number): Promise<void> {
-  const { id: companyId, workdays, workStart, graceMinutes } = company;
-  const lastDate = shiftDate(localDate(now, company.timezone), -1);
-  if ((await loadPastHours(tx, companyId)).some((kept) => kept.lastDate >= lastDate)) return;
-  await tx.insertInto('pastHours').values({ companyId, lastDate, workdays, workStart, graceMinutes }).execute();
-}
-
-export function updateCompany(context: Context, id: string, changes: Partial<Omit<Company, 'id'>>): Promise<Company> {
-  return changeCompany(context, id, async (tx) => {
-    const company = await loadCompany(tx, id);
-    const [before, columns] = [companyColumns(company), companyColumns({ ...company, ...changes })];
-    if (HOURS.some((name) => before[name] !== columns[name])) await keepPastHours(tx, before, context.now());
-    await tx.updateTable('companies').set(columns).where('id', '=', id).execute();
-    return loadCompany(tx, id);
   });
 }

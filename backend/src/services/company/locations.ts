@@ -1,12 +1,10 @@
 import type { WorkLocation } from '@/domain/company/company';
 import { foldText } from '@/domain/common/search';
 import type { Context } from '../../context';
-import { prepared } from '../../database/prepared';
 import type { Db } from '../../database/store';
 import { bit, newId } from '../../database/values';
 import { found, invalid } from '../../errors';
 import { changeCompany, listLocations } from './companies';
-import type { Actor } from '../auth/sessions';
 
 export type LocationFields = Pick<WorkLocation, 'name' | 'lat' | 'lng' | 'radiusM'>;
 
@@ -49,13 +47,4 @@ export function updateLocation(
       .execute();
     return site;
   });
-}
-
-const assignments = prepared<{ id: string }>()((db, { id }) =>
-  db.selectFrom('employeeLocations').select('locationId').where('employeeId', '=', id),
-);
-
-export async function assignedSites(db: Db, actor: Actor): Promise<WorkLocation[]> {
-  const ids = new Set((await assignments(db, actor)).map((row) => row.locationId));
-  return actor.sites.filter((site) => ids.has(site.id));
 }

@@ -1,5 +1,5 @@
-import type { Company } from '@/domain/company/company';
 import { SAMPLE_ADMIN_EMAIL, type SetupInput } from '@/domain/company/setup';
+import { DEFAULT_MAX_CLAIM_AMOUNT, type Company } from '@/domain/company/company';
 import { localDate } from '@/domain/common/time';
 import type { Context } from '../../context';
 import type { Db } from '../../database/store';
@@ -30,7 +30,17 @@ export async function insertCompany(
     throw invalid({ adminEmail: 'Another account has this email.' });
   }
   const hours = { workdays: [1, 2, 3, 4, 5], workStart: '09:00', graceMinutes: 10 };
-  const company: Company = { id: newId(), name, timezone, currency, flagBrowser, ...hours };
+  const company: Company = {
+    id: newId(),
+    name,
+    timezone,
+    currency,
+    flagBrowser,
+    ...hours,
+    maxClaimAmount: DEFAULT_MAX_CLAIM_AMOUNT,
+    closedThrough: null,
+    firstClockDate: null,
+  };
   await tx
     .insertInto('companies')
     .values({ ...companyColumns(company), revision: 0 })

@@ -2,11 +2,12 @@ import type { Me } from '@/domain/people/people';
 import type { Context } from '../../context';
 import { employeeRecord } from '../people/directory';
 import { leaveOf } from '../requests/leaveBalances';
+import { calendarOf } from '../schedule/calendars';
 import { companyZones } from '../schedule/zones';
 import { todayOf, type Actor } from '../auth/sessions';
 
 export async function describeMe(context: Context, actor: Actor): Promise<Me> {
-  const { company, holidays, pastHours, sites } = actor;
+  const { company, pastHours, sites } = actor.workplace;
   const db = context.store.read;
   const { manager, locationIds, hasPassword, ...employee } = await employeeRecord(db, company.id, actor.id);
   const locations = sites.filter((site) => locationIds.includes(site.id));
@@ -15,9 +16,9 @@ export async function describeMe(context: Context, actor: Actor): Promise<Me> {
     company,
     manager,
     locations,
-    holidays,
+    ...calendarOf(actor.workplace, actor.id),
     pastHours,
-    zones: companyZones(context, actor),
+    zones: companyZones(context, actor.workplace),
     storeId: context.storeId,
     ...(await leaveOf(db, actor, todayOf(context, actor))),
   };

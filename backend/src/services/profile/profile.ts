@@ -3,7 +3,7 @@ import type { Context } from '../../context';
 import type { Db } from '../../database/store';
 import type { EmployeeRow } from '../../database/tables/accounts';
 import { found } from '../../errors';
-import { lockEmployee } from '../clock/days';
+import { lockEmployee } from '../clock/ledger';
 import { findEmployee } from '../people/directory';
 import { removeFiles, storeFile, type Upload } from '../common/files';
 import type { Actor } from '../auth/sessions';

@@ -2,7 +2,7 @@ import type { SelectQueryBuilder } from 'kysely';
 import type { Db, Schema } from '../../database/store';
 import type { RequestRow } from '../../database/tables/requests';
 import { conflict, found, notAllowed } from '../../errors';
-import { lockEmployee } from '../clock/days';
+import { lockEmployee } from '../clock/ledger';
 import type { Actor } from '../auth/sessions';
 
 /** A request with its owner and the people around it. */

@@ -1,26 +1,24 @@
 import { decisionProblem, KIND_LABELS, type Decision, type EmployeeRequest } from '@/domain/requests/requests';
-import type { IsoDate } from '@/domain/common/time';
 import type { Context } from '../../context';
-import type { Db } from '../../database/store';
 import { invalid, notAllowed } from '../../errors';
-import { addAbsence, lockEmployee } from '../clock/days';
-import { todayOf, type Actor } from '../auth/sessions';
+import { openDays, type Ledger } from '../clock/ledger';
+import { type Actor } from '../auth/sessions';
 import { checkStatus, isDecider, readableRequest } from './access';
 import { grantLeave } from './leave';
 import { retractSubmission, tellOwner } from './notices';
 import { describeRequest, loadRequest } from './views';
 
-async function grant(tx: Db, approver: Actor, request: EmployeeRequest, today: IsoDate): Promise<void> {
-  if (request.kind === 'leave') await grantLeave(tx, approver, request, today);
+async function grant(ledger: Ledger, request: EmployeeRequest): Promise<void> {
+  if (request.kind === 'leave') await grantLeave(ledger, request);
   if (request.kind === 'permission') {
-    const { id: requestId, employeeId, kind, date, fromTime, toTime } = request;
-    await addAbsence(tx, { employeeId, calendar: approver, today }, date, { kind, requestId, fromTime, toTime });
+    const { id: requestId, kind, date, fromTime, toTime } = request;
+    await ledger.append(date, { type: 'absence', absence: { kind, requestId, fromTime, toTime } });
   }
 }
 
 export function decideRequest(context: Context, actor: Actor, id: string, input: Decision): Promise<EmployeeRequest> {
   return context.store.write(async (tx) => {
-    await lockEmployee(tx, (await readableRequest(tx, actor, id)).employeeId);
+    const ledger = await openDays(tx, (await readableRequest(tx, actor, id)).employeeId, context.now());
     // It may have been decided, cancelled or routed elsewhere while the lock was awaited.
     const row = await readableRequest(tx, actor, id);
     if (!isDecider(actor, row)) throw notAllowed();
@@ -29,7 +27,7 @@ export function decideRequest(context: Context, actor: Actor, id: string, input:
     if (problem) throw invalid({ reason: problem });
 
     const request = await describeRequest(tx, actor, row);
-    if (input.decision === 'approved') await grant(tx, actor, request, todayOf(context, actor));
+    if (input.decision === 'approved') await grant(ledger, request);
     await tx
       .updateTable('requests')
       .set({

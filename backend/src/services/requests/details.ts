@@ -10,6 +10,7 @@ import type { RequestRow } from '../../database/tables/requests';
 import { bit } from '../../database/values';
 import { invalid } from '../../errors';
 import { findLeaveType } from './leaveTypes';
+import { calendarOf } from '../schedule/calendars';
 import type { Actor } from '../auth/sessions';
 
 export function refuseIfAny(errors: FieldErrors): void {
@@ -28,7 +29,7 @@ export async function checkFields(db: Db, actor: Actor, input: RequestInput, tod
   switch (input.kind) {
     case 'leave':
       await offeredLeaveType(db, actor, input.leaveTypeId);
-      return refuseIfAny(leaveDateErrors(input, actor));
+      return refuseIfAny(leaveDateErrors(input, calendarOf(actor.workplace, actor.id)));
     case 'permission':
       return refuseIfAny(permissionErrors(input, today));
     case 'reimbursement':
@@ -44,7 +45,7 @@ export async function deleteDetail(tx: Db, { id, kind }: Pick<RequestRow, 'id' |
 export async function insertDetail(tx: Db, actor: Actor, requestId: string, input: RequestInput): Promise<void> {
   if (input.kind === 'leave') {
     const { kind, startHalf, endHalf, ...fields } = input;
-    const days = totalDays(leaveDays(input, actor));
+    const days = totalDays(leaveDays(input, calendarOf(actor.workplace, actor.id)));
     const row = { requestId, ...fields, startHalf: bit(startHalf), endHalf: bit(endHalf), days };
     await tx.insertInto('leaveDetails').values(row).execute();
   } else if (input.kind === 'permission') {

@@ -7,7 +7,7 @@ import type { Context } from '../../context';
 import type { Db } from '../../database/store';
 import type { LeaveBalanceRow } from '../../database/tables/requests';
 import { invalid } from '../../errors';
-import { lockEmployee } from '../clock/days';
+import { lockEmployee } from '../clock/ledger';
 import { findEmployee } from '../people/directory';
 import { findLeaveType, listLeaveTypes } from './leaveTypes';
 import type { Actor } from '../auth/sessions';

@@ -4,7 +4,7 @@ import type { Context } from '../../context';
 import type { Db } from '../../database/store';
 import { newId } from '../../database/values';
 import { conflict, invalid } from '../../errors';
-import { lockEmployee } from '../clock/days';
+import { lockEmployee } from '../clock/ledger';
 import { removeFiles } from '../common/files';
 import { todayOf, type Actor } from '../auth/sessions';
 import { lockOwnRequest } from './access';

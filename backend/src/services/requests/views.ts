@@ -4,6 +4,7 @@ import type { EmployeeRequest, TimelineEntry } from '@/domain/requests/requests'
 import { toInstant } from '@/domain/common/time';
 import type { Db } from '../../database/store';
 import { found } from '../../errors';
+import { calendarOf } from '../schedule/calendars';
 import type { Actor } from '../auth/sessions';
 import { administratorsOf } from '../people/directory';
 import { isDecider, readableRequest, type RoutedRequest } from './access';
@@ -45,7 +46,8 @@ export async function describeRequests(db: Db, actor: Actor, rows: RoutedRequest
     // A draft can be deleted between the two readings.
     if (!detail) return [];
     // Open leave is counted on today's calendar, so that it shows what approval would charge.
-    if (detail.kind === 'leave' && closedAt === null) detail.days = totalDays(leaveDays(detail, actor));
+    if (detail.kind === 'leave' && closedAt === null)
+      detail.days = totalDays(leaveDays(detail, calendarOf(actor.workplace, employeeId)));
     const approver = approverOf(row);
     const fallback = administrators.some((adminId) => adminId !== employeeId) ? 'hr' : 'nobody';
     return {

@@ -15,11 +15,11 @@ export function addHoliday(
   fields: Pick<Holiday, 'date' | 'name'>,
 ): Promise<Holiday> {
   return changeCompany(context, companyId, async (tx) => {
-    const holiday = { id: newId(), ...fields, archived: false };
+    const holiday = { id: newId(), ...fields, patternIds: [], archived: false };
     checkDate(holiday, await listHolidays(tx, companyId));
     await tx
       .insertInto('holidays')
-      .values({ ...holiday, companyId, archived: 0 })
+      .values({ ...holiday, companyId, patternIds: null, archived: 0 })
       .execute();
     return holiday;
   });
@@ -38,7 +38,7 @@ export function updateHoliday(
     checkDate(holiday, all);
     await tx
       .updateTable('holidays')
-      .set({ ...holiday, archived: bit(holiday.archived) })
+      .set({ ...holiday, patternIds: null, archived: bit(holiday.archived) })
       .where('id', '=', id)
       .execute();
     return holiday;

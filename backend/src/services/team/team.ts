@@ -6,10 +6,10 @@ import type { Context } from '../../context';
 import type { Db, Schema } from '../../database/store';
 import { contains } from '../../database/values';
 import { notAllowed } from '../../errors';
-import { toDay } from '../clock/days';
+import { loadDay } from '../clock/days';
 import { findEmployee } from '../people/directory';
 import { pageOf, type Paging } from '../common/paging';
-import { todayOf, type Actor } from '../auth/sessions';
+import { type Actor } from '../auth/sessions';
 
 /** Direct reports, or for HR the whole company. Never the reviewer. */
 export interface TeamFilter {
@@ -53,13 +53,13 @@ export async function listMembers(
   return pageOf(items, paging, total);
 }
 
-type FlaggedQuery = SelectQueryBuilder<Schema, 'attendanceDays' | 'employees', object>;
+type FlaggedQuery = SelectQueryBuilder<Schema, 'daySummaries' | 'employees', object>;
 
 function flagged(context: Context, actor: Actor, filter: TeamFilter): FlaggedQuery {
   return context.store.read
-    .selectFrom('attendanceDays')
-    .innerJoin('employees', 'employees.id', 'attendanceDays.employeeId')
-    .where('reviewFrom', '<=', todayOf(context, actor))
+    .selectFrom('daySummaries')
+    .innerJoin('employees', 'employees.id', 'daySummaries.employeeId')
+    .where('reviewFrom', '<=', context.now())
     .where(inTeam(actor, filter));
 }
 
@@ -75,25 +75,21 @@ export async function listFlagged(
   query: Paging & TeamFilter,
 ): Promise<CountedPage<FlaggedDay>> {
   const { total } = await countFlagged(context, actor, query);
-  // Only keys are sorted; the summaries of one page are joined on afterwards.
-  const keys = flagged(context, actor, query)
-    .select([...MEMBER, 'searchText', 'date'])
+  const rows = await flagged(context, actor, query)
+    .select([...MEMBER, 'date'])
     .orderBy('searchText')
     .orderBy('date')
     .limit(query.limit)
-    .offset(query.cursor);
-  const rows = await context.store.read
-    .selectFrom(keys.as('page'))
-    .innerJoin('attendanceDays as day', (join) =>
-      join.onRef('day.employeeId', '=', 'page.id').onRef('day.date', '=', 'page.date'),
-    )
-    .select([...MEMBER, 'day.date', 'open', 'summary'])
-    .orderBy('searchText')
-    .orderBy('day.date')
+    .offset(query.cursor)
     .execute();
-  const today = todayOf(context, actor);
-  const items = rows.map(({ date, open, summary, ...member }) =>
-    asFlaggedDay(toDay({ date, open, summary }, today), member),
-  );
+  const items: FlaggedDay[] = [];
+  for (const { date, ...member } of rows) {
+    items.push(
+      asFlaggedDay(
+        await loadDay(context.store.read, actor.workplace, { employeeId: member.id, date }, context.now()),
+        member,
+      ),
+    );
+  }
   return pageOf(items, query, total);
 }

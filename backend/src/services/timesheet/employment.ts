@@ -5,13 +5,9 @@ import type { Db } from '../../database/store';
 import { EMPLOYMENT_COLUMNS, employmentOf } from '../people/columns';
 
 async function firstClockDate(db: Db, companyId: string): Promise<IsoDate | null> {
-  const first = await db
-    .selectFrom('attendanceEvents')
-    .innerJoin('employees', 'employees.id', 'attendanceEvents.employeeId')
-    .select(db.fn.min('date').as('date'))
-    .where('companyId', '=', companyId)
-    .executeTakeFirst();
-  return first?.date ?? null;
+  return (
+    await db.selectFrom('companies').select('firstClockDate').where('id', '=', companyId).executeTakeFirstOrThrow()
+  ).firstClockDate;
 }
 
 const employmentRows = prepared<{ employeeId: string }>()((db, { employeeId }) =>

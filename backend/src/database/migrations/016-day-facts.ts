@@ -1,0 +1,55 @@
+import type { SchemaBuilder } from '../schemaBuilder';
+
+const FACT_KEY = { employeeId: 'id', date: 'date', position: 'small' } as const;
+
+export async function dayFacts(schema: SchemaBuilder): Promise<void> {
+  const ofEmployee = { references: { employeeId: 'employees' }, clustered: true };
+  await schema.table('clockEvents', {
+    columns: {
+      ...FACT_KEY,
+      ...{ id: 'id', clientId: 'id', kind: 'word' },
+      ...{ deviceTime: 'instant', serverTime: 'instant', occurredAt: 'instant' },
+      ...{ lat: 'real?', lng: 'real?', accuracyM: 'real?', distanceM: 'real?', withinRadius: 'flag' },
+      ...{ locationId: 'id?', siteName: 'line?', siteLat: 'real?', siteLng: 'real?', siteRadiusM: 'small?' },
+      ...{ note: 'text?', flags: 'line', waived: 'line', deviceId: 'id?', extras: 'text?' },
+    },
+    key: ['employeeId', 'date', 'position'],
+    unique: [['clientId']],
+    ...ofEmployee,
+  });
+  await schema.table('dayFacts', {
+    columns: { ...FACT_KEY, fact: 'text' },
+    key: ['employeeId', 'date', 'position'],
+    ...ofEmployee,
+  });
+  await schema.table('clockDevices', {
+    columns: { deviceId: 'id', employeeId: 'id', trusted: 'flag' },
+    key: ['deviceId', 'employeeId'],
+    ...ofEmployee,
+  });
+  await schema.table('daySummaries', {
+    columns: {
+      ...{ employeeId: 'id', date: 'date', factCount: 'small', plain: 'flag', reviewFrom: 'instant?' },
+      ...{ clockIn: 'instant?', clockOut: 'instant?', open: 'flag', workedMinutes: 'small', incomplete: 'flag' },
+      ...{ lateness: 'word?', leftEarly: 'word?', flags: 'line', awaitingReview: 'line' },
+      ...{ leaveDays: 'real', locationId: 'id?' },
+    },
+    key: ['employeeId', 'date'],
+    ...ofEmployee,
+  });
+  await schema.index('daySummaries', ['reviewFrom'], { onlyWith: 'reviewFrom' });
+  await schema.table('summaryVersion', { columns: { version: 'small' }, key: ['version'] });
+  await schema.table('pendingJudgings', {
+    columns: {
+      changeId: 'id',
+      employeeId: 'id',
+      companyId: 'id',
+      fromDate: 'date',
+      toDate: 'date',
+      mode: 'word',
+      reason: 'line',
+    },
+    key: ['changeId', 'employeeId'],
+    clustered: true,
+  });
+}
