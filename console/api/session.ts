@@ -2,6 +2,7 @@ import { useSyncExternalStore } from 'react';
 
 const TOKEN_KEY = 'console.token';
 const ACCOUNT_KEY = 'console.account';
+const DEVICE_KEY = 'console.device';
 const listeners = new Set<() => void>();
 const announce = (): void => listeners.forEach((listener) => listener());
 
@@ -12,6 +13,13 @@ export const getToken = (): string | null => localStorage.getItem(TOKEN_KEY);
 
 /** The email of the person whose pages are open. It outlasts a session that the server has ended. */
 export const getAccount = (): string | null => localStorage.getItem(ACCOUNT_KEY);
+
+/** This browser's secret for signing in, by which others' wrong guesses do not lock it out. */
+export function deviceKey(): string {
+  const key = localStorage.getItem(DEVICE_KEY) ?? crypto.getRandomValues(new Uint32Array(6)).join('-');
+  localStorage.setItem(DEVICE_KEY, key);
+  return key;
+}
 
 export function keepSession(token: string, email: string): void {
   localStorage.setItem(ACCOUNT_KEY, email.toLowerCase());

@@ -1,16 +1,13 @@
+import type { auth } from '@/domain/contract/auth';
+import type { InputOf } from '@/domain/contract/route';
 import { api, asSession } from './client';
-import { forgetAccount, getToken, keepSession } from './session';
-
-export interface Credentials {
-  email: string;
-  password: string;
-}
+import { deviceKey, forgetAccount, getToken, keepSession } from './session';
 
 /** A session that cannot be ended on the server is forgotten here all the same. */
 const endSession = (token: string): Promise<unknown> => api.auth.signOut(undefined, asSession(token)).catch(() => null);
 
-export async function signIn({ email, password }: Credentials): Promise<void> {
-  const { token } = await api.auth.signIn({ email, password });
+export async function signIn({ email, password }: InputOf<typeof auth.signIn>): Promise<void> {
+  const { token } = await api.auth.signIn({ email, password, deviceKey: deviceKey() });
   const { employee } = await api.profile.get(undefined, asSession(token));
   if (!employee.isAdmin) {
     await endSession(token);

@@ -18,6 +18,7 @@ export interface PagedList<Item, Extra = unknown> {
 export function usePagedList<Input extends { cursor?: string }, Data extends Page<unknown>>(
   call: Call<Input, Data>,
   input: NoInfer<Input>,
+  options?: { refetchInterval?: number },
 ): PagedList<Data['items'][number], Data> {
   const list = JSON.stringify([call.route.path, input]);
   const { search } = useLocation();
@@ -26,7 +27,11 @@ export function usePagedList<Input extends { cursor?: string }, Data extends Pag
   const [addressed, setAddressed] = useState({ search, list });
   if (addressed.search !== search) setAddressed({ search, list });
   const cursors = addressed.search === search && addressed.list !== list ? [] : trail;
-  const query = useResource(call, { ...input, cursor: cursors.at(-1) }, { placeholderData: keepPreviousData });
+  const query = useResource(
+    call,
+    { ...input, cursor: cursors.at(-1) },
+    { ...options, placeholderData: keepPreviousData },
+  );
   const page = query.isPlaceholderData ? undefined : query.data;
   const turnTo = (next: string[]): void => change({ [PAGE_TRAIL]: next });
 

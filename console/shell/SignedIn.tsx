@@ -8,6 +8,7 @@ import { useSession } from '../api/session';
 import { MeContext } from '../hooks/useMe';
 import { useResource } from '../hooks/useResource';
 import { useVisits } from '../hooks/useVisits';
+import { SampleNotice } from '../pages/setup/SampleNotice';
 import { SignInPage } from '../pages/signIn/SignInPage';
 import { Button, Loaded } from '../ui';
 import { FrontPage } from './FrontPage';
@@ -54,6 +55,7 @@ function Workspace(): ReactElement {
         </a>
         <SideNavigation />
         <main id="page" className="page stack" tabIndex={-1}>
+          <SampleNotice />
           <Outlet />
         </main>
       </div>

@@ -1,8 +1,10 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { Button } from './Button';
 import { toast } from './Toasts';
 
-export function CopyButton({ text }: { text: string }): ReactElement {
+type Props = { text: string; label?: string } & Pick<ComponentProps<typeof Button>, 'variant'>;
+
+export function CopyButton({ text, label = 'Copy', variant }: Props): ReactElement {
   async function copy(): Promise<void> {
     try {
       await navigator.clipboard.writeText(text);
@@ -12,8 +14,8 @@ export function CopyButton({ text }: { text: string }): ReactElement {
     }
   }
   return (
-    <Button icon="copy-outline" onClick={copy}>
-      Copy
+    <Button icon="copy-outline" variant={variant} onClick={copy}>
+      {label}
     </Button>
   );
 }

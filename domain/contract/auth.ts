@@ -17,7 +17,8 @@ export const auth = {
     method: 'POST',
     path: '/auth/login',
     access: 'anyone',
-    input: ({ z, emailKey }) => z.object({ email: emailKey, password: z.string().min(1).max(1000) }),
+    input: ({ z, emailKey, deviceKey }) =>
+      z.object({ email: emailKey, password: z.string().min(1).max(1000), deviceKey }),
     output: json<{ token: string }>(),
   }),
   askForCode: route({
@@ -25,7 +26,7 @@ export const auth = {
     method: 'POST',
     path: '/auth/reset-code',
     access: 'anyone',
-    input: ({ z, emailKey }) => z.object({ email: emailKey }),
+    input: ({ z, emailKey, deviceKey }) => z.object({ email: emailKey, deviceKey }),
     output: json<CodeDelivery>(),
   }),
   setPassword: route({
@@ -33,7 +34,7 @@ export const auth = {
     method: 'POST',
     path: '/auth/reset',
     access: 'anyone',
-    input: ({ z, emailKey, password }) =>
+    input: ({ z, emailKey, password, deviceKey }) =>
       z.object({
         email: emailKey,
         // People copy a code with the spaces or dash that it was printed with.
@@ -42,7 +43,9 @@ export const auth = {
           .min(1)
           .max(40)
           .transform((code) => code.replace(/[\s-]/g, '')),
+        linkKey: z.string().max(100).optional(),
         password,
+        deviceKey,
       }),
     output: nothing,
   }),

@@ -84,6 +84,9 @@ export const phone = blankOr(
     }),
 );
 
+/** A secret that a client makes up once and sends when signing in, so that others' wrong guesses do not stop it. */
+export const deviceKey = z.string().min(16).max(100).optional();
+
 export const password = z
   .string()
   .min(MIN_PASSWORD_LENGTH)

@@ -1,5 +1,5 @@
 import { MAX_LENGTH } from '../common/limits';
-import type { EmployeeRecord, SignInCode } from '../people/people';
+import { ACCOUNT_FILTERS, NO_LOCATION, type EmployeeRecord, type Onboarding, type SignInCode } from '../people/people';
 import type { CountedPage, Page } from './api';
 import { created, json, route, type Fields } from './route';
 
@@ -22,15 +22,36 @@ export const employeeFields = ({ z, line, name, emailOrNull, phone, id, date }: 
     locationIds: z.array(id).max(1000),
   });
 
+export const peopleFilter = ({ z, search, id }: Fields) =>
+  z
+    .object({
+      search,
+      status: z.enum(['active', 'inactive']),
+      department: z.string().max(MAX_LENGTH.name),
+      locationId: z.union([id, z.literal(NO_LOCATION)], `This must be a UUID or "${NO_LOCATION}".`),
+      account: z.enum(ACCOUNT_FILTERS),
+    })
+    .partial();
+
+const newcomers = (fields: Fields) =>
+  peopleFilter(fields).pick({ department: true, locationId: true }).extend({ onlyNew: fields.trueOrFalse.optional() });
+
 export const people = {
   list: route({
     summary: 'Employees, by name',
     method: 'GET',
     path: '/admin/employees',
     access: 'admin',
-    input: (fields) =>
-      fields.paging.extend({ search: fields.search, status: employeeFields(fields).shape.status.optional() }),
+    input: (fields) => fields.paging.extend(peopleFilter(fields).shape),
     output: json<CountedPage<EmployeeRecord>>(),
+  }),
+  ids: route({
+    summary: 'The ids of all employees whom a filter matches',
+    method: 'GET',
+    path: '/admin/employees/ids',
+    access: 'admin',
+    input: peopleFilter,
+    output: json<Page<string>>(),
   }),
   departments: route({
     summary: 'The departments that people are in, by name',
@@ -87,6 +108,32 @@ export const people = {
     method: 'POST',
     path: '/admin/employees/reset-codes',
     access: 'admin',
+    input: newcomers,
     output: created<Page<SignInCode>>(),
+  }),
+  invite: route({
+    summary: 'Mail an invitation to one employee, or to the active employees who have an email and no password',
+    method: 'POST',
+    path: '/admin/invitations',
+    access: 'admin',
+    input: (fields) =>
+      newcomers(fields).extend({
+        employeeId: fields.id.optional(),
+        origin: fields
+          .text(MAX_LENGTH.email)
+          .regex(
+            /^https?:\/\/[\w.:[\]-]+$/,
+            'Enter the address that people open, like https://attendance.example.com.',
+          ),
+      }),
+    output: json<{ queued: number }>(),
+  }),
+  onboarding: route({
+    summary: 'How many people slips or invitations would be made for',
+    method: 'GET',
+    path: '/admin/onboarding',
+    access: 'admin',
+    input: newcomers,
+    output: json<Onboarding>(),
   }),
 };

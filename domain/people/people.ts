@@ -39,11 +39,28 @@ export interface PersonRef {
   fullName: string;
 }
 
+export type MailFailure = 'unreachable' | 'sign_in_refused' | 'address_refused' | 'refused';
+
+/** How the latest invitation or mailed code to a person fared. */
+export interface MailState {
+  invitation: boolean;
+  requestedAt: Instant;
+  state: 'waiting' | 'sent' | 'retrying' | 'failed';
+  failure: MailFailure | null;
+}
+
+/** As the `locationId` of a filter: those who have no work location in use. */
+export const NO_LOCATION = 'none';
+
+/** `no_code` is those of `not_signed_in` who hold no slip or invitation that still works. */
+export const ACCOUNT_FILTERS = ['not_signed_in', 'no_code', 'mail_failed'] as const;
+
 /** An employee as HR sees them. */
 export interface EmployeeRecord extends Employee {
   manager: PersonRef | null;
   locationIds: string[];
   hasPassword: boolean;
+  mail: MailState | null;
 }
 
 /** `GET /me` */
@@ -51,7 +68,7 @@ export interface Me extends Calendar {
   company: Company;
   /** The company's earlier hours, oldest first. */
   pastHours: PastHours[];
-  employee: Employee & { email: string };
+  employee: Employee;
   manager: PersonRef | null;
   locations: WorkLocation[];
   leaveTypes: LeaveType[];
@@ -73,7 +90,20 @@ export interface SignInCode {
   employeeId: string;
   employeeNo: string;
   fullName: string;
+  department: string;
   email: string | null;
+  signInName: string;
   code: string;
+  /** Goes with the code in a link, which then needs no limit on attempts. */
+  linkKey: string;
   expiresAt: Instant;
+}
+
+/** `GET /admin/onboarding`: whom slips or invitations would be made for. */
+export interface Onboarding {
+  notSignedIn: number;
+  /** The same, or with `onlyNew` those of them who hold no slip or invitation. */
+  chosen: number;
+  chosenWithEmail: number;
+  canMail: boolean;
 }

@@ -81,7 +81,7 @@ export function IssueAllCodes(): ReactElement {
     <IssueCodes
       label="Sign-in codes"
       question="Create a code for every active employee who has no password yet? Codes that they were given before stop working."
-      issue={async () => (await api.people.issueFirstCodes()).items}
+      issue={async () => (await api.people.issueFirstCodes({})).items}
     />
   );
 }

@@ -1,14 +1,19 @@
+import { sql } from 'kysely';
 import { foldText } from '@/domain/common/search';
 import { shiftDate } from '@/domain/common/time';
 import { codeOf } from '../failures';
 import type { SchemaBuilder } from '../schemaBuilder';
 import type { Db } from '../store';
 
+async function hasColumn(db: Db, table: string, column: string): Promise<boolean> {
+  const columns = (await db.introspection.getTables()).find(({ name }) => name === table)?.columns ?? [];
+  return columns.some(({ name }) => name === column);
+}
+
 /** SQLite cannot make a column optional, so the required and unique one takes the part that still is both. */
 async function makeEmailOptional(schema: SchemaBuilder): Promise<void> {
   const { db } = schema;
-  const employees = (await db.introspection.getTables()).find(({ name }) => name === 'employees');
-  if (!employees?.columns.some(({ name }) => name === 'signInKey')) {
+  if (!(await hasColumn(db, 'employees', 'signInKey'))) {
     await db.schema.alterTable('employees').renameColumn('email', 'signInKey').execute();
   }
   await schema.column('employees', 'email', 'line');
@@ -69,6 +74,34 @@ async function endCodesOfFormerIssuers(db: Db): Promise<void> {
     .execute();
 }
 
+/** Wrong guesses are now counted against whoever makes them, and no longer against the code. */
+async function reshapeCodes(schema: SchemaBuilder): Promise<void> {
+  const { db } = schema;
+  await schema.column('signInCodes', 'linkKeyHash', 'hash');
+  await schema.column('signInCodes', 'kind', 'word');
+  const unsorted = db.updateTable('signInCodes').where('kind', 'is', null);
+  await unsorted.set({ kind: 'mailed' }).where('issuedBy', 'is', null).execute();
+  await unsorted.set({ kind: 'slip' }).execute();
+  if (await hasColumn(db, 'signInCodes', 'wrongTries')) {
+    await db
+      .updateTable('signInCodes')
+      .set((eb) => ({ endedAt: eb.ref('createdAt') }))
+      .where('endedAt', 'is', null)
+      .where(sql.ref('wrongTries'), '>=', 5)
+      .execute();
+    await db.schema.alterTable('signInCodes').dropColumn('wrongTries').execute();
+  }
+  await schema.column('attempts', 'accountHash', 'hash');
+  await schema.index('attempts', ['accountHash']);
+  await schema.table('trustedSources', {
+    columns: { keyHash: 'hash', employeeId: 'id', expiresAt: 'instant' },
+    key: ['keyHash'],
+    references: { employeeId: 'employees' },
+    indexes: [['employeeId']],
+    clustered: true,
+  });
+}
+
 export async function signInNames(schema: SchemaBuilder): Promise<void> {
   await makeEmailOptional(schema);
   await schema.column('employees', 'numberKey', 'line');
@@ -84,4 +117,21 @@ export async function signInNames(schema: SchemaBuilder): Promise<void> {
   await foldAgain(schema.db);
   await dateLeavers(schema.db);
   await endCodesOfFormerIssuers(schema.db);
+  await reshapeCodes(schema);
+  await schema.table('mails', {
+    columns: {
+      employeeId: 'id',
+      kind: 'word',
+      requestedBy: 'id?',
+      origin: 'line?',
+      requestedAt: 'instant',
+      dueAt: 'instant?',
+      tries: 'integer',
+      failure: 'word?',
+    },
+    key: ['employeeId', 'kind'],
+    references: { employeeId: 'employees', requestedBy: 'employees' },
+    indexes: [['kind', 'dueAt']],
+    clustered: true,
+  });
 }

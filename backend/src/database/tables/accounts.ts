@@ -1,5 +1,5 @@
 import type { ColumnType } from 'kysely';
-import type { EmployeeStatus } from '@/domain/people/people';
+import type { EmployeeStatus, MailFailure } from '@/domain/people/people';
 import type { Bit } from '../values';
 
 export interface EmployeeRow {
@@ -42,17 +42,36 @@ export interface WorkLocationRow {
   archived: Bit;
 }
 
+/** `mailed` is one that the person asked for, and `operator` one from the command line. */
+export type CodeKind = 'slip' | 'invitation' | 'mailed' | 'operator';
+
 interface SignInCodeRow {
   id: string;
   employeeId: string;
   codeHash: string;
-  /** The administrator who handed it over; null when it was mailed. */
+  /** Null for a code that an earlier release made. */
+  linkKeyHash: string | null;
+  kind: CodeKind;
+  /** The administrator who made a slip or an invitation. */
   issuedBy: string | null;
   createdAt: number;
   expiresAt: number;
-  wrongTries: number;
   /** When it was used or replaced. */
   endedAt: number | null;
+}
+
+export interface MailRow {
+  employeeId: string;
+  kind: Extract<CodeKind, 'invitation' | 'mailed'>;
+  /** The administrator who sent an invitation, and the address that its link leads to. */
+  requestedBy: string | null;
+  origin: string | null;
+  requestedAt: number;
+  /** When to try next. Null once it is sent or given up. */
+  dueAt: number | null;
+  /** How many tries have failed. */
+  tries: number;
+  failure: MailFailure | null;
 }
 
 export interface AccountTables {
@@ -61,5 +80,8 @@ export interface AccountTables {
   employeeLocations: { employeeId: string; locationId: string };
   sessions: { tokenHash: string; employeeId: string; expiresAt: number };
   signInCodes: SignInCodeRow;
-  attempts: { keyHash: string; count: number; resetsAt: number };
+  attempts: { keyHash: string; accountHash: string | null; count: number; resetsAt: number };
+  /** The devices and addresses that each account has been signed in from. */
+  trustedSources: { keyHash: string; employeeId: string; expiresAt: number };
+  mails: MailRow;
 }

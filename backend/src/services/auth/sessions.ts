@@ -1,19 +1,15 @@
-import type { SelectQueryBuilder } from 'kysely';
 import { MESSAGES } from '@/domain/contract/api';
 import type { Company } from '@/domain/company/company';
 import { dateAt } from '@/domain/schedule/schedule';
 import { DAY_MS, type IsoDate } from '@/domain/common/time';
 import type { Context } from '../../context';
 import { prepared } from '../../database/prepared';
-import type { Db, Schema } from '../../database/store';
-import type { EmployeeRow } from '../../database/tables/accounts';
+import type { Db } from '../../database/store';
 import { Refusal } from '../../errors';
 import { log } from '../../log';
-import { accountColumn } from './signInNames';
-import { countAttempt, forgetSignInAttempts } from './attempts';
 import { workplaceOf, type Workplace } from '../company/companies';
 import { calendarOf } from '../schedule/calendars';
-import { digest, isPassword, newToken } from './secrets';
+import { digest, newToken } from './secrets';
 
 /** A session ends after this long without use. */
 const SESSION_MS = 90 * DAY_MS;
@@ -43,26 +39,6 @@ export async function startSession(tx: Db, employeeId: string, now: number): Pro
     .values({ tokenHash: digest(token), employeeId, expiresAt: now + SESSION_MS })
     .execute();
   return token;
-}
-
-type Account = Pick<EmployeeRow, 'id' | 'status' | 'passwordHash'>;
-
-export async function signIn(context: Context, email: string, password: string): Promise<string> {
-  await countAttempt(context, 'sign-in', email);
-  const account = (db: Db): SelectQueryBuilder<Schema, 'employees', Account> =>
-    db.selectFrom('employees').select(['id', 'status', 'passwordHash']).where(accountColumn(email), '=', email);
-  const checked = await account(context.store.read).executeTakeFirst();
-  if (!(await isPassword(password, checked?.passwordHash)))
-    throw new Refusal('wrong_credentials', MESSAGES.wrongCredentials);
-  return context.store.write(async (tx) => {
-    // A reset that lands while the password is being checked must not leave this session behind.
-    const current = await account(tx).forUpdate().executeTakeFirst();
-    if (!current || current.passwordHash !== checked?.passwordHash)
-      throw new Refusal('wrong_credentials', MESSAGES.wrongCredentials);
-    if (current.status !== 'active') throw new Refusal('account_inactive', MESSAGES.inactive);
-    await forgetSignInAttempts(tx, email);
-    return startSession(tx, current.id, context.now());
-  });
 }
 
 const findSession = prepared<{ tokenHash: string }>()((db, { tokenHash }) =>
@@ -107,10 +83,11 @@ export async function endSessions(tx: Db, employeeId: string): Promise<void> {
   await tx.deleteFrom('sessions').where('employeeId', '=', employeeId).execute();
 }
 
-/** Clears sessions and attempt counts that have run out. Neither is a record of anything. */
+/** Clears sessions, attempt counts and trust that have run out. None is a record of anything. */
 export function sweepExpired({ store, now }: Context): Promise<void> {
   return store.write(async (tx) => {
     await tx.deleteFrom('sessions').where('expiresAt', '<', now()).execute();
+    await tx.deleteFrom('trustedSources').where('expiresAt', '<', now()).execute();
     await tx.deleteFrom('attempts').where('resetsAt', '<', now()).execute();
   });
 }

@@ -1,9 +1,28 @@
+import type { SelectQueryBuilder } from 'kysely';
 import { isEmailKey, nameStem } from '@/domain/people/signInName';
-import type { Db } from '../../database/store';
+import type { Db, Schema } from '../../database/store';
+import type { EmployeeRow } from '../../database/tables/accounts';
 import { inBatches } from '../../database/values';
 
-/** Where to look up what someone typed to sign in. */
-export const accountColumn = (key: string): 'email' | 'signInKey' => (isEmailKey(key) ? 'email' : 'signInKey');
+export const ACCOUNT = [
+  'id',
+  'employeeNo',
+  'fullName',
+  'department',
+  'email',
+  'signInKey',
+  'status',
+  'passwordHash',
+] as const;
+export type Account = Pick<EmployeeRow, (typeof ACCOUNT)[number]>;
+
+/** The account with this email or sign-in name, given in lower case. */
+export function accountNamed(db: Db, key: string): SelectQueryBuilder<Schema, 'employees', Account> {
+  return db
+    .selectFrom('employees')
+    .select(ACCOUNT)
+    .where(isEmailKey(key) ? 'email' : 'signInKey', '=', key);
+}
 
 /** Gives each person their email or, without one, their number, with `-2` and so on where the server has that name. */
 export async function withSignInKeys<Person extends { email: string | null; employeeNo: string }>(

@@ -18,7 +18,7 @@ function outdatesCodes({ before, after }: Change): boolean {
   return readdressed || renamed || before.status !== after.status || after.isAdmin > before.isAdmin;
 }
 
-/** Ends the codes and sessions that changes to accounts outdate, and refuses to leave a company without HR. */
+/** Ends the codes, mail and sessions that changes to accounts outdate, and refuses to leave a company without HR. */
 export async function followAccessChanges(tx: Db, companyId: string, changes: Change[], now: number): Promise<void> {
   const batchesOf = (applies: (change: Change) => boolean): Iterable<string[]> =>
     inBatches(changes.filter(applies).map(({ after }) => after.id));
@@ -28,8 +28,14 @@ export async function followAccessChanges(tx: Db, companyId: string, changes: Ch
     throw invalid({ [field]: 'This is the last active HR administrator. Appoint another first.' });
   }
   const endCodes = tx.updateTable('signInCodes').set({ endedAt: now }).where('endedAt', 'is', null);
-  for (const ids of batchesOf(outdatesCodes)) await endCodes.where('employeeId', 'in', ids).execute();
-  for (const ids of batchesOf(losesHrRights)) await endCodes.where('issuedBy', 'in', ids).execute();
+  for (const ids of batchesOf(outdatesCodes)) {
+    await tx.deleteFrom('mails').where('employeeId', 'in', ids).execute();
+    await endCodes.where('employeeId', 'in', ids).execute();
+  }
+  for (const ids of batchesOf(losesHrRights)) {
+    await tx.deleteFrom('mails').where('requestedBy', 'in', ids).execute();
+    await endCodes.where('issuedBy', 'in', ids).execute();
+  }
   // Sessions outlive a deactivation only to tell the person why they are signed out.
   for (const ids of batchesOf(returns)) await tx.deleteFrom('sessions').where('employeeId', 'in', ids).execute();
 }

@@ -1,11 +1,13 @@
+import { toInstant } from '@/domain/common/time';
 import type { CountedPage } from '@/domain/contract/api';
-import type { Employee, EmployeeRecord, EmployeeStatus } from '@/domain/people/people';
+import type { Employee, EmployeeRecord, MailState } from '@/domain/people/people';
 import { signInNameOf } from '@/domain/people/signInName';
 import type { Db } from '../../database/store';
-import type { EmployeeRow } from '../../database/tables/accounts';
-import { contains, inBatches } from '../../database/values';
+import type { EmployeeRow, MailRow } from '../../database/tables/accounts';
+import { inBatches } from '../../database/values';
 import { found } from '../../errors';
 import { pageOf, type Paging } from '../common/paging';
+import { countOf, type PeopleQuery } from './filters';
 
 export function toEmployee(row: EmployeeRow): Employee {
   const { id, companyId, employeeNo, fullName, email, phone, department, position, managerId } = row;
@@ -22,13 +24,29 @@ export function toEmployee(row: EmployeeRow): Employee {
   };
 }
 
-/** Adds each person's manager and sites. */
-export async function toRecords(db: Db, rows: EmployeeRow[]): Promise<EmployeeRecord[]> {
+function toMailState({ kind, requestedAt, dueAt, failure }: MailRow): MailState {
+  const [underWay, over] = failure ? (['retrying', 'failed'] as const) : (['waiting', 'sent'] as const);
+  return {
+    invitation: kind === 'invitation',
+    requestedAt: toInstant(requestedAt),
+    state: dueAt === null ? over : underWay,
+    failure,
+  };
+}
+
+/** Adds each person's manager, sites and latest mail. */
+async function toRecords(db: Db, rows: EmployeeRow[]): Promise<EmployeeRecord[]> {
   const records: EmployeeRecord[] = [];
   for (const batch of inBatches(rows)) {
     const byId = new Map<string, EmployeeRecord>();
     for (const row of batch) {
-      byId.set(row.id, { ...toEmployee(row), manager: null, locationIds: [], hasPassword: row.passwordHash !== null });
+      byId.set(row.id, {
+        ...toEmployee(row),
+        manager: null,
+        locationIds: [],
+        mail: null,
+        hasPassword: row.passwordHash !== null,
+      });
     }
     const links = await db
       .selectFrom('employees')
@@ -42,6 +60,13 @@ export async function toRecords(db: Db, rows: EmployeeRow[]): Promise<EmployeeRe
       if (managerId && managerName) record.manager = { id: managerId, fullName: managerName };
       if (locationId) record.locationIds.push(locationId);
     }
+    const mails = await db
+      .selectFrom('mails')
+      .selectAll()
+      .where('employeeId', 'in', [...byId.keys()])
+      .orderBy('requestedAt')
+      .execute();
+    for (const mail of mails) found(byId.get(mail.employeeId), 'Employee').mail = toMailState(mail);
     records.push(...byId.values());
   }
   return records;
@@ -64,15 +89,11 @@ export async function employeeRecord(db: Db, companyId: string, id: string): Pro
 
 export async function listEmployees(
   db: Db,
-  companyId: string,
-  { search, status, ...paging }: Paging & { search?: string; status?: EmployeeStatus },
+  matching: PeopleQuery,
+  paging: Paging,
 ): Promise<CountedPage<EmployeeRecord>> {
-  let matching = db.selectFrom('employees').where('companyId', '=', companyId);
-  if (search) matching = matching.where(contains('searchText', search));
-  if (status) matching = matching.where('status', '=', status);
-  const { total } = await matching.select(db.fn.countAll<number>().as('total')).executeTakeFirstOrThrow();
   const rows = await matching.selectAll().orderBy('searchText').limit(paging.limit).offset(paging.cursor).execute();
-  return pageOf(await toRecords(db, rows), paging, total);
+  return pageOf(await toRecords(db, rows), paging, await countOf(matching));
 }
 
 export async function administratorsOf(db: Db, companyId: string): Promise<string[]> {

@@ -7,6 +7,7 @@ import type { Db } from '../../database/store';
 import { newId } from '../../database/values';
 import { invalid } from '../../errors';
 import { todayOf, type Actor } from '../auth/sessions';
+import { finishJudging } from '../clock/judgingAgain';
 import { changeCompany, listLocations } from '../company/companies';
 import { detailColumns } from './columns';
 import { employeeRecord, findEmployee, toEmployee } from './directory';
@@ -97,14 +98,14 @@ export function addEmployee(context: Context, actor: Actor, fields: NewEmployee)
   );
 }
 
-export function updateEmployee(
+export async function updateEmployee(
   context: Context,
   actor: Actor,
   id: string,
   { locationIds, ...changes }: Partial<NewEmployee> & { returnDate?: IsoDate },
 ): Promise<EmployeeRecord> {
   const [companyId, today] = [actor.company.id, todayOf(context, actor)];
-  return changeCompany(context, companyId, async (tx) => {
+  const record = await changeCompany(context, companyId, async (tx) => {
     const before = toEmployee(await findEmployee(tx, companyId, id));
     const after = { ...before, ...changes };
     checkRules(after, before, today);
@@ -114,4 +115,6 @@ export function updateEmployee(
     if (locationIds) await assignSites(tx, companyId, id, locationIds);
     return employeeRecord(tx, companyId, id);
   });
+  await finishJudging(context);
+  return record;
 }

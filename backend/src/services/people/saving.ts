@@ -7,8 +7,10 @@ import type { Db } from '../../database/store';
 import type { EmployeeRow } from '../../database/tables/accounts';
 import { inBatches } from '../../database/values';
 import { followAccessChanges } from './access';
-import { detailColumns, employmentColumns, employmentOf, type DetailColumns } from './columns';
+import { detailColumns, EMPLOYMENT_COLUMNS, employmentColumns, employmentOf, type DetailColumns } from './columns';
 import { withSignInKeys } from '../auth/signInNames';
+import { queueJudging } from '../clock/judgingAgain';
+import { tellDeciders } from '../requests/notices';
 
 export type PersonToSave = EmployeeDetails & EmploymentChange & { id: string };
 
@@ -51,6 +53,9 @@ function losesName({ before, after }: PersonChange): boolean {
   return isEmailKey(before.signInKey) ? before.email !== after.email : before.numberKey !== after.numberKey;
 }
 
+const changesDays = ({ before, after }: PersonChange): boolean =>
+  ([...EMPLOYMENT_COLUMNS, 'offSite'] as const).some((column) => before[column] !== after[column]);
+
 /** Frees the old emails and names first, since a unique key would stop two people from swapping theirs. */
 async function release(tx: Db, column: 'email' | 'signInKey', changes: PersonChange[]): Promise<void> {
   for (const ids of inBatches(changes.map(({ after }) => after.id))) {
@@ -83,7 +88,7 @@ async function changesTo(tx: Db, people: PersonToSave[], today: IsoDate): Promis
 
 /**
  * Adds or changes people whose details have been checked, with all that follows for their sign-in names, employment,
- * codes and sessions. Gives what changed for those who were stored before.
+ * codes and sessions. Call `finishJudging` after the transaction, to bring their days up to date.
  */
 export async function savePeople(
   tx: Db,
@@ -113,5 +118,8 @@ export async function savePeople(
     await updatePerson(tx, after);
   }
   await followAccessChanges(tx, companyId, changes, now);
+  if (changes.length > 0 || added.some(({ isAdmin }) => isAdmin)) await tellDeciders(tx, companyId);
+  const employeeIds = changes.filter(changesDays).map(({ after }) => after.id);
+  await queueJudging(tx, companyId, { employeeIds, mode: 'judge', reason: 'The dates of employment changed' });
   return changes;
 }

@@ -1,21 +1,34 @@
 import type { Me } from '@/domain/people/people';
 import type { Context } from '../../context';
-import { employeeRecord } from '../people/directory';
+import { prepared } from '../../database/prepared';
+import { found } from '../../errors';
+import { toEmployee } from '../people/directory';
 import { leaveOf } from '../requests/leaveBalances';
 import { calendarOf } from '../schedule/calendars';
 import { companyZones } from '../schedule/zones';
 import { todayOf, type Actor } from '../auth/sessions';
 
+const withManagerAndSites = prepared<{ id: string }>()((db, { id }) =>
+  db
+    .selectFrom('employees')
+    .leftJoin('employees as manager', 'manager.id', 'employees.managerId')
+    .leftJoin('employeeLocations', 'employeeLocations.employeeId', 'employees.id')
+    .selectAll('employees')
+    .select(['manager.fullName as managerName', 'locationId'])
+    .where('employees.id', '=', id),
+);
+
 export async function describeMe(context: Context, actor: Actor): Promise<Me> {
   const { company, pastHours, sites } = actor.workplace;
   const db = context.store.read;
-  const { manager, locationIds, hasPassword, ...employee } = await employeeRecord(db, company.id, actor.id);
-  const locations = sites.filter((site) => locationIds.includes(site.id));
+  const rows = await withManagerAndSites(db, { id: actor.id });
+  const row = found(rows[0], 'Employee');
+  const assigned = new Set(rows.map(({ locationId }) => locationId));
   return {
-    employee: { ...employee, email: employee.email ?? '' },
+    employee: toEmployee(row),
     company,
-    manager,
-    locations,
+    manager: row.managerId && row.managerName ? { id: row.managerId, fullName: row.managerName } : null,
+    locations: sites.filter(({ id }) => assigned.has(id)),
     ...calendarOf(actor.workplace, actor.id),
     pastHours,
     zones: companyZones(context, actor.workplace),
