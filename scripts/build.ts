@@ -62,6 +62,10 @@ const targets: Record<string, Target> = {
       compress(outDir);
     },
   },
+  openapi: {
+    sources: ['scripts/openApi.ts', 'package.json'],
+    build: (outDir) => run(`npx tsx scripts/openApi.ts ${outDir}`),
+  },
   console: {
     sources: ['console', 'assets'],
     build(outDir) {

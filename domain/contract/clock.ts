@@ -1,4 +1,5 @@
-import type { AttendanceDays, AttendanceEvent, AttendanceToday } from '../clock/attendance';
+import type { AttendanceDay, AttendanceEvent, AttendanceToday } from '../clock/attendance';
+import type { AttendanceMonth } from '../clock/briefs';
 import { MAX_LENGTH } from '../common/limits';
 import { created, json, route, type Fields } from './route';
 
@@ -50,7 +51,15 @@ export const clock = {
     method: 'GET',
     path: '/attendance',
     access: 'employee',
-    input: ({ z, month }) => z.object({ month }),
-    output: json<AttendanceDays>(),
+    input: ({ z, month, trueOrFalse }) => z.object({ month, brief: trueOrFalse.default(false) }),
+    output: json<AttendanceMonth>(),
+  }),
+  day: route({
+    summary: 'One day, even an empty one',
+    method: 'GET',
+    path: '/attendance/:date',
+    access: 'employee',
+    input: ({ z, date }) => z.object({ date }),
+    output: json<AttendanceDay>(),
   }),
 };

@@ -1,6 +1,7 @@
 import type { Context } from '../context';
 import { tapRecorder } from '../services/clock/clocking';
-import { loadDays, monthSpan } from '../services/clock/days';
+import { loadDay } from '../services/clock/days';
+import { describeMonth } from '../services/clock/month';
 import { describeToday } from '../services/clock/today';
 import { createdOnce } from './replies';
 import type { Handlers } from './serve';
@@ -13,8 +14,8 @@ export function clockRoutes(context: Context): Handlers<'clock'> {
       return createdOnce(event, created);
     },
     today: ({ actor }) => describeToday(context, actor),
-    month: async ({ actor, input }) => ({
-      days: await loadDays(context.store.read, actor.workplace, monthSpan(actor.id, input.month), context.now()),
-    }),
+    month: ({ actor, input }) => describeMonth(context, actor, input),
+    day: ({ actor, input }) =>
+      loadDay(context.store.read, actor.workplace, { employeeId: actor.id, ...input }, context.now()),
   };
 }
