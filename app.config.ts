@@ -2,9 +2,16 @@ import type { ExpoConfig } from 'expo/config';
 // Expo compiles this file alone, so what it imports is compiled through tsx.
 import 'tsx/cjs';
 import { colors } from './constants/theme';
+import { SLIP_PATH } from './domain/people/slipPath';
+import { withReleaseKey } from './scripts/androidSigning';
 
-const APP_ID = process.env.APP_ID ?? 'org.example.attendance';
-const GOOGLE_MAPS_API_KEY = process.env.GOOGLE_MAPS_API_KEY;
+const { SERVER_URL, GOOGLE_MAPS_API_KEY, APPLE_TEAM_ID, ANDROID_KEYSTORE } = process.env;
+const APP_ID = process.env.APP_ID || 'org.example.attendance';
+const BUILD_NUMBER = process.env.BUILD_NUMBER || '1';
+if (!/^[1-9]\d{0,8}$/.test(BUILD_NUMBER)) throw new Error('BUILD_NUMBER must be a whole number from 1 to 999999999.');
+
+/** A phone opens a link in an app only for a host that the build names, over HTTPS on its usual port. */
+const linkHost = SERVER_URL?.toLowerCase().match(/(?<=^https:\/\/|^)[a-z\d.-]+(?=\/|$)/)?.[0];
 
 const config: ExpoConfig = {
   name: 'Attendance',
@@ -15,9 +22,24 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
   updates: { enabled: false },
-  ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    buildNumber: BUILD_NUMBER,
+    appleTeamId: APPLE_TEAM_ID,
+    associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
     package: APP_ID,
+    versionCode: Number(BUILD_NUMBER),
+    intentFilters: (linkHost ? [linkHost] : []).map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: { scheme: 'https', host, path: SLIP_PATH },
+    })),
+    // Without it a reminder may come an hour late.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     // A restored backup would bring back clock events that were sent long ago, and cached lists with them.
     allowBackup: false,
     adaptiveIcon: {
@@ -37,6 +59,8 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: './assets/favicon.png', themeColor: colors.brand },
   plugins: [
     ['expo-router', { sitemap: false }],
+    // Built with Xcode 27, an app without scenes crashes at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-font',
     'expo-image',
     'expo-background-task',
@@ -51,7 +75,8 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: 'Your position is read when you clock in or out, and at no other time.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // The library links the motion API, and the App Store refuses a build that gives no purpose for it.
+        motionUsagePermission: 'Motion data comes with the location library. This app never asks for it or reads it.',
       },
     ],
     [
@@ -64,7 +89,7 @@ const config: ExpoConfig = {
     ],
   ],
   experiments: { typedRoutes: true },
-  extra: { serverUrl: process.env.SERVER_URL, hasGoogleMapsKey: Boolean(GOOGLE_MAPS_API_KEY) },
+  extra: { serverUrl: SERVER_URL, hasGoogleMapsKey: Boolean(GOOGLE_MAPS_API_KEY) },
 };
 
-export default config;
+export default withReleaseKey(config, ANDROID_KEYSTORE);

@@ -49,7 +49,6 @@ async function servePhone(): Promise<void> {
   const settings = {
     SERVER_URL: serverUrl,
     REACT_NATIVE_PACKAGER_HOSTNAME: address,
-    EXPO_OFFLINE: '1',
     EXPO_NO_TELEMETRY: '1',
   };
   const expo = spawn(process.execPath, args, { stdio: 'inherit', env: { ...process.env, ...settings } });

@@ -30,6 +30,9 @@ function StreetMap({
 }: MapProps & { extent: Extent }): ReactElement {
   const map = useRef<MapView>(null);
   const [ready, setReady] = useState(false);
+  const [height, setHeight] = useState(0);
+  // Google's map throws when it is fitted with no room left inside the padding, as before its layout or over a keyboard.
+  const canFit = ready && height - coveredBottom > 3 * MAP_MARGIN;
   const { origin } = extent;
   const degree = offsetFrom(origin, { lat: origin.lat + 1, lng: origin.lng + 1 });
   const latitude = origin.lat + extent.north / degree.north;
@@ -38,14 +41,14 @@ function StreetMap({
   const longitudeDelta = extent.widthM / degree.east;
 
   useEffect(() => {
-    if (!ready) return;
+    if (!canFit) return;
     const corners = [-0.5, 0.5].map((side) => ({
       latitude: latitude + side * latitudeDelta,
       longitude: longitude + side * longitudeDelta,
     }));
     const edgePadding = { top: MAP_MARGIN, left: MAP_MARGIN, right: MAP_MARGIN, bottom: MAP_MARGIN + coveredBottom };
     map.current?.fitToCoordinates(corners, { edgePadding, animated: false });
-  }, [ready, latitude, longitude, latitudeDelta, longitudeDelta, coveredBottom]);
+  }, [canFit, height, latitude, longitude, latitudeDelta, longitudeDelta, coveredBottom]);
 
   return (
     <MapView
@@ -54,6 +57,7 @@ function StreetMap({
       style={StyleSheet.absoluteFill}
       initialRegion={{ latitude, longitude, latitudeDelta, longitudeDelta }}
       onMapReady={() => setReady(true)}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       userInterfaceStyle="light"
       toolbarEnabled={false}
       rotateEnabled={false}

@@ -16,6 +16,8 @@ const mockFresh = () => ({
   /** The identifiers of those that are still in the tray. */
   showing: new Set<string>(),
   scheduled: new Map<string, Posted>(),
+  /** Those of them that the system will fire. Android's force-stop empties this and leaves the library's list. */
+  alarms: new Set<string>(),
   channels: new Set<string>(),
   lastTap: null as object | null,
   registeredTasks: new Set<string>(),
@@ -24,10 +26,16 @@ const mockSystem = mockFresh();
 const mockTapListeners = new Set<(tap: object) => void>();
 const mockTasks = new Map<string, () => Promise<unknown>>();
 
+function mockRaise(posted: Posted) {
+  mockSystem.raised.push(posted);
+  mockSystem.showing.add(posted.identifier);
+}
+
 jest.mock('expo-notifications', () => {
+  const onAndroid = jest.requireActual('react-native').Platform.OS === 'android';
+  const cancel = async (id: string) => [mockSystem.scheduled, mockSystem.alarms].forEach((all) => all.delete(id));
   const lacksChannel = (id?: string) =>
-    jest.requireActual('react-native').Platform.OS === 'android' &&
-    (id ? !mockSystem.channels.has(id) : mockSystem.channels.size === 0);
+    onAndroid && (id ? !mockSystem.channels.has(id) : mockSystem.channels.size === 0);
   return {
     AndroidImportance: { HIGH: 6 },
     SchedulableTriggerInputTypes: { DATE: 'date' },
@@ -41,12 +49,16 @@ jest.mock('expo-notifications', () => {
     },
     async scheduleNotificationAsync(posted: Posted) {
       if (lacksChannel(posted.trigger.channelId)) throw new Error('There is no such channel.');
-      if (posted.trigger.date) return void mockSystem.scheduled.set(posted.identifier, posted);
-      mockSystem.raised.push(posted);
-      mockSystem.showing.add(posted.identifier);
+      if (!posted.trigger.date) return mockRaise(posted);
+      if (posted.trigger.date <= Date.now()) {
+        if (onAndroid) return cancel(posted.identifier);
+        throw new Error('time interval must be greater than 0');
+      }
+      mockSystem.scheduled.set(posted.identifier, posted);
+      mockSystem.alarms.add(posted.identifier);
     },
     getAllScheduledNotificationsAsync: async () => [...mockSystem.scheduled.values()],
-    cancelScheduledNotificationAsync: async (id: string) => void mockSystem.scheduled.delete(id),
+    cancelScheduledNotificationAsync: cancel,
     dismissNotificationAsync: async (id: string) => void mockSystem.showing.delete(id),
     dismissAllNotificationsAsync: async () => mockSystem.showing.clear(),
     getLastNotificationResponse: () => mockSystem.lastTap,
@@ -70,6 +82,15 @@ jest.mock('expo-background-task', () => ({
 
 /** The phone's notification system. */
 export const notifications = mockSystem;
+
+/** The system gets round to the alarms whose time has come, which on Android can be an hour later. */
+export function fireAlarms() {
+  for (const [id, posted] of mockSystem.scheduled) {
+    if (posted.trigger.date! > Date.now() || !mockSystem.alarms.delete(id)) continue;
+    mockSystem.scheduled.delete(id);
+    mockRaise(posted);
+  }
+}
 
 export async function tapNotification(request: Posted) {
   const tap = (mockSystem.lastTap = { notification: { request } });

@@ -1,70 +1,86 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { http } from '@/services/api';
-
-/** The phone's files, by address. */
-const mockFiles = new Map<string, Buffer>();
+import { files as mockFiles } from './files';
 
 const mockDefaults = () => ({
   cameraAllowed: true,
-  /** What the next picker hands over; null backs out. */
-  next: null as { name: string; bytes: Buffer } | null,
+  /** What the next picker hands over; null backs out. A picture is 4000 by 3000 unless it says otherwise. */
+  next: null as { name: string; bytes: Buffer; width?: number; height?: number } | null,
   /** A picture that Android kept when it ended the app. */
   interrupted: false,
-  /** The files that were handed to the share sheet. */
+  /** What each picture was resized to. */
+  resized: [] as object[],
+  /** The files that were handed to the share sheet, and their names there. */
   shared: [] as Buffer[],
+  sharedNames: [] as string[],
   dateDialog: null as any,
 });
 const mockPickers = mockDefaults();
 export const pickers = mockPickers;
 beforeEach(() => void Object.assign(mockPickers, mockDefaults()));
 
-function mockPick() {
-  const { next } = mockPickers;
-  if (!next) return { canceled: true, assets: null };
-  const uri = `file:///picked/${next.name}`;
-  mockFiles.set(uri, next.bytes);
-  return { canceled: false, assets: [{ uri, name: next.name, width: 4000, height: 3000 }] };
+/** Each library hands over a copy in the app's cache, under a name of its own making. */
+function mockCopy(bytes: Buffer, extension: string) {
+  const uri = `file:///cache/picked/0f3a-${mockFiles.size}.${extension}`;
+  mockFiles.set(uri, bytes);
+  return uri;
 }
 
-jest.mock('expo-document-picker', () => ({ getDocumentAsync: async () => mockPick() }));
-jest.mock('expo-image-picker', () => ({
-  requestCameraPermissionsAsync: async () => ({ granted: mockPickers.cameraAllowed }),
-  launchCameraAsync: async () => mockPick(),
-  launchImageLibraryAsync: async () => mockPick(),
-  getPendingResultAsync: async () => (mockPickers.interrupted ? mockPick() : null),
+function mockPick(describe: (name: string, uri: string) => object) {
+  if (!mockPickers.next) return { canceled: true, assets: null };
+  const { name, bytes, width = 4000, height = 3000 } = mockPickers.next;
+  const extension = name.split('.').at(-1)!.toLowerCase();
+  const uri = mockCopy(bytes, extension);
+  const mimeType = { pdf: 'application/pdf', jpg: 'image/jpeg' }[extension] ?? `image/${extension}`;
+  return { canceled: false, assets: [{ uri, mimeType, width, height, ...describe(name, uri) }] };
+}
+
+jest.mock('expo-document-picker', () => ({
+  getDocumentAsync: async () => mockPick((name, uri) => ({ name, size: mockFiles.get(uri)!.length })),
 }));
-jest.mock('expo-image-manipulator', () => ({
-  SaveFormat: { JPEG: 'jpeg' },
-  ImageManipulator: {
-    manipulate: (uri: string) => ({
-      resize: () => undefined,
-      renderAsync: async () => ({
-        async saveAsync() {
-          mockFiles.set(`${uri}.jpg`, Buffer.concat([Buffer.from([0xff, 0xd8, 0xff]), mockFiles.get(uri)!]));
-          return { uri: `${uri}.jpg` };
-        },
-      }),
-    }),
+
+jest.mock('expo-image-picker', () => {
+  const onAndroid = jest.requireActual('react-native').Platform.OS === 'android';
+  const shoot = () => mockPick((_name, uri) => ({ fileName: onAndroid ? uri.split('/').at(-1) : null }));
+  return {
+    requestCameraPermissionsAsync: async () => ({ granted: mockPickers.cameraAllowed }),
+    async launchCameraAsync() {
+      if (!mockPickers.cameraAllowed) throw new Error('Missing camera or camera roll permission');
+      return shoot();
+    },
+    launchImageLibraryAsync: async () => mockPick((fileName) => ({ fileName })),
+    async getPendingResultAsync() {
+      const kept = onAndroid && mockPickers.interrupted;
+      mockPickers.interrupted = false;
+      return kept ? shoot() : null;
+    },
+  };
+});
+
+jest.mock('expo-image-manipulator', () => {
+  const SIGNATURES: Record<string, string> = { jpeg: 'ffd8ff', png: '89504e470d0a1a0a' };
+  const manipulate = (uri: string) => ({
+    resize: (size: object) => mockPickers.resized.push(size),
+    async renderAsync() {
+      const pixels = mockFiles.get(uri);
+      if (!pixels?.length) throw new Error(`Could not load the image: ${uri}`);
+      return {
+        saveAsync: async ({ format }: any) => ({
+          uri: mockCopy(Buffer.concat([Buffer.from(SIGNATURES[format]!, 'hex'), pixels]), format),
+        }),
+      };
+    },
+  });
+  return { SaveFormat: { JPEG: 'jpeg', PNG: 'png' }, ImageManipulator: { manipulate } };
+});
+
+jest.mock('expo-sharing', () => ({
+  async shareAsync(uri: string) {
+    if (!mockFiles.has(uri)) throw new Error('Not allowed to read file under given URL.');
+    mockPickers.shared.push(mockFiles.get(uri)!);
+    mockPickers.sharedNames.push(decodeURIComponent(uri.split('/').at(-1)!));
   },
 }));
-jest.mock('expo-sharing', () => ({ shareAsync: async (uri: string) => mockPickers.shared.push(mockFiles.get(uri)!) }));
-jest.mock('expo-file-system', () => {
-  class Entry {
-    uri: string;
-    constructor(...parts: any[]) {
-      this.uri = parts.map((part) => part.uri ?? part).join('/');
-    }
-    get size() {
-      return mockFiles.get(this.uri)?.length;
-    }
-    create() {}
-    write(bytes: Uint8Array) {
-      mockFiles.set(this.uri, Buffer.from(bytes));
-    }
-  }
-  return { File: Entry, Directory: Entry, Paths: { cache: 'file:///cache' } };
-});
 
 jest.mock('@react-native-community/datetimepicker', () => {
   const { View } = jest.requireActual('react-native');
@@ -73,22 +89,6 @@ jest.mock('@react-native-community/datetimepicker', () => {
     default: (props: object) => <View testID="date-wheel" {...props} />,
     DateTimePickerAndroid: { open: (props: object) => (mockPickers.dateDialog = props) },
   };
-});
-
-// A phone's network layer reads each `{ uri }` part from its file. Here the body is put together for Node's.
-globalThis.FormData = jest.requireActual('react-native/Libraries/Network/FormData').default;
-http.interceptors.request.use((call) => {
-  if (!(call.data instanceof FormData)) return call;
-  const parts = (call.data as any)
-    .getParts()
-    .flatMap(({ headers, string, uri }: any) => [
-      ['--part', ...Object.entries(headers).map((header) => header.join(': ')), '\r\n'].join('\r\n'),
-      string ?? mockFiles.get(uri),
-      '\r\n',
-    ]);
-  call.data = Buffer.concat([...parts, '--part--\r\n'].map((part) => Buffer.from(part)));
-  call.headers.setContentType(`${call.headers.getContentType()}; boundary=part`);
-  return call;
 });
 
 const tap = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));

@@ -1,10 +1,17 @@
 import { act } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 
+/** The padding of each call that fitted the street map to its markers. */
+const mockMapFits: object[] = [];
+export const mapFits = mockMapFits;
+
 jest.mock('react-native-maps', () => {
   const { Component } = jest.requireActual('react');
   const { View } = jest.requireActual('react-native');
   class MapView extends Component {
+    fitToCoordinates(_corners: object[], { edgePadding }: any) {
+      mockMapFits.push(edgePadding);
+    }
     render() {
       return <View testID="street-map" {...this.props} />;
     }
@@ -35,5 +42,6 @@ export async function setAppState(state: AppStateStatus) {
 }
 
 beforeEach(() => {
+  mockMapFits.length = 0;
   AppState.currentState = 'active';
 });
