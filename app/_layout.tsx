@@ -1,10 +1,12 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { Stack, type ErrorBoundaryProps } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { memo, useEffect, type ReactElement } from 'react';
+import { memo, useEffect, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { HttpsGate } from '@/components/install/HttpsGate';
 import { ConfirmHost } from '@/components/ui/ConfirmHost';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ToastHost } from '@/components/ui/ToastHost';
@@ -13,21 +15,28 @@ import { colors } from '@/constants/theme';
 import { FeedbackProvider } from '@/contexts/FeedbackContext';
 import { SessionProvider, useSession } from '@/contexts/SessionContext';
 import { watchConnection } from '@/services/connection';
+import { createQueryClient } from '@/services/queryCache';
 
 void SplashScreen.preventAutoHideAsync();
 
 export default function RootLayout(): ReactElement {
   useEffect(() => watchConnection(), []);
+  // For the forms before sign-in. Each signed-in person has a client of their own.
+  const [client] = useState(createQueryClient);
   return (
     <View style={styles.ground}>
       <View style={styles.app}>
-        <FeedbackProvider>
-          <SessionProvider>
-            <SessionGate />
-          </SessionProvider>
-          <ToastHost />
-          <ConfirmHost />
-        </FeedbackProvider>
+        <HttpsGate>
+          <QueryClientProvider client={client}>
+            <FeedbackProvider>
+              <SessionProvider>
+                <SessionGate />
+              </SessionProvider>
+              <ToastHost />
+              <ConfirmHost />
+            </FeedbackProvider>
+          </QueryClientProvider>
+        </HttpsGate>
       </View>
     </View>
   );

@@ -13,13 +13,20 @@ import type { ClockQueue } from '@/services/clockQueue';
 import { ClockSender } from '@/services/clockSender';
 import { onForeground, onReconnect } from '@/services/connection';
 import { onSignOut } from '@/services/session';
+import { onChangeElsewhere } from '@/services/tabs';
+import { within } from '@/services/within';
+import { useMe } from './MeContext';
 import { useRequired } from './required';
 import type { Account } from './SessionContext';
 
+const ANSWER_AWAITED_MS = 1000;
+
 interface Clocking {
   queue: ClockQueue;
-  /** Starts sending whatever is pending. */
-  send(): void;
+  /** Sends whatever is pending. Never rejects. */
+  send(): Promise<void>;
+  /** Sends, and gives this tap as it stands after a moment. Nothing, if the session ended meanwhile. */
+  deliver(clientId: string): Promise<QueuedTap | undefined>;
 }
 
 const ClockQueueContext = createContext<Clocking | null>(null);
@@ -31,12 +38,15 @@ export function ClockQueueProvider({ account, children }: { account: Account; ch
   const current = useRef<ClockSender>(null);
 
   useEffect(() => {
-    const sender = new ClockSender(queue, token, () => void client.invalidateQueries({ queryKey: ['attendance'] }));
+    const refresh = (): void => void client.invalidateQueries({ queryKey: ['attendance'] });
+    const sender = new ClockSender(queue, token, refresh);
     current.current = sender;
     const send = (): void => void sender.send();
     const subscriptions = [
       onForeground(send),
       onReconnect(send),
+      // The tab that saved a tap sends it. From here it would count as having waited.
+      onChangeElsewhere(queue.key, () => void queue.load().catch(() => undefined)),
       onSignOut(() => {
         sender.stop();
         return queue.forgetSynced();
@@ -49,7 +59,23 @@ export function ClockQueueProvider({ account, children }: { account: Account; ch
     };
   }, [queue, token, client]);
 
-  const clocking = useMemo(() => ({ queue, send: () => void current.current?.send() }), [queue]);
+  const clocking = useMemo<Clocking>(() => {
+    const send = async (): Promise<void> => current.current?.send();
+    return {
+      queue,
+      send,
+      async deliver(clientId) {
+        await within(ANSWER_AWAITED_MS, send());
+        return current.current?.stopped ? undefined : queue.taps.get().find(({ tap }) => tap.clientId === clientId);
+      },
+    };
+  }, [queue]);
+
+  const { storeId } = useMe();
+  useEffect(() => {
+    if (storeId) clocking.queue.noticeStore(storeId).then(clocking.send, () => undefined);
+  }, [clocking, storeId]);
+
   return <ClockQueueContext value={clocking}>{children}</ClockQueueContext>;
 }
 

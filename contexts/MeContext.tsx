@@ -1,8 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { createContext, useEffect, type ReactElement, type ReactNode } from 'react';
+import { learnZones } from '@/domain/common/zones';
 import type { Me } from '@/domain/people/people';
-import { api } from '@/services/api';
 import { saveMe } from '@/services/session';
+import { fetchMe } from '@/services/storedMe';
 import { useRequired } from './required';
 
 export const ME_QUERY_KEY = ['me'];
@@ -12,12 +13,13 @@ const MeContext = createContext<Me | null>(null);
 export function MeProvider({ stored, children }: { stored: Me; children: ReactNode }): ReactElement {
   const { data: me = stored } = useQuery({
     queryKey: ME_QUERY_KEY,
-    queryFn: ({ signal }) => api.profile.get(undefined, { signal }),
+    queryFn: ({ signal }) => fetchMe({ signal }),
     initialData: stored,
     staleTime: 0,
     // The session keeps it, so that it is there whatever becomes of the cache.
     meta: { persist: false },
   });
+  learnZones(me);
   useEffect(() => void saveMe(me).catch(() => undefined), [me]);
   return <MeContext value={me}>{children}</MeContext>;
 }

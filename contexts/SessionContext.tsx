@@ -12,7 +12,10 @@ import {
 import { http, bearer, describeFailure } from '@/services/api';
 import { ClockQueue } from '@/services/clockQueue';
 import { openQueryCache, type QueryCache } from '@/services/queryCache';
-import { endSession, restoreSession, startSession, type Session } from '@/services/session';
+import { endSession, ME_KEY, restoreSession, startSession, type Session } from '@/services/session';
+import { watchSignOuts } from '@/services/signOuts';
+import { onChangeElsewhere } from '@/services/tabs';
+import { clearUnsentNotice, noteUnsent } from '@/services/unsentTaps';
 import { useRequired } from './required';
 
 export interface Account extends Session {
@@ -58,6 +61,17 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactEle
     [],
   );
   useEffect(() => void restore(), [restore]);
+  useEffect(() => watchSignOuts(), []);
+
+  // Signing in or out in one browser tab does so in all.
+  useEffect(() => {
+    async function follow(): Promise<void> {
+      if ((await restoreSession())?.token === account?.token) return;
+      await account?.cache.erase();
+      await restore();
+    }
+    return onChangeElsewhere(ME_KEY, () => void follow().catch(() => undefined));
+  }, [account, restore]);
 
   const end = useCallback(
     async (notice: string | null) => {
@@ -65,7 +79,8 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactEle
       ended.current = account;
       await endSession(account);
       setState({ status: 'signedOut', notice });
-      await account.cache.erase();
+      await Promise.allSettled([account.cache.erase(), account.queue.load()]);
+      if (notice) await noteUnsent(account.queue.taps.get(), account.me);
     },
     [account],
   );
@@ -87,7 +102,10 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactEle
     () => ({
       state,
       restore,
-      signIn: async (email, password) => setState(await stateFor(await startSession(email, password))),
+      async signIn(email, password) {
+        setState(await stateFor(await startSession(email, password)));
+        clearUnsentNotice();
+      },
       signOut: () => end(null),
     }),
     [state, restore, end],

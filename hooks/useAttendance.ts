@@ -1,61 +1,59 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { useQueuedTaps } from '@/contexts/ClockQueueContext';
+import { useClockQueue, useQueuedTaps } from '@/contexts/ClockQueueContext';
 import { useMe } from '@/contexts/MeContext';
 import type { AttendanceDay, AttendanceDays } from '@/domain/clock/attendance';
-import { withQueuedTaps } from '@/domain/clock/queuedTaps';
+import { tapsAfter, withQueuedTaps } from '@/domain/clock/queuedTaps';
 import { monthOf, type IsoMonth } from '@/domain/common/time';
+import { recentNotes } from '@/domain/history/tapWording';
 import { scheduleFor } from '@/domain/schedule/schedule';
 import { api } from '@/services/api';
-import { learnServerTime } from '@/services/serverClock';
+import { fetchRecentDays, type RecentDays } from '@/services/recentDays';
+import { clockOffset } from '@/services/serverClock';
 import { useToday } from './useNow';
+
+export const RECENT_DAYS_KEY = ['attendance', 'today'];
 
 type DaysQuery = UseQueryResult<AttendanceDays>;
 
 /** Yesterday and today as the server has them. */
-export function useRecentDaysQuery(): DaysQuery {
+export function useRecentDaysQuery(): UseQueryResult<RecentDays> {
+  const me = useMe();
+  const { queue, send } = useClockQueue();
   return useQuery({
-    queryKey: ['attendance', 'today'],
-    queryFn: async ({ signal }) => {
-      const askedAt = Date.now();
-      const { days, now } = await api.clock.today(undefined, { signal });
-      learnServerTime(now, askedAt);
-      return { days };
+    queryKey: RECENT_DAYS_KEY,
+    async queryFn({ signal }) {
+      const { recent, lost } = await fetchRecentDays(me, queue, signal);
+      if (lost) queue.noticeLoss(lost).then(send, () => undefined);
+      return recent;
     },
     refetchOnWindowFocus: 'always',
     meta: { essential: true },
   });
 }
 
-function useWithQueue(older: AttendanceDays | undefined, newer?: AttendanceDays): AttendanceDay[] {
+function useWithQueue(fetched: DaysQuery, newer?: AttendanceDays): AttendanceDay[] {
   const [me, taps, today] = [useMe(), useQueuedTaps(), useToday()];
-  return useMemo(
-    () =>
-      withQueuedTaps(
-        [...(older?.days ?? []), ...(newer?.days ?? [])],
-        taps,
-        me,
-        Date.parse(scheduleFor(me, today).dayBegins),
-      ),
-    [older, newer, taps, me, today],
-  );
+  const { data, dataUpdatedAt } = fetched;
+  return useMemo(() => {
+    const unseen = data ? tapsAfter(dataUpdatedAt + clockOffset.get(), taps) : taps;
+    const days = [...(data?.days ?? []), ...(newer?.days ?? [])];
+    return withQueuedTaps(days, unseen, me, Date.parse(scheduleFor(me, today).dayBegins));
+  }, [data, dataUpdatedAt, newer, taps, me, today]);
 }
 
 export interface TodayAttendance {
-  today: AttendanceDay | undefined;
   /** False until the server has been heard from once. */
   known: boolean;
   /** Yesterday and today among them. */
   days: AttendanceDay[];
-  query: DaysQuery;
+  query: UseQueryResult<RecentDays>;
 }
 
 /** Today as the person knows it: what the server has, and what still waits on the phone. */
 export function useTodayAttendance(): TodayAttendance {
-  const date = useToday();
   const query = useRecentDaysQuery();
-  const days = useWithQueue(query.data);
-  return { today: days.find((day) => day.date === date), known: query.data !== undefined, days, query };
+  return { known: query.data !== undefined, days: useWithQueue(query), query };
 }
 
 /** A month's days, newest first, with what still waits on the phone. */
@@ -66,7 +64,11 @@ export function useMonthAttendance(month: IsoMonth): { days: AttendanceDay[]; qu
     queryFn: ({ signal }) => api.clock.month({ month }, { signal }),
     refetchOnMount: 'always',
   });
-  const [older, newer] = query.dataUpdatedAt < recent.dataUpdatedAt ? [query, recent] : [recent, query];
-  const days = useWithQueue(older.data, newer.data);
+  const days = useWithQueue(query, query.dataUpdatedAt < recent.dataUpdatedAt ? recent.data : undefined);
   return { query, days: useMemo(() => days.filter((day) => monthOf(day.date) === month).reverse(), [days, month]) };
+}
+
+export function useRecentNotes(): string[] {
+  const [taps, days] = [useQueuedTaps(), useRecentDaysQuery().data?.days];
+  return useMemo(() => recentNotes(days ?? [], taps), [days, taps]);
 }

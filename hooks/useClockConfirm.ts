@@ -1,87 +1,98 @@
-import { randomUUID } from 'expo-crypto';
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { useMemo, useRef, useState } from 'react';
-import { Platform } from 'react-native';
-import { useClockQueue } from '@/contexts/ClockQueueContext';
-import { useToast } from '@/contexts/FeedbackContext';
-import { useMe } from '@/contexts/MeContext';
-import type { ClientPlatform, ClockKind } from '@/domain/clock/attendance';
-import { noteRequirement } from '@/domain/clock/judging';
-import { placeTap, type Placement } from '@/domain/clock/order';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useMemo, useState } from 'react';
+import { ME_QUERY_KEY, useMe } from '@/contexts/MeContext';
+import type { ClockKind } from '@/domain/clock/attendance';
 import { checkLocation, type LocationCheck } from '@/domain/clock/geo';
+import { noteFor, noteRequirement } from '@/domain/clock/judging';
+import { placeTap, type Placement } from '@/domain/clock/order';
 import { tapDaysAt } from '@/domain/clock/queuedTaps';
-import { localTime, toInstant } from '@/domain/common/time';
+import { describeCheck } from '@/domain/history/tapWording';
 import { blocksClocking } from '@/services/position';
 import { serverNow } from '@/services/serverClock';
+import { isStandIn } from '@/services/storedMe';
 import { useTodayAttendance } from './useAttendance';
 import { useDiscardGuard } from './useDiscardGuard';
 import { useMinute } from './useNow';
 import { usePosition, type Position } from './usePosition';
+import { useSaveTap } from './useSaveTap';
+import { useSingleMutation } from './useSingleMutation';
 
-const NO_FIX = { lat: null, lng: null, accuracyM: null };
+/** `idle` is also a Submit that the person cut short, by leaving or by withdrawing permission. */
+type Outcome = 'idle' | 'saved' | 'noteMissing' | 'verdictChanged';
 
 export interface ClockConfirm {
   kind: ClockKind;
   minute: number;
   position: Position;
   check: LocationCheck;
+  /** False while the phone has no copy of the person's sites. The server then judges alone. */
+  sitesKnown: boolean;
   placement: Placement;
   note: string;
   setNote(note: string): void;
   /** Why a note is required, or null. */
   noteReason: string | null;
-  /** `noteMissing` and `saveFailed` are how the last Submit ended. */
-  status: 'idle' | 'saving' | 'noteMissing' | 'saveFailed';
+  /** How the last Submit stands. */
+  status: Outcome | 'saving' | 'saveFailed';
   canSubmit: boolean;
-  submit(): Promise<void>;
+  submit(): void;
 }
 
 /** The clock action: read the position, judge it, save the tap on the phone, leave, and only then send. */
 export function useClockConfirm(kind: ClockKind, leave: () => void): ClockConfirm {
   const me = useMe();
-  const toast = useToast();
   const minute = useMinute();
-  const position = usePosition();
+  const position = usePosition(me.locations);
   const { days } = useTodayAttendance();
-  const { queue, send } = useClockQueue();
-  const [clientId] = useState(randomUUID);
-  const [note, setNote] = useState('');
-  const [status, setStatus] = useState<ClockConfirm['status']>('idle');
-  const submitting = useRef(false);
-  const markSaved = useDiscardGuard(note.trim() !== '');
-
-  const placeAt = (at: number): Placement => placeTap(kind, at, tapDaysAt(at, days, me));
-  const placement = placeAt(serverNow());
-  const check = useMemo(() => checkLocation(position.reading?.fix ?? null, me.locations), [position.reading, me]);
-  const canSubmit = position.searchSeconds === null && !blocksClocking(position.access);
-
-  async function save(): Promise<ClockConfirm['status'] | 'saved'> {
-    const [deviceTime, tappedAt] = [toInstant(Date.now()), serverNow()];
-    const current = await position.current();
-    if (!current) return 'idle';
-    const { fix = null, mocked = false } = current.reading ?? {};
-    if (!note.trim() && noteRequirement(checkLocation(fix, me.locations), placeAt(tappedAt))) return 'noteMissing';
-    const platform = Platform.OS as ClientPlatform;
-    const tap = { clientId, kind, deviceTime, ...(fix ?? NO_FIX), note: note.trim() || null, mocked, platform };
-    await queue.add({ tap, tappedAt: toInstant(tappedAt) });
+  const [typed, setNote] = useState<string | null>(null);
+  const markSaved = useDiscardGuard(Boolean(typed?.trim()));
+  const saveTap = useSaveTap(kind, () => {
     markSaved();
     leave();
-    toast(`Clocked ${kind} at ${localTime(tappedAt, me.company.timezone)}`);
-    notificationAsync(NotificationFeedbackType.Success).catch(() => undefined);
-    send();
-    return 'saved';
-  }
+  });
 
-  async function submit(): Promise<void> {
-    if (submitting.current || !canSubmit) return;
-    submitting.current = true;
-    setStatus('saving');
-    const outcome = await save().catch(() => 'saveFailed' as const);
-    if (outcome === 'saved') return;
-    submitting.current = false;
-    setStatus(outcome);
-  }
+  // HR may have moved or reassigned a site since the app was opened.
+  const client = useQueryClient();
+  useEffect(() => void client.invalidateQueries({ queryKey: ME_QUERY_KEY }), [client]);
 
-  const noteReason = canSubmit ? noteRequirement(check, placement) : null;
-  return { kind, minute, position, check, placement, note, setNote, noteReason, status, canSubmit, submit };
+  const sitesKnown = !isStandIn(me);
+  const placeAt = (at: number): Placement => placeTap(kind, at, tapDaysAt(at, days, me));
+  const noteWith = (judged: LocationCheck): string => typed ?? noteFor(judged) ?? '';
+  const noteReasonFor = (judged: LocationCheck, placed: Placement): string | null =>
+    sitesKnown ? noteRequirement(judged, placed) : null;
+  const check = useMemo(
+    () => checkLocation(position.reading?.fix ?? null, me.locations),
+    [position.reading, me.locations],
+  );
+
+  const { mutate, data, isPending, isError } = useSingleMutation({
+    async mutationFn(shown: LocationCheck): Promise<Outcome> {
+      const [deviceTime, tappedAt] = [Date.now(), serverNow()];
+      const current = await position.current();
+      if (!current) return 'idle';
+      const judged = checkLocation(current.reading?.fix ?? null, me.locations);
+      const note = noteWith(judged).trim();
+      if (describeCheck(judged).label !== describeCheck(shown).label) return 'verdictChanged';
+      if (!note && noteReasonFor(judged, placeAt(tappedAt))) return 'noteMissing';
+      await saveTap({ deviceTime, tappedAt, reading: current.reading, note });
+      return 'saved';
+    },
+  });
+
+  const placement = placeAt(serverNow());
+  const canSubmit = position.searchSeconds === null && !blocksClocking(position.access);
+  return {
+    kind,
+    minute,
+    position,
+    check,
+    sitesKnown,
+    placement,
+    note: noteWith(check),
+    setNote,
+    noteReason: canSubmit ? noteReasonFor(check, placement) : null,
+    status: isPending ? 'saving' : isError ? 'saveFailed' : (data ?? 'idle'),
+    canSubmit,
+    submit: () => void (canSubmit && data !== 'saved' && mutate(check)),
+  };
 }

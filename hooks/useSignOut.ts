@@ -12,7 +12,7 @@ export function useSignOut(): () => Promise<void> {
     const message =
       unsent > 0
         ? `This phone holds ${plural(unsent, 'clock event')} that the server does not have yet. Sending resumes when you sign in here again.`
-        : 'You will need your email and password to sign in again.';
+        : 'You will need your password to sign in again.';
     if (await confirm({ title: 'Sign out?', message, confirmLabel: 'Yes, sign out', destructive: true }))
       await signOut();
   };

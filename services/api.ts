@@ -10,6 +10,8 @@ export const http = axios.create({ timeout: TIMEOUT_MS });
 
 export const api = createClient(http);
 
+export const UNREADABLE_REPLY = 'The server’s answer could not be read. Try again in a moment.';
+
 export const bearer = (token: string): string => `Bearer ${token}`;
 
 export function setServerUrl(url: string): void {
@@ -33,13 +35,15 @@ export interface Failure {
 
 export function describeFailure(error: unknown): Failure {
   const failure = { fields: {}, offline: false, status: null, code: null };
-  if (!axios.isAxiosError<Partial<ErrorBody>>(error)) {
+  if (!axios.isAxiosError<Partial<ErrorBody> | null>(error)) {
     return { ...failure, message: error instanceof Error ? error.message : 'Something went wrong. Try again.' };
   }
   if (!error.response) {
     return { ...failure, offline: true, message: 'The server can’t be reached. Check your connection and try again.' };
   }
   const { status, data } = error.response;
-  const message = data.message ?? `The server answered with error ${status}. Try again in a moment.`;
-  return { ...failure, status, code: data.code ?? null, message, fields: data.fields ?? {} };
+  if (typeof data?.message !== 'string') {
+    return { ...failure, status, message: `The server answered with error ${status}. Try again in a moment.` };
+  }
+  return { ...failure, status, code: data.code ?? null, message: data.message, fields: data.fields ?? {} };
 }

@@ -1,55 +1,64 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { Mutex } from 'async-mutex';
 import type { QueuedTap } from '@/domain/clock/queuedTaps';
+import { DAY_MS } from '@/domain/common/time';
+import { EMPTY_QUEUE, parseQueue, printQueue, type QueueContents } from './queueFormat';
 import { createStore } from './store';
+import { exclusively } from './tabs';
+import { hasWaited, startTapTimer } from './tapTimer';
 
-/** A new format needs a reader for the old one too: a phone can be updated with taps still waiting. */
-const FORMAT = 1;
-const SYNCED_TAPS_KEPT = 20;
+/** So long can a server that was restored from a backup get them back. */
+const SYNCED_KEPT_MS = 14 * DAY_MS;
+/** Android holds 2 MB under one key. */
+const MAX_SYNCED_KEPT = 250;
 
-/** One lock for every queue, so that it also holds across a sign-out and a sign-in. */
-const lock = new Mutex();
+const has = (taps: QueuedTap[], clientId: string): boolean => taps.some(({ tap }) => tap.clientId === clientId);
 
-function parse(stored: string): QueuedTap[] | null {
-  try {
-    const { version, taps } = JSON.parse(stored) as { version: unknown; taps: QueuedTap[] };
-    return version === FORMAT && taps.every((entry) => entry.tap.clientId) ? taps : null;
-  } catch {
-    return null;
-  }
+/** Age goes by the server's times, so that a wrong date on the phone forgets nothing. */
+function withoutOldSynced(taps: QueuedTap[]): QueuedTap[] {
+  const synced = taps.filter((entry) => entry.state === 'synced');
+  const since = Math.max(...synced.map(({ event }) => Date.parse(event.serverTime))) - SYNCED_KEPT_MS;
+  const kept = synced.filter(({ event }) => Date.parse(event.serverTime) >= since).slice(-MAX_SYNCED_KEPT);
+  return taps.filter((entry) => entry.state !== 'synced' || kept.includes(entry));
+}
+
+/** Failed taps go again too: an Out is refused while the server lacks its In. */
+function pendingAgain(entry: QueuedTap): QueuedTap {
+  const { tap, tappedAt, resent } = entry;
+  return entry.state === 'synced'
+    ? { tap, tappedAt: entry.event.occurredAt, resent: true, state: 'pending' }
+    : { tap, tappedAt, resent, state: 'pending' };
 }
 
 /** One employee's taps, oldest first. A change shows in `taps` only after the phone has stored it. */
 export class ClockQueue {
-  readonly taps = createStore<QueuedTap[]>([]);
+  readonly taps = createStore(EMPTY_QUEUE.taps);
   /** Set when a stored queue could not be understood and was put aside. */
   readonly damaged = createStore(false);
-  private readonly key: string;
+  readonly key: string;
+  private readonly losses = new Set<string>();
+  private last = { stored: null as string | null, contents: EMPTY_QUEUE };
 
   constructor(employeeId: string) {
     this.key = `clock-queue:${employeeId}`;
   }
 
   load(): Promise<void> {
-    return this.change((taps) => taps);
+    return this.change((contents) => contents);
   }
 
   /** A tap that is already there is not added again. */
   add(entry: Pick<QueuedTap, 'tap' | 'tappedAt'>): Promise<void> {
-    return this.change((taps) =>
-      taps.some(({ tap }) => tap.clientId === entry.tap.clientId) ? taps : [...taps, { ...entry, state: 'pending' }],
+    startTapTimer(entry.tap.clientId);
+    return this.changeTaps((taps) =>
+      has(taps, entry.tap.clientId) ? taps : [...taps, { ...entry, state: 'pending' }],
     );
   }
 
   /** Records the server's answer to a tap. */
   settle(answered: QueuedTap): Promise<void> {
-    return this.change((taps) => {
-      const settled = taps.map((entry) => (entry.tap.clientId === answered.tap.clientId ? answered : entry));
-      const forgotten = new Set<QueuedTap>(
-        settled.filter((entry) => entry.state === 'synced').slice(0, -SYNCED_TAPS_KEPT),
-      );
-      return settled.filter((entry) => !forgotten.has(entry));
-    });
+    return this.changeTaps((taps) =>
+      withoutOldSynced(taps.map((entry) => (entry.tap.clientId === answered.tap.clientId ? answered : entry))),
+    );
   }
 
   /**
@@ -57,43 +66,82 @@ export class ClockQueue {
    * Out that was refused because its In failed will be asked for a note next.
    */
   retryFailed(note: string): Promise<void> {
-    return this.change((taps) =>
-      taps.map((entry) => {
-        if (entry.state !== 'failed') return entry;
-        return {
-          state: 'pending',
-          tappedAt: entry.tappedAt,
-          tap: { ...entry.tap, note: entry.tap.note || note || null },
-        };
-      }),
+    return this.changeTaps((taps) =>
+      taps.map((entry) =>
+        entry.state === 'failed'
+          ? pendingAgain({ ...entry, tap: { ...entry.tap, note: entry.tap.note || note || null } })
+          : entry,
+      ),
     );
   }
 
-  dismiss(clientId: string): Promise<void> {
-    return this.change((taps) => taps.filter((entry) => entry.state !== 'failed' || entry.tap.clientId !== clientId));
+  /** For a server that has lost taps. Those that it still has are answered, and not stored twice. */
+  resendAll(): Promise<void> {
+    return this.changeTaps((taps) => taps.map(pendingAgain));
   }
 
-  forgetSynced(): Promise<void> {
-    return this.change((taps) => taps.filter((entry) => entry.state !== 'synced'));
+  /** Acts once for each tap, in case the server has it after all, on a day that was not looked at. */
+  async noticeLoss(clientId: string): Promise<void> {
+    if (this.losses.has(clientId)) return;
+    this.losses.add(clientId);
+    await this.resendAll();
   }
 
-  private change(edit: (taps: QueuedTap[]) => QueuedTap[]): Promise<void> {
-    return lock.runExclusive(async () => {
-      const before = await this.read();
-      const taps = edit(before);
-      if (taps !== before) await AsyncStorage.setItem(this.key, JSON.stringify({ version: FORMAT, taps }));
-      if (JSON.stringify(taps) !== JSON.stringify(this.taps.get())) this.taps.set(taps);
+  /** A store other than the one last known means that the server was restored. */
+  noticeStore(storeId: string): Promise<void> {
+    return this.change((contents) => {
+      if (contents.storeId === storeId) return contents;
+      return { storeId, taps: contents.storeId === null ? contents.taps : contents.taps.map(pendingAgain) };
     });
   }
 
-  private async read(): Promise<QueuedTap[]> {
+  dismiss(clientId: string): Promise<void> {
+    return this.changeTaps((taps) => taps.filter(({ state, tap }) => state !== 'failed' || tap.clientId !== clientId));
+  }
+
+  forgetSynced(): Promise<void> {
+    return this.changeTaps((taps) => taps.filter((entry) => entry.state !== 'synced'));
+  }
+
+  private changeTaps(edit: (taps: QueuedTap[]) => QueuedTap[]): Promise<void> {
+    return this.change((contents) => ({ ...contents, taps: edit(contents.taps) }));
+  }
+
+  private change(edit: (contents: QueueContents) => QueueContents): Promise<void> {
+    return exclusively(async () => {
+      const before = await this.read();
+      const contents = edit(this.withOwnTaps(before));
+      if (contents !== before) await this.write(contents);
+      if (contents.taps !== this.taps.get()) this.taps.set(contents.taps);
+    });
+  }
+
+  /** A browser may hand another tab the lock before that tab sees this one's last write, which it then overwrites. */
+  private withOwnTaps(contents: QueueContents): QueueContents {
+    const lost = this.taps
+      .get()
+      .filter(({ state, tap }) => state === 'pending' && !hasWaited(tap.clientId) && !has(contents.taps, tap.clientId));
+    return lost.length > 0 ? { ...contents, taps: [...contents.taps, ...lost] } : contents;
+  }
+
+  private async read(): Promise<QueueContents> {
     const stored = await AsyncStorage.getItem(this.key);
-    if (stored === null) return [];
-    const taps = parse(stored);
-    if (taps) return taps;
-    await AsyncStorage.setItem(`${this.key}:unreadable:${Date.now()}`, stored);
-    await AsyncStorage.removeItem(this.key);
-    this.damaged.set(true);
-    return [];
+    if (stored === null) return EMPTY_QUEUE;
+    if (stored === this.last.stored) return this.last.contents;
+    const { contents, whole } = parseQueue(stored);
+    if (whole) {
+      this.last = { stored, contents };
+    } else {
+      await AsyncStorage.setItem(`${this.key}:unreadable:${Date.now()}`, stored);
+      await this.write(contents);
+      this.damaged.set(true);
+    }
+    return contents;
+  }
+
+  private async write(contents: QueueContents): Promise<void> {
+    const stored = printQueue(contents);
+    await AsyncStorage.setItem(this.key, stored);
+    this.last = { stored, contents };
   }
 }

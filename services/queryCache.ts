@@ -21,11 +21,19 @@ const MAX_CACHE_CHARACTERS = 600_000;
 const CACHE_FORMAT = '2';
 const STALE_AFTER_MS = 30_000;
 const SAVE_AFTER_MS = 500;
+const KEY_PREFIX = 'cache:';
 
 declare module '@tanstack/react-query' {
   interface Register {
     /** `refreshes` names the queries that a change makes stale. */
     mutationMeta: { refreshes?: QueryKey[] };
+    queryMeta: {
+      /** Stored before all others. */
+      essential?: boolean;
+      persist?: boolean;
+      /** Trims what is stored. */
+      keep?: (data: never) => unknown;
+    };
   }
 }
 
@@ -37,14 +45,29 @@ export interface QueryCache {
   erase(): Promise<void>;
 }
 
-/** Keeps the essential queries, then the newest, as far as they fit. A failed refresh is saved as its last data. */
+/** A query as its last data, due to be fetched again. Nothing else of its state is stored, or believed when read. */
+function atRest({ queryKey, queryHash, queryType, meta, state: { data, dataUpdatedAt } }: SavedQuery): SavedQuery {
+  const failures = { error: null, errorUpdateCount: 0, errorUpdatedAt: 0, fetchFailureCount: 0 };
+  const idle = { status: 'success', fetchStatus: 'idle', fetchFailureReason: null, fetchMeta: null } as const;
+  const updated = { dataUpdateCount: 1, dataUpdatedAt: new Date(Number(dataUpdatedAt)).getTime() || 0 };
+  return {
+    queryKey: [...queryKey],
+    queryHash: String(queryHash),
+    queryType,
+    dehydratedAt: updated.dataUpdatedAt,
+    meta: { essential: meta?.essential },
+    state: { data, ...failures, ...idle, ...updated, isInvalidated: true },
+  };
+}
+
+/** Keeps the essential queries, then the newest, as far as they fit. */
 function serialize(persisted: PersistedClient): string {
   const rank = (query: SavedQuery): number => (query.meta?.essential ? Number.MAX_VALUE : query.state.dataUpdatedAt);
   const queries: SavedQuery[] = [];
   let room = MAX_CACHE_CHARACTERS;
   for (const query of [...persisted.clientState.queries].sort((a, b) => rank(b) - rank(a))) {
-    const settled = { status: 'success', fetchStatus: 'idle', error: null, fetchFailureReason: null } as const;
-    const saved = { ...query, state: { ...query.state, ...settled, isInvalidated: true } };
+    const saved = atRest(query);
+    if (query.meta?.keep) saved.state.data = query.meta.keep(query.state.data as never);
     const size = JSON.stringify(saved).length;
     if (size > room) continue;
     room -= size;
@@ -53,8 +76,19 @@ function serialize(persisted: PersistedClient): string {
   return JSON.stringify({ ...persisted, clientState: { mutations: [], queries } });
 }
 
-/** One person's cached lists, restored from the phone and saved as they change. */
-export async function openQueryCache(employeeId: string): Promise<QueryCache> {
+function deserialize(stored: string | null): PersistedClient | undefined {
+  if (stored === null) return undefined;
+  const persisted = JSON.parse(stored) as PersistedClient;
+  return { ...persisted, clientState: { mutations: [], queries: persisted.clientState.queries.map(atRest) } };
+}
+
+/** Whose lists the phone holds. Signing out removes them. */
+export async function cacheOwner(): Promise<string | undefined> {
+  const [key, other] = (await AsyncStorage.getAllKeys()).filter((name) => name.startsWith(KEY_PREFIX));
+  return other ? undefined : key?.slice(KEY_PREFIX.length);
+}
+
+export function createQueryClient(): QueryClient {
   const client: QueryClient = new QueryClient({
     queryCache: new Queries({
       // What is gone, or no longer this person's to see, must not live on as a cached copy.
@@ -81,10 +115,16 @@ export async function openQueryCache(employeeId: string): Promise<QueryCache> {
       mutations: { networkMode: 'always', gcTime: Infinity },
     },
   });
-  const key = `cache:${employeeId}`;
+  return client;
+}
+
+/** One person's cached lists, restored from the phone and saved as they change. */
+export async function openQueryCache(employeeId: string): Promise<QueryCache> {
+  const client = createQueryClient();
+  const key = KEY_PREFIX + employeeId;
   const persister: Persister = {
     persistClient: (persisted) => AsyncStorage.setItem(key, serialize(persisted)),
-    restoreClient: async () => JSON.parse((await AsyncStorage.getItem(key)) ?? 'null') ?? undefined,
+    restoreClient: async () => deserialize(await AsyncStorage.getItem(key)),
     removeClient: () => AsyncStorage.removeItem(key),
   };
   const options = {

@@ -1,11 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Me } from '@/domain/people/people';
-import { api, bearer, setToken } from './api';
+import { api, bearer, describeFailure, setToken } from './api';
+import { deviceKey } from './deviceKey';
 import { restoreServerUrl } from './serverAddress';
 import { restoreClockOffset } from './serverClock';
+import { signOutOnServer } from './signOuts';
+import { fetchMe, isStandIn, readMe } from './storedMe';
 import { tokenStore } from './tokenStore';
+import { within } from './within';
 
-const ME_KEY = 'me';
+export const ME_KEY = 'me';
 /** Signing out must also work with no network. */
 const SIGN_OUT_TASKS_MS = 2000;
 
@@ -30,16 +34,22 @@ export async function restoreSession(): Promise<Session | null> {
   // iOS keeps the token across a reinstall, so a token alone is no session.
   const token = me !== null && serverUrl !== null ? await tokenStore.read() : null;
   setToken(token);
-  return me && token ? { token, me: JSON.parse(me) as Me } : null;
+  if (me === null || !token) return null;
+  try {
+    return { token, me: await readMe(me) };
+  } catch (error) {
+    if (describeFailure(error).status === 401) return null;
+    throw error;
+  }
 }
 
-export function saveMe(me: Me): Promise<void> {
-  return AsyncStorage.setItem(ME_KEY, JSON.stringify(me));
+export async function saveMe(me: Me): Promise<void> {
+  if (!isStandIn(me)) await AsyncStorage.setItem(ME_KEY, JSON.stringify(me));
 }
 
 export async function startSession(email: string, password: string): Promise<Session> {
-  const { token } = await api.auth.signIn({ email, password });
-  const me = await api.profile.get(undefined, { headers: { Authorization: bearer(token) } });
+  const { token } = await api.auth.signIn({ email, password, deviceKey: await deviceKey() });
+  const me = await fetchMe({ headers: { Authorization: bearer(token) } });
   // In this order, a crash part-way never pairs one person's token with another's records.
   await AsyncStorage.removeItem(ME_KEY);
   await tokenStore.write(token);
@@ -50,11 +60,8 @@ export async function startSession(email: string, password: string): Promise<Ses
 
 export async function endSession({ token, me }: Session): Promise<void> {
   const tasks = Promise.allSettled([...signOutTasks].map(async (task) => task(me.employee.id)));
-  await new Promise<void>((resolve) => {
-    const deadline = setTimeout(resolve, SIGN_OUT_TASKS_MS);
-    void tasks.then(() => resolve(clearTimeout(deadline)));
-  });
+  await within(SIGN_OUT_TASKS_MS, tasks);
   setToken(null);
+  await signOutOnServer(token);
   await Promise.allSettled([AsyncStorage.removeItem(ME_KEY), tokenStore.remove()]);
-  api.auth.signOut(undefined, { headers: { Authorization: bearer(token) } }).catch(() => undefined);
 }

@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-
-const KEY = 'session-token';
+import type { SecretStore } from './tokenStore.types';
 
 /** Browsers have no keychain. */
-export const tokenStore = {
-  read: (): Promise<string | null> => AsyncStorage.getItem(KEY),
-  write: (token: string): Promise<void> => AsyncStorage.setItem(KEY, token),
-  remove: (): Promise<void> => AsyncStorage.removeItem(KEY),
-};
+export const secretStore = (key: string): SecretStore => ({
+  read: () => AsyncStorage.getItem(key),
+  write: (secret) => AsyncStorage.setItem(key, secret),
+  remove: () => AsyncStorage.removeItem(key),
+});
+
+export const tokenStore = secretStore('session-token');

@@ -2,6 +2,9 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { NotificationHost } from '@/components/announcements/NotificationHost';
+import { TapShield } from '@/components/clock/TapShield';
+import { guardScreen } from '@/components/ui/guardScreen';
+import { Guard } from '@/components/ui/Guard';
 import { ClockQueueProvider } from '@/contexts/ClockQueueContext';
 import { MeProvider } from '@/contexts/MeContext';
 import { useSession } from '@/contexts/SessionContext';
@@ -17,8 +20,11 @@ export default memo(function SignedInLayout(): ReactElement | null {
     <QueryClientProvider key={account.token} client={account.cache.client}>
       <MeProvider stored={account.me}>
         <ClockQueueProvider account={account}>
-          <Stack screenOptions={{ headerShown: false }} />
-          <NotificationHost />
+          <Stack screenOptions={{ headerShown: false }} screenLayout={guardScreen} />
+          <TapShield />
+          <Guard>
+            <NotificationHost />
+          </Guard>
         </ClockQueueProvider>
       </MeProvider>
     </QueryClientProvider>

@@ -3,6 +3,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ClockCard, verdictOf } from '@/components/clock/ClockCard';
+import { raiseTapShield } from '@/components/clock/TapShield';
 import { SiteMap } from '@/components/map/SiteMap';
 import { Screen } from '@/components/ui/Screen';
 import { useMe } from '@/contexts/MeContext';
@@ -11,9 +12,14 @@ import { useClockConfirm } from '@/hooks/useClockConfirm';
 
 const CARD_MARGIN = 16;
 
+function leave(): void {
+  raiseTapShield();
+  router.dismissTo('/');
+}
+
 export default function ClockScreen(): ReactElement {
   const kind = useLocalSearchParams().kind === 'out' ? 'out' : 'in';
-  const confirm = useClockConfirm(kind, () => router.dismissTo('/'));
+  const confirm = useClockConfirm(kind, leave);
   const { locations } = useMe();
   const bottom = useSafeAreaInsets().bottom + CARD_MARGIN;
   const [cardHeight, setCardHeight] = useState(0);

@@ -6,33 +6,31 @@ import { Figures } from '@/components/ui/Figures';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { colors, radii, spacing } from '@/constants/theme';
-import { useMe } from '@/contexts/MeContext';
 import { describeAccuracy } from '@/domain/history/dayWording';
 import { formatDate, formatDistance } from '@/domain/common/format';
-import { isPoorAccuracy } from '@/domain/clock/geo';
+import { describeCheck } from '@/domain/history/tapWording';
 import { MAX_LENGTH } from '@/domain/common/limits';
 import { localDate, localTime } from '@/domain/common/time';
 import type { ClockConfirm } from '@/hooks/useClockConfirm';
 import { blocksClocking } from '@/services/position';
 import { ClockNotices } from './ClockNotices';
+import { RecentNotes } from './RecentNotes';
 
-export function verdictOf({ position, check: { fix, site, withinRadius } }: ClockConfirm): ChipProps {
+export function verdictOf({ position, check, sitesKnown }: ClockConfirm): ChipProps {
   if (blocksClocking(position.access)) return { label: 'Location off', tone: 'bad', icon: 'alert-circle' };
   if (position.searchSeconds !== null) return { label: 'Locating', tone: 'info', icon: 'locate-outline' };
-  if (!fix) return { label: 'No position', tone: 'warning', icon: 'help-circle' };
-  if (!site) return { label: 'No work location', tone: 'warning', icon: 'help-circle' };
-  if (!withinRadius) return { label: `Outside ${site.name}`, tone: 'bad', icon: 'alert-circle' };
-  if (isPoorAccuracy(fix.accuracyM)) return { label: `Near ${site.name}`, tone: 'warning', icon: 'help-circle' };
-  return { label: `At ${site.name}`, tone: 'good', icon: 'checkmark-circle' };
+  if (check.fix && !sitesKnown) return { label: 'Checked when sent', tone: 'info', icon: 'cloud-upload-outline' };
+  return describeCheck(check);
 }
 
 export function ClockCard({
   confirm,
   onLayout,
 }: { confirm: ClockConfirm } & Pick<ViewProps, 'onLayout'>): ReactElement {
-  const { timezone } = useMe().company;
+  const { timezone } = confirm.placement.day.schedule;
   const { kind, minute, note, noteReason, status } = confirm;
   const { fix, site, distanceM } = confirm.check;
+  const wasStopped = status === 'noteMissing' || status === 'verdictChanged';
   return (
     <View style={styles.card} onLayout={onLayout}>
       <ScrollView
@@ -71,18 +69,18 @@ export function ClockCard({
           required={noteReason !== null}
           placeholder={noteReason ? undefined : 'Note (optional)'}
           hint={noteReason}
-          error={status === 'noteMissing' && !note.trim() ? noteReason : null}
+          error={wasStopped && !note.trim() ? noteReason : null}
           value={note}
           onChangeText={confirm.setNote}
           maxLength={MAX_LENGTH.note}
           returnKeyType="done"
         />
+        {!note && <RecentNotes onPick={confirm.setNote} />}
         <Button
           label="Submit"
           icon={kind === 'in' ? 'log-in-outline' : 'log-out-outline'}
           variant={kind === 'in' ? 'good' : 'danger'}
           disabled={!confirm.canSubmit}
-          busy={status === 'saving'}
           onPress={confirm.submit}
         />
       </View>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { tones } from '@/constants/theme';
-import { SEARCH_SECONDS } from '@/services/position';
+import { SEARCH_SECONDS } from '@/services/positionSearch';
 
 export function SearchProgress({ seconds, hasFix }: { seconds: number; hasFix: boolean }): ReactElement {
   const label = hasFix ? 'Improving accuracy' : 'Finding your position';

@@ -7,9 +7,10 @@ import { TextField } from '@/components/ui/TextField';
 import { useClockQueue, useQueuedTaps } from '@/contexts/ClockQueueContext';
 import { useConfirm, useToast } from '@/contexts/FeedbackContext';
 import { useMe } from '@/contexts/MeContext';
-import { formatDateTime, plural } from '@/domain/common/format';
+import { plural } from '@/domain/common/format';
 import { MAX_LENGTH } from '@/domain/common/limits';
 import type { FailedTap } from '@/domain/clock/queuedTaps';
+import { describeTap } from '@/domain/history/tapWording';
 import { useOnline } from '@/hooks/useOnline';
 
 /** The taps that have not reached the record: how many are waiting, and each one that failed, with its reason. */
@@ -47,7 +48,7 @@ export function SyncNotices(): ReactElement {
 }
 
 function FailedTaps({ failed }: { failed: FailedTap[] }): ReactElement {
-  const { timezone } = useMe().company;
+  const me = useMe();
   const { queue, send } = useClockQueue();
   const [confirm, toast] = [useConfirm(), useToast()];
   const [askingNote, setAskingNote] = useState(false);
@@ -80,7 +81,7 @@ function FailedTaps({ failed }: { failed: FailedTap[] }): ReactElement {
         <Banner
           key={entry.tap.clientId}
           tone="bad"
-          title={`Clock-${entry.tap.kind} of ${formatDateTime(entry.tappedAt, timezone)} was not recorded`}
+          title={`${describeTap(entry, me)} was not recorded`}
           message={entry.reason}
           actions={[
             {

@@ -4,16 +4,30 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/theme';
 import { formatMonth } from '@/domain/common/format';
-import { shiftMonth, type IsoMonth } from '@/domain/common/time';
+import { monthOf, shiftMonth, type IsoMonth } from '@/domain/common/time';
+import { useToday } from '@/hooks/useNow';
 
-export function MonthSwitch({ month, onChange }: { month: IsoMonth; onChange(month: IsoMonth): void }): ReactElement {
+interface Props {
+  month: IsoMonth;
+  /** The last month offered, when it is not the viewer's present one. */
+  max?: IsoMonth;
+  onChange(month: IsoMonth): void;
+}
+
+export function MonthSwitch({ month, max, onChange }: Props): ReactElement {
+  const present = monthOf(useToday());
   return (
     <View style={styles.row}>
       <IconButton icon="chevron-back" label="Previous month" onPress={() => onChange(shiftMonth(month, -1))} />
       <Text aria-live="polite" size="section" weight="bold" color={colors.brand} centered style={styles.month}>
         {formatMonth(month)}
       </Text>
-      <IconButton icon="chevron-forward" label="Next month" onPress={() => onChange(shiftMonth(month, 1))} />
+      <IconButton
+        icon="chevron-forward"
+        label="Next month"
+        disabled={month >= (max ?? present)}
+        onPress={() => onChange(shiftMonth(month, 1))}
+      />
     </View>
   );
 }

@@ -5,10 +5,11 @@ import { Text } from '@/components/ui/Text';
 import { colors, tones } from '@/constants/theme';
 import type { AttendanceDay } from '@/domain/clock/attendance';
 import { formatDuration } from '@/domain/common/format';
+import { isPresent } from '@/domain/team/presence';
 
 export function MonthTotals({ days }: { days: AttendanceDay[] }): ReactElement {
   const totals = [
-    { label: 'Days present', mark: tones.good.mark, value: days.filter((day) => day.clockIn).length },
+    { label: 'Days present', mark: tones.good.mark, value: days.filter(isPresent).length },
     { label: 'Late', mark: tones.warning.mark, value: days.filter((day) => day.lateness === 'late').length },
     {
       label: 'Worked',

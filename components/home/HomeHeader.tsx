@@ -3,9 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { colors, radii, spacing } from '@/constants/theme';
 import { useMe } from '@/contexts/MeContext';
-import { formatDate } from '@/domain/common/format';
+import { formatDate, formatZone } from '@/domain/common/format';
 import { localDate, localTime, type TimeOfDay } from '@/domain/common/time';
-import { useMinute } from '@/hooks/useNow';
+import { offsetAt } from '@/domain/common/zones';
+import { scheduleFor } from '@/domain/schedule/schedule';
+import { useMinute, useToday } from '@/hooks/useNow';
 
 function greetingAt(time: TimeOfDay): string {
   if (time < '12:00') return 'Good morning,';
@@ -14,9 +16,11 @@ function greetingAt(time: TimeOfDay): string {
 
 /** The teal top of Home. The white panel below overlaps its foot. */
 export function HomeHeader({ children }: { children: ReactNode }): ReactElement {
-  const { employee, company } = useMe();
+  const me = useMe();
+  const { timezone } = scheduleFor(me, useToday());
   const minute = useMinute();
-  const time = localTime(minute, company.timezone);
+  const time = localTime(minute, timezone);
+  const differsFromPhone = offsetAt(minute, timezone) !== -new Date(minute).getTimezoneOffset();
   return (
     <View style={styles.header}>
       <View style={[styles.circle, styles.upper]} />
@@ -27,16 +31,21 @@ export function HomeHeader({ children }: { children: ReactNode }): ReactElement 
             {greetingAt(time)}
           </Text>
           <Text role="heading" size="header" weight="bold" color={colors.onBrand} numberOfLines={2}>
-            {employee.fullName}
+            {me.employee.fullName}
           </Text>
         </View>
         <View style={styles.when}>
           <Text size="smallest" color={colors.onBrandMuted} style={styles.date}>
-            {formatDate(localDate(minute, company.timezone), 'long')}
+            {formatDate(localDate(minute, timezone), 'long')}
           </Text>
           <Text weight="bold" color={colors.onBrand}>
             {time}
           </Text>
+          {(differsFromPhone || timezone !== me.company.timezone) && (
+            <Text size="smallest" color={colors.onBrandMuted} style={styles.date}>
+              {formatZone(timezone)} time
+            </Text>
+          )}
         </View>
       </View>
       {children}

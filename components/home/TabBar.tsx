@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CountBadge } from '@/components/ui/CountBadge';
+import { Guard } from '@/components/ui/Guard';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -15,9 +16,20 @@ const TABS = [
   { route: 'profile', label: 'Profile', icon: 'person' },
 ] as const;
 
+export function TabBar(props: BottomTabBarProps): ReactElement {
+  return (
+    <Guard fallback={() => <Bar {...props} unread={0} />}>
+      <BarWithCount {...props} />
+    </Guard>
+  );
+}
+
+function BarWithCount(props: BottomTabBarProps): ReactElement {
+  return <Bar {...props} unread={useUnreadCount()} />;
+}
+
 /** Each tab takes the width that its label needs, so that "Announcements" is whole on the narrowest phone. */
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  const unread = useUnreadCount();
+function Bar({ state, navigation, insets, unread }: BottomTabBarProps & { unread: number }): ReactElement {
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {TABS.map(({ route, label, icon }) => {

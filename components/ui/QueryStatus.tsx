@@ -4,6 +4,7 @@ import { colors, spacing } from '@/constants/theme';
 import { useMe } from '@/contexts/MeContext';
 import { formatDateTime } from '@/domain/common/format';
 import { localDate, localTime, toInstant } from '@/domain/common/time';
+import { scheduleFor } from '@/domain/schedule/schedule';
 import { useToday } from '@/hooks/useNow';
 import { useOnline } from '@/hooks/useOnline';
 import { describeFailure } from '@/services/api';
@@ -41,8 +42,8 @@ export function QueryStatus({ query, skeletons }: { query: QueryState; skeletons
 }
 
 export function LastUpdated({ query }: { query: QueryState }): ReactElement | null {
-  const { timezone } = useMe().company;
   const today = useToday();
+  const { timezone } = scheduleFor(useMe(), today);
   const online = useOnline();
   if (query.data === undefined || (online && !query.error)) return null;
   const at = query.dataUpdatedAt + clockOffset.get();

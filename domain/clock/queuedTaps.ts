@@ -4,17 +4,20 @@ import { placeTap, daysAround, type TapDays } from './order';
 import { dayToExtend, withEvent } from './day';
 import { summariseDay } from './summary';
 import type { Me } from '../people/people';
-import { type Instant } from '../common/time';
+import { EARLIEST_DATE } from '../schedule/periods';
+import { MINUTE_MS, type Instant } from '../common/time';
 
 /** A tap as the phone keeps it. */
 export type QueuedTap = {
   tap: Omit<ClockTap, 'sentAt'>;
   /** When it happened by the phone's best knowledge of the server's clock. Only for showing it. */
   tappedAt: Instant;
+  /** The server stored it once, at `tappedAt`, and may have lost it in a restore. */
+  resent?: true;
 } & (
   | { state: 'pending' }
   | { state: 'failed'; reason: string; needsNote: boolean }
-  /** Kept for a while, since a cached or slow list may not have the event yet. */
+  /** Kept for a list that does not have the event yet, and for a server that is restored. */
   | { state: 'synced'; event: AttendanceEvent }
 );
 
@@ -27,6 +30,13 @@ export function tapDaysAt(at: number, days: DayRecord[], me: Me): TapDays {
       date,
       me,
     ),
+  );
+}
+
+/** The taps that a list fetched at that moment may lack. The minute covers its time on the way. */
+export function tapsAfter(fetchedAt: number, queue: QueuedTap[]): QueuedTap[] {
+  return queue.filter(
+    (entry) => entry.state !== 'synced' || Date.parse(entry.event.serverTime) > fetchedAt - MINUTE_MS,
   );
 }
 
@@ -53,7 +63,8 @@ export function withQueuedTaps(fetched: DayRecord[], queue: QueuedTap[], me: Me,
         employeeId: me.employee.id,
         company: me.company,
         sites: me.locations,
-        standing: { ...me.employee, gaps: [] },
+        // Whether they were employed then is the server's to say.
+        standing: { offSite: me.employee.offSite, joinDate: EARLIEST_DATE, leavingDate: null, gaps: [] },
         serverTime: earliest,
         placement,
       },

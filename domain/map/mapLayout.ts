@@ -36,10 +36,16 @@ export function sceneOfDay(day: AttendanceDay): MapScene {
   return { sites: [...sites.values()], positions };
 }
 
-/** A position and its nearest site, or all of the person's sites while there is no position. */
-export function sceneOfCheck({ fix, site, withinRadius }: LocationCheck, assigned: WorkLocation[]): MapScene {
+/** A position with its nearest site and any that holds it, or all of the person's sites while there is no position. */
+export function sceneOfCheck(
+  { fix, site, withinRadius, containing }: LocationCheck,
+  assigned: WorkLocation[],
+): MapScene {
   if (!fix) return { sites: assigned.map((each) => ({ ...each, tone: 'neutral' })), positions: [] };
-  return { sites: site ? [{ ...site, tone: withinRadius ? 'good' : 'bad' }] : [], positions: [{ ...fix, site }] };
+  const sites: MapSite[] = containing ? [{ ...containing, tone: 'good' }] : [];
+  const outside = containing ? 'neutral' : 'bad';
+  if (site) sites.push({ ...site, tone: withinRadius ? 'good' : outside });
+  return { sites, positions: [{ ...fix, site }] };
 }
 
 /** A lone position is shown with this much ground around it. */

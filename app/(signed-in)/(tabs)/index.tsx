@@ -7,25 +7,24 @@ import { LatestAnnouncements } from '@/components/announcements/LatestAnnounceme
 import { LocationBanner } from '@/components/clock/LocationBanner';
 import { SyncNotices } from '@/components/clock/SyncNotices';
 import { HomeHeader } from '@/components/home/HomeHeader';
+import { HomeNotices } from '@/components/home/HomeNotices';
 import { TodayCard } from '@/components/home/TodayCard';
 import { RequestTiles } from '@/components/requests/RequestTiles';
 import { TeamFlagsTile } from '@/components/team/TeamFlagsTile';
+import { Guard, sectionFallback } from '@/components/ui/Guard';
 import { HomeTile } from '@/components/ui/HomeTile';
-import { LastUpdated } from '@/components/ui/QueryStatus';
 import { colors, radii, spacing } from '@/constants/theme';
 import { useClockQueue } from '@/contexts/ClockQueueContext';
-import { useRecentDaysQuery } from '@/hooks/useAttendance';
 import { useLocationAccess } from '@/hooks/useLocationAccess';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { blocksClocking } from '@/services/position';
 
 export default memo(function HomeScreen(): ReactElement {
-  const query = useRecentDaysQuery();
   const access = useLocationAccess();
   const client = useQueryClient();
   const { send } = useClockQueue();
   const pull = usePullToRefresh(() => {
-    send();
+    void send();
     return client.refetchQueries({ type: 'active' });
   });
   return (
@@ -40,14 +39,24 @@ export default memo(function HomeScreen(): ReactElement {
         </HomeHeader>
         <View style={styles.panel}>
           <LocationBanner access={access} />
-          <SyncNotices />
-          <LastUpdated query={query} />
+          <Guard fallback={sectionFallback}>
+            <SyncNotices />
+          </Guard>
+          <Guard>
+            <HomeNotices />
+          </Guard>
           <View style={styles.tiles}>
             <HomeTile icon="calendar-outline" label="History" onPress={() => router.navigate('/history')} />
-            <RequestTiles />
-            <TeamFlagsTile />
+            <Guard>
+              <RequestTiles />
+            </Guard>
+            <Guard>
+              <TeamFlagsTile />
+            </Guard>
           </View>
-          <LatestAnnouncements />
+          <Guard fallback={sectionFallback}>
+            <LatestAnnouncements />
+          </Guard>
         </View>
       </ScrollView>
     </View>
