@@ -8,17 +8,19 @@ import { useResource } from '../hooks/useResource';
 import { Icon, type IconName } from '../ui/Icon';
 
 const SECTIONS: Record<string, { to: string; label: string; icon: IconName }[]> = {
+  Attendance: [
+    { to: '/', label: 'Today', icon: 'today-outline' },
+    { to: '/days', label: 'Flagged days', icon: 'flag-outline' },
+    { to: '/timesheet', label: 'Timesheet', icon: 'grid-outline' },
+  ],
   People: [
     { to: '/employees', label: 'Employees', icon: 'people-outline' },
     { to: '/announcements', label: 'Announcements', icon: 'megaphone-outline' },
     { to: '/requests', label: 'Requests', icon: 'document-text-outline' },
   ],
-  Attendance: [
-    { to: '/days', label: 'Flagged days', icon: 'flag-outline' },
-    { to: '/timesheet', label: 'Timesheet', icon: 'grid-outline' },
-  ],
   Company: [
     { to: '/locations', label: 'Work locations', icon: 'location-outline' },
+    { to: '/patterns', label: 'Work patterns', icon: 'repeat-outline' },
     { to: '/holidays', label: 'Holidays', icon: 'calendar-outline' },
     { to: '/leave-types', label: 'Leave types', icon: 'airplane-outline' },
     { to: '/settings', label: 'Settings', icon: 'settings-outline' },

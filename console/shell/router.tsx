@@ -1,4 +1,4 @@
-import { createBrowserRouter, Navigate } from 'react-router';
+import { createBrowserRouter } from 'react-router';
 import { AnnouncementsPage } from '../pages/announcements/AnnouncementsPage';
 import { HolidaysPage } from '../pages/company/HolidaysPage';
 import { SettingsPage } from '../pages/company/SettingsPage';
@@ -11,9 +11,12 @@ import { EmployeesPage } from '../pages/employees/EmployeesPage';
 import { ImportPage } from '../pages/import/ImportPage';
 import { LeaveTypesPage } from '../pages/leave/LeaveTypesPage';
 import { LocationsPage } from '../pages/locations/LocationsPage';
+import { PatternEditor, PatternPage } from '../pages/patterns/PatternPage';
+import { PatternsPage } from '../pages/patterns/PatternsPage';
 import { RequestsPage } from '../pages/requests/RequestsPage';
 import { SetupPage } from '../pages/setup/SetupPage';
 import { TimesheetPage } from '../pages/timesheet/TimesheetPage';
+import { TodayPage } from '../pages/today/TodayPage';
 import { CrashPage, NotFoundPage } from './ErrorPages';
 import { SignedIn } from './SignedIn';
 
@@ -24,7 +27,7 @@ export const router = createBrowserRouter(
       element: <SignedIn />,
       errorElement: <CrashPage />,
       children: [
-        { index: true, element: <Navigate to="/employees" replace /> },
+        { index: true, element: <TodayPage /> },
         { path: 'employees', element: <EmployeesPage /> },
         { path: 'employees/new', element: <NewEmployeePage /> },
         { path: 'employees/:id', element: <EmployeePage /> },
@@ -43,6 +46,9 @@ export const router = createBrowserRouter(
         { path: 'announcements/*', element: <AnnouncementsPage /> },
         { path: 'leave-types', element: <LeaveTypesPage /> },
         { path: 'locations', element: <LocationsPage /> },
+        { path: 'patterns', element: <PatternsPage /> },
+        { path: 'patterns/new', element: <PatternEditor /> },
+        { path: 'patterns/:id', element: <PatternPage /> },
         { path: 'holidays', element: <HolidaysPage /> },
         { path: 'settings', element: <SettingsPage /> },
         { path: '*', element: <NotFoundPage /> },

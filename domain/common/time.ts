@@ -53,6 +53,10 @@ export function daysBetween(from: IsoDate, to: IsoDate): number {
   return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }
 
+export function latestOf(first: IsoDate, ...others: IsoDate[]): IsoDate {
+  return others.reduce((latest, date) => (date > latest ? date : latest), first);
+}
+
 /** Every date from one to the other, both included. */
 export function datesFromTo(from: IsoDate, to: IsoDate): IsoDate[] {
   return Array.from({ length: Math.max(0, daysBetween(from, to) + 1) }, (_, i) => shiftDate(from, i));

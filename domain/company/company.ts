@@ -1,4 +1,4 @@
-import type { IsoDate, TimeOfDay } from '../common/time';
+import { shiftDate, type IsoDate, type TimeOfDay } from '../common/time';
 
 export interface Company {
   id: string;
@@ -20,9 +20,15 @@ export interface Company {
 }
 
 export const DEFAULT_MAX_CLAIM_AMOUNT = 100_000;
+/** Amounts have ten digits before the decimal point. */
+export const HIGHEST_CLAIM_AMOUNT = 9_999_999_999;
 
 export const isClosed = (date: IsoDate, { closedThrough }: Pick<Company, 'closedThrough'>): boolean =>
   !!closedThrough && date <= closedThrough;
+
+/** The date itself, or the first one after the closed pay periods. */
+export const firstOpenFrom = (date: IsoDate, company: Company): IsoDate =>
+  company.closedThrough && isClosed(date, company) ? shiftDate(company.closedThrough, 1) : date;
 
 export interface WorkLocation {
   id: string;
@@ -38,8 +44,8 @@ export interface Holiday {
   id: string;
   date: IsoDate;
   name: string;
-  /** The patterns that it is limited to; empty for everyone. */
-  patternIds: string[];
+  /** The patterns that it is limited to, with null for the company's hours. Empty for everyone. */
+  patternIds: (string | null)[];
   archived: boolean;
 }
 

@@ -1,5 +1,5 @@
 import { MAX_GRACE_MINUTES } from '../common/limits';
-import type { Company } from '../company/company';
+import { HIGHEST_CLAIM_AMOUNT, type Company } from '../company/company';
 import type { ZoneChoice } from '../common/zones';
 import type { Page } from './api';
 import { json, route } from './route';
@@ -20,6 +20,7 @@ export const company = {
           workStart: timeOfDay,
           graceMinutes: z.int().min(0).max(MAX_GRACE_MINUTES),
           flagBrowser: z.boolean(),
+          maxClaimAmount: z.int().min(1).max(HIGHEST_CLAIM_AMOUNT),
         })
         .partial(),
     output: json<Company>(),

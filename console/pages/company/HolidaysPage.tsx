@@ -1,22 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import type { Holiday } from '@/domain/company/company';
 import { formatDate } from '@/domain/common/format';
-import { MAX_LENGTH } from '@/domain/common/limits';
+import type { HolidayRecord } from '@/domain/schedule/holidays';
 import { api } from '../../api/client';
-import { useForm } from '../../hooks/useForm';
 import { useToday } from '../../hooks/useMe';
 import { useResource } from '../../hooks/useResource';
-import {
-  ArchiveButton,
-  Button,
-  FormDialog,
-  Loaded,
-  PageHeader,
-  Segmented,
-  Table,
-  TextField,
-  type Column,
-} from '../../ui';
+import { ArchiveButton, Button, Chip, Loaded, PageHeader, Segmented, Table, type Column } from '../../ui';
+import { patternName, usePatterns } from '../patterns/usePatterns';
+import { HolidayDialog, TakeAwayDialog } from './HolidayDialogs';
 
 const VIEWS = [
   { value: 'upcoming', label: 'Upcoming' },
@@ -25,31 +15,52 @@ const VIEWS = [
 ];
 
 export function HolidaysPage(): ReactElement {
-  const today = useToday();
+  const [patterns, today] = [usePatterns(), useToday()];
   const query = useResource(api.schedule.holidays, undefined);
   const [view, setView] = useState('upcoming');
-  const [editing, setEditing] = useState<{ holiday?: Holiday }>();
-  const viewOf = ({ archived, date }: Holiday): string => (archived ? 'archived' : date < today ? 'past' : 'upcoming');
+  const [editing, setEditing] = useState<{ holiday?: HolidayRecord }>();
+  const [takingAway, setTakingAway] = useState<HolidayRecord>();
+  const viewOf = ({ archived, date }: HolidayRecord): string =>
+    archived ? 'archived' : date < today ? 'past' : 'upcoming';
 
-  const columns: Column<Holiday>[] = [
-    { header: 'Date', cell: ({ date }) => `${formatDate(date, 'weekday')} ${formatDate(date, 'full')}` },
-    { header: 'Name', cell: ({ name }) => <strong>{name}</strong> },
-    {
-      header: 'Actions',
-      kind: 'actions',
-      cell: (holiday) => (
-        <>
-          <Button variant="plain" aria-label={`Edit ${holiday.name}`} onClick={() => setEditing({ holiday })}>
-            Edit
-          </Button>
+  function actions(holiday: HolidayRecord): ReactElement {
+    const past = holiday.date < today;
+    const button = (label: string, onClick: () => void): ReactElement => (
+      <Button variant="plain" aria-label={`${label} ${holiday.name}`} onClick={onClick}>
+        {label}
+      </Button>
+    );
+    return (
+      <>
+        {past && holiday.counts && button('Take away', () => setTakingAway(holiday))}
+        {button(holiday.archived ? 'Restore' : 'Edit', () => setEditing({ holiday }))}
+        {!holiday.archived && (
           <ArchiveButton
             update={api.schedule.updateHoliday}
             record={holiday}
-            effect="The date becomes an ordinary day again."
+            effect={
+              past ? 'It leaves this list, and its date stays a holiday.' : 'The date becomes an ordinary day again.'
+            }
           />
+        )}
+      </>
+    );
+  }
+
+  const columns: Column<HolidayRecord>[] = [
+    { header: 'Date', cell: ({ date }) => `${formatDate(date, 'weekday')} ${formatDate(date, 'full')}` },
+    {
+      header: 'Name',
+      cell: ({ name, archived, counts, patternIds }) => (
+        <>
+          <strong>{name}</strong> {archived && counts && <Chip>Still a holiday</Chip>}
+          {patternIds.length > 0 && (
+            <small>Only for: {patternIds.map((id) => patternName(patterns, id)).join(', ')}</small>
+          )}
         </>
       ),
     },
+    { header: 'Actions', kind: 'actions', cell: actions },
   ];
 
   return (
@@ -78,33 +89,7 @@ export function HolidaysPage(): ReactElement {
       {editing && (
         <HolidayDialog {...editing} onSaved={(saved) => setView(viewOf(saved))} onClose={() => setEditing(undefined)} />
       )}
+      {takingAway && <TakeAwayDialog holiday={takingAway} onClose={() => setTakingAway(undefined)} />}
     </>
-  );
-}
-
-function HolidayDialog({
-  holiday,
-  onSaved,
-  onClose,
-}: {
-  holiday?: Holiday;
-  onSaved(saved: Holiday): void;
-  onClose(): void;
-}): ReactElement {
-  const form = useForm({
-    initial: { date: holiday?.date ?? '', name: holiday?.name ?? '' },
-    submit: (values) =>
-      holiday ? api.schedule.updateHoliday({ id: holiday.id, ...values }) : api.schedule.addHoliday(values),
-    success: 'Holiday saved',
-    onDone(saved) {
-      onSaved(saved);
-      onClose();
-    },
-  });
-  return (
-    <FormDialog title={holiday ? 'Edit holiday' : 'Add holiday'} form={form} submitLabel="Save" onClose={onClose}>
-      <TextField label="Date" type="date" required {...form.field('date')} />
-      <TextField label="Name" required maxLength={MAX_LENGTH.name} {...form.field('name')} />
-    </FormDialog>
   );
 }

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import { Link } from 'react-router';
 import { MAX_GRACE_MINUTES } from '@/domain/common/limits';
+import { HIGHEST_CLAIM_AMOUNT } from '@/domain/company/company';
 import { api } from '../../api/client';
 import { useForm } from '../../hooks/useForm';
 import { useMe } from '../../hooks/useMe';
@@ -11,12 +13,19 @@ const WEEKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Satur
   value: (index + 1) % 7,
 }));
 
+const ifChanged = (typed: string | undefined): number | undefined => (typed ? Number(typed) : undefined);
+
 export function SettingsPage(): ReactElement {
-  const { id, ...company } = useMe().company;
+  const { company } = useMe();
   const form = useForm({
-    initial: { ...company, graceMinutes: String(company.graceMinutes) },
-    submit: (_values, { graceMinutes, ...changes }) =>
-      api.company.update({ ...changes, graceMinutes: graceMinutes ? Number(graceMinutes) : undefined }),
+    live: true,
+    initial: { ...company, graceMinutes: String(company.graceMinutes), maxClaimAmount: String(company.maxClaimAmount) },
+    submit: (_values, { graceMinutes, maxClaimAmount, ...changes }) =>
+      api.company.update({
+        ...changes,
+        graceMinutes: ifChanged(graceMinutes),
+        maxClaimAmount: ifChanged(maxClaimAmount),
+      }),
     success: 'Settings saved',
   });
 
@@ -35,6 +44,9 @@ export function SettingsPage(): ReactElement {
           />
         </Card>
         <Card title="Working hours" icon="time-outline">
+          <p className="muted">
+            For everyone who has no <Link to="/patterns">work pattern</Link>.
+          </p>
           <CheckboxGroup label="Workdays" options={WEEKDAYS} {...form.field('workdays')} />
           <div className="columns">
             <TextField label="Work starts at" type="time" required {...form.field('workStart')} />
@@ -53,6 +65,19 @@ export function SettingsPage(): ReactElement {
             hint="A browser's position is easy to fake, so those days go to the manager."
             {...form.field('flagBrowser')}
           />
+        </Card>
+        <Card title="Reimbursements" icon="receipt-outline">
+          <div className="columns">
+            <TextField
+              label="Largest claim"
+              type="number"
+              min={1}
+              max={HIGHEST_CLAIM_AMOUNT}
+              required
+              hint={`One claim can be for up to ${Number(form.values.maxClaimAmount).toLocaleString('en')} ${form.values.currency}.`}
+              {...form.field('maxClaimAmount')}
+            />
+          </div>
         </Card>
         <UnsavedGuard when={form.dirty} />
       </Form>

@@ -1,7 +1,9 @@
 import type { SchemaBuilder } from '../schemaBuilder';
 import { mendZoneName } from './formerZoneNames';
 
-export async function workPatterns({ db }: SchemaBuilder): Promise<void> {
+export async function workPatterns(schema: SchemaBuilder): Promise<void> {
+  const { db } = schema;
+  await schema.column('holidays', 'kept', 'flag');
   for (const { id, timezone } of await db.selectFrom('companies').select(['id', 'timezone']).execute()) {
     await db
       .updateTable('companies')

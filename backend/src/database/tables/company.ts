@@ -25,9 +25,11 @@ export interface HolidayRow {
   companyId: string;
   date: string;
   name: string;
-  /** JSON; null for everyone. */
+  /** JSON; null or empty for everyone. */
   patternIds: string | null;
   archived: Bit;
+  /** It was archived after its date, which stays a holiday. */
+  kept: Bit | null;
 }
 
 export interface PatternVersionRow {

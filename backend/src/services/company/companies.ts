@@ -1,7 +1,11 @@
 import { LRUCache } from 'lru-cache';
+import { formatDate } from '@/domain/common/format';
+import type { IsoDate } from '@/domain/common/time';
+import type { HolidayRecord } from '@/domain/schedule/holidays';
 import type { Assignment, WorkingRules } from '@/domain/schedule/periods';
 import {
   DEFAULT_MAX_CLAIM_AMOUNT,
+  isClosed,
   type Company,
   type Holiday,
   type PastHours,
@@ -12,9 +16,10 @@ import type { Db } from '../../database/store';
 import type { WorkLocationRow } from '../../database/tables/accounts';
 import type { CompanyRow, HolidayRow } from '../../database/tables/company';
 import { bit } from '../../database/values';
+import { Refusal } from '../../errors';
 import { loadAssignments, loadPatterns } from '../schedule/calendars';
 
-/** A company's settings, leaving out archived holidays and sites. It is nobody's calendar: see `calendarOf`. */
+/** A company's settings, with the holidays and sites that count. It is nobody's calendar: see `calendarOf`. */
 export interface Workplace extends WorkingRules {
   holidays: Holiday[];
   sites: WorkLocation[];
@@ -54,19 +59,20 @@ export async function listLocations(db: Db, companyId: string): Promise<WorkLoca
   return rows.map((row) => ({ ...row, archived: !!row.archived }));
 }
 
-export async function listHolidays(db: Db, companyId: string): Promise<Holiday[]> {
+export async function listHolidays(db: Db, companyId: string): Promise<HolidayRecord[]> {
   const rows: HolidayRow[] = await db
     .selectFrom('holidays')
     .selectAll()
     .where('companyId', '=', companyId)
     .orderBy('date')
     .execute();
-  return rows.map(({ id, date, name, patternIds, archived }) => ({
+  return rows.map(({ id, date, name, patternIds, archived, kept }) => ({
     id,
     date,
     name,
-    patternIds: JSON.parse(patternIds ?? '[]') as string[],
+    patternIds: JSON.parse(patternIds ?? '[]') as Holiday['patternIds'],
     archived: !!archived,
+    counts: !archived || !!kept,
   }));
 }
 
@@ -80,14 +86,15 @@ async function loadPastHours(db: Db, companyId: string): Promise<PastHours[]> {
   return rows.map((row) => ({ ...row, workdays: toWeekdays(row.workdays) }));
 }
 
-export async function loadWorkplace(db: Db, companyId: string): Promise<Workplace> {
+/** With `employeeIds` it is quicker, and right only about those people's calendars. */
+export async function loadWorkplace(db: Db, companyId: string, employeeIds?: string[]): Promise<Workplace> {
   const row = await db.selectFrom('companies').selectAll().where('id', '=', companyId).executeTakeFirstOrThrow();
   return {
     company: toCompany(row),
     formerZones: JSON.parse(row.formerZones ?? '[]') as string[],
     patterns: await loadPatterns(db, companyId),
-    assignments: await loadAssignments(db, companyId),
-    holidays: (await listHolidays(db, companyId)).filter((holiday) => !holiday.archived),
+    assignments: await loadAssignments(db, companyId, employeeIds),
+    holidays: (await listHolidays(db, companyId)).filter(({ counts }) => counts),
     pastHours: await loadPastHours(db, companyId),
     sites: (await listLocations(db, companyId)).filter((site) => !site.archived),
   };
@@ -114,6 +121,14 @@ export function workplaceOf(db: Db, companyId: string, revision: number): Promis
 export async function workplaceWithin(tx: Db, companyId: string, revision: number): Promise<Workplace> {
   const kept = workplaces.get(companyId);
   return (kept?.revision === revision && kept.loaded) || loadWorkplace(tx, companyId);
+}
+
+/** Throws the 409 of a closed day. */
+export function requireOpen(company: Company, date: IsoDate): void {
+  const { closedThrough } = company;
+  if (!closedThrough || !isClosed(date, company)) return;
+  const through = `${formatDate(closedThrough, 'full')} (${closedThrough})`;
+  throw new Refusal('period_closed', `Pay is closed through ${through}. HR has to reopen it before this can change.`);
 }
 
 /** Runs a change to a company's settings, sites, holidays or staff. Such changes take turns, so their checks hold. */

@@ -22,11 +22,12 @@ export async function loadPatterns(db: Db, companyId: string): Promise<DatedPatt
 }
 
 /** By person, oldest first. People with the same assignments share one list, and so one calendar. */
-export async function loadAssignments(db: Db, companyId: string): Promise<Map<string, Assignment[]>> {
+export async function loadAssignments(db: Db, companyId: string, only?: string[]): Promise<Map<string, Assignment[]>> {
   const rows = await db
     .selectFrom('patternAssignments')
     .select(['employeeId', 'fromDate', 'patternId'])
     .where('companyId', '=', companyId)
+    .$if(!!only, (query) => query.where('employeeId', 'in', only ?? []))
     .orderBy('employeeId')
     .orderBy('fromDate')
     .execute();

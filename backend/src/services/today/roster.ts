@@ -1,0 +1,98 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { LRUCache } from 'lru-cache';
+import { foldedWords } from '@/domain/common/search';
+import type { TeamMember } from '@/domain/team/team';
+import { employedSpans, type DateSpan } from '@/domain/timesheet/employment';
+import { prepared } from '../../database/prepared';
+import type { Db } from '../../database/store';
+import { inBatches } from '../../database/values';
+import type { Actor } from '../auth/sessions';
+import type { Workplace } from '../company/companies';
+import { EMPLOYMENT_COLUMNS, employmentOf } from '../people/columns';
+import { inTeam } from '../team/team';
+
+export interface RosterFilter {
+  scope?: 'company';
+  locationId?: string;
+  department?: string;
+  search?: string;
+}
+
+export interface Listed {
+  employee: TeamMember;
+  searchText: string;
+  active: boolean;
+  employed: DateSpan[];
+  locationIds: string[];
+}
+
+interface Roster {
+  /** By name. Those who have left are among them. */
+  people: Listed[];
+  /** Of the active people. */
+  departments: string[];
+  locationIds: Set<string>;
+}
+
+const selectPeople = prepared<{ ids: string[] }>()((db, { ids }) =>
+  db
+    .selectFrom('employees')
+    .select(['id', 'fullName', 'employeeNo', 'department', 'searchText', 'status', ...EMPLOYMENT_COLUMNS])
+    .leftJoin('employeeLocations', 'employeeId', 'id')
+    .select('locationId')
+    .where('id', 'in', ids),
+);
+
+/** Takes a list a few hundred at a time, and lets taps through in between. */
+export async function inTurns<Item>(items: Item[], job: (batch: Item[]) => Promise<void>): Promise<void> {
+  for (const batch of inBatches(items)) {
+    await job(batch);
+    await nextTurn();
+  }
+}
+
+async function loadRoster(db: Db, team: ReturnType<typeof inTeam>): Promise<Roster> {
+  const people = new Map<string, Listed>();
+  const [departments, locationIds] = [new Set<string>(), new Set<string>()];
+  await inTurns(await db.selectFrom('employees').select('id').where(team).execute(), async (batch) => {
+    for (const row of await selectPeople(db, { ids: batch.map(({ id }) => id) })) {
+      const { id, fullName, employeeNo, department, searchText, locationId } = row;
+      const person = people.get(id) ?? {
+        employee: { id, fullName, employeeNo, department },
+        searchText,
+        active: row.status === 'active',
+        employed: employedSpans(employmentOf(row)),
+        locationIds: [],
+      };
+      people.set(id, person);
+      if (locationId) person.locationIds.push(locationId);
+      if (person.active && locationId) locationIds.add(locationId);
+      if (person.active && department) departments.add(department);
+    }
+  });
+  const byName = [...people.values()].sort((a, b) => (a.searchText < b.searchText ? -1 : 1));
+  return { people: byName, departments: [...departments].sort(), locationIds };
+}
+
+/** By viewer. Each change to the staff makes a new workplace, so a list is never out of date. */
+const companyRosters = new WeakMap<Workplace, LRUCache<string, Roster>>();
+
+/** The people whose days the actor reviews. HR asks for the whole company every few seconds, so that list is kept. */
+export async function rosterOf(db: Db, actor: Actor, { scope }: RosterFilter): Promise<Roster> {
+  const team = inTeam(actor, { scope });
+  if (!scope) return loadRoster(db, team);
+  const kept = companyRosters.get(actor.workplace) ?? new LRUCache<string, Roster>({ max: 5 });
+  const roster = kept.get(actor.id) ?? (await loadRoster(db, team));
+  companyRosters.set(actor.workplace, kept.set(actor.id, roster));
+  return roster;
+}
+
+export function matching({ people }: Roster, { locationId, department, search = '' }: RosterFilter): Listed[] {
+  const words = foldedWords(search);
+  return people.filter(
+    (person) =>
+      (!locationId || person.locationIds.includes(locationId)) &&
+      (!department || person.employee.department === department) &&
+      words.every((word) => person.searchText.includes(word)),
+  );
+}

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { formatDate } from '@/domain/common/format';
+import type { WorkPattern } from '@/domain/schedule/patterns';
+import { api } from '../../api/client';
+import { useMe, useToday } from '../../hooks/useMe';
+import { FormDialog, SelectField, TextField } from '../../ui';
+import { CycleLines } from './CycleLines';
+import { COMPANY_HOURS, patternOptions, toPatternId } from './usePatterns';
+import { PATIENTLY, usePreviewedForm } from './usePreviewedForm';
+
+interface Props {
+  /** A name, or how many people. */
+  whom: string;
+  patterns: WorkPattern[];
+  loadIds(): Promise<string[]>;
+  onClose(): void;
+}
+
+export function AssignDialog({ whom, patterns, loadIds, onClose }: Props): ReactElement {
+  const { closedThrough } = useMe().company;
+  const options = patternOptions(patterns);
+  const { form, question } = usePreviewedForm({
+    initial: { patternId: options[0]?.value ?? COMPANY_HOURS.value, from: useToday() },
+    save: async ({ patternId, from }, preview) =>
+      api.schedule.assign(
+        { employeeIds: await loadIds(), patternId: toPatternId(patternId), from, preview },
+        PATIENTLY,
+      ),
+    success: 'Work pattern assigned',
+    onDone: onClose,
+  });
+  const chosen = patterns.find(({ id }) => id === form.values.patternId);
+  return (
+    <FormDialog title={`Work pattern for ${whom}`} form={form} submitLabel="Assign" onClose={onClose}>
+      <SelectField
+        label="Work pattern"
+        options={options}
+        hint={chosen && <CycleLines pattern={chosen} />}
+        {...form.field('patternId')}
+      />
+      <TextField
+        label="From"
+        type="date"
+        required
+        hint={
+          closedThrough && form.values.from <= closedThrough
+            ? `Days through ${formatDate(closedThrough, 'full')} are closed, so it takes effect after them.`
+            : 'A past date repairs every day since then. If any change, you are told how many first.'
+        }
+        {...form.field('from')}
+      />
+      {question}
+    </FormDialog>
+  );
+}
