@@ -1,5 +1,3 @@
-import { tzOffset } from '@date-fns/tz/tzOffset';
-
 /** Each offset from UTC that a zone has had, oldest first. The first also holds for all earlier times. */
 export type ZoneOffsets = [fromMs: number, offsetMinutes: number][];
 
@@ -34,7 +32,7 @@ export function isZoneName(name: string): boolean {
 /** Minutes ahead of UTC. A device that has yet to be told about the zone goes by its own clock. */
 export function offsetAt(ms: number, zone: string): number {
   const offsets = offsetsOf(zone);
-  if (!offsets) return tzOffset(zone, new Date(ms));
+  if (!offsets) return -new Date(ms).getTimezoneOffset();
   let [low, high] = [0, offsets.length - 1];
   while (low < high) {
     const middle = (low + high + 1) >> 1;
