@@ -2,6 +2,7 @@ import { useState, useSyncExternalStore, type ReactElement } from 'react';
 import { AuthPage } from '@/components/auth/AuthPage';
 import { ServerForm } from '@/components/auth/ServerForm';
 import { SignInForm } from '@/components/auth/SignInForm';
+import { InstallNotice } from '@/components/install/InstallNotice';
 import { IconRow } from '@/components/ui/IconRow';
 import { ASKS_FOR_SERVER, serverUrl } from '@/services/serverAddress';
 
@@ -21,6 +22,7 @@ export default function SignInScreen(): ReactElement {
       {ASKS_FOR_SERVER && (
         <IconRow icon="server-outline" label="Change server" value={url} onPress={() => setChanging(true)} />
       )}
+      <InstallNotice />
     </AuthPage>
   );
 }

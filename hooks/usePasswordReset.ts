@@ -1,61 +1,49 @@
-import { useState } from 'react';
 import { useToast } from '@/contexts/FeedbackContext';
 import { useSession } from '@/contexts/SessionContext';
 import { MIN_PASSWORD_LENGTH, SIGN_IN_CODE_LENGTH } from '@/domain/common/limits';
 import type { CodeDelivery } from '@/domain/people/people';
-import { api } from '@/services/api';
-import { useSubmit, type Submission } from './useSubmit';
+import type { SlipLink } from '@/domain/people/slipLink';
+import { api, describeFailure } from '@/services/api';
+import { deviceKey } from '@/services/deviceKey';
+import { ASKS_FOR_SERVER, connectToServer } from '@/services/serverAddress';
+import { requireNone, useAuthForm, type AuthForm } from './useAuthForm';
 
 export const ENTER_EMAIL = 'Enter your company email.';
 
-interface Values {
-  email: string;
-  code: string;
-  password: string;
+/** How a code reaches the person. With `held`, they have one and none is asked for. */
+export type Delivery = CodeDelivery['delivery'] | 'held';
+
+export function useAskForCode(email: string, onKnown: (delivery: Delivery) => void): AuthForm<{ held: boolean }> {
+  return useAuthForm(['email'], async ({ held }) => {
+    requireNone({ email: !email && ENTER_EMAIL });
+    onKnown(held ? 'held' : (await api.auth.askForCode({ email, deviceKey: await deviceKey() })).delivery);
+  });
 }
 
-interface PasswordReset extends Omit<Submission, 'submit'> {
-  values: Values;
-  change(values: Partial<Values>): void;
-  /** How the code reaches the person. Null while the email is being asked for. */
-  delivery: CodeDelivery['delivery'] | 'held' | null;
-  askForCode(): Promise<void>;
-  /** Goes on without asking for a new code. */
-  enterHeldCode(): Promise<void>;
-  startOver(): void;
-  setPassword(): Promise<void>;
-}
-
-/** From an email to a code to a new password, which then signs the person in. It also sets a first password. */
-export function usePasswordReset(initialEmail: string): PasswordReset {
+/** Sets a first or new password with a code, typed or from a slip's link, and signs the person in. */
+export function useSetPassword(
+  slip: Pick<SlipLink, 'signInName' | 'code'> & Partial<SlipLink>,
+  password: string,
+): AuthForm {
+  const { signInName: email, code, linkKey, origin } = slip;
   const { signIn } = useSession();
   const toast = useToast();
-  const { submit, ...submission } = useSubmit();
-  const [values, setValues] = useState<Values>({ email: initialEmail, code: '', password: '' });
-  const [delivery, setDelivery] = useState<PasswordReset['delivery']>(null);
-  const [email, code, password] = [values.email.trim(), values.code.replace(/\D/g, ''), values.password];
-  const emailProblem = { email: !email && ENTER_EMAIL };
-  return {
-    ...submission,
-    values,
-    delivery,
-    change: (changed) => setValues((current) => ({ ...current, ...changed })),
-    askForCode: () => submit(emailProblem, async () => setDelivery((await api.auth.askForCode({ email })).delivery)),
-    enterHeldCode: () => submit(emailProblem, async () => setDelivery('held')),
-    startOver: () => void submit({}, async () => setDelivery(null)),
-    setPassword: () =>
-      submit(
-        {
-          code: code.length !== SIGN_IN_CODE_LENGTH && `Enter the ${SIGN_IN_CODE_LENGTH} digits of your code.`,
-          password: password.length < MIN_PASSWORD_LENGTH && `Use at least ${MIN_PASSWORD_LENGTH} characters.`,
-        },
-        async () => {
-          await api.auth.setPassword({ email, code, password });
-          toast('Your new password is set');
-          await signIn(email, password).catch(() => {
-            throw new Error('Your new password is set. Go back and sign in with it.');
-          });
-        },
-      ),
-  };
+  return useAuthForm(['code', 'password'], async () => {
+    requireNone({
+      code: code.length !== SIGN_IN_CODE_LENGTH && `Enter the ${SIGN_IN_CODE_LENGTH} digits of your code.`,
+      password: password.length < MIN_PASSWORD_LENGTH && `Use at least ${MIN_PASSWORD_LENGTH} characters.`,
+    });
+    if (origin && ASKS_FOR_SERVER) await connectToServer(origin);
+    try {
+      await api.auth.setPassword({ email, code, linkKey, password, deviceKey: await deviceKey() });
+    } catch (error) {
+      if (!describeFailure(error).fields.code) throw error;
+      // The code may have been used up by setting this very password, in a try whose answer was lost.
+      return signIn(email, password).catch(() => Promise.reject(error));
+    }
+    toast('Your new password is set');
+    await signIn(email, password).catch((error: unknown) => {
+      throw new Error(`Your new password is set, but you are not signed in yet. ${describeFailure(error).message}`);
+    });
+  });
 }

@@ -14,6 +14,9 @@ export const ASKS_FOR_SERVER = FIXED_URL === null;
 /** Null until the person has given one. */
 export const serverUrl = createStore<string | null>(null);
 
+/** A build that is tied to one server takes every link as meant for it. */
+export const isOwnServer = (origin: string): boolean => !ASKS_FOR_SERVER || origin === serverUrl.get();
+
 /** Reads an address as people type or paste it. Null when it is none. */
 function parseServerUrl(text: string): string | null {
   const match = /^(https?:\/\/)?((?:[a-z\d.-]+|\[[a-f\d:]+\])(?::\d+)?)(?:\/(?:api|console)?\/?)?$/i.exec(text.trim());

@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
+import { UnsentTapsNotice } from '@/components/clock/UnsentTapsNotice';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { useSession } from '@/contexts/SessionContext';
+import { requireNone, useAuthForm } from '@/hooks/useAuthForm';
 import { ENTER_EMAIL } from '@/hooks/usePasswordReset';
-import { useSubmit } from '@/hooks/useSubmit';
 import { EmailField, PasswordField } from './fields';
 
 export function SignInForm(): ReactElement {
@@ -13,16 +14,16 @@ export function SignInForm(): ReactElement {
   const [email, setEmail] = useState('');
   const [password, setPassword] = useState('');
   const passwordInput = useRef<TextInput>(null);
-  const { busy, fields, message, submit } = useSubmit();
+  const { send, busy, fields, message } = useAuthForm(['email', 'password'], async () => {
+    requireNone({ email: !email.trim() && ENTER_EMAIL, password: !password && 'Enter your password.' });
+    await signIn(email.trim(), password);
+  });
   const problem = message ?? (state.status === 'signedOut' && !busy ? state.notice : null);
 
-  const send = (): Promise<void> =>
-    submit({ email: !email.trim() && ENTER_EMAIL, password: !password && 'Enter your password.' }, () =>
-      signIn(email.trim(), password),
-    );
   return (
     <>
       {problem ? <Banner tone="bad" message={problem} /> : null}
+      <UnsentTapsNotice />
       <EmailField
         value={email}
         onChangeText={setEmail}
@@ -38,9 +39,9 @@ export function SignInForm(): ReactElement {
         value={password}
         onChangeText={setPassword}
         error={fields.password}
-        onSubmitEditing={send}
+        onSubmitEditing={() => send()}
       />
-      <Button label="Sign in" busy={busy} onPress={send} />
+      <Button label="Sign in" busy={busy} onPress={() => send()} />
       <Button
         label="Forgot password, or new here?"
         variant="plain"

@@ -2,12 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { IconButton } from '@/components/ui/IconButton';
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
 import { colors } from '@/constants/theme';
-import { MAX_LENGTH } from '@/domain/common/limits';
+import { MAX_LENGTH, MIN_PASSWORD_LENGTH } from '@/domain/common/limits';
 
 export function EmailField(props: Omit<TextFieldProps, 'label'>): ReactElement {
   return (
     <TextField
       label="Company email"
+      hint="No email? Use the sign-in name from your slip."
       icon="mail-outline"
       inputMode="email"
       autoComplete="username"
@@ -39,4 +40,9 @@ export function PasswordField(props: TextFieldProps): ReactElement {
       {...props}
     />
   );
+}
+
+export function NewPasswordField(props: Omit<TextFieldProps, 'label'>): ReactElement {
+  const hint = `At least ${MIN_PASSWORD_LENGTH} characters.`;
+  return <PasswordField label="New password" autoComplete="new-password" hint={hint} {...props} />;
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useAction } from '../hooks/useAction';
 import { Button } from './Button';
 import { ConfirmDialog } from './Dialog';
@@ -8,10 +8,12 @@ interface Props {
   record: { id: string; name: string; archived: boolean };
   /** What archiving changes. */
   effect: string;
+  /** Shown under the effect. */
+  children?: ReactNode;
 }
 
 /** Archives a record after asking, or restores it. */
-export function ArchiveButton({ update, record, effect }: Props): ReactElement {
+export function ArchiveButton({ update, record, effect, children }: Props): ReactElement {
   const [asking, setAsking] = useState(false);
   const save = (archived: boolean): Promise<unknown> => update({ id: record.id, archived });
   const restore = useAction(() => save(false), 'Restored');
@@ -36,6 +38,7 @@ export function ArchiveButton({ update, record, effect }: Props): ReactElement {
           onClose={() => setAsking(false)}
         >
           <p>{effect}</p>
+          {children}
         </ConfirmDialog>
       )}
     </>

@@ -53,12 +53,24 @@ export function Dialog({ title, wide, onClose, children }: DialogProps): ReactEl
   );
 }
 
-export function DiscardDialog({ onDiscard, onKeep }: { onDiscard(): void; onKeep(): void }): ReactElement {
+const UNSAVED = {
+  title: 'Discard your changes?',
+  text: 'What you typed has not been saved.',
+  keepLabel: 'Keep editing',
+};
+
+export interface DiscardProps {
+  wording?: typeof UNSAVED;
+  onDiscard(): void;
+  onKeep(): void;
+}
+
+export function DiscardDialog({ wording = UNSAVED, onDiscard, onKeep }: DiscardProps): ReactElement {
   return (
-    <Dialog title="Discard your changes?" onClose={onKeep}>
-      <p>What you typed has not been saved.</p>
+    <Dialog title={wording.title} onClose={onKeep}>
+      <p>{wording.text}</p>
       <div className="row end">
-        <Button onClick={onKeep}>Keep editing</Button>
+        <Button onClick={onKeep}>{wording.keepLabel}</Button>
         <Button variant="danger" onClick={onDiscard}>
           Discard
         </Button>

@@ -1,10 +1,13 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useBlocker } from 'react-router';
 import { holdSignOut, signOutNow } from '../api/signIn';
-import { DiscardDialog } from './Dialog';
+import { DiscardDialog, type DiscardProps } from './Dialog';
 
 /** Asks before the user leaves a page with unsaved changes, or signs out over it. A page can have only one. */
-export function UnsavedGuard({ when }: { when: boolean }): ReactElement | null {
+export function UnsavedGuard({
+  when,
+  wording,
+}: { when: boolean } & Pick<DiscardProps, 'wording'>): ReactElement | null {
   const blocker = useBlocker(
     ({ currentLocation, nextLocation }) => when && currentLocation.pathname !== nextLocation.pathname,
   );
@@ -19,6 +22,8 @@ export function UnsavedGuard({ when }: { when: boolean }): ReactElement | null {
       release();
     };
   }, [when]);
-  if (signingOut) return <DiscardDialog onDiscard={signOutNow} onKeep={() => setSigningOut(false)} />;
-  return blocker.state === 'blocked' ? <DiscardDialog onDiscard={blocker.proceed} onKeep={blocker.reset} /> : null;
+  if (signingOut) return <DiscardDialog wording={wording} onDiscard={signOutNow} onKeep={() => setSigningOut(false)} />;
+  return blocker.state === 'blocked' ? (
+    <DiscardDialog wording={wording} onDiscard={blocker.proceed} onKeep={blocker.reset} />
+  ) : null;
 }

@@ -59,6 +59,8 @@ export const ACCOUNT_FILTERS = ['not_signed_in', 'no_code', 'mail_failed'] as co
 export interface EmployeeRecord extends Employee {
   manager: PersonRef | null;
   locationIds: string[];
+  /** Whether any of those is in use. */
+  hasLocation: boolean;
   hasPassword: boolean;
   mail: MailState | null;
 }

@@ -28,16 +28,20 @@ export function EmployeeForm({ employee, locations, onSaved }: Props): ReactElem
       department: employee?.department ?? '',
       position: employee?.position ?? '',
       joinDate: employee?.joinDate ?? today,
+      leavingDate: employee?.leavingDate ?? '',
+      offSite: employee?.offSite ?? false,
       managerId: employee?.manager ?? null,
       locationIds: employee?.locationIds ?? (offered.length === 1 ? offered.map(({ id }) => id) : []),
       isApprover: employee?.isApprover ?? false,
       isAdmin: employee?.isAdmin ?? false,
     },
+    live: true,
     submit(values, { managerId: picked, ...changes }) {
       const managerId = picked && picked.id;
+      const leavingDate = changes.leavingDate === '' ? null : changes.leavingDate;
       return employee
-        ? api.people.update({ id: employee.id, ...changes, managerId })
-        : api.people.add({ ...values, managerId });
+        ? api.people.update({ id: employee.id, ...changes, managerId, leavingDate })
+        : api.people.add({ ...values, managerId, leavingDate });
     },
     success: 'Employee saved',
     onDone: onSaved,
@@ -53,7 +57,15 @@ export function EmployeeForm({ employee, locations, onSaved }: Props): ReactElem
         <div className="columns">
           <TextField label="Full name" required maxLength={MAX_LENGTH.name} {...form.field('fullName')} />
           <TextField label="Employee number" required maxLength={MAX_LENGTH.employeeNo} {...form.field('employeeNo')} />
-          <TextField label="Email" type="email" required maxLength={MAX_LENGTH.email} {...form.field('email')} />
+          <TextField
+            label="Email"
+            inputMode="email"
+            autoCapitalize="none"
+            required={form.values.isAdmin}
+            hint="Without one, they sign in with their employee number."
+            maxLength={MAX_LENGTH.email}
+            {...form.field('email')}
+          />
           <TextField label="Phone" type="tel" maxLength={MAX_LENGTH.phone} {...form.field('phone')} />
         </div>
       </Card>
@@ -62,6 +74,15 @@ export function EmployeeForm({ employee, locations, onSaved }: Props): ReactElem
           <TextField label="Department" required maxLength={MAX_LENGTH.name} {...form.field('department')} />
           <TextField label="Position" required maxLength={MAX_LENGTH.name} {...form.field('position')} />
           <TextField label="Join date" type="date" required {...form.field('joinDate')} />
+          {employee && (
+            <TextField
+              label="Leaving date"
+              type="date"
+              required={employee.status === 'inactive'}
+              hint="Their last day, once it is known. They can sign in until you deactivate them."
+              {...form.field('leavingDate')}
+            />
+          )}
           <EmployeePicker
             label="Manager"
             excludeId={employee?.id}
@@ -87,6 +108,11 @@ export function EmployeeForm({ employee, locations, onSaved }: Props): ReactElem
             )
           }
           {...form.field('locationIds')}
+        />
+        <Checkbox
+          label="Works off site"
+          hint="Clocking away from a work location still needs a note and shows, but waits for no review."
+          {...form.field('offSite')}
         />
       </Card>
       <Card title="Rights" icon="lock-closed-outline">

@@ -4,13 +4,15 @@ import type { EmployeeRecord } from '@/domain/people/people';
 import { api } from '../../api/client';
 import { useMe } from '../../hooks/useMe';
 import { useResource } from '../../hooks/useResource';
-import { Button, ConfirmDialog, LinkButton, Loaded, Notice, PageHeader } from '../../ui';
+import { LinkButton, Loaded, Notice, PageHeader } from '../../ui';
 import { EmployeeBalances } from '../leave/EmployeeBalances';
 import { useLocations } from '../locations/useLocations';
+import { AccountCard } from './AccountCard';
 import { EmployeeForm } from './EmployeeForm';
-import { IssueOneCode } from './SignInCodes';
+import { MAIL_CHECK_MS } from './MailNotices';
+import { StatusButton } from './StatusButton';
 
-const BACK = { to: '/employees', label: 'Employees' };
+export const BACK_TO_EMPLOYEES = { to: '/employees', label: 'Employees' };
 
 export function NewEmployeePage(): ReactElement {
   const locations = useLocations();
@@ -18,7 +20,7 @@ export function NewEmployeePage(): ReactElement {
   if (added) return <Navigate to={`/employees/${added.id}`} replace />;
   return (
     <>
-      <PageHeader title="Add employee" back={BACK} />
+      <PageHeader title="Add employee" back={BACK_TO_EMPLOYEES} />
       <Loaded query={locations}>{({ items }) => <EmployeeForm locations={items} onSaved={setAdded} />}</Loaded>
     </>
   );
@@ -28,28 +30,30 @@ export function EmployeePage(): ReactElement {
   const { id = '' } = useParams();
   const isSelf = useMe().employee.id === id;
   const locations = useLocations();
-  // The form starts from the first answer, which must not be a remembered one.
-  const query = useResource(api.people.get, { id }, { gcTime: 0 });
+  const query = useResource(
+    api.people.get,
+    { id },
+    {
+      refetchInterval: ({ state }) => ['waiting', 'retrying'].includes(state.data?.mail?.state ?? '') && MAIL_CHECK_MS,
+    },
+  );
 
   return (
     <Loaded query={query}>
       {(employee) => (
         <>
-          <PageHeader title={employee.fullName} back={BACK}>
+          <PageHeader title={employee.fullName} back={BACK_TO_EMPLOYEES}>
             {!isSelf && (
               <LinkButton to={`/days/${id}`} icon="time-outline">
                 Attendance
               </LinkButton>
             )}
-            {employee.status === 'active' && <IssueOneCode employee={employee} />}
             <StatusButton employee={employee} />
           </PageHeader>
           {employee.status === 'inactive' && (
             <Notice tone="warning">This account is inactive and cannot sign in.</Notice>
           )}
-          {employee.status === 'active' && !employee.hasPassword && (
-            <Notice>No password yet. Give them a sign-in code so that they can set one.</Notice>
-          )}
+          {employee.status === 'active' && <AccountCard employee={employee} />}
           <Loaded query={locations}>
             {({ items }) => <EmployeeForm key={id} employee={employee} locations={items} />}
           </Loaded>
@@ -57,39 +61,5 @@ export function EmployeePage(): ReactElement {
         </>
       )}
     </Loaded>
-  );
-}
-
-const STATUS_CHANGES = {
-  active: {
-    status: 'inactive',
-    verb: 'Deactivate',
-    effect:
-      'They are signed out and can no longer sign in. Their records stay, and HR takes over reviews and requests from their reports.',
-  },
-  inactive: { status: 'active', verb: 'Reactivate', effect: 'They can sign in and clock again.' },
-} as const;
-
-function StatusButton({ employee }: { employee: EmployeeRecord }): ReactElement {
-  const [asking, setAsking] = useState(false);
-  const { status, verb, effect } = STATUS_CHANGES[employee.status];
-  return (
-    <>
-      <Button icon="power-outline" onClick={() => setAsking(true)}>
-        {verb}
-      </Button>
-      {asking && (
-        <ConfirmDialog
-          title={`${verb} ${employee.fullName}?`}
-          confirmLabel={verb}
-          danger={status === 'inactive'}
-          success={`${verb}d`}
-          onConfirm={() => api.people.update({ id: employee.id, status })}
-          onClose={() => setAsking(false)}
-        >
-          <p>{effect}</p>
-        </ConfirmDialog>
-      )}
-    </>
   );
 }

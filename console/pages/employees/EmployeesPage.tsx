@@ -1,12 +1,28 @@
-import { useState, type ReactElement } from 'react';
-import { Link, useSearchParams } from 'react-router';
-import { plural } from '@/domain/common/format';
-import type { EmployeeRecord } from '@/domain/people/people';
+import type { ReactElement } from 'react';
+import { Link } from 'react-router';
+import { formatDate, plural } from '@/domain/common/format';
+import { ACCOUNT_FILTERS, NO_LOCATION, type EmployeeRecord } from '@/domain/people/people';
 import { api } from '../../api/client';
-import { useDebounced } from '../../hooks/useDebounced';
+import { useFilters, useSearch } from '../../hooks/useFilters';
 import { usePagedList } from '../../hooks/usePagedList';
-import { Chip, LinkButton, PagedTable, PageHeader, SearchBox, Segmented, type Column } from '../../ui';
-import { IssueAllCodes } from './SignInCodes';
+import {
+  Chip,
+  DepartmentFilter,
+  FilterSelect,
+  LinkButton,
+  PagedTable,
+  PageHeader,
+  SearchBox,
+  Segmented,
+  SiteFilter,
+  type Column,
+} from '../../ui';
+import { AssignSiteButton } from './AssignSiteButton';
+import { FailedMailNotice } from './MailNotices';
+
+const ACCOUNT_LABELS = { not_signed_in: 'Not signed in yet', no_code: 'Needs a slip', mail_failed: 'Mail not sent' };
+const ACCOUNTS = ACCOUNT_FILTERS.map((value) => ({ value, label: ACCOUNT_LABELS[value] }));
+const NO_SITE = [{ value: NO_LOCATION, label: 'No work location' }];
 
 const STATUSES = [
   { value: 'active', label: 'Active' },
@@ -16,10 +32,10 @@ const STATUSES = [
 const COLUMNS: Column<EmployeeRecord>[] = [
   {
     header: 'Name',
-    cell: ({ id, fullName, email }) => (
+    cell: ({ id, fullName, signInName, email }) => (
       <>
         <Link to={`/employees/${id}`}>{fullName}</Link>
-        <small>{email}</small>
+        <small>{email ?? `Signs in as ${signInName}`}</small>
       </>
     ),
   },
@@ -34,37 +50,49 @@ const COLUMNS: Column<EmployeeRecord>[] = [
     ),
   },
   { header: 'Manager', cell: ({ manager }) => manager?.fullName ?? <span className="muted">None</span> },
-  {
-    header: 'Account',
-    cell: ({ isAdmin, isApprover, hasPassword, locationIds }) => (
-      <div className="chips">
-        {isAdmin && <Chip tone="info">HR administrator</Chip>}
-        {isApprover && <Chip tone="good">Approver</Chip>}
-        {!hasPassword && <Chip>No password yet</Chip>}
-        {locationIds.length === 0 && <Chip tone="warning">No work location</Chip>}
-      </div>
-    ),
-  },
+  { header: 'Account', cell: (employee) => <AccountChips employee={employee} /> },
 ];
 
-export function EmployeesPage(): ReactElement {
-  // The filters are in the address, so that going back from an employee finds the list as it was.
-  const [address, setAddress] = useSearchParams();
-  const status = address.get('status') === 'inactive' ? 'inactive' : 'active';
-  const [text, setText] = useState(address.get('search') ?? '');
-  const search = useDebounced(text);
-  const list = usePagedList(api.people.list, { search, status });
-  const total = list.query.data?.total;
+function AccountChips({ employee }: { employee: EmployeeRecord }): ReactElement {
+  const { isAdmin, isApprover, offSite, hasPassword, hasLocation, mail, status, leavingDate } = employee;
+  const active = status === 'active';
+  return (
+    <div className="chips">
+      {isAdmin && <Chip tone="info">HR administrator</Chip>}
+      {isApprover && <Chip tone="good">Approver</Chip>}
+      {offSite && <Chip>Works off site</Chip>}
+      {leavingDate && <Chip>{`${active ? 'Last day' : 'Left'} ${formatDate(leavingDate, 'full')}`}</Chip>}
+      {active && !hasPassword && <Chip>Not signed in yet</Chip>}
+      {active && !hasLocation && <Chip tone="warning">No work location</Chip>}
+      {mail?.failure && <Chip tone="bad">Mail not sent</Chip>}
+    </div>
+  );
+}
 
-  function filter(next: { search: string; status: string }): void {
-    setText(next.search);
-    setAddress(next, { replace: true });
-  }
+export function EmployeesPage(): ReactElement {
+  const [chosen, choose] = useFilters({ status: 'active', locationId: '', department: '', account: '' });
+  const { search, searchBox } = useSearch();
+  const narrowing = {
+    search,
+    locationId: chosen.locationId || undefined,
+    department: chosen.department || undefined,
+    account: ACCOUNT_FILTERS.find((known) => known === chosen.account),
+  };
+  const narrowed = Object.values(narrowing).some(Boolean);
+  const filter = { ...narrowing, status: chosen.status === 'inactive' ? 'inactive' : 'active' } as const;
+  const list = usePagedList(api.people.list, filter);
+  const total = list.query.data?.total;
+  const site = chosen.locationId === NO_LOCATION ? '' : chosen.locationId;
 
   return (
     <>
       <PageHeader title="Employees">
-        <IssueAllCodes />
+        <LinkButton
+          to={`/employees/slips?${new URLSearchParams({ locationId: site, department: chosen.department })}`}
+          icon="qr-code-outline"
+        >
+          Sign-in slips
+        </LinkButton>
         <LinkButton to="/employees/import" icon="swap-vertical-outline">
           Import and export
         </LinkButton>
@@ -72,21 +100,34 @@ export function EmployeesPage(): ReactElement {
           Add employee
         </LinkButton>
       </PageHeader>
+      <FailedMailNotice />
       <div className="row">
-        <SearchBox
-          label="Search by name, number or email"
-          value={text}
-          onChange={(typed) => filter({ search: typed, status })}
+        <SearchBox label="Search by name, number or email" {...searchBox} />
+        <SiteFilter more={NO_SITE} value={chosen.locationId} onChange={(locationId) => choose({ locationId })} />
+        <DepartmentFilter value={chosen.department} onChange={(department) => choose({ department })} />
+        <FilterSelect
+          label="Account"
+          all="All accounts"
+          options={ACCOUNTS}
+          value={chosen.account}
+          onChange={(account) => choose({ account })}
         />
-        <Segmented
-          label="Status"
-          options={STATUSES}
-          value={status}
-          onChange={(chosen) => filter({ search: text, status: chosen })}
-        />
-        <span className="muted" role="status">
-          {total !== undefined && plural(total, 'employee')}
-        </span>
+      </div>
+      <div className="row spread">
+        <div className="row">
+          <Segmented
+            label="Status"
+            options={STATUSES}
+            value={filter.status}
+            onChange={(status) => choose({ status })}
+          />
+          <span className="muted" role="status">
+            {total !== undefined && plural(total, 'employee')}
+          </span>
+        </div>
+        <div className="row">
+          <AssignSiteButton filter={filter} count={total ?? 0} />
+        </div>
       </div>
       <PagedTable
         label="Employees"
@@ -95,9 +136,9 @@ export function EmployeesPage(): ReactElement {
         rowKey={({ id }) => id}
         empty={{
           icon: 'people-outline',
-          title: search ? 'Nobody matches' : 'Nobody is inactive',
-          text: search
-            ? 'Check the spelling, or look under the other status.'
+          title: narrowed ? 'Nobody matches' : 'Nobody is inactive',
+          text: narrowed
+            ? 'Check the spelling and the filters, or look under the other status.'
             : 'People you deactivate are listed here.',
         }}
       />

@@ -4,6 +4,7 @@ import { api } from '../../api/client';
 import { useForm } from '../../hooks/useForm';
 import { ArchiveButton, Button, Chip, FormDialog, Loaded, PageHeader, Table, type Column } from '../../ui';
 import { coordinatesError, formatCoordinates, LocationFields, NEW_LOCATION, toLocation } from './LocationFields';
+import { Stranded, WouldStrand } from './StrandedNotices';
 import { useLocations } from './useLocations';
 
 export function LocationsPage(): ReactElement {
@@ -26,7 +27,9 @@ export function LocationsPage(): ReactElement {
             update={api.locations.update}
             record={location}
             effect="Clocking there will count as outside the radius. Past days stay as they are."
-          />
+          >
+            <WouldStrand id={location.id} />
+          </ArchiveButton>
         </>
       ),
     },
@@ -42,6 +45,7 @@ export function LocationsPage(): ReactElement {
           Add location
         </Button>
       </PageHeader>
+      <Stranded />
       <Loaded query={query}>
         {({ items }) => (
           <Table

@@ -2,10 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { MIN_PASSWORD_LENGTH } from '@/domain/common/limits';
 import type { CodeDelivery } from '@/domain/people/people';
 import { api, problemOf } from '../../api/client';
-import { useSession } from '../../api/session';
+import { deviceKey, useSession } from '../../api/session';
 import { signIn } from '../../api/signIn';
-import { useAction } from '../../hooks/useAction';
 import { useForm } from '../../hooks/useForm';
+import { useSingleMutation } from '../../hooks/useSingleMutation';
 import { FrontPage } from '../../shell/FrontPage';
 import { Button, Form, Notice, TextField } from '../../ui';
 
@@ -19,7 +19,14 @@ export function SignInPage(): ReactElement {
     <FrontPage title="Sign in" description="The HR console of your company's attendance app.">
       {account && <Notice>Your session has ended. Sign in again to carry on.</Notice>}
       <Form form={form} submitLabel="Sign in">
-        <TextField label="Email" type="email" autoComplete="username" required autoFocus {...form.field('email')} />
+        <TextField
+          label="Email"
+          inputMode="email"
+          autoComplete="username"
+          required
+          autoFocus
+          {...form.field('email')}
+        />
         <TextField
           label="Password"
           type="password"
@@ -44,19 +51,31 @@ function PasswordReset({ email, onBack }: { email: string; onBack(): void }): Re
   const form = useForm({
     initial: { email, code: '', password: '' },
     async submit(values) {
-      await api.auth.setPassword(values);
+      await api.auth.setPassword({ ...values, deviceKey: deviceKey() });
       await signIn(values).catch((error: unknown) => {
         throw new Error(`Your password is set. ${problemOf(error).message}`);
       });
     },
   });
-  const askForCode = useAction(() => api.auth.askForCode({ email: form.values.email }));
+  const askForCode = useSingleMutation({
+    mutationFn: (typed: string) => api.auth.askForCode({ email: typed, deviceKey: deviceKey() }),
+  });
+  const refusal = askForCode.error && askForCode.variables === form.values.email ? problemOf(askForCode.error) : null;
+  const emailField = form.field('email');
 
   return (
     <FrontPage title="Set your password" description="Enter the code that HR gave you, or have one sent to your email.">
       <Form form={form} submitLabel="Set password and sign in">
-        <TextField label="Email" type="email" autoComplete="username" required autoFocus {...form.field('email')} />
-        <Button icon="mail-outline" busy={askForCode.isPending} onClick={() => askForCode.mutate()}>
+        <TextField
+          label="Email"
+          inputMode="email"
+          autoComplete="username"
+          required
+          autoFocus
+          {...emailField}
+          error={emailField.error ?? refusal?.fields?.email ?? refusal?.message}
+        />
+        <Button icon="mail-outline" busy={askForCode.isPending} onClick={() => askForCode.mutate(form.values.email)}>
           Send me a code
         </Button>
         <div role="status">{askForCode.data && <Notice>{DELIVERY_NOTES[askForCode.data.delivery]}</Notice>}</div>
@@ -70,6 +89,10 @@ function PasswordReset({ email, onBack }: { email: string; onBack(): void }): Re
           {...form.field('password')}
         />
       </Form>
+      <p className="remark">
+        No mail, and no other administrator? Whoever runs the server gets you a code with{' '}
+        <kbd>attendance reset-code</kbd> followed by your email.
+      </p>
       <Button variant="plain" onClick={onBack}>
         Back to sign-in
       </Button>

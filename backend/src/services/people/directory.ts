@@ -45,6 +45,7 @@ async function toRecords(db: Db, rows: EmployeeRow[]): Promise<EmployeeRecord[]>
         manager: null,
         locationIds: [],
         mail: null,
+        hasLocation: false,
         hasPassword: row.passwordHash !== null,
       });
     }
@@ -52,13 +53,16 @@ async function toRecords(db: Db, rows: EmployeeRow[]): Promise<EmployeeRecord[]>
       .selectFrom('employees')
       .leftJoin('employees as manager', 'manager.id', 'employees.managerId')
       .leftJoin('employeeLocations', 'employeeLocations.employeeId', 'employees.id')
+      .leftJoin('workLocations', 'workLocations.id', 'locationId')
+      .select('archived')
       .select(['employees.id', 'manager.id as managerId', 'manager.fullName as managerName', 'locationId'])
       .where('employees.id', 'in', [...byId.keys()])
       .execute();
-    for (const { id, managerId, managerName, locationId } of links) {
+    for (const { id, managerId, managerName, locationId, archived } of links) {
       const record = found(byId.get(id), 'Employee');
       if (managerId && managerName) record.manager = { id: managerId, fullName: managerName };
       if (locationId) record.locationIds.push(locationId);
+      record.hasLocation ||= archived === 0;
     }
     const mails = await db
       .selectFrom('mails')

@@ -104,7 +104,7 @@ export async function updateEmployee(
   id: string,
   { locationIds, ...changes }: Partial<NewEmployee> & { returnDate?: IsoDate },
 ): Promise<EmployeeRecord> {
-  const [companyId, today] = [actor.company.id, todayOf(context, actor)];
+  const [companyId, today] = [actor.company.id, todayOf(context, actor, id)];
   const record = await changeCompany(context, companyId, async (tx) => {
     const before = toEmployee(await findEmployee(tx, companyId, id));
     const after = { ...before, ...changes };
