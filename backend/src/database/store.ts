@@ -5,6 +5,7 @@ import type { AttendanceTables } from './tables/attendance';
 import type { CompanyTables } from './tables/company';
 import type { OperationTables } from './tables/operations';
 import type { RequestTables } from './tables/requests';
+import type { TeamTables } from './tables/team';
 import type { TimesheetTables } from './tables/timesheet';
 
 export type Schema = AccountTables &
@@ -13,6 +14,7 @@ export type Schema = AccountTables &
   CompanyTables &
   OperationTables &
   RequestTables &
+  TeamTables &
   TimesheetTables;
 export type Db = Kysely<Schema>;
 export type Dialect = 'sqlite' | 'mysql';

@@ -32,7 +32,7 @@ export async function dayFacts(schema: SchemaBuilder): Promise<void> {
       ...{ employeeId: 'id', date: 'date', factCount: 'small', plain: 'flag', reviewFrom: 'instant?' },
       ...{ clockIn: 'instant?', clockOut: 'instant?', open: 'flag', workedMinutes: 'small', incomplete: 'flag' },
       ...{ lateness: 'word?', leftEarly: 'word?', flags: 'line', awaitingReview: 'line' },
-      ...{ leaveDays: 'real', locationId: 'id?' },
+      ...{ dayEnds: 'instant', leaveDays: 'real', locationId: 'id?' },
     },
     key: ['employeeId', 'date'],
     ...ofEmployee,

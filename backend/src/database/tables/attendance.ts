@@ -43,6 +43,7 @@ export interface SummaryRow extends Pick<AttendanceDay, 'date' | 'workedMinutes'
   plain: Bit;
   /** From when the day awaits review: 0, or its end. Null when it never will as it stands. */
   reviewFrom: number | null;
+  dayEnds: number;
   clockIn: number | null;
   clockOut: number | null;
   /** The last event is an In. */

@@ -23,13 +23,15 @@ const isPlain = (facts: DayFact[]): boolean =>
 export function summaryRow(employeeId: string, record: DayRecord, facts: DayFact[]): SummaryRow | null {
   if (isBlank(record)) return null;
   const day = summariseDay(record, Infinity);
+  const dayEnds = Date.parse(day.schedule.dayEnds);
   const awaitsAlready = (): boolean => summariseDay(record, -Infinity).reviewKeys.length > 0;
   return {
     employeeId,
     date: day.date,
     factCount: facts.length,
     plain: bit(isPlain(facts)),
-    reviewFrom: day.reviewKeys.length === 0 ? null : awaitsAlready() ? 0 : Date.parse(day.schedule.dayEnds),
+    reviewFrom: day.reviewKeys.length === 0 ? null : awaitsAlready() ? 0 : dayEnds,
+    dayEnds,
     clockIn: day.clockIn === null ? null : Date.parse(day.clockIn),
     clockOut: day.clockOut === null ? null : Date.parse(day.clockOut),
     open: bit(openIn(day) !== undefined),
