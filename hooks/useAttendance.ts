@@ -4,17 +4,12 @@ import { useClockQueue, useQueuedTaps } from '@/contexts/ClockQueueContext';
 import { useMe } from '@/contexts/MeContext';
 import type { AttendanceDay, AttendanceDays } from '@/domain/clock/attendance';
 import { tapsAfter, withQueuedTaps } from '@/domain/clock/queuedTaps';
-import { monthOf, type IsoMonth } from '@/domain/common/time';
 import { recentNotes } from '@/domain/history/tapWording';
-import { scheduleFor } from '@/domain/schedule/schedule';
-import { api } from '@/services/api';
 import { fetchRecentDays, type RecentDays } from '@/services/recentDays';
 import { clockOffset } from '@/services/serverClock';
-import { useToday } from './useNow';
+import { useDayStart } from './useNow';
 
 export const RECENT_DAYS_KEY = ['attendance', 'today'];
-
-type DaysQuery = UseQueryResult<AttendanceDays>;
 
 /** Yesterday and today as the server has them. */
 export function useRecentDaysQuery(): UseQueryResult<RecentDays> {
@@ -32,14 +27,15 @@ export function useRecentDaysQuery(): UseQueryResult<RecentDays> {
   });
 }
 
-function useWithQueue(fetched: DaysQuery, newer?: AttendanceDays): AttendanceDay[] {
-  const [me, taps, today] = [useMe(), useQueuedTaps(), useToday()];
+/** A query's days as they will stand once the queue is sent. */
+export function useWithQueue(fetched: UseQueryResult<AttendanceDays>, newer?: AttendanceDays): AttendanceDay[] {
+  const [me, taps, now] = [useMe(), useQueuedTaps(), useDayStart()];
   const { data, dataUpdatedAt } = fetched;
   return useMemo(() => {
     const unseen = data ? tapsAfter(dataUpdatedAt + clockOffset.get(), taps) : taps;
     const days = [...(data?.days ?? []), ...(newer?.days ?? [])];
-    return withQueuedTaps(days, unseen, me, Date.parse(scheduleFor(me, today).dayBegins));
-  }, [data, dataUpdatedAt, newer, taps, me, today]);
+    return withQueuedTaps(days, unseen, me, now);
+  }, [data, dataUpdatedAt, newer, taps, me, now]);
 }
 
 export interface TodayAttendance {
@@ -54,18 +50,6 @@ export interface TodayAttendance {
 export function useTodayAttendance(): TodayAttendance {
   const query = useRecentDaysQuery();
   return { known: query.data !== undefined, days: useWithQueue(query), query };
-}
-
-/** A month's days, newest first, with what still waits on the phone. */
-export function useMonthAttendance(month: IsoMonth): { days: AttendanceDay[]; query: DaysQuery } {
-  const recent = useRecentDaysQuery();
-  const query = useQuery({
-    queryKey: ['attendance', 'month', month],
-    queryFn: ({ signal }) => api.clock.month({ month }, { signal }),
-    refetchOnMount: 'always',
-  });
-  const days = useWithQueue(query, query.dataUpdatedAt < recent.dataUpdatedAt ? recent.data : undefined);
-  return { query, days: useMemo(() => days.filter((day) => monthOf(day.date) === month).reverse(), [days, month]) };
 }
 
 export function useRecentNotes(): string[] {

@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { useMe } from '@/contexts/MeContext';
 import { MINUTE_MS, type IsoDate } from '@/domain/common/time';
-import { dateAt } from '@/domain/schedule/schedule';
+import { dateAt, scheduleFor } from '@/domain/schedule/schedule';
 import { clockOffset, serverNow } from '@/services/serverClock';
 
 /** Looking every second also catches a phone that slept or whose clock was changed. Only a new value redraws. */
@@ -28,4 +28,9 @@ export function useMinute(): number {
 export function useToday(): IsoDate {
   const me = useMe();
   return useClockValue(() => dateAt(me, serverNow()));
+}
+
+/** When the person's day began, in epoch milliseconds: a "now" at which just the earlier days are over. */
+export function useDayStart(): number {
+  return Date.parse(scheduleFor(useMe(), useToday()).dayBegins);
 }

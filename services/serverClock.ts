@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { Instant } from '@/domain/common/time';
+import { DAY_MS, type Instant } from '@/domain/common/time';
 import { createStore } from './store';
 
 const KEY = 'clock-offset';
 /** A smaller difference may be only the network's delay. */
 const TOLERANCE_MS = 5000;
+const MAX_OFFSET_MS = 100 * 365 * DAY_MS;
 
 /** How far the server's clock is ahead of the phone's. */
 export const clockOffset = createStore(0);
@@ -15,7 +16,8 @@ export function serverNow(): number {
 }
 
 export async function restoreClockOffset(): Promise<void> {
-  clockOffset.set(Number(await AsyncStorage.getItem(KEY)) || 0);
+  const stored = Number(await AsyncStorage.getItem(KEY));
+  clockOffset.set(Math.abs(stored) < MAX_OFFSET_MS ? stored : 0);
 }
 
 /** The server read `now` at some moment between `askedAt` on the phone's clock and this call. */

@@ -4,14 +4,15 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { colors, spacing, tones } from '@/constants/theme';
-import type { AttendanceDay } from '@/domain/clock/attendance';
 import { dayMarks } from '@/domain/history/dayMarks';
 import { describeHours, describeTimes } from '@/domain/history/dayWording';
+import type { ShownDay } from '@/domain/history/month';
+import { isPresent } from '@/domain/team/presence';
 import { formatDate } from '@/domain/common/format';
 import { ChipRow } from './chips';
 
 interface Props {
-  day: AttendanceDay;
+  day: ShownDay;
   onPress(): void;
   /** A line above the times, such as whose day it is. */
   title?: string;
@@ -19,7 +20,8 @@ interface Props {
 
 export function DayCard({ day, title, onPress }: Props): ReactElement {
   const chips = dayMarks(day);
-  const tone = (['bad', 'warning', 'info'] as const).find((name) => chips.some((chip) => chip.tone === name)) ?? 'good';
+  const marked = (['bad', 'warning', 'info', 'good'] as const).find((name) => chips.some((chip) => chip.tone === name));
+  const tone = marked ?? (isPresent(day) ? 'good' : 'neutral');
   const [times, hours] = [describeTimes(day), describeHours(day)];
   const [number, weekday] = [Number(day.date.slice(8)), formatDate(day.date, 'weekday')];
   // It starts with the words on the card, so that voice control finds it by them.

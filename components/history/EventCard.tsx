@@ -5,7 +5,7 @@ import { IconRow } from '@/components/ui/IconRow';
 import { Text } from '@/components/ui/Text';
 import type { AttendanceDay, AttendanceEvent } from '@/domain/clock/attendance';
 import { eventMarks } from '@/domain/history/dayMarks';
-import { describeCorrection, describePlace, describeTiming, timeOnDay } from '@/domain/history/dayWording';
+import { describeCorrection, describePlace, describeTiming, eventTime } from '@/domain/history/dayWording';
 import { ChipRow } from './chips';
 
 interface Props {
@@ -22,7 +22,7 @@ export function EventCard({ event, day, actions }: Props): ReactElement {
           Clock {event.kind}
         </Text>
         <Text weight="bold" style={event.voided && styles.voided}>
-          {timeOnDay(event.occurredAt, day)}
+          {eventTime(event, day)}
         </Text>
       </View>
       <ChipRow chips={eventMarks(event)} />

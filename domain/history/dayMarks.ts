@@ -1,5 +1,6 @@
-import type { Absence, AttendanceDay, AttendanceEvent } from '../clock/attendance';
+import type { Absence, AttendanceEvent } from '../clock/attendance';
 import { describeAbsence } from './dayWording';
+import type { ShownDay } from './month';
 import { FLAGS, type Flag, type Tone } from '../clock/flags';
 
 const FLAG_ICONS = {
@@ -28,8 +29,11 @@ const FLAG_ICONS = {
 const MARKS = {
   pending: { label: 'Pending sync', tone: 'info', icon: 'cloud-upload-outline' },
   failed: { label: 'Not recorded', tone: 'bad', icon: 'close-circle-outline' },
+  used: { label: 'Used', tone: 'good', icon: 'checkmark-circle-outline' },
+  missed: { label: 'No record', tone: 'bad', icon: 'alert-circle-outline' },
   voided: { label: 'Voided', icon: 'ban-outline' },
   excused: { label: 'Late, excused', tone: 'good', icon: 'time-outline' },
+  excusedEarly: { label: 'Left early, excused', tone: 'good', icon: 'exit-outline' },
   corrected: { label: 'Corrected', icon: 'create-outline' },
   accepted: { label: 'Accepted', tone: 'good', icon: 'checkmark-circle-outline' },
 } as const;
@@ -50,10 +54,12 @@ const absenceMark = (absence: Absence): Mark => ({
 });
 
 /** All that marks a day, the most pressing first. */
-export function dayMarks(day: AttendanceDay): Mark[] {
+export function dayMarks(day: ShownDay): Mark[] {
   const marks = day.flags.map(flagMark);
   if (day.events.some((event) => event.syncState === 'pending')) marks.unshift(MARKS.pending);
+  if (day.missed) marks.unshift(MARKS.missed);
   if (day.lateness === 'excused') marks.push(MARKS.excused);
+  if (day.leftEarly === 'excused') marks.push(MARKS.excusedEarly);
   marks.push(...day.absences.map(absenceMark));
   if (day.corrections.length > 0) marks.push(MARKS.corrected);
   if (day.reviews.length > 0 && day.awaitingReview.length === 0) marks.push(MARKS.accepted);
@@ -63,7 +69,8 @@ export function dayMarks(day: AttendanceDay): Mark[] {
 export function eventMarks(event: AttendanceEvent): Mark[] {
   // Lateness belongs to the day, where it may have been excused.
   const marks = event.flags.filter((flag) => flag !== 'late').map(flagMark);
-  if (event.syncState !== 'synced') marks.unshift(MARKS[event.syncState]);
+  if (event.usedBy) marks.unshift(MARKS.used);
+  else if (event.syncState !== 'synced') marks.unshift(MARKS[event.syncState]);
   if (event.voided) marks.unshift(MARKS.voided);
   return marks;
 }

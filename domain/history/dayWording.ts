@@ -1,24 +1,29 @@
 import type { Absence, AttendanceDay, AttendanceEvent, Correction, Review } from '../clock/attendance';
 import { formatDateTime, formatDistance, formatDuration, formatTime } from '../common/format';
-import { localDate, type Instant } from '../common/time';
+import { leaveDaysOn } from '../clock/day';
+import { describeArrival, timeOnDay } from './eventTimes';
+
+export { eventTime, timeOnDay } from './eventTimes';
+
+function describeEmptyDay(day: AttendanceDay): string {
+  const { isWorkday, holiday } = day.schedule;
+  if (leaveDaysOn(day) >= 1) return 'Time off';
+  return isWorkday ? 'No clock events' : (holiday ?? 'Day off');
+}
 
 /** "08:58 – 17:04", with "now" for a day that is still open and "?" for what is missing. */
-export function describeTimes({ clockIn, clockOut, incomplete, schedule, absences }: AttendanceDay): string {
-  if (!clockIn && !clockOut) return absences.length > 0 ? 'Time off' : 'No clock events';
+export function describeTimes(day: AttendanceDay): string {
+  const { clockIn, clockOut, incomplete, schedule } = day;
+  if (!clockIn && !clockOut) return describeEmptyDay(day);
   const start = clockIn ? formatTime(clockIn, schedule.timezone) : '?';
   const open = incomplete ? '?' : 'now';
   return `${start} – ${clockOut ? formatTime(clockOut, schedule.timezone) : open}`;
 }
 
-/** Empty while the day is open. */
-export function describeHours(day: AttendanceDay): string {
-  if (day.incomplete) return 'Incomplete';
-  return day.clockOut ? formatDuration(day.workedMinutes) : '';
-}
-
-/** The time alone on the day's own date, and with the date on any other. */
-export function timeOnDay(instant: Instant, { date, schedule: { timezone } }: AttendanceDay): string {
-  return (localDate(Date.parse(instant), timezone) === date ? formatTime : formatDateTime)(instant, timezone);
+/** Empty while the day is open. The known part of an incomplete day counts in the totals, so it shows. */
+export function describeHours({ incomplete, workedMinutes, clockOut }: AttendanceDay): string {
+  if (incomplete) return workedMinutes > 0 ? `${formatDuration(workedMinutes)} · Incomplete` : 'Incomplete';
+  return clockOut ? formatDuration(workedMinutes) : '';
 }
 
 export function describeAccuracy(accuracyM: number): string {
@@ -33,14 +38,19 @@ export function describePlace({ site, distanceM, accuracyM }: AttendanceEvent): 
   return `${place} · ${accuracyM > 0 ? describeAccuracy(accuracyM) : 'accuracy unknown'}`;
 }
 
-/** What a reviewer should know about an event's time: that it waited, or that the phone's clock was far off. */
+/** What a reviewer should know of how an event came: that it waited, what the phone's clock read, and on what device. */
 export function describeTiming(event: AttendanceEvent, day: AttendanceDay): string[] {
-  const lines: string[] = [];
-  if (event.flags.includes('delayed')) {
-    lines.push(`Tapped ${timeOnDay(event.occurredAt, day)}, received ${timeOnDay(event.serverTime, day)}`);
-  }
-  if (event.flags.includes('needs_review')) lines.push(`The phone’s clock said ${timeOnDay(event.deviceTime, day)}`);
-  return lines;
+  const { flags, deviceTime, sentAt, sharedWith, device } = event;
+  const clockSaid = `The phone’s clock said ${timeOnDay(deviceTime, day)}`;
+  const lines = [
+    describeArrival(event, day),
+    sentAt
+      ? `${clockSaid} at the tap, and ${timeOnDay(sentAt, day)} when it was received at ${timeOnDay(event.serverTime, day)}`
+      : flags.includes('needs_review') && clockSaid,
+    sharedWith?.[0] && `The same device also clocked for ${sharedWith.map(({ fullName }) => fullName).join(', ')}`,
+    device && `From ${device}`,
+  ];
+  return lines.flatMap((line) => line || []);
 }
 
 export function describeAbsence(absence: Absence): string {
@@ -48,11 +58,19 @@ export function describeAbsence(absence: Absence): string {
   return absence.days < 1 ? `${absence.label}, half day` : absence.label;
 }
 
-export function describeCorrection({ action, author, createdAt }: Correction, timezone: string): string {
-  return `${action === 'add' ? 'Added' : 'Voided'} by ${author.fullName}, ${formatDateTime(createdAt, timezone)}`;
+export function describeCorrection({ action, author, requestedBy, createdAt }: Correction, timezone: string): string {
+  const asked = requestedBy ? `, as asked by ${requestedBy.fullName}` : '';
+  return `${action === 'add' ? 'Added' : 'Voided'} by ${author.fullName}${asked}, ${formatDateTime(createdAt, timezone)}`;
 }
 
-export function describeReview({ excuseLate, author, createdAt }: Review, timezone: string): string {
-  const decision = excuseLate ? 'Accepted and lateness excused' : 'Accepted';
-  return `${decision} by ${author.fullName}, ${formatDateTime(createdAt, timezone)}`;
+function describeDecision({ excuseLate, excuses = [], withdraws = [] }: Review): string {
+  if (withdraws.length > 0) return 'Excuse withdrawn';
+  const has = (flag: string): boolean => excuses.some((key) => key.startsWith(`${flag}:`));
+  const late = has('late') || (excuseLate && excuses.length === 0);
+  const excused = [late && 'lateness', has('left_early') && 'leaving early'].filter(Boolean).join(' and ');
+  return excused ? `Accepted and ${excused} excused` : 'Accepted';
+}
+
+export function describeReview(review: Review, timezone: string): string {
+  return `${describeDecision(review)} by ${review.author.fullName}, ${formatDateTime(review.createdAt, timezone)}`;
 }

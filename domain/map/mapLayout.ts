@@ -3,7 +3,7 @@ import { fixOf } from '../clock/judging';
 import type { WorkLocation } from '../company/company';
 import { countedEvents } from '../clock/day';
 import { formatTime } from '../common/format';
-import { offsetFrom, type LocationCheck, type Point } from '../clock/geo';
+import { distanceBetween, offsetFrom, type LocationCheck, type Point } from '../clock/geo';
 
 export interface MapSite extends Pick<WorkLocation, 'name' | 'lat' | 'lng' | 'radiusM'> {
   tone: 'good' | 'bad' | 'neutral';
@@ -20,6 +20,11 @@ export interface MapScene {
   positions: MapPosition[];
 }
 
+/** A phone that lies still reports positions this far apart. */
+const SAME_SPOT_M = 10;
+/** Between the events of one spot, in its label. */
+export const LABEL_JOIN = ', ';
+
 /** Where a day's events happened. A site is red if any event at it was outside its radius. */
 export function sceneOfDay(day: AttendanceDay): MapScene {
   const sites = new Map<string, MapSite>();
@@ -29,7 +34,9 @@ export function sceneOfDay(day: AttendanceDay): MapScene {
     const fix = fixOf(event);
     if (!fix) continue;
     const label = `${kind === 'in' ? 'In' : 'Out'} ${formatTime(occurredAt, day.schedule.timezone)}`;
-    positions.push({ ...fix, site, label });
+    const spot = positions.find((position) => distanceBetween(position, fix) <= SAME_SPOT_M);
+    if (spot) spot.label += LABEL_JOIN + label;
+    else positions.push({ ...fix, site, label });
     const key = JSON.stringify(site);
     if (site && sites.get(key)?.tone !== 'bad') sites.set(key, { ...site, tone: withinRadius ? 'good' : 'bad' });
   }

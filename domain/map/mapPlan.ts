@@ -1,5 +1,6 @@
 import { formatDistance } from '../common/format';
-import { extentOf, layOutMap, type MapScene, type MapSite } from './mapLayout';
+import { placeLabels, type Label } from './mapLabels';
+import { extentOf, LABEL_JOIN, layOutMap, type MapScene, type MapSite } from './mapLayout';
 
 const GRID = 39;
 
@@ -23,13 +24,11 @@ interface Paint {
   strokeDasharray?: string;
 }
 
-type Anchor = 'start' | 'middle' | 'end';
-
 /** An SVG element. The app and the console each draw these with their own SVG. */
 export type Shape =
   | { tag: 'circle'; props: Paint & { cx: number; cy: number; r: number } }
   | { tag: 'path'; props: Paint & { d: string } }
-  | { tag: 'text'; props: Paint & { x: number; y: number; textAnchor: Anchor; children: string } };
+  | { tag: 'text'; props: Paint & Label };
 
 const circle = (centre: { cx: number; cy: number }, r: number, paint: Paint): Shape => ({
   tag: 'circle',
@@ -39,10 +38,7 @@ const line = (d: string, stroke: string, more?: Partial<Paint>): Shape => ({
   tag: 'path',
   props: { d, fill: 'none', stroke, ...more },
 });
-const text = (children: string, x: number, y: number, textAnchor: Anchor, fill: string): Shape => ({
-  tag: 'text',
-  props: { children, x, y, textAnchor, fill },
-});
+const text = (label: Label, fill: string): Shape => ({ tag: 'text', props: { ...label, fill } });
 
 function gridLines({ width, height }: Frame): string {
   const steps = (length: number): number[] => Array.from({ length: length / GRID }, (_, i) => (i + 1) * GRID);
@@ -57,6 +53,17 @@ export function drawPlan(scene: MapScene, frame: Frame, { colors, tones }: Palet
 
   const { scale, place, barM } = layOutMap(extent, frame.width, frame.height - (frame.coveredBottom ?? 0));
   const pin = (fill: string): Paint => ({ fill, stroke: colors.card, strokeWidth: 3 });
+  const scaleLabel: Label = { children: formatDistance(barM), x: 24, y: 26, textAnchor: 'start' };
+  const names = scene.sites.map((site): Label => {
+    const [at, radius] = [place(site), site.radiusM * scale];
+    const below = radius < 60 ? Math.max(radius, 9) + 16 : 26;
+    return { children: site.name, x: at.cx, y: at.cy + below, textAnchor: 'middle' };
+  });
+  const spots = scene.positions.map((position) => ({
+    ...place(position),
+    lines: position.label?.split(LABEL_JOIN) ?? [],
+  }));
+  const times = placeLabels(spots, [scaleLabel, ...names], frame);
 
   return [
     grid,
@@ -69,22 +76,14 @@ export function drawPlan(scene: MapScene, frame: Frame, { colors, tones }: Palet
       const [from, to] = [place(position), place(position.site)];
       return line(`M${from.cx} ${from.cy}L${to.cx} ${to.cy}`, colors.secondaryText, { strokeDasharray: '4 4' });
     }),
-    ...scene.sites.flatMap((site) => {
-      const [at, radius] = [place(site), site.radiusM * scale];
-      const below = radius < 60 ? Math.max(radius, 9) + 16 : 26;
-      return [circle(at, 8, pin(colors.brand)), text(site.name, at.cx, at.cy + below, 'middle', colors.brand)];
-    }),
-    ...scene.positions.flatMap((position, index) => {
-      const at = place(position);
-      // An In and its Out often share a spot, so their labels go to opposite sides.
-      const [aside, anchor] = index % 2 ? ([20, 'start'] as const) : ([-20, 'end'] as const);
-      return [
-        circle(at, 16, { fill: tones.info.mark, fillOpacity: 0.22 }),
-        circle(at, 7, pin(tones.info.mark)),
-        text(position.label ?? '', at.cx + aside, at.cy + 4, anchor, tones.info.text),
-      ];
-    }),
+    ...scene.sites.map((site) => circle(place(site), 8, pin(colors.brand))),
+    ...scene.positions.flatMap((position) => [
+      circle(place(position), 16, { fill: tones.info.mark, fillOpacity: 0.22 }),
+      circle(place(position), 7, pin(tones.info.mark)),
+    ]),
+    ...names.map((name) => text(name, colors.brand)),
+    ...times.map((time) => text(time, tones.info.text)),
     line(`M20 28v6h${barM * scale}v-6`, colors.secondaryText, { strokeWidth: 2 }),
-    text(formatDistance(barM), 24, 26, 'start', colors.secondaryText),
+    text(scaleLabel, colors.secondaryText),
   ];
 }

@@ -1,12 +1,12 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { DayView } from '@/components/history/DayView';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { LastUpdated, QueryStatus } from '@/components/ui/QueryStatus';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
 import { formatDate } from '@/domain/common/format';
-import { isIsoDate, monthOf, type IsoDate } from '@/domain/common/time';
-import { useMonthAttendance } from '@/hooks/useAttendance';
+import { isIsoDate, type IsoDate } from '@/domain/common/time';
+import { isPresent } from '@/domain/team/presence';
+import { useDayAttendance } from '@/hooks/useHistory';
 
 export default function DayScreen(): ReactElement {
   const { date } = useLocalSearchParams<{ date: string }>();
@@ -14,17 +14,14 @@ export default function DayScreen(): ReactElement {
 }
 
 function Day({ date }: { date: IsoDate }): ReactElement {
-  const { days, query } = useMonthAttendance(monthOf(date));
-  const day = days.find((candidate) => candidate.date === date);
+  const { day, query } = useDayAttendance(date);
+  const lacksEvents = !day || (isPresent(day) && day.events.length === 0);
   return (
     <Screen title={formatDate(date, 'long')} back>
       <ScreenScroll onRefresh={query.refetch}>
-        {day ? <LastUpdated query={query} /> : <QueryStatus query={query} />}
-        {day ? (
-          <DayView day={day} />
-        ) : (
-          query.data && <EmptyState icon="calendar-outline" title="Nothing recorded on this day" />
-        )}
+        <LastUpdated query={query} />
+        {day && <DayView day={day} />}
+        {lacksEvents && !query.data && <QueryStatus query={query} skeletons={2} />}
       </ScreenScroll>
     </Screen>
   );

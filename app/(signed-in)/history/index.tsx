@@ -4,10 +4,12 @@ import { SyncNotices } from '@/components/clock/SyncNotices';
 import { DayCard } from '@/components/history/DayCard';
 import { MonthSwitch } from '@/components/history/MonthSwitch';
 import { MonthTotals } from '@/components/history/MonthTotals';
+import { WeekHeading } from '@/components/history/WeekHeading';
 import { QueryList } from '@/components/ui/QueryList';
 import { Screen } from '@/components/ui/Screen';
 import { monthOf, type IsoMonth } from '@/domain/common/time';
-import { useMonthAttendance } from '@/hooks/useAttendance';
+import { withWeekTotals } from '@/domain/history/month';
+import { useMonthAttendance } from '@/hooks/useHistory';
 import { useToday } from '@/hooks/useNow';
 
 export default function HistoryScreen(): ReactElement {
@@ -20,9 +22,15 @@ export default function HistoryScreen(): ReactElement {
       <QueryList
         query={query}
         // With no network, the days that the phone knows of still show below the retry.
-        items={query.isLoading ? [] : days}
-        keyOf={(day) => day.date}
-        renderItem={(day) => <DayCard day={day} onPress={() => router.navigate(`/history/${day.date}`)} />}
+        items={query.isLoading ? [] : withWeekTotals(days)}
+        keyOf={(row) => ('monday' in row ? row.label : row.date)}
+        renderItem={(row) =>
+          'monday' in row ? (
+            <WeekHeading week={row} />
+          ) : (
+            <DayCard day={row} onPress={() => router.navigate(`/history/${row.date}`)} />
+          )
+        }
         header={
           <>
             <MonthSwitch month={month} onChange={setChosen} />
