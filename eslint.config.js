@@ -48,7 +48,7 @@ module.exports = defineConfig([
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: [{ regex: '^(?!\\.|date-fns/|@date-fns/tz/)', message: 'domain/ holds pure rules only.' }] },
+        { patterns: [{ regex: '^(?!\\.|date-fns/)', message: 'domain/ holds pure rules only.' }] },
       ],
       'no-restricted-properties': ['error', { object: 'Date', property: 'now', message: 'Take "now" as a parameter.' }],
     },
