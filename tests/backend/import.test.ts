@@ -1,10 +1,10 @@
 import { client, ok, PASSWORD, signIn } from '../support/company';
-import { importingCompany } from '../support/importing';
+import { importingCompany, type ImportingCompany } from '../support/importing';
 import { startServer, type TestServer } from '../support/server';
 import { csvRows, fetchFile, openXlsx, xlsxRows } from '../support/spreadsheets';
 
 let server: TestServer;
-let hr: Awaited<ReturnType<typeof importingCompany>>;
+let hr: ImportingCompany;
 
 beforeAll(async () => {
   server = await startServer({ time: '2027-01-11T02:00Z' });
@@ -84,7 +84,7 @@ test('a column that is left out keeps its values, and an empty cell clears its v
   expect(warnings).toEqual([expect.stringMatching(/^No work location.*1 row \(2\)/)]);
 });
 
-test('an import changes nobody’s HR rights, status or password', async () => {
+test('an import changes nobody’s HR rights or password, nor their status unasked', async () => {
   const admin = await hr.addPerson({ employeeNo: 'A', email: hr.emailOf('A'), isAdmin: true });
   const leaver = await hr.addPerson({ employeeNo: 'B', email: hr.emailOf('B') });
   await ok(hr.admin.api.patch(`/admin/employees/${leaver.id}`, { status: 'inactive' }));

@@ -1,9 +1,9 @@
 import { ok } from '../support/company';
-import { importingCompany } from '../support/importing';
+import { importingCompany, type ImportingCompany } from '../support/importing';
 import { startServer } from '../support/server';
 import { csvOf, xlsxOf } from '../support/spreadsheets';
 
-let hr: Awaited<ReturnType<typeof importingCompany>>;
+let hr: ImportingCompany;
 let rows: Record<string, any>[];
 
 beforeAll(async () => {
@@ -14,19 +14,15 @@ beforeAll(async () => {
   ];
 });
 
-/** The people that a file would add. */
-const read = async (file: string | Buffer | object[], params: object = {}) =>
-  (await ok(hr.send(file, { preview: true, ...params }))).changes.map((change: any) => change.after);
-
 const table = () => [Object.keys(rows[0]!), ...rows.map(Object.values)];
 const datesIn = (dates: string[]) => dates.map((date, i) => hr.row(`D${i}`, { 'Join Date': date }));
 const readDates = async (dates: string[], params?: object) =>
-  (await read(datesIn(dates), params)).map((person: any) => person.joinDate);
+  (await hr.read(datesIn(dates), params)).map((person: any) => person.joinDate);
 
 describe('a file as people save it reads like a clean one', () => {
   let clean: object[];
   beforeAll(async () => {
-    clean = await read(rows);
+    clean = await hr.read(rows);
     expect(clean[0]).toMatchObject({ employeeNo: '007', fullName: 'Sámple Émployee', manager: '008' });
   });
 
@@ -63,29 +59,31 @@ describe('a file as people save it reads like a clean one', () => {
         }),
     ],
   ])('%s', async (_, file) => {
-    expect(await read(await file())).toEqual(clean);
+    expect(await hr.read(await file())).toEqual(clean);
   });
 });
 
 test('a guessed encoding is owned up to, and can be stated', async () => {
   const file = Buffer.from(csvOf([hr.row('1', { 'Full Name': 'Przyk\xB3ad' })]), 'latin1');
   expect(await ok(hr.send(file, { preview: true }))).toMatchObject({ encodingGuessed: true });
-  expect(await read(file, { encoding: 'windows-1250' })).toMatchObject([{ fullName: 'Przykład' }]);
+  expect(await hr.read(file, { encoding: 'windows-1250' })).toMatchObject([{ fullName: 'Przykład' }]);
 });
 
 test('a number cell keeps the zeros and prefix of its format, but not its decimals', async () => {
-  const formats = ['00000', '"E-"000', '#,##0.00'];
+  const formats = ['00000', '"E-"000', '#,##0.00', '0##########'];
   const file = await xlsxOf((sheet) => {
     sheet.addRow(Object.keys(hr.row('')));
     formats.forEach((numFmt, i) => {
       Object.assign(sheet.addRow(Object.values(hr.row(`N${i}`))).getCell(1), { value: 42, numFmt });
     });
   });
-  expect((await read(file)).map((person: any) => person.employeeNo)).toEqual(['00042', 'E-042', '42']);
+  expect((await hr.read(file)).map((person: any) => person.employeeNo)).toEqual(['00042', 'E-042', '42', '042']);
 });
 
 test('row numbers are the ones a spreadsheet shows', async () => {
-  const [header, ...lines] = csvOf([hr.row('1', { Position: 'Two\nlines' }), hr.row('2', { Email: '' })]).split('\n');
+  const [header, ...lines] = csvOf([hr.row('1', { Position: 'Two\nlines' }), hr.row('2', { Email: 'nobody' })]).split(
+    '\n',
+  );
   const { fields } = await hr.refusal(['Title', '', header, ',,,', ...lines].join('\n'));
   expect(Object.keys(fields)).toEqual(['Row 6, Email']);
 });

@@ -26,15 +26,21 @@ export async function importingCompany(server: TestServer) {
       'Join Date': '2026-01-05',
       ...more,
     }),
+    /** The people that a file would add or change, as it would leave them. */
+    read: async (file: string | Buffer | object[], params: object = {}) =>
+      (await ok(send(file, { preview: true, ...params }))).changes.map((change: any) => change.after),
+    layout: (file: string | Buffer) => ok(importFile(admin, file, {}, '/admin/employees/import/columns')),
     /** The export's rows by employee number. */
     stored: async () => Object.fromEntries(csvRows(await exported()).map((row) => [row['Employee No'], row])),
     addSite: (name: string) => ok(admin.api.post('/admin/locations', { name, lat: 0, lng: 0, radiusM: 100 })),
     /** The answer to a file that has to be refused and leave the staff as it was. */
-    async refusal(file: string | Buffer | object[], status = 422) {
+    async refusal(file: string | Buffer | object[], status = 422, params?: object) {
       const before = await exported();
-      const response = await send(file);
+      const response = await send(file, params);
       expect([response.status, await exported()]).toEqual([status, before]);
       return response.data;
     },
   };
 }
+
+export type ImportingCompany = Awaited<ReturnType<typeof importingCompany>>;

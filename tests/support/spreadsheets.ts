@@ -1,6 +1,7 @@
 import { parse } from 'csv-parse/sync';
 import { stringify } from 'csv-stringify/sync';
 import { Workbook, type Worksheet } from 'exceljs';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { ok, type Person } from './company';
 
 type Rows = Record<string, any>[];
@@ -16,6 +17,15 @@ export async function xlsxOf(fill: (sheet: Worksheet, workbook: Workbook) => unk
   return Buffer.from(await workbook.xlsx.writeBuffer());
 }
 
+/** A workbook's parts as text, by their names. */
+export const partsOf = (bytes: Buffer) =>
+  Object.fromEntries(Object.entries(unzipSync(new Uint8Array(bytes))).map(([name, part]) => [name, strFromU8(part)]));
+
+export const zipOf = (parts: Record<string, string>) =>
+  Buffer.from(
+    zipSync(Object.fromEntries(Object.entries(parts).map(([name, text]) => [name, new Uint8Array(strToU8(text))]))),
+  );
+
 export const openXlsx = (bytes: Buffer) => new Workbook().xlsx.load(bytes as any);
 
 /** A sheet's rows by their headings, without the empty cells. */
@@ -24,10 +34,15 @@ export async function xlsxRows(bytes: Buffer, sheet: string): Promise<Rows> {
   return rows.map((row) => Object.fromEntries(row.flatMap((value, index) => [[headings![index], value]])));
 }
 
-export function importFile(admin: Person, file: string | Buffer, params: object = {}) {
+export function importFile(
+  admin: Person,
+  file: string | Buffer,
+  params: object = {},
+  path = '/admin/employees/import',
+) {
   const form = new FormData();
   form.append('file', new Blob([file as any]), 'employees');
-  return admin.api.post('/admin/employees/import', form, { params });
+  return admin.api.post(path, form, { params });
 }
 
 export const fetchFile = (admin: Person, path: string, params: object): Promise<Buffer> =>

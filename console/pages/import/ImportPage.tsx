@@ -1,29 +1,49 @@
 import type { ReactElement } from 'react';
 import {
-  COLUMN_LABELS,
+  columnLabels,
   MAX_IMPORT_MB,
   MAX_IMPORT_ROWS,
   OPTIONAL_COLUMNS,
   REQUIRED_COLUMNS,
-  type FileColumn,
 } from '@/domain/import/employeeFile';
 import { api } from '../../api/client';
-import { Card, Field, PageHeader, ProgressBar } from '../../ui';
+import { Button, Card, Field, Loaded, Notice, PageHeader, ProgressBar } from '../../ui';
+import { ColumnMatcher } from './ColumnMatcher';
 import { FileDownloads } from './FileDownloads';
 import { ImportPreview } from './ImportPreview';
 import { ImportProblems } from './ImportProblems';
 import { ReadingQuestions } from './ReadingQuestions';
 import { useImport, type Import } from './useImport';
 
-const labels = (columns: FileColumn[]): string => columns.map((column) => COLUMN_LABELS[column]).join(', ');
-
 function Progress({ storing, sent }: NonNullable<Import['progress']>): ReactElement {
   if (sent < 1) return <ProgressBar label="Sending the file…" fraction={sent} />;
   return <ProgressBar label={storing ? 'Saving the employees…' : 'Checking every row…'} />;
 }
 
+function Outcome({ job }: { job: Import }): ReactElement | undefined {
+  const { progress, matching, problem, result, answers } = job;
+  if (progress) return <Progress {...progress} />;
+  if (matching) {
+    return (
+      <>
+        {problem?.code === 'unmatched_columns' && (
+          <Notice tone={answers.columns ? 'bad' : 'info'}>{problem.message}</Notice>
+        )}
+        <Loaded query={matching}>
+          {({ headings, ...suggested }) => (
+            <ColumnMatcher headings={headings} initial={{ ...suggested, ...answers }} onDone={job.answer} />
+          )}
+        </Loaded>
+      </>
+    );
+  }
+  if (problem) return <ImportProblems problem={problem} onRetry={job.retry} />;
+  return result && <ImportPreview result={result} onConfirm={job.confirm} />;
+}
+
 export function ImportPage(): ReactElement {
   const job = useImport();
+  const canMatch = !job.matching && (job.result?.preview || (job.problem?.fields && !job.problem.fields.file));
   return (
     <>
       <PageHeader
@@ -34,8 +54,8 @@ export function ImportPage(): ReactElement {
       <div className="columns">
         <Card title="Start from the template" icon="document-outline">
           <p className="muted">
-            Required: {labels(REQUIRED_COLUMNS)}. Optional: {labels(OPTIONAL_COLUMNS)}. Name a manager by number or
-            email, write Yes or No under Approver, and put semicolons between locations.
+            Required: {columnLabels(REQUIRED_COLUMNS)}. Optional: {columnLabels(OPTIONAL_COLUMNS)}. Give a manager by
+            number, email or name, write Yes or No under Approver, and put semicolons between locations.
           </p>
           <FileDownloads call={api.staffFile.template} input={{}} fileName="employee-template" label="Template as" />
         </Card>
@@ -47,10 +67,14 @@ export function ImportPage(): ReactElement {
           <FileDownloads call={api.staffFile.export} input={{}} fileName="employees" label="Export as" />
         </Card>
       </div>
-      <Card title={job.fileName ?? 'Import a file'} icon="cloud-upload-outline">
+      <Card
+        title={job.fileName ?? 'Import a file'}
+        icon="cloud-upload-outline"
+        actions={canMatch && <Button onClick={job.match}>Match columns</Button>}
+      >
         <Field
           label="Employee file"
-          hint={`CSV or XLSX, up to ${MAX_IMPORT_MB} MB and ${MAX_IMPORT_ROWS.toLocaleString('en')} employees.`}
+          hint={`CSV or XLSX with any headings, up to ${MAX_IMPORT_MB} MB and ${MAX_IMPORT_ROWS.toLocaleString('en')} employees.`}
         >
           {(control) => (
             <input
@@ -66,9 +90,7 @@ export function ImportPage(): ReactElement {
         </Field>
         <ReadingQuestions job={job} />
         <div className="stack" aria-live="polite">
-          {job.progress && <Progress {...job.progress} />}
-          {job.problem && <ImportProblems problem={job.problem} onRetry={job.retry} />}
-          {job.result && <ImportPreview result={job.result} onConfirm={job.confirm} />}
+          <Outcome job={job} />
         </div>
       </Card>
     </>

@@ -1,10 +1,12 @@
-import type { ReactElement } from 'react';
-import { type FileColumn, type ImportChange, type ImportResult } from '@/domain/import/employeeFile';
+import { useState, type ReactElement } from 'react';
+import { DATE_COLUMNS, type FileColumn, type ImportChange, type ImportResult } from '@/domain/import/employeeFile';
 import { formatDate, plural } from '@/domain/common/format';
 import { Button, Chip, Facts, LinkButton, Notice, Table, type Column } from '../../ui';
+import { Doubts } from './Doubts';
 
 /** Dates are spelled out, so that a swapped day and month shows. */
-const shown = (column: FileColumn, text: string): string => (column === 'joinDate' ? formatDate(text, 'full') : text);
+const shown = (column: FileColumn, text: string): string =>
+  text && DATE_COLUMNS.includes(column) ? formatDate(text, 'full') : text;
 
 function Value({ change: { before, after }, column }: { change: ImportChange; column: FileColumn }): ReactElement {
   const text = shown(column, after[column]);
@@ -20,10 +22,11 @@ function Value({ change: { before, after }, column }: { change: ImportChange; co
 /** Stacked, so that no change hides beyond the edge of the page. */
 const STACKED_COLUMNS: Record<string, FileColumn[]> = {
   Employee: ['employeeNo', 'fullName', 'email', 'phone'],
-  'Job and join date': ['department', 'position', 'joinDate'],
+  Job: ['department', 'position'],
+  Employment: ['status', 'joinDate', 'leavingDate'],
   Manager: ['manager'],
   Approver: ['approver'],
-  Locations: ['locations'],
+  'Locations and pattern': ['locations', 'workPattern'],
 };
 
 const COLUMNS: Column<ImportChange>[] = [
@@ -57,8 +60,14 @@ function Imported({ created, updated, unchanged }: ImportResult): ReactElement {
   );
 }
 
-export function ImportPreview({ result, onConfirm }: { result: ImportResult; onConfirm(): void }): ReactElement {
-  const { created, updated, unchanged, changes, warnings } = result;
+interface ImportPreviewProps {
+  result: ImportResult;
+  onConfirm(samePeople: string[]): void;
+}
+
+export function ImportPreview({ result, onConfirm }: ImportPreviewProps): ReactElement {
+  const { created, updated, unchanged, changes, doubts, warnings } = result;
+  const [samePeople, setSamePeople] = useState<string[]>([]);
   if (!result.preview) return <Imported {...result} />;
   const count = created + updated;
   return (
@@ -66,12 +75,19 @@ export function ImportPreview({ result, onConfirm }: { result: ImportResult; onC
       <div className="row spread">
         <Facts facts={{ New: created, Changed: updated, Unchanged: unchanged }} />
         {count > 0 && (
-          <Button variant="primary" icon="checkmark" onClick={onConfirm}>
+          <Button
+            variant="primary"
+            icon="checkmark"
+            busy={false}
+            disabled={samePeople.length < doubts.length}
+            onClick={() => onConfirm(samePeople)}
+          >
             Import {plural(count, 'employee')}
           </Button>
         )}
       </div>
       {count === 0 && <Notice>Everyone in this file is already up to date. There is nothing to import.</Notice>}
+      {doubts.length > 0 && <Doubts doubts={doubts} confirmed={samePeople} onChange={setSamePeople} />}
       {warnings.map((warning) => (
         <Notice key={warning} tone="warning">
           {warning}

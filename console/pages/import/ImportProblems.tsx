@@ -17,7 +17,7 @@ export function ImportProblems({ problem, onRetry }: { problem: Problem; onRetry
         {summary} {cells.length > 0 && 'Mend the file and choose it again.'}
       </Notice>
       {cells.length > 0 && <Table label="Problems" columns={COLUMNS} rows={cells} rowKey={([place]) => place} />}
-      {!problem.fields && (
+      {(!problem.fields || problem.code === 'unconfirmed_people') && (
         <div className="row">
           <Button icon="refresh" onClick={onRetry}>
             Try again

@@ -1,12 +1,22 @@
-import { COLUMN_LABELS, DATE_ORDERS, type DateOrder } from '@/domain/import/employeeFile';
+import {
+  COLUMN_LABELS,
+  DATE_COLUMNS,
+  DATE_ORDERS,
+  type DateOrder,
+  type FileColumn,
+} from '@/domain/import/employeeFile';
 import { formatDate } from '@/domain/common/format';
 import { isIsoDate, shiftDate, type IsoDate } from '@/domain/common/time';
 import { foldText } from '@/domain/common/search';
 import { invalid } from '../../errors';
+import { mapInTurns } from '../common/turns';
 import { quoted } from './problems';
+import type { TableRow } from './table';
 
 /** What a cell means under each order. Most spellings mean the same under both. */
-export type Readings = Record<DateOrder, IsoDate | null>;
+type Readings = Record<DateOrder, IsoDate | null>;
+
+type DateCell = TableRow & { column: FileColumn; cell: string; readings: Readings };
 
 const MONTH_LANGUAGES = ['en-US', 'en-GB', 'id', 'de', 'fr', 'es', 'pt', 'it', 'nl'];
 const SPREADSHEET_DAY_ZERO = '1899-12-30';
@@ -32,7 +42,7 @@ function monthNamed(word: string): string | undefined {
 
 const always = (date: IsoDate | null): Readings => ({ 'day-first': date, 'month-first': date });
 
-export function readingsOf(cell: string, today: IsoDate): Readings {
+function readingsOf(cell: string, today: IsoDate): Readings {
   if (isIsoDate(cell)) return always(cell);
   if (cell.length > MAX_DATE_LENGTH) return always(null);
   const toDate = (year = '', month = '', day = ''): IsoDate | null => {
@@ -54,22 +64,34 @@ export function readingsOf(cell: string, today: IsoDate): Readings {
   return { 'day-first': toDate(third, second, first), 'month-first': toDate(third, first, second) };
 }
 
-/** A column has one order. A date such as 25/03/2026 shows which; without one, or with both kinds, HR has to say. */
-export function orderOf(dates: { row: number; cell: string; readings: Readings }[]): DateOrder {
+/** A file has one order. A date such as 25/03/2026 shows which; without one, or with both kinds, HR has to say. */
+function orderOf(dates: DateCell[]): DateOrder {
   const [dayFirst, monthFirst] = DATE_ORDERS.map((order) =>
-    dates.find(({ readings }) => readings[order] && Object.values(readings).includes(null)),
+    dates.find(({ readings }) => readings[order] && !(readings['day-first'] && readings['month-first'])),
   );
-  const column = COLUMN_LABELS.joinDate;
   if (dayFirst && monthFirst) {
     const [a, b] = [dayFirst, monthFirst].map(({ row, cell }) => `${quoted(cell)} in row ${row}`);
     throw invalid({
-      file: `${column} mixes two orders: ${a} has the day first, and ${b} the month. Write the dates as YYYY-MM-DD.`,
+      file: `${COLUMN_LABELS[monthFirst.column]} mixes two orders: ${a} has the day first, and ${b} the month. Write the dates as YYYY-MM-DD.`,
     });
   }
   if (monthFirst) return 'month-first';
   const unclear = dates.find(({ readings }) => readings['day-first'] !== readings['month-first']);
   if (dayFirst || !unclear) return 'day-first';
   const both = DATE_ORDERS.map((order) => `${formatDate(unclear.readings[order] ?? '', 'full')} (${order})`);
-  const question = `${column} is ambiguous: ${quoted(unclear.cell)} in row ${unclear.row} could be ${both.join(' or ')}.`;
+  const question = `${COLUMN_LABELS[unclear.column]} is ambiguous: ${quoted(unclear.cell)} in row ${unclear.row} could be ${both.join(' or ')}.`;
   throw invalid({ dateOrder: `${question} Choose the date order, or write the dates as YYYY-MM-DD.` });
+}
+
+/** Rewrites each date that can be read as `YYYY-MM-DD`. */
+export async function settleDates(rows: TableRow[], stated: DateOrder | undefined, today: IsoDate): Promise<void> {
+  const dates: DateCell[] = [];
+  await mapInTurns(rows, ({ row, cells }) => {
+    for (const column of DATE_COLUMNS) {
+      const cell = cells[column];
+      if (cell) dates.push({ row, cells, column, cell, readings: readingsOf(cell, today) });
+    }
+  });
+  const order = stated ?? orderOf(dates);
+  for (const { cells, column, cell, readings } of dates) cells[column] = readings[order] ?? cell;
 }

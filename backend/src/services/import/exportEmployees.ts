@@ -1,4 +1,4 @@
-import { COLUMN_LABELS, FILE_COLUMNS, type FileColumn } from '@/domain/import/employeeFile';
+import { COLUMN_LABELS, DATE_COLUMNS, FILE_COLUMNS, type FileColumn } from '@/domain/import/employeeFile';
 import { inBatches } from '../../database/values';
 import type { Cell, Destination, SheetColumn } from '../spreadsheets/sheet';
 import { writeCsv } from '../spreadsheets/writeCsv';
@@ -11,7 +11,7 @@ const WIDE_COLUMNS: FileColumn[] = ['fullName', 'email', 'locations'];
 const COLUMNS = FILE_COLUMNS.map((column): SheetColumn => ({
   header: COLUMN_LABELS[column],
   width: WIDE_COLUMNS.includes(column) ? 32 : 18,
-  kind: column === 'joinDate' ? 'date' : 'text',
+  kind: DATE_COLUMNS.includes(column) ? 'date' : 'text',
 }));
 
 function* rowsOf(staff: Staff): Generator<Cell[][]> {

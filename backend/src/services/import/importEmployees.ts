@@ -1,56 +1,118 @@
-import type { ImportOptions, ImportResult } from '@/domain/import/employeeFile';
+import { Mutex } from 'async-mutex';
+import type { Encoding, FileLayout, ImportChange, ImportOptions, ImportResult } from '@/domain/import/employeeFile';
 import type { Context } from '../../context';
-import type { Db } from '../../database/store';
-import { changeCompany } from '../company/companies';
+import { Refusal } from '../../errors';
 import { todayOf, type Actor } from '../auth/sessions';
-import { checkEmailsFree, checkManagers, warningsOf } from './checks';
-import { changesAnything, planImport } from './plan';
-import { Problems } from './problems';
-import { readEmployeeTable } from './reader';
-import { spellRows, type FieldRules } from './rows';
-import { saveSteps } from './save';
+import { mapInTurns } from '../common/turns';
+import { tidy } from './cells';
+import { checkAdminRemains, checkEmailsFree } from './checks';
+import { rememberChoice, rememberedChoices } from './choices';
+import { settleDates } from './dates';
+import { doubtfulSteps, requireConfirmed } from './identity';
+import { finishImports, staffRevision, storeImport } from './journal';
+import { linkManagers } from './managers';
+import { changesAnything, planImport, type PlanInput, type Step } from './plan';
+import { Problems, quoted } from './problems';
+import { readStaffFile } from './reader';
+import { batchesOf } from './save';
 import { cellSpeller, loadStaff } from './staff';
+import { requireColumns, type EmployeeTable } from './table';
+import { warningsOf } from './warnings';
 
 const MAX_CHANGES_SHOWN = 200;
+const MAX_TRIES = 5;
 
-interface ImportJob extends ImportOptions {
-  bytes: Buffer;
-  rules: FieldRules;
+interface StaffFile {
+  path: string;
+  encoding?: Encoding;
   /** Stops the import, up to the moment at which it starts to store. */
   signal: AbortSignal;
 }
 
-/** Stores every row of a file or, if any is faulty, none. */
-export async function importEmployees(context: Context, actor: Actor, job: ImportJob): Promise<ImportResult> {
-  const { bytes, encoding, rules, dateOrder, preview = false, signal } = job;
-  const companyId = actor.company.id;
-  const table = await readEmployeeTable({ bytes, encoding }, signal);
-  const problems = new Problems();
-  const rows = await spellRows(table.rows, { rules, dateOrder, today: todayOf(context, actor), problems });
+type Checked = Omit<ImportResult, 'preview'>;
 
-  async function run(db: Db): Promise<ImportResult> {
-    signal.throwIfAborted();
-    const stored = await loadStaff(db, companyId);
-    const plan = planImport(rows, stored, problems);
-    checkManagers(plan, problems);
-    await checkEmailsFree(db, companyId, plan, problems);
-    problems.refuseIfAny();
-    const steps = plan.steps.filter(changesAnything);
-    if (!preview) await saveSteps(db, companyId, steps, context.now());
+export async function layoutOf(
+  { store }: Context,
+  companyId: string,
+  { signal, ...file }: StaffFile,
+): Promise<FileLayout> {
+  const hints = { remembered: await rememberedChoices(store.read, companyId) };
+  return readStaffFile({ ...file, want: 'layout', hints }, signal);
+}
 
-    const [updates, additions] = [steps.filter((step) => step.before), steps.filter((step) => !step.before)];
-    const [asStored, asPlanned] = [cellSpeller(stored), cellSpeller(plan.staff)];
-    return {
-      preview,
-      created: additions.length,
-      updated: updates.length,
-      unchanged: rows.length - steps.length,
-      changes: [...updates, ...additions]
-        .slice(0, MAX_CHANGES_SHOWN)
-        .map(({ row, before, after }) => ({ row, before: before ? asStored(before) : null, after: asPlanned(after) })),
-      warnings: warningsOf(plan, table.ignoredHeadings),
-      encodingGuessed: table.encodingGuessed,
-    };
+/** Works out what a file does to the staff as it stands, or refuses it. */
+async function check(
+  context: Context,
+  companyId: string,
+  table: EmployeeTable,
+  given: Pick<PlanInput, 'values' | 'today'>,
+): Promise<{ result: Checked; steps: Step[]; doubts: Step[] }> {
+  const [db, problems] = [context.store.read, new Problems()];
+  for (const { row, stray } of table.rows) {
+    if (stray) problems.add(row, null, `${quoted(stray)} is under no heading. Check that no cell has shifted.`);
   }
-  return preview ? run(context.store.read) : changeCompany(context, companyId, run);
+  const stored = await loadStaff(db, companyId, context.now());
+  const plan = await planImport(stored, { ...given, rows: table.rows, problems });
+  const additions = plan.steps.filter(({ before }) => !before);
+  if (additions.length > 0)
+    requireColumns(table.header.row, [...table.columns, ...Object.keys(given.values)], additions);
+  await linkManagers(plan, problems);
+  await checkEmailsFree(db, companyId, plan, problems);
+  checkAdminRemains(plan, problems);
+  problems.refuseIfAny();
+
+  const updates = (await mapInTurns(plan.steps, (step) => (step.before && changesAnything(step) ? step : []))).flat();
+  const [steps, doubts] = [[...updates, ...additions], await doubtfulSteps(updates, stored, table.columns)];
+  const [asStored, asPlanned] = [cellSpeller(stored), cellSpeller(plan.staff)];
+  const toChange = ({ row, before, after }: Step): ImportChange => ({
+    row,
+    before: before ? asStored(before) : null,
+    after: asPlanned(after),
+  });
+  const result = {
+    created: additions.length,
+    updated: updates.length,
+    unchanged: table.rows.length - steps.length,
+    changes: steps.slice(0, MAX_CHANGES_SHOWN).map(toChange),
+    doubts: doubts.map(toChange),
+    warnings: warningsOf(plan, table),
+    encodingGuessed: table.encodingGuessed,
+  };
+  return { result, steps, doubts };
+}
+
+/** Imports that planned side by side would only outdate each other's plans. */
+const oneAtATime = new Mutex();
+
+/** Stores every row of a file or, if any is faulty, none. */
+export async function importEmployees(
+  context: Context,
+  actor: Actor,
+  job: StaffFile & ImportOptions,
+): Promise<ImportResult> {
+  const { path, encoding, columns, dateOrder, samePeople = [], preview = false, signal } = job;
+  const [{ store }, companyId, today] = [context, actor.company.id, todayOf(context, actor)];
+  const values = Object.fromEntries(Object.entries(job.values ?? {}).map(([column, text]) => [column, tidy(text)]));
+  const hints = { columns, remembered: await rememberedChoices(store.read, companyId) };
+  const table = await readStaffFile({ want: 'table', path, encoding, hints }, signal);
+  await settleDates(table.rows, dateOrder, today);
+
+  return oneAtATime.runExclusive(async () => {
+    await finishImports(context);
+    for (let tries = 0; tries < MAX_TRIES; tries++) {
+      signal.throwIfAborted();
+      const plannedAt = await staffRevision(store.read);
+      const { result, steps, doubts } = await check(context, companyId, table, { values, today });
+      if (preview) return { preview, ...result };
+      requireConfirmed(doubts, samePeople);
+      if (columns)
+        await store.write((tx) => rememberChoice(tx, companyId, table.header.signature, { columns, values }));
+      const batches = await batchesOf(steps, { now: context.now(), today });
+      if (await storeImport(context, { companyId, batches, plannedAt })) return { preview, ...result };
+    }
+    throw new Refusal(
+      'busy',
+      'Others kept changing the staff while the file was checked, so nothing was imported. Try again.',
+    );
+  });
 }

@@ -1,9 +1,14 @@
-import { FILE_COLUMNS, type FileCells } from '@/domain/import/employeeFile';
+import type { IsoDate } from '@/domain/common/time';
+import { FILE_COLUMNS, type FileCells, type FileColumn } from '@/domain/import/employeeFile';
+import { employmentAfter } from '@/domain/people/employment';
+import { employeeProblems } from '@/domain/people/rules';
 import { newId } from '../../database/values';
+import { mapInTurns } from '../common/turns';
 import { tidy } from './cells';
+import { numberChecker } from './identity';
 import { quoted, type Problems } from './problems';
-import { damageTo, meansNothing } from './rows';
 import { siteMatcher } from './sites';
+import { meansNothing, spellCell, withoutLeadingZeros } from './spelling';
 import { cellSpeller, type Person, type Staff } from './staff';
 import type { TableRow } from './table';
 
@@ -23,78 +28,101 @@ export interface Plan {
   staff: Staff;
 }
 
+export interface PlanInput {
+  rows: TableRow[];
+  /** For new employees, in the columns that the file lacks. */
+  values: Partial<FileCells>;
+  today: IsoDate;
+  problems: Problems;
+}
+
 function blankPerson(): Person {
   return {
-    ...{ id: newId(), employeeNo: '', fullName: '', email: '', department: '', position: '', joinDate: '' },
-    ...{ phone: null, managerId: null, isApprover: false, isAdmin: false, status: 'active', locationIds: [] },
+    ...{ id: newId(), employeeNo: '', fullName: '', department: '', position: '', joinDate: '', status: 'active' },
+    ...{ email: null, phone: null, managerId: null, leavingDate: null, patternId: null, locationIds: [] },
+    ...{ isApprover: false, isAdmin: false, offSite: false },
   };
 }
+
+/** A spreadsheet that opens a CSV file takes the zero or plus off a phone number. */
+const readsAsStored = (text: string, stored: string, column: FileColumn): boolean =>
+  text === stored ||
+  text === tidy(stored, column) ||
+  (column === 'phone' && !!text && text === withoutLeadingZeros(stored));
 
 /** A cell that reads as it was exported is left alone, so an export always imports again with nothing changed. */
 function editsIn({ row, cells }: TableRow, exported: FileCells | undefined, problems: Problems): Partial<FileCells> {
   const edits: Partial<FileCells> = {};
   for (const column of FILE_COLUMNS) {
-    const [text, stored] = [cells[column], exported?.[column]];
-    if (text === undefined || text === stored || (stored && text === tidy(stored, column))) continue;
-    const damage = damageTo(text, column);
-    if (damage) problems.add(row, column, damage);
-    edits[column] = text;
+    const typed = cells[column];
+    if (typed === undefined || (exported && readsAsStored(typed, exported[column], column))) continue;
+    const { text, problem } = spellCell(typed, column);
+    if (problem) problems.add(row, column, problem);
+    if (text !== exported?.[column]) edits[column] = text;
   }
   return edits;
 }
 
-function byNumber(people: Iterable<Person>): Map<string, Person> {
-  return new Map([...people].map((person) => [tidy(person.employeeNo), person]));
+/** A leaving date that has passed deactivates, unless the row gives a status. */
+function setEmployment({ before, after, edits }: Step, hasStatus: boolean, today: IsoDate): void {
+  if (edits.leavingDate !== undefined) after.leavingDate = edits.leavingDate || null;
+  if (edits.status) after.status = edits.status === 'Active' ? 'active' : 'inactive';
+  else if (!hasStatus && edits.leavingDate && edits.leavingDate < today) after.status = 'inactive';
+  after.leavingDate = employmentAfter({ ...(before ?? after), gaps: [] }, after, today).leavingDate;
 }
 
-/** Runs once everyone has their final number and email, so a manager's row may come anywhere. */
-function linkManagers({ steps, staff }: Plan, problems: Problems): void {
-  const numbers = byNumber(staff.people.values());
-  const emails = new Map([...staff.people.values()].map((person) => [person.email, person]));
-  for (const { row, after, edits } of steps) {
-    if (edits.manager === undefined) continue;
-    const manager = numbers.get(edits.manager) ?? emails.get(edits.manager.toLowerCase());
-    after.managerId = manager?.id ?? null;
-    if (manager || meansNothing(edits.manager)) continue;
-    const message = `Nobody in the file or the company has the number or email ${quoted(edits.manager)}.`;
-    problems.add(row, 'manager', /^\d+$/.test(edits.manager) ? `${message} Check for lost leading zeros.` : message);
-  }
-}
+const patternKey = (name: string): string => tidy(name).toLowerCase();
 
-export function planImport(rows: TableRow[], stored: Staff, problems: Problems): Plan {
-  const plan: Plan = { steps: [], staff: { people: new Map(stored.people), sites: stored.sites } };
-  const [known, exported, matchSites] = [
-    byNumber(stored.people.values()),
-    cellSpeller(stored),
-    siteMatcher(stored.sites),
-  ];
-  const rowOfNumber = new Map<string, number>();
-  for (const tableRow of rows) {
-    const { row, cells } = tableRow;
-    const number = cells.employeeNo ?? '';
-    const earlier = number && rowOfNumber.get(number);
-    if (earlier) {
-      problems.add(row, 'employeeNo', `${quoted(number)} is also in row ${earlier}. List each employee once.`);
-      continue;
-    }
-    rowOfNumber.set(number, row);
-
-    const before = known.get(number);
-    const edits = editsIn(tableRow, before && exported(before), problems);
-    const { manager, approver, locations, phone, ...fields } = edits;
-    const after: Person = { ...(before ?? blankPerson()), ...fields };
+/** Sets what a row says of a person, but for the manager, whose own row may come later. */
+function editor(stored: Staff, { today, problems }: PlanInput): (step: Step, cells: Partial<FileCells>) => void {
+  const matchSites = siteMatcher(stored.sites);
+  const patternIds = new Map(
+    stored.patterns.flatMap(({ id, name, archived }) => (archived ? [] : [[patternKey(name), id]])),
+  );
+  return (step, cells) => {
+    const { row, before, after } = step;
+    const { manager, status, leavingDate, email, phone, approver, locations, workPattern, ...texts } = step.edits;
+    Object.assign(after, texts);
+    if (email !== undefined) after.email = email || null;
+    if (phone !== undefined) after.phone = phone || null;
     if (approver !== undefined) after.isApprover = approver === 'Yes';
-    if (phone !== undefined) after.phone = meansNothing(phone) ? null : phone;
     if (locations !== undefined) {
       const match = matchSites(locations);
       if ('ids' in match) after.locationIds = match.ids;
       else if (meansNothing(locations)) after.locationIds = [];
       else problems.add(row, 'locations', match.problem);
     }
-    plan.steps.push({ row, before, after, edits });
-    plan.staff.people.set(after.id, after);
-  }
-  linkManagers(plan, problems);
+    if (workPattern !== undefined) {
+      after.patternId = patternIds.get(patternKey(workPattern)) ?? null;
+      const unknown = `No work pattern in use is named ${quoted(workPattern)}. Check the spelling, or add it first.`;
+      if (!after.patternId && !meansNothing(workPattern)) problems.add(row, 'workPattern', unknown);
+    }
+    setEmployment(step, !meansNothing(cells.status ?? ''), today);
+    for (const [column, message] of Object.entries(employeeProblems(after, before, today))) {
+      problems.add(row, column as FileColumn, message);
+    }
+  };
+}
+
+export async function planImport(stored: Staff, input: PlanInput): Promise<Plan> {
+  const { rows, values, problems } = input;
+  const plan: Plan = { steps: [], staff: { ...stored, people: new Map(stored.people) } };
+  const known = new Map(
+    await mapInTurns(stored.people.values(), (person) => [tidy(person.employeeNo), person] as const),
+  );
+  const [exported, edit] = [cellSpeller(stored), editor(stored, input)];
+  const numberProblem = await numberChecker(known);
+  await mapInTurns(rows, ({ row, cells: own }) => {
+    const problem = numberProblem({ row, cells: own });
+    if (problem) return problems.add(row, 'employeeNo', problem);
+    const before = known.get(own.employeeNo ?? '');
+    const cells = before ? own : { ...values, ...own };
+    const edits = editsIn({ row, cells }, before && exported(before), problems);
+    const step = { row, before, after: before ? { ...before } : blankPerson(), edits };
+    edit(step, cells);
+    plan.steps.push(step);
+    plan.staff.people.set(step.after.id, step.after);
+  });
   return plan;
 }
 

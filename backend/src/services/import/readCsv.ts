@@ -2,16 +2,9 @@ import { detect } from 'chardet';
 import { CsvError, parse } from 'csv-parse/sync';
 import iconv from 'iconv-lite';
 import { MAX_IMPORT_ROWS, type Encoding } from '@/domain/import/employeeFile';
+import { byStrength, findHeader, HEADER_SEARCH_ROWS, type GridRow, type Header, type Hints } from './header';
 import { badFile } from './problems';
-import {
-  findHeader,
-  HEADER_SEARCH_ROWS,
-  notATable,
-  tooManyRows,
-  toTable,
-  type EmployeeTable,
-  type GridRow,
-} from './table';
+import { notATable, tooManyRows, type Listing } from './table';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_CHARACTERS = 50_000;
@@ -48,21 +41,22 @@ function toGrid(text: string, delimiter: string, { headerOnly = false } = {}): G
 }
 
 /** The delimiter is the one that sets the headings apart, whatever a title above them holds. */
-function delimiterOf(text: string): string {
-  const [best] = DELIMITERS.map((delimiter) => ({
-    delimiter,
-    ...findHeader(toGrid(text, delimiter, { headerOnly: true })),
-  })).sort((a, b) => b.score - a.score);
-  if (!best?.header) throw notATable();
-  return best.delimiter;
+function headerIn(text: string, hints: Hints): { delimiter: string; header: Header } {
+  const [best] = DELIMITERS.flatMap((delimiter) => {
+    const header = findHeader(toGrid(text, delimiter, { headerOnly: true }), hints);
+    return header ? { delimiter, header } : [];
+  }).sort((a, b) => byStrength(a.header, b.header));
+  if (!best) throw notATable();
+  return best;
 }
 
-export function readCsv(bytes: Buffer, stated: Encoding | undefined): EmployeeTable {
+export function readCsv(bytes: Buffer, stated: Encoding | undefined, hints: Hints): Listing {
   const encoding = stated ?? detect(bytes) ?? '';
   const text = iconv.decode(bytes, encoding);
   try {
     const encodingGuessed = !stated && !encoding.startsWith('UTF') && /\P{ASCII}/u.test(text);
-    return { ...toTable(toGrid(text, delimiterOf(text))), encodingGuessed };
+    const { delimiter, header } = headerIn(text, hints);
+    return { grid: toGrid(text, delimiter), header, encodingGuessed };
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     const row = Number(error.records) + Number(error.empty_lines) + 1;

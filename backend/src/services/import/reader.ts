@@ -1,21 +1,33 @@
+// A file is read in a process of its own, one file at a time. The parsers work without a pause and a small workbook can
+// ask for any amount of memory, so in the server's process one upload could hold up or end everyone's clocking.
 import { fork } from 'node:child_process';
 import { extname, join } from 'node:path';
+import { Mutex } from 'async-mutex';
 import type { ErrorBody } from '@/domain/contract/api';
-import type { Encoding } from '@/domain/import/employeeFile';
+import type { Encoding, FileLayout } from '@/domain/import/employeeFile';
+import type { Hints } from './header';
 import { badFile } from './problems';
-import type { EmployeeTable } from './table';
+import type { EmployeeTable, TableRow } from './table';
 
 const MAX_HEAP_MB = 384;
 const MAX_READING_MS = 30_000;
 
-export interface ReaderJob {
-  bytes: Buffer;
-  encoding?: Encoding;
+export interface Readings {
+  layout: FileLayout;
+  table: EmployeeTable;
 }
 
-export type ReaderAnswer = EmployeeTable | ErrorBody;
+export interface ReaderJob<Want extends keyof Readings = keyof Readings> {
+  want: Want;
+  path: string;
+  encoding?: Encoding;
+  hints: Hints;
+}
 
-function runReader(job: ReaderJob, signal: AbortSignal): Promise<EmployeeTable> {
+/** A table's rows come first, in batches, since the server takes in each message without a pause. */
+export type ReaderMessage = { batch: TableRow[] } | { reading: Readings[keyof Readings] } | { refusal: ErrorBody };
+
+function runReader(job: ReaderJob, signal: AbortSignal): Promise<Readings[keyof Readings]> {
   signal.throwIfAborted();
   return new Promise((resolve, reject) => {
     const reader = fork(join(__dirname, `readerMain${extname(__filename)}`), {
@@ -25,10 +37,12 @@ function runReader(job: ReaderJob, signal: AbortSignal): Promise<EmployeeTable> 
       timeout: MAX_READING_MS,
       signal,
     });
+    const rows: TableRow[] = [];
     reader.on('error', reject);
-    reader.once('message', (answer: ReaderAnswer) => {
-      if ('rows' in answer) resolve(answer);
-      else reject(badFile(answer.message, answer.code));
+    reader.on('message', (message: ReaderMessage) => {
+      if ('batch' in message) rows.push(...message.batch);
+      else if ('refusal' in message) reject(badFile(message.refusal.message, message.refusal.code));
+      else resolve('rows' in message.reading ? { ...message.reading, rows } : message.reading);
     });
     reader.once('close', (code) => {
       // Running out of memory or time ends it by a signal or, on Windows, with a code of its own.
@@ -39,17 +53,11 @@ function runReader(job: ReaderJob, signal: AbortSignal): Promise<EmployeeTable> 
   });
 }
 
-let lastRead: Promise<unknown> = Promise.resolve();
+const oneAtATime = new Mutex();
 
-/**
- * Reads a file in a process of its own, one file at a time. The parsers work without a pause and a small workbook can
- * ask for any amount of memory, so in the server's process one upload could hold up or end everyone's clocking.
- */
-export function readEmployeeTable(job: ReaderJob, signal: AbortSignal): Promise<EmployeeTable> {
-  const table = lastRead.then(() => runReader(job, signal));
-  lastRead = table.then(
-    () => null,
-    () => null,
-  );
-  return table;
+export function readStaffFile<Want extends keyof Readings>(
+  job: ReaderJob<Want>,
+  signal: AbortSignal,
+): Promise<Readings[Want]> {
+  return oneAtATime.runExclusive(() => runReader(job, signal)) as Promise<Readings[Want]>;
 }

@@ -1,66 +1,85 @@
-import { prepared } from '../../database/prepared';
+import type { IsoDate } from '@/domain/common/time';
 import type { Db } from '../../database/store';
 import { inBatches } from '../../database/values';
-import { employeeColumns } from '../people/employees';
-import { endCodes } from '../auth/signInCodes';
+import { mapInTurns } from '../common/turns';
+import { savePeople } from '../people/saving';
 import { movesSites, type Step } from './plan';
 import type { Person } from './staff';
 
-type Update = ReturnType<typeof employeeColumns> & { id: string };
+/** About ten milliseconds of writing, which is what a clock-in may have to wait. */
+const PEOPLE_PER_BATCH = 200;
 
-const updatePerson = prepared<Update>()((db, { id, isAdmin, status, ...columns }) =>
-  db.updateTable('employees').set(columns).where('id', '=', id),
-);
+type Write = Person & { isNew: boolean; movesSites: boolean; movesPattern: boolean };
 
-/** A row may only name a manager who is already stored. */
-function managersFirst(people: Person[]): Person[] {
-  const waiting = new Map(people.map((person) => [person.id, person]));
-  return people.flatMap(({ id }) => {
-    const chain: Person[] = [];
-    for (let next = waiting.get(id); next; next = waiting.get(next.managerId ?? '')) {
-      waiting.delete(next.id);
-      chain.push(next);
-    }
-    return chain.reverse();
+/** What one transaction stores. */
+export interface Batch {
+  people: Write[];
+  now: number;
+  today: IsoDate;
+}
+
+/** A row needs its new manager, and the row that gives up its email, stored no later than itself. */
+async function needsOf(steps: Step[]): Promise<(step: Step) => Step[]> {
+  const providers = new Map<string, Step>();
+  await mapInTurns(steps, (step) => {
+    const { before, after } = step;
+    if (!before) providers.set(after.id, step);
+    else if (before.email && before.email !== after.email) providers.set(before.email, step);
   });
+  return ({ after }) => [after.managerId, after.email].flatMap((need) => providers.get(need ?? '') ?? []);
 }
 
-/** Frees the old emails first, since a unique key would stop two people from swapping theirs. */
-async function releaseEmails(tx: Db, steps: Step[], now: number): Promise<void> {
-  const ids = steps.filter(({ before, after }) => before && before.email !== after.email).map(({ after }) => after.id);
-  for (const batch of inBatches(ids)) {
-    await tx
-      .updateTable('employees')
-      .set((eb) => ({ email: eb.ref('id') }))
-      .where('id', 'in', batch)
-      .execute();
-  }
-  for (const id of ids) await endCodes(tx, id, now);
+/** Administrators come first, so that no edit between two batches can leave the company without one. */
+async function inSavingOrder(steps: Step[], needs: (step: Step) => Step[]): Promise<Map<Step, number>> {
+  const [seen, places] = [new Set<Step>(), new Map<Step, number>()];
+  await mapInTurns([...steps.filter(({ after }) => after.isAdmin), ...steps], (first) => {
+    const path = seen.has(first) ? [] : [first];
+    for (let step = path.pop(); step; step = path.pop()) {
+      seen.add(step);
+      const need = needs(step).find((each) => !seen.has(each));
+      if (need) path.push(step, need);
+      else places.set(step, places.size);
+    }
+  });
+  return places;
 }
 
-async function saveSites(tx: Db, companyId: string, steps: Step[]): Promise<void> {
+/** Each batch can be stored once those before it are. Rows that need each other share a batch. */
+export async function batchesOf(steps: Step[], time: Omit<Batch, 'people'>): Promise<Batch[]> {
+  const needs = await needsOf(steps);
+  const places = await inSavingOrder(steps, needs);
+  let [people, reach] = [[] as Write[], 0];
+  const batches: Batch[] = [{ ...time, people }];
+  await mapInTurns(places, ([step, place]) => {
+    if (place > reach && people.length >= PEOPLE_PER_BATCH) batches.push({ ...time, people: (people = []) });
+    const { before, after } = step;
+    const movesPattern = after.patternId !== (before?.patternId ?? null);
+    people.push({ ...after, isNew: !before, movesSites: movesSites(step), movesPattern });
+    reach = Math.max(reach, ...needs(step).map((need) => places.get(need) ?? 0));
+  });
+  return batches;
+}
+
+async function saveSites(tx: Db, companyId: string, people: Write[]): Promise<void> {
   const inUse = tx
     .selectFrom('workLocations')
     .select('id')
     .where('companyId', '=', companyId)
     .where('archived', '=', 0);
-  for (const ids of inBatches(steps.flatMap(({ before }) => before?.id ?? []))) {
+  for (const ids of inBatches(people.flatMap(({ id, isNew }) => (isNew ? [] : id)))) {
     await tx.deleteFrom('employeeLocations').where('employeeId', 'in', ids).where('locationId', 'in', inUse).execute();
   }
-  const links = steps.flatMap(({ after }) =>
-    after.locationIds.map((locationId) => ({ employeeId: after.id, locationId })),
+  const links = people.flatMap(({ id, locationIds }) =>
+    locationIds.map((locationId) => ({ employeeId: id, locationId })),
   );
   for (const batch of inBatches(links)) await tx.insertInto('employeeLocations').values(batch).execute();
 }
 
-export async function saveSteps(tx: Db, companyId: string, steps: Step[], now: number): Promise<void> {
-  await releaseEmails(tx, steps, now);
-  const added = managersFirst(steps.filter(({ before }) => !before).map(({ after }) => after));
-  for (const batch of inBatches(added)) {
-    const rows = batch.map((person) => ({ id: person.id, companyId, ...employeeColumns(person) }));
-    await tx.insertInto('employees').values(rows).execute();
-  }
-  for (const { before, after } of steps)
-    if (before) await updatePerson(tx, { id: after.id, ...employeeColumns(after) });
-  await saveSites(tx, companyId, steps.filter(movesSites));
+export async function saveBatch(tx: Db, companyId: string, { people, ...time }: Batch): Promise<void> {
+  await savePeople(tx, companyId, people, time);
+  await saveSites(
+    tx,
+    companyId,
+    people.filter((person) => person.movesSites),
+  );
 }

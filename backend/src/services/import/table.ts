@@ -1,21 +1,35 @@
 import {
   COLUMN_LABELS,
+  columnLabels,
   FILE_COLUMNS,
   MAX_IMPORT_ROWS,
   REQUIRED_COLUMNS,
   type FileCells,
   type FileColumn,
+  type FileLayout,
 } from '@/domain/import/employeeFile';
-import { foldText } from '@/domain/common/search';
 import type { Refusal } from '../../errors';
 import { unguardFormula } from '../spreadsheets/formulas';
 import { tidy } from './cells';
-import { badFile, quoted } from './problems';
+import {
+  certainPositions,
+  HEADER_SEARCH_ROWS,
+  MAX_COLUMNS,
+  positionOfName,
+  suggestedMatches,
+  type GridRow,
+  type Header,
+  type Hints,
+} from './header';
+import { badFile, firstFew, quoted, shortened } from './problems';
 
-/** A row of a file that is not empty, with the number that a spreadsheet shows beside it. */
-export interface GridRow {
-  row: number;
-  cells: string[];
+const SAMPLES = 3;
+
+/** The part of a file that lists employees. */
+export interface Listing {
+  grid: GridRow[];
+  header: Header;
+  encodingGuessed: boolean;
 }
 
 export interface TableRow {
@@ -24,60 +38,20 @@ export interface TableRow {
   cells: Partial<FileCells>;
   /** Text to the right of the last heading. */
   stray?: string;
+  hidden?: boolean;
 }
 
-export interface EmployeeTable {
-  rows: TableRow[];
+export interface EmployeeTable extends Pick<Listing, 'encodingGuessed'> {
+  header: Pick<Header, 'row' | 'signature'>;
+  columns: FileColumn[];
   ignoredHeadings: string[];
-  encodingGuessed: boolean;
+  rows: TableRow[];
 }
-
-/** How far down the headings may be, below titles and notes. */
-export const HEADER_SEARCH_ROWS = 50;
-const MIN_HEADINGS = 2;
-
-const OTHER_HEADINGS: Record<FileColumn, string[]> = {
-  employeeNo: ['Employee Number', 'Employee ID', 'Emp No', 'Staff No', 'Staff Number'],
-  fullName: ['Name', 'Employee Name'],
-  email: ['Email Address', 'Work Email'],
-  department: ['Dept'],
-  position: ['Job Title'],
-  joinDate: ['Joining Date', 'Date Joined', 'Start Date', 'Hire Date'],
-  manager: ['Manager No', 'Manager Number', 'Manager Email'],
-  approver: ['Is Approver'],
-  locations: ['Location', 'Work Location', 'Work Locations', 'Site', 'Sites'],
-  phone: ['Phone No', 'Phone Number', 'Mobile'],
-};
-
-/** Case, accents, punctuation and a remark in brackets make no difference to a heading. */
-const headingKey = (text: string): string => foldText(text.slice(0, 200)).replace(/\(.*\)|[^\p{L}\p{N}]/gu, '');
-
-/** Where each column is. Its own name wins over another spelling. */
-function positionsIn(cells: string[]): [FileColumn, number[]][] {
-  const keys = cells.map(headingKey);
-  const named = (names: string[]): number[] => {
-    const wanted = names.map(headingKey);
-    return keys.flatMap((key, index) => (wanted.includes(key) ? index : []));
-  };
-  return FILE_COLUMNS.flatMap((column): [FileColumn, number[]][] => {
-    const own = named([COLUMN_LABELS[column]]);
-    const found = own.length > 0 ? own : named(OTHER_HEADINGS[column]);
-    return found.length > 0 ? [[column, found]] : [];
-  });
-}
-
-/** The row that names the most columns, and how many it names. */
-export function findHeader(grid: GridRow[]): { header: GridRow | undefined; score: number } {
-  const candidates = grid.slice(0, HEADER_SEARCH_ROWS);
-  const scores = candidates.map(({ cells }) => positionsIn(cells).length);
-  const score = Math.max(0, ...scores);
-  return { header: score >= MIN_HEADINGS ? candidates[scores.indexOf(score)] : undefined, score };
-}
-
-const labels = (columns: FileColumn[]): string => columns.map((column) => COLUMN_LABELS[column]).join(', ');
 
 export const notATable = (): Refusal =>
-  badFile(`This is not a table of employees. Send a CSV or XLSX file with the headings ${labels(REQUIRED_COLUMNS)}.`);
+  badFile(
+    'This is not a table of employees. Send a CSV or XLSX file with a row of headings and a row for each person.',
+  );
 
 export const tooManyRows = (): Refusal =>
   badFile(
@@ -85,35 +59,77 @@ export const tooManyRows = (): Refusal =>
     'too_large',
   );
 
-function columnsOf(header: GridRow): Map<FileColumn, number> {
-  const columns = new Map<FileColumn, number>();
-  for (const [column, [first = 0, second]] of positionsIn(header.cells)) {
-    if (second !== undefined) {
-      const both = [first, second].map((index) => quoted(header.cells[index] ?? '')).join(' and ');
-      throw badFile(`Row ${header.row} has two columns for ${COLUMN_LABELS[column]}: ${both}. Keep one.`);
-    }
-    columns.set(column, first);
-  }
-  const missing = REQUIRED_COLUMNS.filter((column) => !columns.has(column));
-  if (missing.length > 0) throw badFile(`The headings in row ${header.row} lack these columns: ${labels(missing)}.`);
-  return columns;
+const unmatched = (message: string): Refusal => badFile(message, 'unmatched_columns');
+
+/** `additions` are the rows with a new number, for which the columns are needed. */
+export function requireColumns(headerRow: number, present: string[], additions: { row: number }[] = []): void {
+  const missing = REQUIRED_COLUMNS.filter((column) => !present.includes(column));
+  if (missing.length === 0) return;
+  const rows = firstFew(additions, ({ row }) => `row ${row}`);
+  const reason = rows && ` They are needed where a number is new: ${rows}.`;
+  throw unmatched(`The headings in row ${headerRow} lack these columns: ${columnLabels(missing)}.${reason}`);
 }
 
-export function toTable(grid: GridRow[]): Omit<EmployeeTable, 'encodingGuessed'> {
-  const { header } = findHeader(grid);
-  if (!header) throw notATable();
-  const columns = [...columnsOf(header)];
-  const headings = header.cells.map((text) => tidy(text));
-  const width = headings.findLastIndex(Boolean) + 1;
+function rowsBelow({ grid, header }: Listing): GridRow[] {
+  if (header.names.length > MAX_COLUMNS) throw badFile(`The file has more than ${MAX_COLUMNS} columns.`, 'too_large');
+  return grid.filter(({ row }) => row > header.row);
+}
+
+/** Where each column's text is: as HR has matched it, or else by its heading. */
+function positionsIn(header: Header, hints: Hints): [FileColumn, number[]][] {
+  const matches = hints.columns ?? hints.remembered.get(header.signature)?.columns ?? {};
+  const locate = (name: string): number => {
+    const index = positionOfName(header, name);
+    if (index === undefined) throw unmatched(`Row ${header.row} has no heading ${quoted(name)}.`);
+    return index;
+  };
+  const taken = Object.values(matches).flat().map(locate);
+  const both = (names: (string | undefined)[]): string => names.map((name = '') => quoted(name)).join(' and ');
+  const nameParts = suggestedMatches(header, { remembered: new Map() }).fullName ?? [];
+
+  const recognise = (column: FileColumn): number[] => {
+    const found = certainPositions(header, column).filter((index) => !taken.includes(index));
+    const rivals = column === 'fullName' && nameParts.includes(header.names[found[0] ?? -1] ?? '') ? nameParts : [];
+    const names = rivals.length > 1 ? rivals : found.slice(0, 2).map((index) => header.names[index]);
+    if (names.length < 2) return found;
+    throw unmatched(`Row ${header.row} has two columns for ${COLUMN_LABELS[column]}: ${both(names)}.`);
+  };
+  return FILE_COLUMNS.map((column): [FileColumn, number[]] => [
+    column,
+    matches[column]?.map(locate) ?? recognise(column),
+  ]).filter(([, indexes]) => indexes.length > 0);
+}
+
+export function toTable(listing: Listing, hints: Hints): EmployeeTable {
+  const { header, encodingGuessed } = listing;
+  const [below, positions] = [rowsBelow(listing), positionsIn(header, hints)];
+  const [columns, used] = [positions.map(([column]) => column), positions.flatMap(([, indexes]) => indexes)];
+  if (!columns.includes('employeeNo')) requireColumns(header.row, columns);
 
   const rows: TableRow[] = [];
-  for (const { row, cells } of grid.slice(grid.indexOf(header) + 1)) {
-    const texts = columns.map(([column, index]) => [column, tidy(unguardFormula(cells[index] ?? ''), column)] as const);
-    const repeatsHeader = columns.every(([, index]) => cells[index] === header.cells[index]);
+  for (const { row, cells, hidden } of below) {
+    const textAt = (indexes: number[]): string => indexes.map((index) => unguardFormula(cells[index] ?? '')).join(' ');
+    const texts = positions.map(([column, indexes]) => [column, tidy(textAt(indexes), column)] as const);
+    const repeatsHeader = used.every((index) => cells[index] === header.cells[index]);
     if (repeatsHeader || texts.every(([, text]) => text === '')) continue;
-    rows.push({ row, cells: Object.fromEntries(texts), stray: cells.slice(width).find((text) => tidy(text)) });
+    const stray = cells.slice(header.names.length).find((text) => tidy(text));
+    rows.push({ row, cells: Object.fromEntries(texts), stray, hidden });
   }
   if (rows.length > MAX_IMPORT_ROWS) throw tooManyRows();
   if (rows.length === 0) throw badFile(`The file has no employees below its headings in row ${header.row}.`);
-  return { rows, ignoredHeadings: headings.filter((text, at) => text && !columns.some(([, index]) => index === at)) };
+  const ignoredHeadings = header.names.filter((name, index) => name && !used.includes(index));
+  return { header: { row: header.row, signature: header.signature }, columns, ignoredHeadings, rows, encodingGuessed };
+}
+
+export function toLayout(listing: Listing, hints: Hints): FileLayout {
+  const { header } = listing;
+  const firstRows = rowsBelow(listing).slice(0, HEADER_SEARCH_ROWS);
+  const samplesAt = (index: number): string[] =>
+    [...new Set(firstRows.map(({ cells }) => shortened(tidy(unguardFormula(cells[index] ?? '')))))].filter(Boolean);
+  return {
+    headings: header.names.flatMap((name, index) =>
+      name ? { name, samples: samplesAt(index).slice(0, SAMPLES) } : [],
+    ),
+    ...(hints.remembered.get(header.signature) ?? { columns: suggestedMatches(header, hints), values: {} }),
+  };
 }

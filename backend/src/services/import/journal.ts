@@ -1,0 +1,99 @@
+// One transaction for a large import would keep every clock-in waiting. So its batches are first written down, one
+// short transaction then decides that they count, and they are stored one by one: after a crash, at the next start.
+import { sql } from 'kysely';
+import type { Context } from '../../context';
+import type { Db } from '../../database/store';
+import { newId } from '../../database/values';
+import { Refusal } from '../../errors';
+import { changeCompany } from '../company/companies';
+import { saveBatch, type Batch } from './save';
+
+/** Rises with every change to any company's staff. Emails are unique across companies. */
+export async function staffRevision(db: Db, { lock = false } = {}): Promise<number> {
+  const companies = await db
+    .selectFrom('companies')
+    .select('revision')
+    .$if(lock, (query) => query.forUpdate())
+    .execute();
+  return companies.reduce((sum, { revision }) => sum + revision + 1, 0);
+}
+
+const decidedBatches = (db: Db) =>
+  db.selectFrom('decidedImports').innerJoin('importBatches', 'importBatches.importId', 'decidedImports.id');
+
+/** Keeps an edit away from the people, numbers and emails that an import has yet to store. */
+export async function refuseIfImporting(tx: Db, values: (string | null)[]): Promise<void> {
+  const mentions = values.filter(Boolean).map((value) => sql<boolean>`instr(batch, ${JSON.stringify(value)}) > 0`);
+  const waiting = await decidedBatches(tx)
+    .select('id')
+    .where((eb) => eb.or(mentions))
+    .limit(1)
+    .executeTakeFirst();
+  if (waiting) throw new Refusal('busy', 'An import that lists this person is being saved. Try again in a moment.');
+}
+
+/** Several processes may be at it, so a batch is stored by the one that takes it off the list. */
+async function storeBatch(tx: Db, companyId: string, importId: string, remaining: number): Promise<void> {
+  const key = { importId, remaining };
+  const row = await tx
+    .selectFrom('importBatches')
+    .select('batch')
+    .where((eb) => eb.and(key))
+    .forUpdate()
+    .executeTakeFirst();
+  if (!row) return;
+  await tx
+    .deleteFrom('importBatches')
+    .where((eb) => eb.and(key))
+    .execute();
+  await saveBatch(tx, companyId, JSON.parse(row.batch) as Batch);
+  if (remaining === 0) await tx.deleteFrom('decidedImports').where('id', '=', importId).execute();
+}
+
+/** Stores the rest of any import that counts, and drops the batches of those that never can. */
+export async function finishImports(context: Context): Promise<void> {
+  const { store } = context;
+  const revision = await staffRevision(store.read);
+  const batches = await store.read
+    .selectFrom('importBatches')
+    .leftJoin('decidedImports', 'decidedImports.id', 'importBatches.importId')
+    .select(['importId', 'remaining', 'companyId'])
+    .where('plannedAt', '<', revision)
+    .orderBy('remaining', 'desc')
+    .execute();
+  for (const { companyId, ...key } of batches) {
+    const job = (tx: Db): Promise<unknown> =>
+      companyId
+        ? storeBatch(tx, companyId, key.importId, key.remaining)
+        : tx
+            .deleteFrom('importBatches')
+            .where((eb) => eb.and(key))
+            .execute();
+    await (companyId && key.remaining === 0 ? changeCompany(context, companyId, job) : store.write(job));
+  }
+}
+
+interface Planned {
+  companyId: string;
+  batches: Batch[];
+  /** The `staffRevision` from before the plan was made. */
+  plannedAt: number;
+}
+
+/** Stores every batch or, giving false, none, since the staff has changed under the plan. */
+export async function storeImport(context: Context, { companyId, batches, plannedAt }: Planned): Promise<boolean> {
+  const [importId, [first, ...later]] = [newId(), batches];
+  for (const [index, batch] of later.entries()) {
+    const row = { importId, plannedAt, remaining: later.length - 1 - index, batch: JSON.stringify(batch) };
+    await context.store.write((tx) => tx.insertInto('importBatches').values(row).execute());
+  }
+  const decided = await changeCompany(context, companyId, async (tx) => {
+    if ((await staffRevision(tx, { lock: true })) !== plannedAt + 1) return false;
+    if (await tx.selectFrom('decidedImports').select('id').executeTakeFirst()) return false;
+    if (later.length > 0) await tx.insertInto('decidedImports').values({ id: importId, companyId }).execute();
+    if (first) await saveBatch(tx, companyId, first);
+    return true;
+  });
+  await finishImports(context);
+  return decided;
+}
