@@ -8,6 +8,7 @@ import { MonthPage } from '../pages/days/MonthPage';
 import { NotOwnDays } from '../pages/days/NotOwnDays';
 import { EmployeePage, NewEmployeePage } from '../pages/employees/EmployeePage';
 import { EmployeesPage } from '../pages/employees/EmployeesPage';
+import { SlipsPage } from '../pages/employees/SlipsPage';
 import { ImportPage } from '../pages/import/ImportPage';
 import { LeaveTypesPage } from '../pages/leave/LeaveTypesPage';
 import { LocationsPage } from '../pages/locations/LocationsPage';
@@ -31,6 +32,7 @@ export const router = createBrowserRouter(
         { path: 'employees', element: <EmployeesPage /> },
         { path: 'employees/new', element: <NewEmployeePage /> },
         { path: 'employees/:id', element: <EmployeePage /> },
+        { path: 'employees/slips', element: <SlipsPage /> },
         { path: 'employees/import', element: <ImportPage /> },
         { path: 'days', element: <FlaggedDaysPage /> },
         {
