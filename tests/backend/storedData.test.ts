@@ -1,11 +1,8 @@
-import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
-import Database from 'better-sqlite3';
-import { sqliteFileIn, uploadsIn } from '@/backend/src/settings';
 import { feedOf, listOf, titlesOf } from '../support/announcements';
 import { jakarta, ok, signIn, type Person } from '../support/company';
+import { storeFromFixture } from '../support/fixtures';
 import { balanceOf, decide, PDF, requestsOf } from '../support/requests';
-import { emptyStore, startServer, type TestServer } from '../support/server';
+import { startServer, type TestServer } from '../support/server';
 
 let server: TestServer;
 let employee: Person;
@@ -19,13 +16,7 @@ async function timesheetDaysOf(employeeNo: string) {
 }
 
 async function open(fixture: string) {
-  const env = await emptyStore();
-  const uploads = uploadsIn(env.DATA_DIR!);
-  const database = new Database(sqliteFileIn(env.DATA_DIR!));
-  database.exec(readFileSync(join(__dirname, '../fixtures', fixture), 'utf8'));
-  mkdirSync(uploads);
-  writeFileSync(join(uploads, database.prepare('select storagePath from attachments').pluck().get() as string), PDF);
-  database.close();
+  const env = await storeFromFixture(fixture);
   server = await startServer({ env, time: jakarta('2027-01-14 09:00') });
   employee = await signIn(server, 'employee@sample.example');
 }
@@ -78,13 +69,11 @@ describe.each(['schema-v1.sql', 'schema-v2.sql'])('the database of %s', (fixture
     expect(await ok(decide(manager, claim))).toMatchObject({ status: 'approved', amount: '19.99' });
   });
 
-  test('takes a new clock-in, and knows a stored one when it is sent again', async () => {
+  test('takes a new clock-in, knows a stored one when it is sent again, and gives a timesheet of old and new days', async () => {
     expect(await ok(employee.clock('in'))).toMatchObject({ withinRadius: true, flags: [] });
     const [{ id, clientId }] = (await employee.day('2027-01-11')).events;
     expect(await employee.clock('in', { clientId })).toMatchObject({ status: 200, data: { id } });
-  });
 
-  test('gives a timesheet of its days together with new ones', async () => {
     await server.setTime(jakarta('2027-01-14 16:00'));
     await ok(employee.clock('out'));
     const worked = (await timesheetDaysOf('S-2')).filter((day: any) => day.status === 'worked');
