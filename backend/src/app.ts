@@ -2,6 +2,7 @@ import { IncomingMessage, ServerResponse, type ServerOptions } from 'node:http';
 import { join } from 'node:path';
 import express, { type Express, type Request, type Response } from 'express';
 import type { Context } from './context';
+import { appLinks } from './middleware/appLinks';
 import { answerError } from './middleware/errors';
 import { pageHeaders } from './middleware/headers';
 import { pages } from './middleware/pages';
@@ -15,6 +16,7 @@ export function createApp(context: Context): Express {
     .set('trust proxy', trustProxy)
     .use('/api', apiRoutes(context))
     .use(pageHeaders)
+    .use(appLinks(context.settings.nativeApp))
     .use('/console', pages(join(pagesDir, 'console')))
     .use(pages(join(pagesDir, 'app')))
     .use(answerError);

@@ -1,9 +1,17 @@
 import type { AttendanceDay, AttendanceEvent, AttendanceToday } from '../clock/attendance';
 import type { AttendanceMonth } from '../clock/briefs';
 import { MAX_LENGTH } from '../common/limits';
+import type { Me } from '../people/people';
+import type { RequestCounts } from '../requests/requests';
 import { created, json, route, type Fields } from './route';
 
 export const clockErrors = { out_of_order: 409, earlier_tap_missing: 409, day_full: 422 } as const;
+
+export interface Home {
+  me: Me;
+  today: AttendanceToday;
+  counts: RequestCounts;
+}
 
 const tap = ({ z, id, instant, lat, lng, note, line }: Fields) =>
   z
@@ -38,6 +46,13 @@ export const clock = {
     access: 'employee',
     input: tap,
     output: created<AttendanceEvent>(),
+  }),
+  home: route({
+    summary: 'All that Home shows but announcements: /me, /attendance/today and /requests/counts in one call',
+    method: 'GET',
+    path: '/home',
+    access: 'employee',
+    output: json<Home>(),
   }),
   today: route({
     summary: 'Yesterday and today, and the time on the server',

@@ -9,6 +9,7 @@ import {
   type TimeOfDay,
 } from '../common/time';
 import type { Holiday } from '../company/company';
+import { holidayOn } from './holidays';
 
 /** A workday's hours. An end at or before the start is on the next date. */
 export interface Shift {
@@ -100,9 +101,7 @@ function boundaryAfter(calendar: Calendar, date: IsoDate): number {
 
 function workOut(calendar: Calendar, date: IsoDate): Schedule {
   const period = periodOn(calendar, date);
-  const applies = ({ patternIds }: Holiday): boolean =>
-    !patternIds?.length || patternIds.includes(period.pattern?.id ?? '');
-  const holiday = calendar.holidays.find((candidate) => candidate.date === date && applies(candidate));
+  const holiday = holidayOn(calendar.holidays, date, period.pattern?.id ?? null);
   // A shift of 24 hours can swallow the whole of the next date, which then has no length.
   const endOfDay = (day: IsoDate): Instant =>
     toInstant(Math.max(boundaryAfter(calendar, day), boundaryAfter(calendar, shiftDate(day, -1))));

@@ -47,12 +47,12 @@ async function hoursOf(db: Db, company: Schema['companies']): Promise<CompanyHou
 }
 
 /** The schedule that a day was clocked under, where the company's settings no longer give it. */
-function keptSchedule({ date, schedule, events }: AttendanceDay, hoursOn: CompanyHours): DayFact[] {
+function keptSchedule({ date, schedule, events, refused }: AttendanceDay, hoursOn: CompanyHours): DayFact[] {
   const { holiday, ...present } = hoursOn(date);
   const { isWorkday, workStart, graceMinutes } = schedule;
   const timezone = mendZoneName(schedule.timezone);
   const same = JSON.stringify(present) === JSON.stringify({ timezone, isWorkday, workStart, graceMinutes });
-  if (same || events.length === 0) return [];
+  if (same || events.length + refused.length === 0) return [];
   const days = [{ start: workStart ?? undefined }];
   const period = { from: date, firstDate: date, pattern: null, days, timezone, graceMinutes, daysVary: false };
   return [

@@ -3,6 +3,7 @@
 import { sql } from 'kysely';
 import { newHoliday, newPlaces, newVerdicts } from '@/domain/clock/judgingAgain';
 import { shiftDate, type IsoDate } from '@/domain/common/time';
+import { firstOpenFrom } from '@/domain/company/company';
 import { EARLIEST_DATE } from '@/domain/schedule/periods';
 import { scheduleFor } from '@/domain/schedule/schedule';
 import type { Context } from '../../context';
@@ -44,8 +45,7 @@ export const scopeOf = ({ from = EARLIEST_DATE, to = LATEST_DATE, mode }: Judgin
 export function judgeAgain(ledger: Ledger, { fromDate, toDate, mode }: Scope): void {
   if (mode === 'keep') return;
   const { calendar, workplace } = ledger;
-  const { closedThrough } = workplace.company;
-  const from = closedThrough && ledger.isClosed(fromDate) ? shiftDate(closedThrough, 1) : fromDate;
+  const from = firstOpenFrom(fromDate, workplace.company);
   const dates = (): IsoDate[] => [...ledger.facts.keys()].filter((date) => date >= from && date <= toDate).sort();
   for (const day of dates().map((date) => ledger.record(date))) {
     const released = mode === 'place' && day.date > fromDate && day.schedule !== scheduleFor(calendar, day.date);

@@ -3,7 +3,6 @@ import { isBlank } from '@/domain/clock/day';
 import { recordOf, type DayFact } from '@/domain/clock/facts';
 import type { Standing } from '@/domain/clock/judging';
 import { summariseDay } from '@/domain/clock/summary';
-import { formatDate } from '@/domain/common/format';
 import { MAX_DECISIONS_PER_DAY } from '@/domain/common/limits';
 import type { IsoDate } from '@/domain/common/time';
 import { isClosed } from '@/domain/company/company';
@@ -14,7 +13,7 @@ import type { Db } from '../../database/store';
 import type { EmployeeRow } from '../../database/tables/accounts';
 import type { FactKey, SummaryRow } from '../../database/tables/attendance';
 import { found, Refusal } from '../../errors';
-import { workplaceWithin, type Workplace } from '../company/companies';
+import { requireOpen, workplaceWithin, type Workplace } from '../company/companies';
 import { EMPLOYMENT_COLUMNS, employmentOf } from '../people/columns';
 import { calendarOf } from '../schedule/calendars';
 import { dropSummary, saveSummaries, summaryRow } from './summaries';
@@ -59,10 +58,7 @@ export class Ledger {
 
   /** Throws the 409 of a closed day. */
   requireOpen(date: IsoDate): void {
-    const { closedThrough } = this.workplace.company;
-    if (!closedThrough || !this.isClosed(date)) return;
-    const through = `${formatDate(closedThrough, 'full')} (${closedThrough})`;
-    throw new Refusal('period_closed', `Pay is closed through ${through}. HR has to reopen it before this can change.`);
+    requireOpen(this.workplace.company, date);
   }
 
   /** A day among the loaded dates, even with nothing on record. */

@@ -3,7 +3,7 @@ import type { DayRecord } from '@/domain/clock/attendance';
 import { isBlank } from '@/domain/clock/day';
 import { recordOf } from '@/domain/clock/facts';
 import { summariseDay } from '@/domain/clock/summary';
-import { datesFromTo, shiftDate, type IsoDate } from '@/domain/common/time';
+import { datesFromTo, latestOf, shiftDate, type IsoDate } from '@/domain/common/time';
 import { dateAt, scheduleFor, type Schedule } from '@/domain/schedule/schedule';
 import type { Context } from '../../context';
 import { insertFacts } from '../../database/factRows';
@@ -28,9 +28,9 @@ class Previewed extends Error {
 }
 
 /** Lets the days with an event on these dates keep the schedule that they had, where the change would give another. */
-async function keepSchedules(tx: Db, { before, after }: Change, dates: IsoDate[]): Promise<void> {
+async function keepSchedules(tx: Db, { before, after, judging }: Change, dates: IsoDate[]): Promise<void> {
   for (const date of dates) {
-    const clocked = await tx
+    const everyone = tx
       .selectFrom('employees')
       .innerJoin('daySummaries', 'employeeId', 'id')
       .select(['employeeId', 'factCount'])
@@ -48,9 +48,13 @@ async function keepSchedules(tx: Db, { before, after }: Change, dates: IsoDate[]
       .where('companyId', '=', before.company.id)
       .where('date', '=', date)
       .where((eb) => eb.or([eb('clockIn', 'is not', null), eb('clockOut', 'is not', null)]))
-      .forUpdate()
-      .execute();
-    const kept = clocked.flatMap(({ employeeId, factCount: position, lastKept }) => {
+      .forUpdate();
+    const groups = judging.employeeIds
+      ? [...inBatches(judging.employeeIds)].map((ids) => everyone.where('id', 'in', ids))
+      : [everyone];
+    const clocked = [];
+    for (const group of groups) clocked.push(await group.execute());
+    const kept = clocked.flat().flatMap(({ employeeId, factCount: position, lastKept }) => {
       if (lastKept && (JSON.parse(lastKept) as { schedule: Schedule | null }).schedule) return [];
       const [schedule, next] = [before, after].map((workplace) =>
         scheduleFor(calendarOf(workplace, employeeId), date),
@@ -83,9 +87,7 @@ function changedDaysOf(ledger: Ledger, { before, judging }: Change): number {
   const [scope, stored, earlier] = [scopeOf(judging), new Map(ledger.facts), calendarOf(before, employeeId)];
   judgeAgain(ledger, scope);
   const yesterday = shiftDate(dateAt(calendar, now), -1);
-  const first = [scope.fromDate, standing.joinDate, before.company.firstClockDate ?? scope.toDate].reduce((a, b) =>
-    a > b ? a : b,
-  );
+  const first = latestOf(scope.fromDate, standing.joinDate, before.company.firstClockDate ?? scope.toDate);
   const last = [scope.toDate, standing.leavingDate ?? yesterday, yesterday].reduce((a, b) => (a < b ? a : b));
   const differs = (date: IsoDate): boolean =>
     figuresOf(recordOf(stored.get(date) ?? [], scheduleFor(earlier, date)), now) !==
