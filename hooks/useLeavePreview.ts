@@ -21,7 +21,7 @@ interface LeavePreview {
 
 export function useLeavePreview(leave: LeaveInput): LeavePreview {
   const me = useMe();
-  const others = itemsOf(useRequestList('requests', 'leave').data).filter((other) => other.kind === 'leave');
+  const others = itemsOf(useRequestList('own', 'leave').data).filter((other) => other.kind === 'leave');
   if (!leave.startDate || !leave.endDate || Object.keys(leaveDateErrors(leave, me)).length > 0) {
     return { days: null, charges: [], warnings: {} };
   }

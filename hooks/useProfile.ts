@@ -1,26 +1,47 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { useToast } from '@/contexts/FeedbackContext';
 import { ME_QUERY_KEY } from '@/contexts/MeContext';
 import type { Me } from '@/domain/people/people';
 import { api } from '@/services/api';
-import type { LocalFile } from '@/services/files/types';
+import { pickImage, type ImageSource } from '@/services/files/pick';
 import { upload } from '@/services/files/upload';
+import { useSingleMutation, type Mutation } from './useSingleMutation';
 
-interface Profile {
-  refresh(): Promise<void>;
-  savePhone(phone: string): Promise<void>;
-  savePhoto(file: LocalFile): Promise<void>;
+type ProfileEdit<Input> = Mutation<Input, Me | null>;
+
+/** `save` gives null when the person backed out. */
+function useProfileEdit<Input>(
+  save: (input: Input) => Promise<Me | null>,
+  done: string,
+  onSaved: () => void,
+): ProfileEdit<Input> {
+  const client = useQueryClient();
+  const toast = useToast();
+  return useSingleMutation({
+    mutationFn: save,
+    meta: { refreshes: [ME_QUERY_KEY] },
+    onSuccess(me) {
+      if (!me) return;
+      client.setQueryData(ME_QUERY_KEY, me);
+      toast(done);
+      onSaved();
+    },
+  });
 }
 
-export function useProfile(): Profile {
+export function useSavePhone(onSaved: () => void): ProfileEdit<string> {
+  return useProfileEdit((phone) => api.profile.update({ phone }), 'Phone number saved', onSaved);
+}
+
+async function changePhoto(source: ImageSource): Promise<Me | null> {
+  const photo = await pickImage(source, 'photo');
+  return photo && upload(api.profile.update, {}, photo);
+}
+
+export const useChangePhoto = (onSaved: () => void): ProfileEdit<ImageSource> =>
+  useProfileEdit(changePhoto, 'Photo saved', onSaved);
+
+export function useRefreshProfile(): () => Promise<void> {
   const client = useQueryClient();
-  async function show(me: Me): Promise<void> {
-    // A reading that began before the save would put the old value back.
-    await client.cancelQueries({ queryKey: ME_QUERY_KEY });
-    client.setQueryData(ME_QUERY_KEY, me);
-  }
-  return {
-    refresh: () => client.invalidateQueries({ queryKey: ME_QUERY_KEY }),
-    savePhone: async (phone) => show(await api.profile.update({ phone })),
-    savePhoto: async (file) => show(await upload(api.profile.update, {}, file)),
-  };
+  return () => client.invalidateQueries({ queryKey: ME_QUERY_KEY });
 }

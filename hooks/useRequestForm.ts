@@ -1,19 +1,15 @@
 import { randomUUID } from 'expo-crypto';
 import { useNavigation } from 'expo-router';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useToast } from '@/contexts/FeedbackContext';
 import type { FieldErrors } from '@/domain/contract/api';
 import type { EmployeeRequest, RequestInput } from '@/domain/requests/requests';
 import { describeFailure } from '@/services/api';
-import { saveRequest, type FormFile, type SaveOutcome, type UploadProgress } from '@/services/saveRequest';
+import { isAsSent, type FormFile, type UploadProgress } from '@/services/saveRequest';
 import { useDiscardGuard } from './useDiscardGuard';
-import { useRefreshRequests } from './useRequests';
+import { useSaveRequest } from './useRequests';
 
-const TOASTS: Record<SaveOutcome, string> = {
-  saved: 'Draft saved',
-  submitted: 'Request submitted',
-  'already sent': 'Your earlier try was received, so this request is already submitted',
-};
+const MAY_HAVE_ARRIVED = ' If it did arrive, trying again makes no second request.';
 
 type Action = 'draft' | 'submit';
 /** A form's values, in which a choice may still be empty. */
@@ -40,7 +36,9 @@ export interface RequestFormState {
   takesFiles: boolean;
   files: FormFile[];
   setFiles(change: (files: FormFile[]) => FormFile[]): void;
-  save(action: Action): Promise<void>;
+  save(action: Action): void;
+  /** The request as an earlier try submitted it, when that is not what the form holds. */
+  earlier: EmployeeRequest | null;
 }
 
 export interface RequestForm<Values> extends RequestFormState {
@@ -60,19 +58,17 @@ export function useRequestForm<Input extends RequestInput>(options: Options<Inpu
   const [start] = useState(() => ({
     values: options.initial,
     files: (draft?.attachments ?? []) as FormFile[],
-    target: draft ? { draftId: draft.id } : { clientId: randomUUID() },
+    target: draft ? { id: draft.id } : { clientId: randomUUID() },
+    uploaded: new Set<string>(),
   }));
   const [values, setValues] = useState(start.values);
   const [files, setFiles] = useState(start.files);
   const [tried, setTried] = useState<Action | null>(null);
-  const [refusal, setRefusal] = useState<{ message: string; fields: FieldErrors } | null>(null);
-  const [saving, setSaving] = useState<Action | null>(null);
   const [progress, setProgress] = useState<UploadProgress | null>(null);
-  const running = useRef(false);
-  const heldFiles = useRef(false);
+  const [earlier, setEarlier] = useState<EmployeeRequest | null>(null);
+  const { mutate, reset, error, isPending, isSuccess } = useSaveRequest();
   const markSaved = useDiscardGuard(values !== start.values || files !== start.files);
   const navigation = useNavigation();
-  const refresh = useRefreshRequests();
   const toast = useToast();
 
   const fileMissing = needsFile?.(values) ?? null;
@@ -82,60 +78,46 @@ export function useRequestForm<Input extends RequestInput>(options: Options<Inpu
     ...(action === 'submit' && fileMissing && files.length === 0 && { attachments: fileMissing }),
   });
 
-  async function save(action: Action): Promise<void> {
-    if (running.current) return;
+  function save(action: Action): void {
+    if (isSuccess) return;
     setTried(action);
-    setRefusal(null);
     if (Object.keys(problemsFor(action)).length > 0) return;
-    running.current = true;
-    setSaving(action);
-    const sent = fileMissing ? files : [];
-    heldFiles.current ||= sent.length > 0;
-    let uploading: string | undefined;
-    try {
-      const outcome = await saveRequest({
-        target: start.target,
-        input: values as Input,
-        files: heldFiles.current ? sent : null,
-        submit: action === 'submit',
-        onProgress(step) {
-          uploading = step?.name;
-          setProgress(step);
+    const { target, uploaded } = start;
+    const content = { input: values as Input, files: fileMissing ? files : [], submit: action === 'submit' };
+    mutate(
+      { ...content, target, uploaded, onProgress: setProgress },
+      {
+        onSuccess(stored, sent) {
+          markSaved();
+          if (!isAsSent(stored, sent)) return setEarlier(stored);
+          toast(sent.submit ? 'Request submitted' : 'Draft saved');
+          if (navigation.isFocused()) onSaved();
         },
-      });
-      const refreshed = refresh();
-      // The draft may be opened again at once, and must not start from its older copy.
-      if (outcome === 'saved') await refreshed;
-      toast(TOASTS[outcome]);
-      markSaved();
-      if (navigation.isFocused()) onSaved();
-    } catch (error) {
-      const { message, fields } = describeFailure(error);
-      setRefusal({
-        message,
-        fields: uploading ? { attachments: `${uploading} was not uploaded. ${message}` } : fields,
-      });
-      running.current = false;
-      setSaving(null);
-      setProgress(null);
-      void refresh();
-    }
+      },
+    );
   }
 
-  const errors = { ...refusal?.fields, ...problemsFor(tried) };
+  const refusal = error && describeFailure(error);
+  const refused =
+    refusal && progress ? { attachments: `${progress.name} was not uploaded. ${refusal.message}` } : refusal?.fields;
+  const errors = { ...refused, ...problemsFor(tried) };
   const marked = tried && Object.keys(errors).some((name) => name in values || (name === 'attachments' && fileMissing));
   return {
-    ...{ values, errors, saving, progress, files, save },
-    failure: marked ? 'Check the marked fields.' : (refusal?.message ?? null),
+    ...{ values, errors, files, save, earlier },
+    saving: isPending || isSuccess ? tried : null,
+    progress: isPending ? progress : null,
+    failure: marked
+      ? 'Check the marked fields.'
+      : refusal && `${refusal.message}${refusal.offline ? MAY_HAVE_ARRIVED : ''}`,
     tried: tried !== null,
     takesFiles: fileMissing !== null,
     set(changes) {
       setValues((current) => ({ ...current, ...changes }));
-      setRefusal(null);
+      if (error) reset();
     },
     setFiles(change) {
       setFiles(change);
-      setRefusal(null);
+      if (error) reset();
     },
   };
 }

@@ -8,19 +8,37 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
+import { useCallback } from 'react';
+import { useToast } from '@/contexts/FeedbackContext';
 import { ME_QUERY_KEY } from '@/contexts/MeContext';
 import type { Page } from '@/domain/contract/api';
 import {
   REQUEST_KINDS,
+  type Decision,
   type EmployeeRequest,
   type RequestCounts,
   type RequestKind,
   type ShownRequest,
 } from '@/domain/requests/requests';
 import { api, describeFailure } from '@/services/api';
+import { saveRequest, type Saving } from '@/services/saveRequest';
+import { useSingleMutation, type Mutation } from './useSingleMutation';
 
-export type RequestListName = 'requests' | 'approvals';
+/** One's own requests, or those of others by what became of one's decision. */
+export type RequestListName = 'own' | 'pending' | Decision['decision'];
 type Pages = InfiniteData<Page<EmployeeRequest>>;
+
+export const requestKeys = {
+  ownLists: ['requests', 'list'],
+  approvalLists: ['approvals', 'list'],
+  counts: ['requests', 'counts'],
+  one: (id: string) => ['requests', 'one', id],
+};
+
+/** All that a change to a request can touch. The balances are part of `me`. */
+const refreshes = [['requests'], ['approvals'], ['team'], ME_QUERY_KEY];
+
+const isRefusal = (error: unknown): boolean => [403, 404].includes(describeFailure(error).status ?? 0);
 
 export const itemsOf = (data: Pages | undefined): EmployeeRequest[] => [
   // A request that is added between two pages pushes one row onto both.
@@ -29,54 +47,85 @@ export const itemsOf = (data: Pages | undefined): EmployeeRequest[] => [
 
 export function useRequestList(list: RequestListName, kind: RequestKind): UseInfiniteQueryResult<Pages> {
   return useInfiniteQuery({
-    queryKey: [list, 'list', kind],
+    queryKey: list === 'own' ? [...requestKeys.ownLists, kind] : [...requestKeys.approvalLists, list, kind],
     queryFn: ({ pageParam: cursor, signal }) =>
-      api.requests[list === 'requests' ? 'list' : list]({ kind, cursor }, { signal }),
+      list === 'own'
+        ? api.requests.list({ kind, cursor }, { signal })
+        : api.requests.approvals({ kind, cursor, status: list }, { signal }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
     staleTime: 0,
   });
 }
 
-export function useRequestCounts(): RequestCounts | undefined {
+export function useRequestCounts(options?: { staleTime: number }): RequestCounts | undefined {
   return useQuery({
-    queryKey: ['requests', 'counts'],
+    queryKey: requestKeys.counts,
     queryFn: ({ signal }) => api.requests.counts(undefined, { signal }),
+    ...options,
   }).data;
 }
 
-function findInLists(client: QueryClient, id: string): { request: EmployeeRequest; updatedAt: number } | undefined {
-  const lists = ['requests', 'approvals'].flatMap((list) =>
-    client.getQueryCache().findAll({ queryKey: [list, 'list'] }),
-  );
-  for (const { state } of lists) {
-    const request = itemsOf(state.data as Pages | undefined).find((item) => item.id === id);
-    if (request) return { request, updatedAt: state.dataUpdatedAt };
+type RequestQuery = Pick<UseQueryResult<ShownRequest>, 'data' | 'error' | 'dataUpdatedAt' | 'refetch'>;
+
+function rowInLists(client: QueryClient, id: string): Pick<RequestQuery, 'data' | 'dataUpdatedAt'> | undefined {
+  for (const queryKey of [requestKeys.ownLists, requestKeys.approvalLists]) {
+    for (const { state } of client.getQueryCache().findAll({ queryKey })) {
+      const data = itemsOf(state.data as Pages | undefined).find((item) => item.id === id);
+      if (data) return { data, dataUpdatedAt: state.dataUpdatedAt };
+    }
   }
   return undefined;
 }
 
-/** It starts from its row in a list, so it also opens offline. A copy that the server now refuses is not shown. */
-export function useRequest(
-  id: string,
-): Pick<UseQueryResult<ShownRequest>, 'data' | 'error' | 'dataUpdatedAt' | 'refetch'> {
+/** It starts from its row in a list, so it also opens offline. */
+export function useRequest(id: string): RequestQuery {
   const client = useQueryClient();
-  const { data, error, dataUpdatedAt, refetch } = useQuery<ShownRequest>({
-    queryKey: ['requests', 'one', id],
+  const { data, error, dataUpdatedAt, refetch } = useQuery({
+    queryKey: requestKeys.one(id),
     queryFn: ({ signal }) => api.requests.get({ id }, { signal }),
-    initialData: () => findInLists(client, id)?.request,
-    initialDataUpdatedAt: () => findInLists(client, id)?.updatedAt,
     staleTime: 0,
   });
-  const { status } = describeFailure(error);
-  return { data: status === 403 || status === 404 ? undefined : data, error, dataUpdatedAt, refetch };
+  return { data, error, dataUpdatedAt, refetch, ...(!data && !isRefusal(error) && rowInLists(client, id)) };
 }
 
-/** Reads again all that a change to a request can touch. */
 export function useRefreshRequests(): () => Promise<unknown> {
   const client = useQueryClient();
-  return () =>
-    Promise.all([['requests'], ['approvals'], ME_QUERY_KEY].map((queryKey) => client.invalidateQueries({ queryKey })));
+  return useCallback(() => Promise.all(refreshes.map((queryKey) => client.invalidateQueries({ queryKey }))), [client]);
+}
+
+export function useSaveRequest(): Mutation<Saving, EmployeeRequest> {
+  const client = useQueryClient();
+  return useSingleMutation({
+    mutationFn: saveRequest,
+    meta: { refreshes },
+    onSuccess: (saved) => client.setQueryData(requestKeys.one(saved.id), saved),
+  });
+}
+
+export interface RequestAction {
+  outcome: Decision['decision'] | 'cancelled' | 'deleted';
+  reason?: string;
+}
+
+export function useRequestAction(id: string): Mutation<RequestAction, EmployeeRequest> {
+  const client = useQueryClient();
+  const toast = useToast();
+  return useSingleMutation({
+    mutationFn({ outcome, reason }: RequestAction) {
+      if (outcome === 'deleted') return api.requests.remove({ id });
+      return outcome === 'cancelled'
+        ? api.requests.cancel({ id })
+        : api.requests.decide({ id, decision: outcome, reason });
+    },
+    meta: { refreshes },
+    onSuccess(request, { outcome }) {
+      client.setQueryData(requestKeys.one(id), request);
+      toast(outcome === 'deleted' ? 'Draft deleted' : `Request ${outcome}`);
+    },
+    // A refusal takes the whole request off the screen, and the buttons' banner with it.
+    onError: (error) => isRefusal(error) && toast(describeFailure(error).message, { tone: 'bad' }),
+  });
 }
 
 /** The kind that the screen's address names. */

@@ -1,5 +1,6 @@
+import { parseAmount } from '@/domain/requests/money';
 import type { Attachment, EmployeeRequest, RequestInput } from '@/domain/requests/requests';
-import { api } from './api';
+import { api, describeFailure } from './api';
 import type { LocalFile } from './files/types';
 import { upload } from './files/upload';
 
@@ -11,65 +12,57 @@ export interface UploadProgress {
   fraction: number;
 }
 
-interface Saving {
+export interface Saving {
   /** The draft that is being edited, or the form's own id for a new request. */
-  target: { draftId: string } | { clientId: string };
+  target: { id: string } | { clientId: string };
   input: RequestInput;
-  /** Null for a form that has never held a file, whose request goes in one call. */
-  files: FormFile[] | null;
+  files: FormFile[];
+  /** The form's files that have reached the server, which a further try need not send again. */
+  uploaded: Set<string>;
   submit: boolean;
   onProgress(progress: UploadProgress | null): void;
 }
 
-export type SaveOutcome = 'saved' | 'submitted' | 'already sent';
-
-async function saveFields({
-  target,
-  input,
-  files,
-  submit,
-}: Saving): Promise<{ request: EmployeeRequest; isNew: boolean }> {
-  if ('clientId' in target) {
-    let isNew = false;
-    const validateStatus = (status: number): boolean => (isNew = status === 201) || status === 200;
-    const request = await api.requests.create({ ...input, ...target, submit: submit && !files }, { validateStatus });
-    return { request, isNew };
-  }
-  const id = target.draftId;
-  const current = await api.requests.get({ id });
-  const request = current.status === 'draft' ? await api.requests.edit({ ...input, id }) : current;
-  return { request, isNew: false };
-}
-
-async function matchFiles(
-  { id, attachments }: EmployeeRequest,
-  files: FormFile[],
-  onProgress: Saving['onProgress'],
-): Promise<void> {
-  const isAmong = (list: FormFile[], file: FormFile): boolean =>
-    list.some(({ clientId }) => clientId === file.clientId);
-  for (const attachment of attachments) {
-    if (!isAmong(files, attachment)) await api.requests.detach({ id: attachment.id });
-  }
+async function uploadFiles({ files, uploaded, onProgress }: Saving): Promise<void> {
   for (const file of files) {
-    if (!('uri' in file) || isAmong(attachments, file)) continue;
-    const report = (fraction: number): void => onProgress({ name: file.name, fraction });
-    const fields = { requestId: id, clientId: file.clientId };
-    report(0);
-    await upload(api.requests.attach, fields, file, report);
+    const { clientId, name } = file;
+    if (!('uri' in file) || uploaded.has(clientId)) continue;
+    onProgress({ name, fraction: 0 });
+    await upload(api.requests.upload, { clientId }, file, (fraction) => onProgress({ name, fraction }));
+    uploaded.add(clientId);
   }
   onProgress(null);
 }
 
 /**
- * Brings the server's copy of a request in line with its form. It starts from what the server has, so after a failure
- * or a lost reply at any step it can simply be run again.
+ * Sends the files ahead, and then saves all in one call, so a failure leaves a draft as it was. Gives the request as
+ * the server has it: if an earlier try was submitted and its reply lost, that one stands.
  */
-export async function saveRequest(saving: Saving): Promise<SaveOutcome> {
-  const { request, isNew } = await saveFields(saving);
-  if (request.status !== 'draft') return isNew ? 'submitted' : 'already sent';
-  await matchFiles(request, saving.files ?? [], saving.onProgress);
-  if (!saving.submit) return 'saved';
-  await api.requests.submit({ id: request.id });
-  return 'submitted';
+export async function saveRequest(saving: Saving): Promise<EmployeeRequest> {
+  const { target, input, files, submit } = saving;
+  await uploadFiles(saving);
+  const whole = { ...input, submit, files: files.map(({ clientId }) => clientId) };
+  try {
+    return await ('id' in target
+      ? api.requests.edit({ ...whole, ...target })
+      : api.requests.create({ ...whole, ...target }));
+  } catch (error) {
+    const { code, fields } = describeFailure(error);
+    if (code === 'conflict' && 'id' in target) return api.requests.get(target);
+    if (fields.attachments) saving.uploaded.clear();
+    throw error;
+  }
+}
+
+/** Whether the stored request is the one that was to be saved, and not an earlier try with other content. */
+export function isAsSent(stored: EmployeeRequest, { input, files, submit }: Saving): boolean {
+  const plain = (name: string, value: unknown): unknown =>
+    name === 'amount' ? parseAmount(String(value), Infinity).cents : String(value).trim();
+  const idsOf = (list: FormFile[]): string => String(list.map(({ clientId }) => clientId).sort());
+  const held = new Map<string, unknown>(Object.entries(stored));
+  return (
+    stored.status === (submit ? 'pending' : 'draft') &&
+    idsOf(stored.attachments) === idsOf(files) &&
+    Object.entries(input).every(([name, value]) => plain(name, value) === plain(name, held.get(name)))
+  );
 }

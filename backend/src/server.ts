@@ -10,6 +10,7 @@ import { sweepUnfinished } from './services/common/files';
 import { finishJudging } from './services/clock/judgingAgain';
 import { ensureSummaries } from './services/clock/rebuilding';
 import { issueSetupToken } from './services/company/setup';
+import { sweepWaitingFiles } from './services/requests/waitingFiles';
 import type { Settings } from './settings';
 import { createTlsServer } from './tls';
 
@@ -52,8 +53,9 @@ export async function startServer(settings: Settings, now: () => number = Date.n
   const server = tls ? createTlsServer(tls, options, app) : createServer(options, app);
   await once(server.listen(port, host, CONNECTION_BACKLOG), 'listening');
   const sweeper = setInterval(() => {
-    sweepExpired(context).catch((error: unknown) => log.warn({ err: error }, 'Expired sessions were not cleared'));
-    sweepUnfinished(context).catch((error: unknown) => log.warn({ err: error }, 'Broken-off uploads were not cleared'));
+    for (const sweep of [sweepExpired, sweepUnfinished, sweepWaitingFiles]) {
+      sweep(context).catch((error: unknown) => log.warn({ err: error }, 'Expired sessions or files were not cleared'));
+    }
   }, HOUR_MS);
 
   const shownHost = ['0.0.0.0', '::'].includes(host) ? 'localhost' : isIPv6(host) ? `[${host}]` : host;

@@ -1,8 +1,10 @@
 import { useState, type CSSProperties, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Field, inputBox } from '@/components/ui/Field';
+import { Text } from '@/components/ui/Text';
 import { fonts } from '@/constants/fonts';
 import { colors, fontSizes, spacing } from '@/constants/theme';
+import { NOTHING_CHOSEN } from './PickerButton';
 import type { DateTimeFieldProps } from './types';
 
 /** Without it a browser takes six digits for the year. */
@@ -10,6 +12,8 @@ const LAST_DATE = '9999-12-31';
 
 export function DateTimeField({ mode, value, onChange, startAt, ...field }: DateTimeFieldProps): ReactElement {
   const [focused, setFocused] = useState(false);
+  // Safari fills an empty field with a made-up date or time.
+  const isBlank = !value && !focused;
   return (
     <Field {...field}>
       <View style={inputBox({ error: field.error, focused })}>
@@ -23,8 +27,13 @@ export function DateTimeField({ mode, value, onChange, startAt, ...field }: Date
           onChange={(event) => onChange(event.target.value)}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
-          style={input}
+          style={isBlank ? { ...input, WebkitTextFillColor: 'transparent' } : input}
         />
+        {isBlank && (
+          <Text aria-hidden muted style={styles.placeholder}>
+            {NOTHING_CHOSEN}
+          </Text>
+        )}
       </View>
     </Field>
   );
@@ -42,3 +51,5 @@ const input: CSSProperties = {
   fontSize: fontSizes.section,
   color: colors.text,
 };
+
+const styles = StyleSheet.create({ placeholder: { position: 'absolute', left: spacing.card, pointerEvents: 'none' } });

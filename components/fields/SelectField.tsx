@@ -2,6 +2,7 @@ import { Picker } from '@react-native-picker/picker';
 import { useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Field, inputBox } from '@/components/ui/Field';
+import { Icon } from '@/components/ui/Icon';
 import { fonts } from '@/constants/fonts';
 import { colors, fontSizes, spacing } from '@/constants/theme';
 import { NOTHING_CHOSEN, PickerButton, WheelDialog } from './PickerButton';
@@ -52,6 +53,11 @@ export function SelectField<Value extends string>({ options, value, onChange, ..
           <Picker.Item value="" label={NOTHING_CHOSEN} enabled={false} />
           {items}
         </Picker>
+        {Platform.OS === 'web' && (
+          <View style={styles.chevron}>
+            <Icon name="chevron-down" size={18} color={colors.secondaryText} />
+          </View>
+        )}
       </View>
     </Field>
   );
@@ -70,5 +76,8 @@ const styles = StyleSheet.create({
     color: colors.text,
     fontFamily: fonts.regular,
     fontSize: fontSizes.section,
+    // Safari draws a grey box of its own inside the field.
+    ...Platform.select({ web: { appearance: 'none', paddingRight: 24 } }),
   },
+  chevron: { position: 'absolute', right: spacing.card, pointerEvents: 'none' },
 });

@@ -6,27 +6,18 @@ import { Dialog } from '@/components/ui/Dialog';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconRow } from '@/components/ui/IconRow';
 import { TextField } from '@/components/ui/TextField';
-import { useToast } from '@/contexts/FeedbackContext';
 import { useMe } from '@/contexts/MeContext';
 import { MAX_LENGTH } from '@/domain/common/limits';
-import { phoneProblem } from '@/domain/profile/phoneNumber';
 import { useOnline } from '@/hooks/useOnline';
-import { useProfile } from '@/hooks/useProfile';
-import { useSubmit } from '@/hooks/useSubmit';
+import { useSavePhone } from '@/hooks/useProfile';
+import { describeFailure } from '@/services/api';
 
 function PhoneDialog({ current, onClose }: { current: string; onClose(): void }): ReactElement {
   const [phone, setPhone] = useState(current);
-  const { savePhone } = useProfile();
-  const { busy, fields, message, submit } = useSubmit();
+  const { mutate, isPending, error } = useSavePhone(onClose);
+  const failure = error && describeFailure(error);
   const online = useOnline();
-  const toast = useToast();
-
-  const save = (): Promise<void> =>
-    submit({ phone: phoneProblem(phone) }, async () => {
-      await savePhone(phone);
-      toast('Phone number saved');
-      onClose();
-    });
+  const save = (): void => mutate(phone);
 
   return (
     <Dialog title="Your phone number" onClose={onClose}>
@@ -39,12 +30,12 @@ function PhoneDialog({ current, onClose }: { current: string; onClose(): void })
         value={phone}
         onChangeText={setPhone}
         onSubmitEditing={save}
-        error={fields.phone ?? message}
+        error={failure?.fields.phone ?? failure?.message}
       />
       <OfflineNotice />
       <ButtonRow>
         <Button label="Cancel" variant="secondary" compact onPress={onClose} />
-        <Button label="Save" compact busy={busy} disabled={!online} onPress={save} />
+        <Button label="Save" compact busy={isPending} disabled={!online} onPress={save} />
       </ButtonRow>
     </Dialog>
   );

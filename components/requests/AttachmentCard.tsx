@@ -6,7 +6,8 @@ import { IconRow } from '@/components/ui/IconRow';
 import { colors, radii } from '@/constants/theme';
 import type { Attachment } from '@/domain/requests/requests';
 import { formatFileSize } from '@/domain/requests/requestText';
-import { useSubmit } from '@/hooks/useSubmit';
+import { useSingleMutation } from '@/hooks/useSingleMutation';
+import { describeFailure } from '@/services/api';
 import { deviceFiles } from '@/services/files/deviceFiles';
 import { PrivateImage } from './PrivateImage';
 
@@ -18,7 +19,11 @@ interface Props {
 
 export function AttachmentCard({ attachment, path }: Props): ReactElement {
   const { name, mime, sizeBytes } = attachment;
-  const { busy, message, submit } = useSubmit();
+  const {
+    mutate: open,
+    isPending,
+    error,
+  } = useSingleMutation({ mutationFn: () => deviceFiles.open(path, attachment) });
   const isImage = mime.startsWith('image/');
   return (
     <Card>
@@ -26,11 +31,11 @@ export function AttachmentCard({ attachment, path }: Props): ReactElement {
         icon={isImage ? 'image-outline' : 'document-text-outline'}
         label={formatFileSize(sizeBytes)}
         value={name}
-        trailing={busy && <ActivityIndicator aria-label="Opening" color={colors.brand} />}
-        onPress={() => submit({}, () => deviceFiles.open(path, attachment))}
+        trailing={isPending && <ActivityIndicator aria-label="Opening" color={colors.brand} />}
+        onPress={() => open()}
       />
       {isImage && <PrivateImage path={path} accessibilityLabel={name} contentFit="contain" style={styles.preview} />}
-      {message && <Banner tone="bad" message={message} />}
+      {error && <Banner tone="bad" message={describeFailure(error).message} />}
     </Card>
   );
 }

@@ -3,16 +3,14 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
-import { IconButton } from '@/components/ui/IconButton';
-import { IconRow } from '@/components/ui/IconRow';
 import { Text } from '@/components/ui/Text';
 import { colors, radii, spacing, tones } from '@/constants/theme';
-import { MAX_ATTACHMENTS, MAX_UPLOAD_MB } from '@/domain/requests/requestRules';
-import { formatFileSize } from '@/domain/requests/requestText';
+import { distinctName, MAX_ATTACHMENTS, MAX_UPLOAD_MB } from '@/domain/requests/requestRules';
 import type { RequestFormState } from '@/hooks/useRequestForm';
 import { describeFailure } from '@/services/api';
 import { interruptedReceipt, pickDocument, pickImage } from '@/services/files/pick';
 import type { LocalFile } from '@/services/files/types';
+import { FileRow } from './FileRow';
 
 const SOURCES = [
   { label: 'Camera', icon: 'camera-outline', pick: () => pickImage('camera', 'receipt') },
@@ -30,7 +28,7 @@ export function AttachmentField({ label, form }: { label: string; form: RequestF
       (file) => {
         setProblem(null);
         const added = file && { ...file, clientId: randomUUID() };
-        if (added) setFiles((current) => [...current, added]);
+        if (added) setFiles((current) => [...current, { ...added, name: distinctName(added.name, current) }]);
       },
       (failure: unknown) => setProblem(describeFailure(failure).message),
     );
@@ -42,20 +40,11 @@ export function AttachmentField({ label, form }: { label: string; form: RequestF
     <Field label={label} required error={error}>
       <View style={[styles.box, !!error && styles.invalid]}>
         {files.map((file) => (
-          <IconRow
+          <FileRow
             key={file.clientId}
-            icon={file.mime.startsWith('image/') ? 'image-outline' : 'document-text-outline'}
-            value={file.name}
-            label={formatFileSize(file.sizeBytes)}
-            numberOfLines={1}
-            trailing={
-              <IconButton
-                icon="close"
-                label={`Remove ${file.name}`}
-                disabled={!!saving}
-                onPress={() => setFiles((current) => current.filter((other) => other !== file))}
-              />
-            }
+            file={file}
+            disabled={!!saving}
+            onRemove={() => setFiles((current) => current.filter((other) => other !== file))}
           />
         ))}
         <View style={styles.sources}>

@@ -49,9 +49,13 @@ export function LeaveForm({ draft }: { draft?: EmployeeRequest & LeaveInput }): 
   const errors = { ...(!form.saving && warnings), ...form.errors };
   const type = typeOf(values.leaveTypeId);
 
-  /** One date has one half day, so two that meet on it become one. */
+  /** A half day stays on its end. Two that meet on one date would leave nothing, so they are cleared. */
   function setDates(start: string, end: string): void {
-    set({ startDate: start, endDate: end, ...(start === end && { startHalf: startHalf || endHalf, endHalf: false }) });
+    set({
+      startDate: start,
+      endDate: end,
+      ...(start === end && startHalf && endHalf && { startHalf: false, endHalf: false }),
+    });
   }
 
   if (me.leaveTypes.length === 0) {

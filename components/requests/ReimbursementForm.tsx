@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { DateTimeField } from '@/components/fields/DateTimeField';
 import { FieldPair } from '@/components/fields/FieldPair';
 import { SelectField } from '@/components/fields/SelectField';
+import { Banner } from '@/components/ui/Banner';
 import { goBack } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
@@ -21,7 +22,14 @@ export function ReimbursementForm({ draft }: { draft?: EmployeeRequest & Reimbur
   const { expenseDate = today, amount = '', description = '' } = draft ?? {};
   const form = useRequestForm<ReimbursementInput>({
     draft,
-    initial: { kind: 'reimbursement', category: draft?.category ?? '', expenseDate, amount, description },
+    initial: {
+      kind: 'reimbursement',
+      category: draft?.category ?? '',
+      expenseDate,
+      amount,
+      currency: draft?.currency ?? currency,
+      description,
+    },
     check: (input) => reimbursementErrors(input, today),
     needsFile: () => ATTACHMENT_MESSAGES.reimbursement,
     onSaved: goBack,
@@ -51,13 +59,20 @@ export function ReimbursementForm({ draft }: { draft?: EmployeeRequest & Reimbur
           required
           inputMode="decimal"
           placeholder="0.00"
-          trailing={<Text muted>{currency}</Text>}
+          trailing={<Text muted>{values.currency}</Text>}
           value={values.amount}
           onChangeText={(value) => set({ amount: value })}
           // Half an amount, such as "0.", is not a mistake yet.
           error={form.tried ? errors.amount : null}
         />
       </FieldPair>
+      {values.currency !== currency && (
+        <Banner
+          tone={form.tried ? 'bad' : 'warning'}
+          message={`The company now takes claims in ${currency}. Change the currency, and check the amount.`}
+          actions={[{ label: `Claim in ${currency}`, onPress: () => set({ currency }) }]}
+        />
+      )}
       <ReasonField
         label="Description"
         value={values.description}

@@ -9,17 +9,21 @@ import { useConfirm } from '@/contexts/FeedbackContext';
 import { useMe } from '@/contexts/MeContext';
 import { decisionProblem, type EmployeeRequest } from '@/domain/requests/requests';
 import { useOnline } from '@/hooks/useOnline';
-import { useRequestActions, type RequestActions } from '@/hooks/useRequestActions';
+import { useRequestAction, type RequestAction } from '@/hooks/useRequests';
+import type { Mutation } from '@/hooks/useSingleMutation';
+import { describeFailure } from '@/services/api';
 import { ReasonField } from './formParts';
 import { OfflineNotice } from './OfflineNotice';
 
 interface ButtonsProps {
   id: string;
-  actions: RequestActions;
+  run: Mutation<RequestAction, EmployeeRequest>['mutate'];
+  running: RequestAction['outcome'] | null;
+  failure: string | null;
   disabled: boolean;
 }
 
-function DecisionButtons({ actions: { run, running, failure }, disabled }: ButtonsProps): ReactElement {
+function DecisionButtons({ run, running, failure, disabled }: ButtonsProps): ReactElement {
   const [rejecting, setRejecting] = useState(false);
   const [reason, setReason] = useState('');
   const problem = decisionProblem({ decision: 'rejected', reason });
@@ -32,7 +36,7 @@ function DecisionButtons({ actions: { run, running, failure }, disabled }: Butto
           variant="good"
           busy={running === 'approved'}
           disabled={disabled}
-          onPress={() => run('approved')}
+          onPress={() => run({ outcome: 'approved' })}
         />
       </ButtonRow>
       {rejecting && (
@@ -53,7 +57,7 @@ function DecisionButtons({ actions: { run, running, failure }, disabled }: Butto
               compact
               busy={running === 'rejected'}
               disabled={disabled || problem !== null}
-              onPress={async () => setRejecting(!(await run('rejected', reason)))}
+              onPress={() => run({ outcome: 'rejected', reason })}
             />
           </ButtonRow>
         </Dialog>
@@ -62,7 +66,7 @@ function DecisionButtons({ actions: { run, running, failure }, disabled }: Butto
   );
 }
 
-function DraftButtons({ id, actions, disabled }: ButtonsProps): ReactElement {
+function DraftButtons({ id, run, running, disabled }: ButtonsProps): ReactElement {
   const confirm = useConfirm();
   async function remove(): Promise<void> {
     const question = {
@@ -70,23 +74,17 @@ function DraftButtons({ id, actions, disabled }: ButtonsProps): ReactElement {
       message: 'Its attachments are deleted too.',
       confirmLabel: 'Yes, delete',
     };
-    if ((await confirm({ ...question, destructive: true })) && (await actions.run('deleted'))) goBack();
+    if (await confirm({ ...question, destructive: true })) run({ outcome: 'deleted' }, { onSuccess: goBack });
   }
   return (
     <ButtonRow>
-      <Button
-        label="Delete"
-        variant="dangerTint"
-        busy={actions.running === 'deleted'}
-        disabled={disabled}
-        onPress={remove}
-      />
+      <Button label="Delete" variant="dangerTint" busy={running === 'deleted'} disabled={disabled} onPress={remove} />
       <Button label="Edit or submit" disabled={disabled} onPress={() => router.navigate(`/requests/${id}/edit`)} />
     </ButtonRow>
   );
 }
 
-function CancelButton({ actions, disabled }: ButtonsProps): ReactElement {
+function CancelButton({ run, running, disabled }: ButtonsProps): ReactElement {
   const confirm = useConfirm();
   async function cancel(): Promise<void> {
     const question = {
@@ -94,13 +92,13 @@ function CancelButton({ actions, disabled }: ButtonsProps): ReactElement {
       message: 'It cannot be reopened.',
       confirmLabel: 'Yes, cancel it',
     };
-    if (await confirm({ ...question, cancelLabel: 'Keep it', destructive: true })) await actions.run('cancelled');
+    if (await confirm({ ...question, cancelLabel: 'Keep it', destructive: true })) run({ outcome: 'cancelled' });
   }
   return (
     <Button
       label="Cancel request"
       variant="dangerTint"
-      busy={actions.running === 'cancelled'}
+      busy={running === 'cancelled'}
       disabled={disabled}
       onPress={cancel}
     />
@@ -110,16 +108,17 @@ function CancelButton({ actions, disabled }: ButtonsProps): ReactElement {
 /** What the reader can do with the request as it stands. */
 export function RequestButtons({ request }: { request: EmployeeRequest }): ReactElement {
   const { id, status, canDecide } = request;
-  const actions = useRequestActions(id);
-  const disabled = !useOnline() || actions.running !== null;
+  const { mutate: run, isPending, variables, error } = useRequestAction(id);
+  const failure = error && describeFailure(error).message;
+  const disabled = !useOnline() || isPending;
   const isOwn = useMe().employee.id === request.employeeId;
   const ownButtons = status === 'draft' ? DraftButtons : status === 'pending' ? CancelButton : null;
   const Buttons = isOwn ? ownButtons : canDecide ? DecisionButtons : null;
   return (
     <>
-      {actions.failure && <Banner tone="bad" message={actions.failure} />}
+      {failure && <Banner tone="bad" message={failure} />}
       {Buttons && <OfflineNotice />}
-      {Buttons && <Buttons id={id} actions={actions} disabled={disabled} />}
+      {Buttons && <Buttons {...{ id, run, failure, disabled }} running={isPending ? variables.outcome : null} />}
     </>
   );
 }

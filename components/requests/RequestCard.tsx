@@ -29,10 +29,14 @@ export function RequestHeading({ request }: { request: EmployeeRequest }): React
 
 export function RequestCard({ request }: { request: EmployeeRequest }): ReactElement {
   const { timezone } = useMe().company;
-  const when = formatRecent(request.submittedAt ?? request.createdAt, timezone, useToday()).replace('Today', 'today');
+  const when = formatRecent(
+    request.decidedAt ?? request.submittedAt ?? request.createdAt,
+    timezone,
+    useToday(),
+  ).replace('Today', 'today');
   const footer = (
     <Text size="smallest" muted>
-      {request.submittedAt ? 'Submitted' : 'Drafted'} {when}
+      {request.decidedAt ? 'Decided' : request.submittedAt ? 'Submitted' : 'Drafted'} {when}
     </Text>
   );
   return (

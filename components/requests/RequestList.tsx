@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
 import type { EmptyStateProps } from '@/components/ui/EmptyState';
 import { QueryList } from '@/components/ui/QueryList';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -10,12 +11,17 @@ interface Props {
   list: RequestListName;
   counts?: Record<RequestKind, number>;
   empty: EmptyStateProps;
+  /** A further filter, above the kinds. */
+  children?: ReactNode;
 }
 
-export function RequestList({ list, counts, empty }: Props): ReactElement {
+export function RequestList({ list, counts, empty, children }: Props): ReactElement {
   const [kind, setKind] = useKindParam();
   const query = useRequestList(list, kind);
   const refetch = useRefreshRequests();
+  // A tab stays mounted, so coming back to it would otherwise show the list as it was left.
+  const readAgain = query.refetch;
+  useFocusEffect(useCallback(() => void readAgain({ cancelRefetch: false }), [readAgain]));
   const tabs = REQUEST_KINDS.map((value) => ({
     value,
     label: KIND_LABELS[value] + (counts?.[value] ? ` (${counts[value]})` : ''),
@@ -26,7 +32,12 @@ export function RequestList({ list, counts, empty }: Props): ReactElement {
       items={itemsOf(query.data)}
       keyOf={(request) => request.id}
       renderItem={(request) => <RequestCard request={request} />}
-      header={<SegmentedControl options={tabs} value={kind} onChange={setKind} />}
+      header={
+        <>
+          {children}
+          <SegmentedControl options={tabs} value={kind} onChange={setKind} />
+        </>
+      }
       empty={empty}
     />
   );

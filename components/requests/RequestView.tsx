@@ -1,31 +1,20 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { IconRow } from '@/components/ui/IconRow';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
 import type { ShownRequest } from '@/domain/requests/requests';
-import { describeTeamLeave, factsOf, NO_TEAM_LEAVE } from '@/domain/requests/requestText';
+import { describeTeamLeave, NO_TEAM_LEAVE } from '@/domain/requests/requestText';
 import { AttachmentCard } from './AttachmentCard';
 import { RequestButtons } from './RequestButtons';
-import { RequestHeading } from './RequestCard';
+import { RequestFacts } from './RequestFacts';
 import { Timeline } from './Timeline';
 
 export function RequestView({ request }: { request: ShownRequest }): ReactElement {
   const { attachments, teamLeave } = request;
   return (
     <>
-      <Card>
-        <RequestHeading request={request} />
-        {Object.entries(factsOf(request)).map(([label, value]) => (
-          <View key={label}>
-            <Text size="smallest" muted>
-              {label}
-            </Text>
-            <Text selectable>{value}</Text>
-          </View>
-        ))}
-      </Card>
+      <RequestFacts request={request} />
       {attachments.length > 0 && <SectionTitle>Attachments</SectionTitle>}
       {attachments.map((attachment) => (
         <AttachmentCard key={attachment.id} attachment={attachment} path={`/attachments/${attachment.id}`} />

@@ -7,6 +7,7 @@ import { TextField, type TextFieldProps } from '@/components/ui/TextField';
 import { MAX_LENGTH } from '@/domain/common/limits';
 import { useOnline } from '@/hooks/useOnline';
 import type { RequestFormState } from '@/hooks/useRequestForm';
+import { EarlierSubmission } from './EarlierSubmission';
 import { OfflineNotice } from './OfflineNotice';
 
 export function ReasonField(props: Partial<TextFieldProps>): ReactElement {
@@ -17,6 +18,7 @@ export function FormButtons({ form, offersDraft }: { form: RequestFormState; off
   const { failure, progress, saving, save } = form;
   const disabled = !useOnline() || saving !== null;
   const percent = Math.round((progress?.fraction ?? 0) * 100);
+  if (form.earlier) return <EarlierSubmission request={form.earlier} />;
   return (
     <>
       <OfflineNotice />

@@ -1,13 +1,15 @@
 import { MAX_LENGTH } from '../common/limits';
-import { MAX_UPLOAD_MB } from '../requests/requestRules';
+import { ATTACHMENT_MESSAGES, MAX_ATTACHMENTS, MAX_UPLOAD_MB } from '../requests/requestRules';
 import {
   CATEGORIES,
   REQUEST_KINDS,
+  SUBMITTED_STATUSES,
   type Attachment,
   type Category,
   type EmployeeRequest,
   type RequestCounts,
   type ShownRequest,
+  type WaitingFile,
 } from '../requests/requests';
 import type { CountedPage } from './api';
 import { created, file, json, route, type Fields } from './route';
@@ -46,14 +48,25 @@ export function requestInput(fields: Fields) {
   );
 }
 
+/** `files` holds the `clientId` of every file that the request is to have: its own, and those sent ahead. */
+const saving = ({ z, id }: Fields) => ({
+  files: z.array(id).max(MAX_ATTACHMENTS, ATTACHMENT_MESSAGES.tooMany).optional(),
+  submit: z.boolean().optional(),
+});
+
 function draftChanges(fields: Fields) {
   const { leave, permission, reimbursement } = details(fields);
   const half = fields.z.boolean();
   const all = fields.z.object({ ...leave, ...permission, ...reimbursement, startHalf: half, endHalf: half });
-  return all.partial().extend({ id: fields.ref });
+  return all.partial().extend({ id: fields.ref, ...saving(fields) });
 }
 
 const listQuery = ({ z, paging }: Fields) => paging.extend({ kind: z.enum(REQUEST_KINDS).optional() });
+const datedQuery = (fields: Fields) =>
+  listQuery(fields).extend({ from: fields.date.optional(), to: fields.date.optional(), search: fields.search });
+
+export const decisionInput = ({ z, note }: Fields) =>
+  z.object({ decision: z.enum(['approved', 'rejected']), reason: note });
 
 export const requests = {
   list: route({
@@ -65,20 +78,32 @@ export const requests = {
     output: json<CountedPage<EmployeeRequest>>(),
   }),
   approvals: route({
-    summary: 'The requests that await one’s decision, longest waiting first',
+    summary: 'The requests that await one’s decision, longest waiting first; or those that one decided, newest first',
     method: 'GET',
     path: '/approvals',
-    access: 'employee',
-    input: listQuery,
+    access: 'reviewer',
+    input: (fields) =>
+      datedQuery(fields).extend({ status: fields.z.enum(['pending', 'approved', 'rejected']).default('pending') }),
     output: json<CountedPage<EmployeeRequest>>(),
   }),
   listForHr: route({
-    summary: 'Pending requests with no approver',
+    summary: 'Pending requests with no approver or, with a status, all of the company’s in that state, newest first',
     method: 'GET',
     path: '/admin/requests',
     access: 'admin',
-    input: listQuery,
+    input: (fields) => datedQuery(fields).extend({ status: fields.z.enum(SUBMITTED_STATUSES).optional() }),
     output: json<CountedPage<EmployeeRequest>>(),
+  }),
+  export: route({
+    summary: 'The company’s requests in one state, as a file',
+    method: 'GET',
+    path: '/admin/requests/export',
+    access: 'admin',
+    input: (fields) =>
+      datedQuery(fields)
+        .omit({ cursor: true, limit: true })
+        .extend({ status: fields.z.enum(SUBMITTED_STATUSES), format: fields.fileFormat.default('csv') }),
+    output: file,
   }),
   counts: route({
     summary: 'How many of one’s requests are pending, and how many await one’s decision',
@@ -100,14 +125,11 @@ export const requests = {
     method: 'POST',
     path: '/requests',
     access: 'employee',
-    input: (fields) =>
-      requestInput(fields).and(
-        fields.z.object({ submit: fields.z.boolean().optional(), clientId: fields.id.optional() }),
-      ),
+    input: (fields) => requestInput(fields).and(fields.z.object({ ...saving(fields), clientId: fields.id.optional() })),
     output: created<EmployeeRequest>(),
   }),
   edit: route({
-    summary: 'Change a draft',
+    summary: 'Change a draft, and submit it if asked. All of it happens, or none',
     method: 'PUT',
     path: '/requests/:id',
     access: 'employee',
@@ -143,8 +165,17 @@ export const requests = {
     method: 'POST',
     path: '/requests/:id/decide',
     access: 'employee',
-    input: ({ z, byId, note }) => byId.extend({ decision: z.enum(['approved', 'rejected']), reason: note }),
+    input: (fields) => decisionInput(fields).extend({ id: fields.ref }),
     output: json<EmployeeRequest>(),
+  }),
+  upload: route({
+    summary: 'Send a file ahead of the request whose `files` will name its clientId. It is kept for a day',
+    method: 'POST',
+    path: '/uploads',
+    access: 'employee',
+    upload: { field: 'file', maxMegabytes: MAX_UPLOAD_MB },
+    input: ({ z, id }) => z.object({ clientId: id }),
+    output: created<WaitingFile>(),
   }),
   attach: route({
     summary: 'Add a file to a draft. A repeated clientId answers 200 with the stored one',

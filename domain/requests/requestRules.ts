@@ -24,8 +24,18 @@ export const ATTACHMENT_FILES: FileRule = {
 export const ATTACHMENT_MESSAGES = {
   tooMany: `A request takes at most ${MAX_ATTACHMENTS} attachments.`,
   reimbursement: 'Add at least one receipt.',
+  permission: 'A permission request takes no attachments.',
   leave: 'This leave type needs an attachment.',
 } as const;
+
+/** "receipt 2.jpg" where there is a "receipt.jpg" already. */
+export function distinctName(name: string, others: { name: string }[]): string {
+  let candidate = name;
+  for (let count = 2; others.some((other) => other.name === candidate); count++) {
+    candidate = name.replace(/(\.\w+)?$/, ` ${count}$1`);
+  }
+  return candidate;
+}
 
 export function permissionErrors({ date, fromTime, toTime }: PermissionInput, today: IsoDate): FieldErrors {
   const errors: FieldErrors = {};

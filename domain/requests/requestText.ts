@@ -1,9 +1,10 @@
 import { formatDate, plural } from '../common/format';
+import { formatMoney } from './money';
 import {
   CATEGORIES,
   STATUSES,
+  type DateRange,
   type EmployeeRequest,
-  type LeaveDates,
   type RequestDetail,
   type TeamLeave,
   type TimelineEntry,
@@ -11,7 +12,7 @@ import {
 import type { IsoDate } from '../common/time';
 
 /** "18 – 20 Jan 2027", "28 Dec 2026 – 5 Jan 2027" */
-export function formatDateRange({ startDate, endDate }: Pick<LeaveDates, 'startDate' | 'endDate'>): string {
+export function formatDateRange({ startDate, endDate }: DateRange): string {
   const end = formatDate(endDate, 'full');
   if (startDate === endDate) return end;
   const shares = (length: number): boolean => startDate.slice(0, length) === endDate.slice(0, length);
@@ -32,7 +33,7 @@ export function summaryOf(detail: RequestDetail): string {
     case 'permission':
       return `${formatDate(detail.date, 'full')} · ${detail.fromTime} – ${detail.toTime}`;
     case 'reimbursement':
-      return `${formatDate(detail.expenseDate, 'full')} · ${detail.currency} ${detail.amount}`;
+      return `${formatDate(detail.expenseDate, 'full')} · ${formatMoney(detail)}`;
   }
 }
 
@@ -55,7 +56,7 @@ export function factsOf(detail: RequestDetail): Record<string, string> {
       return {
         Category: CATEGORIES[detail.category],
         'Expense date': day(detail.expenseDate),
-        Amount: `${detail.currency} ${detail.amount}`,
+        Amount: formatMoney(detail),
         Description: detail.description,
       };
   }

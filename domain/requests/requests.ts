@@ -1,7 +1,9 @@
 import type { TeamMember } from '../team/team';
 import type { Tone } from '../clock/flags';
 import type { PersonRef } from '../people/people';
-import type { Instant, IsoDate, TimeOfDay } from '../common/time';
+import type { Instant } from '../common/time';
+import type { z } from '../contract/fields';
+import type { decisionInput, requestInput } from '../contract/requests';
 
 export const REQUEST_KINDS = ['leave', 'permission', 'reimbursement'] as const;
 export type RequestKind = (typeof REQUEST_KINDS)[number];
@@ -21,6 +23,9 @@ export const STATUSES = {
 } as const satisfies Record<string, { label: string; tone: Tone | 'neutral' }>;
 export type RequestStatus = keyof typeof STATUSES;
 
+export const SUBMITTED_STATUSES = ['pending', 'approved', 'rejected', 'cancelled'] as const;
+export type SubmittedStatus = (typeof SUBMITTED_STATUSES)[number];
+
 export const CATEGORIES = {
   travel: 'Travel',
   meals: 'Meals',
@@ -30,39 +35,13 @@ export const CATEGORIES = {
 } as const;
 export type Category = keyof typeof CATEGORIES;
 
-export interface LeaveDates {
-  startDate: IsoDate;
-  endDate: IsoDate;
-  startHalf: boolean;
-  endHalf: boolean;
-}
+export type RequestInput = z.output<ReturnType<typeof requestInput>>;
+export type LeaveInput = Extract<RequestInput, { kind: 'leave' }>;
+export type PermissionInput = Extract<RequestInput, { kind: 'permission' }>;
+export type ReimbursementInput = Extract<RequestInput, { kind: 'reimbursement' }>;
 
-export interface LeaveInput extends LeaveDates {
-  kind: 'leave';
-  leaveTypeId: string;
-  reason: string;
-}
-
-export interface PermissionInput {
-  kind: 'permission';
-  date: IsoDate;
-  fromTime: TimeOfDay;
-  toTime: TimeOfDay;
-  reason: string;
-}
-
-export interface ReimbursementInput {
-  kind: 'reimbursement';
-  category: Category;
-  expenseDate: IsoDate;
-  amount: string;
-  /** The company's, when left out. */
-  currency?: string;
-  description: string;
-}
-
-/** `POST /requests` and `PUT /requests/:id` */
-export type RequestInput = LeaveInput | PermissionInput | ReimbursementInput;
+export type DateRange = Pick<LeaveInput, 'startDate' | 'endDate'>;
+export type LeaveDates = DateRange & Pick<LeaveInput, 'startHalf' | 'endHalf'>;
 
 export type RequestDetail =
   (LeaveInput & { leaveTypeName: string; days: number }) | PermissionInput | Required<ReimbursementInput>;
@@ -77,6 +56,9 @@ export interface Attachment {
   mime: string;
   sizeBytes: number;
 }
+
+/** A file that was sent ahead of the request that it is for. */
+export type WaitingFile = Omit<Attachment, 'id' | 'requestId'>;
 
 export interface TimelineEntry {
   status: RequestStatus;
@@ -105,7 +87,7 @@ export type EmployeeRequest = RequestDetail & {
   timeline: TimelineEntry[];
 };
 
-export interface TeamLeave extends Pick<LeaveDates, 'startDate' | 'endDate'> {
+export interface TeamLeave extends DateRange {
   id: string;
   fullName: string;
   status: RequestStatus;
@@ -117,11 +99,7 @@ export type ShownRequest = EmployeeRequest & { teamLeave?: TeamLeave[] };
 /** `GET /requests/counts`: the person's own pending requests, and those that they can decide. */
 export type RequestCounts = Record<'pending' | 'approvals', Record<RequestKind, number>>;
 
-/** `POST /requests/:id/decide` */
-export interface Decision {
-  decision: 'approved' | 'rejected';
-  reason?: string | null;
-}
+export type Decision = z.output<ReturnType<typeof decisionInput>>;
 
 export function decisionProblem({ decision, reason }: Decision): string | null {
   return decision === 'rejected' && !reason?.trim() ? 'Give a reason for the rejection.' : null;

@@ -13,7 +13,7 @@ import { formatDate } from '@/domain/common/format';
 import { yearOf } from '@/domain/requests/leave';
 import { describeBalance } from '@/domain/requests/leaveTypes';
 import { useToday } from '@/hooks/useNow';
-import { useProfile } from '@/hooks/useProfile';
+import { useRefreshProfile } from '@/hooks/useProfile';
 import { useSignOut } from '@/hooks/useSignOut';
 
 export default memo(function ProfileScreen(): ReactElement {
@@ -22,7 +22,7 @@ export default memo(function ProfileScreen(): ReactElement {
   const signOut = useSignOut();
   return (
     <Screen title="Profile">
-      <ScreenScroll onRefresh={useProfile().refresh}>
+      <ScreenScroll onRefresh={useRefreshProfile()}>
         <ProfileHeader />
         <Card>
           {!!employee.email && <IconRow icon="mail-outline" label="Email" value={employee.email} />}

@@ -10,7 +10,7 @@ export default memo(function RequestsScreen(): ReactElement {
   return (
     <Screen title="Requests" action={{ icon: 'add', label: `New ${kind} request`, onPress: add }}>
       <RequestList
-        list="requests"
+        list="own"
         empty={{ icon: 'document-text-outline', title: `No ${kind} requests yet`, message: 'Tap + to make one.' }}
       />
     </Screen>

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { RequestForm } from '@/components/requests/RequestForm';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryStatus } from '@/components/ui/QueryStatus';
@@ -8,7 +8,9 @@ import { useRequest } from '@/hooks/useRequests';
 
 export default function EditDraftScreen(): ReactElement {
   const query = useRequest(useLocalSearchParams<{ id: string }>().id);
-  const request = query.data;
+  // The form stays, with what was typed, whatever becomes of the draft meanwhile.
+  const [request, setRequest] = useState(query.data);
+  if (!request && query.data) setRequest(query.data);
   return (
     <Screen title="Edit draft" back>
       <ScreenScroll>

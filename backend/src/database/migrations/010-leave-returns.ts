@@ -1,3 +1,35 @@
 import type { SchemaBuilder } from '../schemaBuilder';
 
-export async function leaveReturns(_schema: SchemaBuilder): Promise<void> {}
+export async function leaveReturns(schema: SchemaBuilder): Promise<void> {
+  await schema.table('leaveChanges', {
+    columns: {
+      id: 'id',
+      requestId: 'id',
+      createdAt: 'instant',
+      byId: 'id?',
+      returnedFrom: 'date?',
+      returnedTo: 'date?',
+      daysBefore: 'real',
+      daysAfter: 'real',
+      reason: 'text',
+    },
+    key: ['id'],
+    references: { requestId: 'requests', byId: 'employees' },
+    indexes: [['requestId']],
+  });
+  await schema.table('waitingFiles', {
+    columns: {
+      employeeId: 'id',
+      clientId: 'id',
+      createdAt: 'instant',
+      name: 'line',
+      storagePath: 'line',
+      mime: 'word',
+      sizeBytes: 'integer',
+    },
+    key: ['employeeId', 'clientId'],
+    references: { employeeId: 'employees' },
+  });
+  await schema.index('requests', ['companyId', 'status', 'closedAt', 'id', 'kind']);
+  await schema.index('requests', ['approverId', 'status', 'closedAt']);
+}

@@ -1,4 +1,4 @@
-import type { Attachment, Category, RequestKind, RequestStatus } from '@/domain/requests/requests';
+import type { Attachment, Category, RequestKind, RequestStatus, WaitingFile } from '@/domain/requests/requests';
 import type { Bit } from '../values';
 
 export interface LeaveTypeRow {
@@ -47,6 +47,19 @@ interface LeaveDetailRow {
   reason: string;
 }
 
+/** A change to what approved leave is charged. It has dates when HR gave those back, and none after a change of schedule. */
+export interface LeaveChangeRow {
+  id: string;
+  requestId: string;
+  createdAt: number;
+  byId: string | null;
+  returnedFrom: string | null;
+  returnedTo: string | null;
+  daysBefore: number;
+  daysAfter: number;
+  reason: string;
+}
+
 interface ReimbursementDetailRow {
   requestId: string;
   category: Category;
@@ -61,7 +74,9 @@ export interface RequestTables {
   leaveBalances: LeaveBalanceRow;
   requests: RequestRow;
   leaveDetails: LeaveDetailRow;
+  leaveChanges: LeaveChangeRow;
   permissionDetails: { requestId: string; date: string; fromTime: string; toTime: string; reason: string };
   reimbursementDetails: ReimbursementDetailRow;
   attachments: Attachment;
+  waitingFiles: WaitingFile & { employeeId: string; createdAt: number };
 }

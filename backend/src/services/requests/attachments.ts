@@ -16,7 +16,7 @@ export async function addAttachment(
 ): Promise<{ attachment: Attachment; repeated: boolean }> {
   const result = await storeFile(context, { upload, rule: ATTACHMENT_FILES, field: 'file' }, async (tx, file) => {
     const draft = await lockOwnRequest(tx, actor, requestId, 'draft');
-    if (draft.kind === 'permission') throw invalid({ requestId: 'A permission request takes no attachments.' });
+    if (draft.kind === 'permission') throw invalid({ requestId: ATTACHMENT_MESSAGES.permission });
     const present = await tx.selectFrom('attachments').selectAll().where('requestId', '=', requestId).execute();
     const earlier = present.find((attachment) => attachment.clientId === clientId);
     if (earlier) return { attachment: earlier, spare: file.storagePath };

@@ -12,6 +12,13 @@ import { checkFields, deleteDetail, insertDetail } from './details';
 import { checkLeaveFits } from './leave';
 import { retractSubmission, tellDeciders } from './notices';
 import { describeRequest, loadRequest } from './views';
+import { setFiles } from './waitingFiles';
+
+interface Saving {
+  /** The `clientId` of every file that the request is to have. Left out, its files stay. */
+  files?: string[];
+  submit?: boolean;
+}
 
 async function saveDetail(
   context: Context,
@@ -41,14 +48,27 @@ async function submit(context: Context, tx: Db, actor: Actor, draft: EmployeeReq
   return loadRequest(tx, actor, draft.id);
 }
 
+/** What follows the saving of a draft's fields. `unused` lists the files to remove after the commit. */
+async function finishSaving(
+  context: Context,
+  tx: Db,
+  actor: Actor,
+  draft: EmployeeRequest,
+  saving: Saving,
+): Promise<{ saved: EmployeeRequest; unused: string[] }> {
+  const unused = saving.files ? await setFiles(tx, draft, saving.files) : [];
+  const whole = saving.files ? await loadRequest(tx, actor, draft.id) : draft;
+  return { saved: saving.submit ? await submit(context, tx, actor, whole) : whole, unused };
+}
+
 /** A `clientId` that is sent again names the same request: still a draft, it takes the new fields; otherwise it stands. */
-export function createRequest(
+export async function createRequest(
   context: Context,
   actor: Actor,
   input: RequestInput,
-  { clientId = newId(), submit: submitNow }: { clientId?: string; submit?: boolean },
+  { clientId = newId(), ...saving }: Saving & { clientId?: string },
 ): Promise<{ saved: EmployeeRequest; repeated: boolean }> {
-  return context.store.write(async (tx) => {
+  const { unused, ...result } = await context.store.write(async (tx) => {
     await lockEmployee(tx, actor.id);
     const key = { employeeId: actor.id, clientId };
     const earlier = await tx
@@ -58,7 +78,7 @@ export function createRequest(
       .executeTakeFirst();
     if (earlier && earlier.kind !== input.kind) throw conflict(`This clientId belongs to a ${earlier.kind} request.`);
     if (earlier && earlier.status !== 'draft')
-      return { saved: await loadRequest(tx, actor, earlier.id), repeated: true };
+      return { saved: await loadRequest(tx, actor, earlier.id), unused: [], repeated: true };
 
     const id = earlier?.id ?? newId();
     if (!earlier) {
@@ -75,28 +95,35 @@ export function createRequest(
         .execute();
     }
     const draft = await saveDetail(context, tx, actor, id, input);
-    return { saved: submitNow ? await submit(context, tx, actor, draft) : draft, repeated: !!earlier };
+    return { ...(await finishSaving(context, tx, actor, draft, saving)), repeated: !!earlier };
   });
+  await removeFiles(context, unused);
+  return result;
 }
 
-function withDraft(
+function withDraft<Result>(
   { store }: Context,
   actor: Actor,
   id: string,
-  job: (tx: Db, draft: EmployeeRequest) => Promise<EmployeeRequest>,
-): Promise<EmployeeRequest> {
+  job: (tx: Db, draft: EmployeeRequest) => Promise<Result>,
+): Promise<Result> {
   return store.write(async (tx) =>
     job(tx, await describeRequest(tx, actor, await lockOwnRequest(tx, actor, id, 'draft'))),
   );
 }
 
-export function editDraft(
+export async function editDraft(
   context: Context,
   actor: Actor,
   id: string,
   edit: (draft: RequestInput) => RequestInput,
+  saving: Saving,
 ): Promise<EmployeeRequest> {
-  return withDraft(context, actor, id, (tx, draft) => saveDetail(context, tx, actor, draft.id, edit(draft)));
+  const { saved, unused } = await withDraft(context, actor, id, async (tx, draft) =>
+    finishSaving(context, tx, actor, await saveDetail(context, tx, actor, draft.id, edit(draft)), saving),
+  );
+  await removeFiles(context, unused);
+  return saved;
 }
 
 export function submitDraft(context: Context, actor: Actor, id: string): Promise<EmployeeRequest> {

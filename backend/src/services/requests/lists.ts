@@ -1,7 +1,6 @@
 import type { CountedPage } from '@/domain/contract/api';
 import type { EmployeeRequest, RequestCounts, RequestKind, ShownRequest } from '@/domain/requests/requests';
 import type { Db } from '../../database/store';
-import { notAllowed } from '../../errors';
 import { pageOf, type Paging } from '../common/paging';
 import type { Actor } from '../auth/sessions';
 import { awaiting, readableRequest, requestsOf, type RoutedQuery } from './access';
@@ -28,7 +27,6 @@ export function listOwnRequests(db: Db, actor: Actor, filter: Filter): RequestPa
 }
 
 export function listApprovals(db: Db, actor: Actor, filter: Filter): RequestPage {
-  if (!actor.isApprover && !actor.isAdmin) throw notAllowed();
   return listed(db, actor, longestWaitingFirst(awaiting(db, actor)), filter);
 }
 
