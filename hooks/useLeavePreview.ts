@@ -1,20 +1,12 @@
 import { useMe } from '@/contexts/MeContext';
 import type { FieldErrors } from '@/domain/contract/api';
-import {
-  bookingErrors,
-  chargesByYear,
-  leaveDateErrors,
-  leaveDays,
-  totalDays,
-  type YearCharge,
-} from '@/domain/requests/leave';
-import type { LeaveInput } from '@/domain/requests/requests';
+import { bookingErrors, chargesByYear, leaveDateErrors, leaveDays, totalDays } from '@/domain/requests/leave';
+import type { LeaveInput, LeaveOutlook } from '@/domain/requests/requests';
 import { itemsOf, useRequestList } from './useRequests';
 
-interface LeavePreview {
+interface LeavePreview extends LeaveOutlook {
   /** Null until the dates make sense. */
   days: number | null;
-  charges: YearCharge[];
   /** Judged on what the phone last read, so they warn and leave the refusing to the server. */
   warnings: Partial<FieldErrors>;
 }
@@ -22,11 +14,14 @@ interface LeavePreview {
 export function useLeavePreview(leave: LeaveInput): LeavePreview {
   const me = useMe();
   const others = itemsOf(useRequestList('own', 'leave').data).filter((other) => other.kind === 'leave');
+  const alsoPending = others.filter(
+    ({ status, leaveTypeId }) => status === 'pending' && leaveTypeId === leave.leaveTypeId,
+  );
   if (!leave.startDate || !leave.endDate || Object.keys(leaveDateErrors(leave, me)).length > 0) {
-    return { days: null, charges: [], warnings: {} };
+    return { days: null, charges: [], alsoPending, warnings: {} };
   }
   const taken = leaveDays(leave, me);
   const type = me.leaveTypes.find(({ id }) => id === leave.leaveTypeId);
   const charges = type ? chargesByYear(taken, type, me.balances) : [];
-  return { days: totalDays(taken), charges, warnings: bookingErrors(leave, others, charges) };
+  return { days: totalDays(taken), charges, alsoPending, warnings: bookingErrors(leave, others, charges) };
 }

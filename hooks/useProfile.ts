@@ -1,13 +1,13 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { useToast } from '@/contexts/FeedbackContext';
 import { ME_QUERY_KEY } from '@/contexts/MeContext';
 import type { Me } from '@/domain/people/people';
 import { api } from '@/services/api';
 import { pickImage, type ImageSource } from '@/services/files/pick';
 import { upload } from '@/services/files/upload';
-import { useSingleMutation, type Mutation } from './useSingleMutation';
+import { useSingleMutation } from './useSingleMutation';
 
-type ProfileEdit<Input> = Mutation<Input, Me | null>;
+type ProfileEdit<Input> = UseMutationResult<Me | null, Error, Input>;
 
 /** `save` gives null when the person backed out. */
 function useProfileEdit<Input>(

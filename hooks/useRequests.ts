@@ -5,6 +5,7 @@ import {
   type InfiniteData,
   type QueryClient,
   type UseInfiniteQueryResult,
+  type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -22,11 +23,12 @@ import {
 } from '@/domain/requests/requests';
 import { api, describeFailure } from '@/services/api';
 import { saveRequest, type Saving } from '@/services/saveRequest';
-import { useSingleMutation, type Mutation } from './useSingleMutation';
+import { useSingleMutation } from './useSingleMutation';
 
 /** One's own requests, or those of others by what became of one's decision. */
 export type RequestListName = 'own' | 'pending' | Decision['decision'];
 type Pages = InfiniteData<Page<EmployeeRequest>>;
+export type RequestMutation<Input> = UseMutationResult<EmployeeRequest, Error, Input>;
 
 export const requestKeys = {
   ownLists: ['requests', 'list'],
@@ -94,7 +96,7 @@ export function useRefreshRequests(): () => Promise<unknown> {
   return useCallback(() => Promise.all(refreshes.map((queryKey) => client.invalidateQueries({ queryKey }))), [client]);
 }
 
-export function useSaveRequest(): Mutation<Saving, EmployeeRequest> {
+export function useSaveRequest(): RequestMutation<Saving> {
   const client = useQueryClient();
   return useSingleMutation({
     mutationFn: saveRequest,
@@ -108,7 +110,7 @@ export interface RequestAction {
   reason?: string;
 }
 
-export function useRequestAction(id: string): Mutation<RequestAction, EmployeeRequest> {
+export function useRequestAction(id: string): RequestMutation<RequestAction> {
   const client = useQueryClient();
   const toast = useToast();
   return useSingleMutation({

@@ -57,7 +57,7 @@ export async function saveRequest(saving: Saving): Promise<EmployeeRequest> {
 /** Whether the stored request is the one that was to be saved, and not an earlier try with other content. */
 export function isAsSent(stored: EmployeeRequest, { input, files, submit }: Saving): boolean {
   const plain = (name: string, value: unknown): unknown =>
-    name === 'amount' ? parseAmount(String(value), Infinity).cents : String(value).trim();
+    name === 'amount' ? parseAmount(String(value)).cents : String(value).trim();
   const idsOf = (list: FormFile[]): string => String(list.map(({ clientId }) => clientId).sort());
   const held = new Map<string, unknown>(Object.entries(stored));
   return (

@@ -7,8 +7,9 @@ import { Refusal } from './errors';
 import { parse } from './routes/parse';
 import { newCompany } from '@/domain/contract/fields';
 import { startServer } from './server';
+import { issueOperatorCode } from './services/auth/slips';
 import { createCompany } from './services/company/setup';
-import { readSettings, uploadsIn } from './settings';
+import { readSettings, requireDatabase, uploadsIn } from './settings';
 
 async function serve(): Promise<void> {
   // Left alone on a machine with much memory, V8 lets the heap grow to four times what is in use before it collects.
@@ -37,6 +38,13 @@ async function addCompany(options: Record<string, string>): Promise<void> {
   const input = parse(newCompany, { ...options, password: process.env.ADMIN_PASSWORD || (await askPassword()) });
   await withContext((context) => createCompany(context, input));
   console.log(`Created ${input.name}. ${input.adminEmail} can sign in at /console.`);
+}
+
+async function printCode(name: string): Promise<void> {
+  requireDatabase(readSettings(process.env));
+  const { code, fullName, signInName } = await withContext((context) => issueOperatorCode(context, name));
+  console.log(`${fullName} can set a password with this code, once and within a day.`);
+  console.log(`On the sign-in screen, follow the link for a forgotten password and enter ${signInName}.\n${code}`);
 }
 
 function reportCopy(done: string, missing: string[], folder: string): void {
@@ -81,6 +89,11 @@ program
   .requiredOption('--admin-name <name>', "the administrator's full name")
   .requiredOption('--admin-email <email>', "the administrator's email")
   .action(addCompany);
+
+program
+  .command('reset-code <name>')
+  .description('print a code with which the account of that email or sign-in name sets a new password')
+  .action(printCode);
 
 program
   .command('backup <dir>')

@@ -5,6 +5,7 @@ import { HOUR_MS } from '@/domain/common/time';
 import { createApp, messageClassesFor } from './app';
 import { openContext, type Context } from './context';
 import { log } from './log';
+import { runMailer } from './services/auth/outbox';
 import { sweepExpired } from './services/auth/sessions';
 import { sweepUnfinished } from './services/common/files';
 import { finishJudging } from './services/clock/judgingAgain';
@@ -52,6 +53,7 @@ export async function startServer(settings: Settings, now: () => number = Date.n
   const options = { ...messageClassesFor(app), keepAliveTimeout: KEEP_ALIVE_MS };
   const server = tls ? createTlsServer(tls, options, app) : createServer(options, app);
   await once(server.listen(port, host, CONNECTION_BACKLOG), 'listening');
+  void runMailer(context);
   const sweeper = setInterval(() => {
     for (const sweep of [sweepExpired, sweepUnfinished, sweepWaitingFiles]) {
       sweep(context).catch((error: unknown) => log.warn({ err: error }, 'Expired sessions or files were not cleared'));

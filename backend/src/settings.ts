@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { z } from 'zod';
 
@@ -61,6 +62,12 @@ const environment = z
   .refine((env) => !env.TLS_KEY || env.TLS_CERT, { path: ['TLS_CERT'], error: 'is needed with TLS_KEY' });
 
 export const isMysql = ({ database }: Settings): boolean => database.startsWith('mysql://');
+
+/** For commands that would otherwise create an empty database in the wrong folder, and report on that one. */
+export function requireDatabase(settings: Settings): void {
+  if (isMysql(settings) || existsSync(settings.database)) return;
+  throw new Error(`There is no database in ${settings.dataDir}. Set DATA_DIR.`);
+}
 
 export function sqliteFileIn(dataDir: string): string {
   return join(dataDir, 'attendance.sqlite');

@@ -9,23 +9,21 @@ import { IconRow } from '@/components/ui/IconRow';
 import { goBack } from '@/components/ui/Screen';
 import { useMe } from '@/contexts/MeContext';
 import { plural } from '@/domain/common/format';
-import { leaveDateErrors, yearOf, type YearCharge } from '@/domain/requests/leave';
+import { leaveErrors, yearOf } from '@/domain/requests/leave';
 import { describeBalance, type LeaveType } from '@/domain/requests/leaveTypes';
 import { ATTACHMENT_MESSAGES } from '@/domain/requests/requestRules';
 import type { EmployeeRequest, LeaveInput } from '@/domain/requests/requests';
+import { outlookFacts } from '@/domain/requests/requestText';
 import { useLeavePreview } from '@/hooks/useLeavePreview';
 import { useToday } from '@/hooks/useNow';
+import { useRequester } from '@/hooks/useRequester';
 import { useRequestForm } from '@/hooks/useRequestForm';
 import { AttachmentField } from './AttachmentField';
 import { FormButtons, ReasonField } from './formParts';
 
-function describeCharge({ days, available }: YearCharge): string {
-  if (available === null) return 'Unpaid, no limit';
-  return `${plural(available, 'day')} left${days <= available ? `, ${available - days} after this` : ''}`;
-}
-
 export function LeaveForm({ draft }: { draft?: EmployeeRequest & LeaveInput }): ReactElement {
   const me = useMe();
+  const requester = useRequester();
   const thisYear = yearOf(useToday());
   const typeOf = (id: string): LeaveType | undefined => me.leaveTypes.find((type) => type.id === id);
   const form = useRequestForm<LeaveInput>({
@@ -39,15 +37,17 @@ export function LeaveForm({ draft }: { draft?: EmployeeRequest & LeaveInput }): 
       endHalf: draft?.endHalf ?? false,
       reason: draft?.reason ?? '',
     },
-    check: (leave) => (leave.startDate && leave.endDate ? leaveDateErrors(leave, me) : {}),
+    check: (leave) => (leave.startDate && leave.endDate ? leaveErrors(leave, requester) : {}),
     needsFile: (leave) => (typeOf(leave.leaveTypeId)?.requiresAttachment ? ATTACHMENT_MESSAGES.leave : null),
     onSaved: goBack,
   });
   const { values, set } = form;
   const { startDate, endDate, startHalf, endHalf } = values;
-  const { days, charges, warnings } = useLeavePreview(values);
+  const { days, warnings, ...outlook } = useLeavePreview(values);
   const errors = { ...(!form.saving && warnings), ...form.errors };
   const type = typeOf(values.leaveTypeId);
+  const balance = type &&
+    days === null && { [`Balance for ${thisYear}`]: describeBalance(thisYear, type, me.balances) };
 
   /** A half day stays on its end. Two that meet on one date would leave nothing, so they are cleared. */
   function setDates(start: string, end: string): void {
@@ -118,21 +118,9 @@ export function LeaveForm({ draft }: { draft?: EmployeeRequest & LeaveInput }): 
           label="Working days"
           value={days === null ? 'Choose your dates' : plural(days, 'day')}
         />
-        {charges.map((charge) => (
-          <IconRow
-            key={charge.year}
-            icon="pie-chart-outline"
-            label={`Balance for ${charge.year}`}
-            value={describeCharge(charge)}
-          />
+        {Object.entries({ ...balance, ...outlookFacts(outlook) }).map(([label, value]) => (
+          <IconRow key={label} icon="pie-chart-outline" label={label} value={value} />
         ))}
-        {type && charges.length === 0 && (
-          <IconRow
-            icon="pie-chart-outline"
-            label={`Balance for ${thisYear}`}
-            value={describeBalance(thisYear, type, me.balances)}
-          />
-        )}
       </Card>
       <ReasonField value={values.reason} onChangeText={(reason) => set({ reason })} error={errors.reason} />
       {form.takesFiles && <AttachmentField label="Attachments" form={form} />}

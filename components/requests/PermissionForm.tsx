@@ -2,19 +2,21 @@ import type { ReactElement } from 'react';
 import { DateTimeField } from '@/components/fields/DateTimeField';
 import { FieldPair } from '@/components/fields/FieldPair';
 import { goBack } from '@/components/ui/Screen';
-import { MAX_PERMISSION_HOURS, permissionErrors } from '@/domain/requests/requestRules';
+import { permissionErrors, permissionHint } from '@/domain/requests/permission';
 import type { EmployeeRequest, PermissionInput } from '@/domain/requests/requests';
-import { useToday } from '@/hooks/useNow';
+import { dateAt, scheduleFor } from '@/domain/schedule/schedule';
+import { useRequester } from '@/hooks/useRequester';
 import { useRequestForm } from '@/hooks/useRequestForm';
 import { FormButtons, ReasonField } from './formParts';
 
 export function PermissionForm({ draft }: { draft?: EmployeeRequest & PermissionInput }): ReactElement {
-  const today = useToday();
-  const { date = today, fromTime = '', toTime = '', reason = '' } = draft ?? {};
+  const requester = useRequester();
+  const today = scheduleFor(requester.calendar, dateAt(requester.calendar, requester.now));
+  const { date = today.isWorkday ? today.date : '', fromTime = '', toTime = '', reason = '' } = draft ?? {};
   const form = useRequestForm<PermissionInput>({
     draft,
     initial: { kind: 'permission', date, fromTime, toTime, reason },
-    check: (input) => (input.date && input.fromTime && input.toTime ? permissionErrors(input, today) : {}),
+    check: (input) => (input.date ? permissionErrors(input, requester) : {}),
     onSaved: goBack,
   });
   const { values, set, errors } = form;
@@ -24,7 +26,7 @@ export function PermissionForm({ draft }: { draft?: EmployeeRequest & Permission
         mode="date"
         label="Date"
         required
-        hint={`A permission is a short absence during a workday, of up to ${MAX_PERMISSION_HOURS} hours.`}
+        hint={permissionHint(values.date ? scheduleFor(requester.calendar, values.date) : null)}
         value={values.date}
         onChange={(value) => set({ date: value })}
         error={errors.date}

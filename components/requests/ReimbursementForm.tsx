@@ -6,10 +6,9 @@ import { Banner } from '@/components/ui/Banner';
 import { goBack } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import { useMe } from '@/contexts/MeContext';
-import { ATTACHMENT_MESSAGES, reimbursementErrors } from '@/domain/requests/requestRules';
+import { ATTACHMENT_MESSAGES, receiptDate, reimbursementErrors } from '@/domain/requests/requestRules';
 import { CATEGORIES, type Category, type EmployeeRequest, type ReimbursementInput } from '@/domain/requests/requests';
-import { useToday } from '@/hooks/useNow';
+import { useRequester } from '@/hooks/useRequester';
 import { useRequestForm } from '@/hooks/useRequestForm';
 import { AttachmentField } from './AttachmentField';
 import { FormButtons, ReasonField } from './formParts';
@@ -17,9 +16,9 @@ import { FormButtons, ReasonField } from './formParts';
 const CATEGORY_OPTIONS = Object.entries(CATEGORIES).map(([value, label]) => ({ value: value as Category, label }));
 
 export function ReimbursementForm({ draft }: { draft?: EmployeeRequest & ReimbursementInput }): ReactElement {
-  const { currency } = useMe().company;
-  const today = useToday();
-  const { expenseDate = today, amount = '', description = '' } = draft ?? {};
+  const requester = useRequester();
+  const { currency } = requester.company;
+  const { expenseDate = receiptDate(requester), amount = '', description = '' } = draft ?? {};
   const form = useRequestForm<ReimbursementInput>({
     draft,
     initial: {
@@ -30,7 +29,7 @@ export function ReimbursementForm({ draft }: { draft?: EmployeeRequest & Reimbur
       currency: draft?.currency ?? currency,
       description,
     },
-    check: (input) => reimbursementErrors(input, today),
+    check: (input) => reimbursementErrors(input, requester),
     needsFile: () => ATTACHMENT_MESSAGES.reimbursement,
     onSaved: goBack,
   });

@@ -9,15 +9,14 @@ import { useConfirm } from '@/contexts/FeedbackContext';
 import { useMe } from '@/contexts/MeContext';
 import { decisionProblem, type EmployeeRequest } from '@/domain/requests/requests';
 import { useOnline } from '@/hooks/useOnline';
-import { useRequestAction, type RequestAction } from '@/hooks/useRequests';
-import type { Mutation } from '@/hooks/useSingleMutation';
+import { useRequestAction, type RequestAction, type RequestMutation } from '@/hooks/useRequests';
 import { describeFailure } from '@/services/api';
 import { ReasonField } from './formParts';
 import { OfflineNotice } from './OfflineNotice';
 
 interface ButtonsProps {
   id: string;
-  run: Mutation<RequestAction, EmployeeRequest>['mutate'];
+  run: RequestMutation<RequestAction>['mutate'];
   running: RequestAction['outcome'] | null;
   failure: string | null;
   disabled: boolean;

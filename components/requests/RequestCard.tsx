@@ -7,9 +7,11 @@ import { IconRow } from '@/components/ui/IconRow';
 import { Text } from '@/components/ui/Text';
 import { useMe } from '@/contexts/MeContext';
 import { formatRecent } from '@/domain/common/format';
+import { localDate } from '@/domain/common/time';
 import { STATUSES, type EmployeeRequest } from '@/domain/requests/requests';
 import { summaryOf, titleOf } from '@/domain/requests/requestText';
-import { useToday } from '@/hooks/useNow';
+import { useMinute } from '@/hooks/useNow';
+import { useOwnZone } from '@/hooks/useRequester';
 
 /** Its title and status, and whose it is when that is someone else. */
 export function RequestHeading({ request }: { request: EmployeeRequest }): ReactElement {
@@ -28,12 +30,12 @@ export function RequestHeading({ request }: { request: EmployeeRequest }): React
 }
 
 export function RequestCard({ request }: { request: EmployeeRequest }): ReactElement {
-  const { timezone } = useMe().company;
-  const when = formatRecent(
-    request.decidedAt ?? request.submittedAt ?? request.createdAt,
-    timezone,
-    useToday(),
-  ).replace('Today', 'today');
+  const timezone = useOwnZone();
+  const today = localDate(useMinute(), timezone);
+  const when = formatRecent(request.decidedAt ?? request.submittedAt ?? request.createdAt, timezone, today).replace(
+    'Today',
+    'today',
+  );
   const footer = (
     <Text size="smallest" muted>
       {request.decidedAt ? 'Decided' : request.submittedAt ? 'Submitted' : 'Drafted'} {when}

@@ -3,25 +3,25 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { colors, spacing, tones } from '@/constants/theme';
-import { useMe } from '@/contexts/MeContext';
 import { formatDateTime } from '@/domain/common/format';
 import { STATUSES, type EmployeeRequest } from '@/domain/requests/requests';
 import { describeStep, describeWait } from '@/domain/requests/requestText';
+import { useOwnZone } from '@/hooks/useRequester';
 
 export function Timeline({ request }: { request: EmployeeRequest }): ReactElement {
-  const { timezone } = useMe().company;
+  const timezone = useOwnZone();
   const wait = describeWait(request);
   const done = request.timeline.map((step) => ({
     title: describeStep(step),
     when: formatDateTime(step.at, timezone),
     note: step.note,
-    mark: tones[STATUSES[step.status].tone].mark,
+    mark: tones[step.change ? 'info' : STATUSES[step.status].tone].mark,
   }));
   const steps = wait ? [...done, { title: wait, when: null, note: null, mark: tones.neutral.mark }] : done;
   return (
     <Card contentStyle={styles.steps}>
       {steps.map(({ title, when, note, mark }, index) => (
-        <View key={title} style={styles.step}>
+        <View key={index} style={styles.step}>
           <View style={styles.rail}>
             <View style={[styles.dot, { backgroundColor: mark }]} />
             {index < steps.length - 1 && <View style={styles.line} />}

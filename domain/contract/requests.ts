@@ -168,6 +168,14 @@ export const requests = {
     input: (fields) => decisionInput(fields).extend({ id: fields.ref }),
     output: json<EmployeeRequest>(),
   }),
+  returnDays: route({
+    summary: 'Give back dates of approved leave',
+    method: 'POST',
+    path: '/admin/requests/:id/return-days',
+    access: 'admin',
+    input: ({ byId, date, text }) => byId.extend({ from: date, to: date, reason: text(MAX_LENGTH.note) }),
+    output: json<EmployeeRequest>(),
+  }),
   upload: route({
     summary: 'Send a file ahead of the request whose `files` will name its clientId. It is kept for a day',
     method: 'POST',

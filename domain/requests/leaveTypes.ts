@@ -36,7 +36,8 @@ export function balanceIn(
 
 export function describeBalance(year: number, type: LeaveType, balances: LeaveBalance[]): string {
   const { entitled, used } = balanceIn(year, type, balances);
-  return isUnpaid(type)
-    ? `No limit, ${plural(used, 'day')} used`
+  if (isUnpaid(type)) return `No limit, ${plural(used, 'day')} used`;
+  return used > entitled
+    ? `${used} of ${plural(entitled, 'day')} used`
     : `${entitled - used} of ${plural(entitled, 'day')} left`;
 }

@@ -1,10 +1,11 @@
+import { formatDate } from '../common/format';
+import { daysBetween, localDate, type IsoDate } from '../common/time';
+import type { Company } from '../company/company';
 import type { FieldErrors } from '../contract/api';
+import { dateAt, periodOn, type Calendar } from '../schedule/schedule';
 import { parseAmount } from './money';
-import type { PermissionInput, ReimbursementInput } from './requests';
-import { daysBetween, minutesOfDay, type IsoDate } from '../common/time';
+import type { ReimbursementInput } from './requests';
 
-export const MAX_PERMISSION_HOURS = 4;
-const MAX_PERMISSION_AGE_DAYS = 30;
 const MAX_EXPENSE_AGE_DAYS = 90;
 
 export const MAX_ATTACHMENTS = 5;
@@ -37,24 +38,33 @@ export function distinctName(name: string, others: { name: string }[]): string {
   return candidate;
 }
 
-export function permissionErrors({ date, fromTime, toTime }: PermissionInput, today: IsoDate): FieldErrors {
-  const errors: FieldErrors = {};
-  if (daysBetween(date, today) > MAX_PERMISSION_AGE_DAYS) {
-    errors.date = `The date is more than ${MAX_PERMISSION_AGE_DAYS} days in the past.`;
-  }
-  const minutes = minutesOfDay(toTime) - minutesOfDay(fromTime);
-  if (minutes <= 0) errors.toTime = 'The end time must be after the start time.';
-  if (minutes > MAX_PERMISSION_HOURS * 60) errors.toTime = `The maximum span is ${MAX_PERMISSION_HOURS} hours.`;
-  return errors;
+/** Whom a request's fields are judged for, and when. */
+export interface Requester {
+  calendar: Calendar;
+  joinDate: IsoDate;
+  company: Pick<Company, 'currency' | 'maxClaimAmount'>;
+  now: number;
+}
+
+export const zoneAt = ({ calendar, now }: Pick<Requester, 'calendar' | 'now'>): string =>
+  periodOn(calendar, dateAt(calendar, now)).timezone;
+
+/** The date that a receipt printed now would show. On a night shift it is not the date of the person's day. */
+export const receiptDate = (requester: Requester): IsoDate => localDate(requester.now, zoneAt(requester));
+
+export function joinDateErrors(field: string, date: IsoDate, { joinDate }: Requester): FieldErrors {
+  return date && date < joinDate ? { [field]: `This is before your join date, ${formatDate(joinDate, 'full')}.` } : {};
 }
 
 export function reimbursementErrors(
-  { amount, expenseDate }: Pick<ReimbursementInput, 'amount' | 'expenseDate'>,
-  today: IsoDate,
+  { amount, expenseDate, currency }: Pick<ReimbursementInput, 'amount' | 'expenseDate' | 'currency'>,
+  requester: Requester,
 ): FieldErrors {
-  const errors: FieldErrors = {};
-  const { problem } = parseAmount(amount);
+  const [{ company }, today] = [requester, receiptDate(requester)];
+  const errors = joinDateErrors('expenseDate', expenseDate, requester);
+  const { problem } = parseAmount(amount, company.maxClaimAmount);
   if (problem) errors.amount = problem;
+  if (currency && currency !== company.currency) errors.currency = `Claim the amount in ${company.currency}.`;
   if (expenseDate > today) errors.expenseDate = 'The expense date is in the future.';
   if (daysBetween(expenseDate, today) > MAX_EXPENSE_AGE_DAYS) {
     errors.expenseDate = `The expense is more than ${MAX_EXPENSE_AGE_DAYS} days old.`;

@@ -1,11 +1,15 @@
 import { formatDate, plural } from '../common/format';
+import { zoneNote } from '../team/zone';
+import type { YearCharge } from './leave';
 import { formatMoney } from './money';
 import {
   CATEGORIES,
   STATUSES,
   type DateRange,
   type EmployeeRequest,
+  type LeaveOutlook,
   type RequestDetail,
+  type ShownRequest,
   type TeamLeave,
   type TimelineEntry,
 } from './requests';
@@ -37,8 +41,21 @@ export function summaryOf(detail: RequestDetail): string {
   }
 }
 
+function describeCharge({ days, available }: YearCharge): string {
+  if (available === null) return 'Unpaid, no limit';
+  return `${plural(available, 'day')} left, ${days <= available ? `${available - days} after this` : 'too few for this'}`;
+}
+
+export function outlookFacts({ charges = [], alsoPending = [] }: Partial<LeaveOutlook>): Record<string, string> {
+  const pending = alsoPending.map((other) => `${formatDateRange(other)} · ${plural(other.days, 'day')}`).join('\n');
+  return {
+    ...Object.fromEntries(charges.map((charge) => [`Balance for ${charge.year}`, describeCharge(charge)])),
+    ...(pending && { 'Also pending, not yet taken off': pending }),
+  };
+}
+
 /** Every field, under its label. */
-export function factsOf(detail: RequestDetail): Record<string, string> {
+export function factsOf(detail: ShownRequest, viewerZone: string): Record<string, string> {
   const day = (date: IsoDate, half = false): string =>
     `${formatDate(date, 'weekday')} ${formatDate(date, 'full')}${half ? ', half day' : ''}`;
   switch (detail.kind) {
@@ -48,10 +65,15 @@ export function factsOf(detail: RequestDetail): Record<string, string> {
           ? { Date: day(detail.startDate, detail.startHalf || detail.endHalf) }
           : { 'Start date': day(detail.startDate, detail.startHalf), 'End date': day(detail.endDate, detail.endHalf) }),
         'Working days': plural(detail.days, 'day'),
+        ...(detail.returned.length > 0 && { 'Given back': detail.returned.map(formatDateRange).join('\n') }),
+        ...outlookFacts(detail),
         Reason: detail.reason,
       };
-    case 'permission':
-      return { Date: day(detail.date), Time: `${detail.fromTime} – ${detail.toTime}`, Reason: detail.reason };
+    case 'permission': {
+      const zone = zoneNote(detail.timezone, viewerZone);
+      const time = `${detail.fromTime} – ${detail.toTime}${zone ? `, ${zone}` : ''}`;
+      return { Date: day(detail.date), Time: time, Reason: detail.reason };
+    }
     case 'reimbursement':
       return {
         Category: CATEGORIES[detail.category],
@@ -62,9 +84,15 @@ export function factsOf(detail: RequestDetail): Record<string, string> {
   }
 }
 
-export function describeStep({ status, by }: TimelineEntry): string {
-  const action = status === 'draft' ? 'Drafted' : status === 'pending' ? 'Submitted' : STATUSES[status].label;
-  return `${action} by ${by.fullName}`;
+function actionOf({ status, change }: TimelineEntry): string {
+  if (!change) return status === 'draft' ? 'Drafted' : status === 'pending' ? 'Submitted' : STATUSES[status].label;
+  const { daysBefore, daysAfter, returned } = change;
+  if (returned) return `${plural(daysBefore - daysAfter, 'day')} (${formatDateRange(returned)}) given back`;
+  return `Counted again: ${plural(daysAfter, 'day')}, ${daysAfter === daysBefore ? 'on other dates' : `was ${daysBefore}`}`;
+}
+
+export function describeStep(step: TimelineEntry): string {
+  return step.by ? `${actionOf(step)} by ${step.by.fullName}` : actionOf(step);
 }
 
 export function describeWait({ waitingFor, approver }: EmployeeRequest): string | null {

@@ -4,6 +4,7 @@ import type { PersonRef } from '../people/people';
 import type { Instant } from '../common/time';
 import type { z } from '../contract/fields';
 import type { decisionInput, requestInput } from '../contract/requests';
+import type { YearCharge } from './leave';
 
 export const REQUEST_KINDS = ['leave', 'permission', 'reimbursement'] as const;
 export type RequestKind = (typeof REQUEST_KINDS)[number];
@@ -43,8 +44,15 @@ export type ReimbursementInput = Extract<RequestInput, { kind: 'reimbursement' }
 export type DateRange = Pick<LeaveInput, 'startDate' | 'endDate'>;
 export type LeaveDates = DateRange & Pick<LeaveInput, 'startHalf' | 'endHalf'>;
 
-export type RequestDetail =
-  (LeaveInput & { leaveTypeName: string; days: number }) | PermissionInput | Required<ReimbursementInput>;
+export interface LeaveDetail extends LeaveInput {
+  leaveTypeName: string;
+  /** What it takes from the balance. Days given back, and changes of schedule, are counted in. */
+  days: number;
+  /** The dates that HR has given back. */
+  returned: DateRange[];
+}
+
+export type RequestDetail = LeaveDetail | PermissionInput | Required<ReimbursementInput>;
 
 export interface Attachment {
   id: string;
@@ -63,14 +71,19 @@ export type WaitingFile = Omit<Attachment, 'id' | 'requestId'>;
 export interface TimelineEntry {
   status: RequestStatus;
   at: Instant;
-  by: PersonRef;
+  /** Null where a change of schedule charged approved leave anew. */
+  by: PersonRef | null;
   note: string | null;
+  /** Set on each entry after an approval. */
+  change?: { daysBefore: number; daysAfter: number; returned: DateRange | null };
 }
 
 export type EmployeeRequest = RequestDetail & {
   id: string;
   employeeId: string;
-  employee: TeamMember;
+  employee: Pick<TeamMember, 'id' | 'fullName' | 'employeeNo' | 'department'>;
+  /** The owner's, in which a permission's times are given. */
+  timezone: string;
   status: RequestStatus;
   createdAt: Instant;
   submittedAt: Instant | null;
@@ -87,14 +100,23 @@ export type EmployeeRequest = RequestDetail & {
   timeline: TimelineEntry[];
 };
 
-export interface TeamLeave extends DateRange {
+export type LeaveRequest = Extract<EmployeeRequest, { kind: 'leave' }>;
+
+/** How leave that is not yet approved stands against the balance. */
+export interface LeaveOutlook {
+  charges: YearCharge[];
+  /** The person's other pending leave of the same type. */
+  alsoPending: (DateRange & { days: number })[];
+}
+
+export interface TeamLeave extends DateRange, Pick<LeaveDetail, 'returned'> {
   id: string;
   fullName: string;
   status: RequestStatus;
 }
 
-/** `GET /requests/:id`. Only someone who can decide a leave request gets `teamLeave`. */
-export type ShownRequest = EmployeeRequest & { teamLeave?: TeamLeave[] };
+/** `GET /requests/:id`. Only someone who can decide a leave request gets the outlook and `teamLeave`. */
+export type ShownRequest = EmployeeRequest & Partial<LeaveOutlook> & { teamLeave?: TeamLeave[] };
 
 /** `GET /requests/counts`: the person's own pending requests, and those that they can decide. */
 export type RequestCounts = Record<'pending' | 'approvals', Record<RequestKind, number>>;

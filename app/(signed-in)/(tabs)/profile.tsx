@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { RemindersSwitch } from '@/components/announcements/RemindersSwitch';
 import { PhoneRow } from '@/components/profile/PhoneRow';
 import { ProfileHeader } from '@/components/profile/ProfileHeader';
+import { WorkPatternCard } from '@/components/schedule/WorkPatternCard';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconRow } from '@/components/ui/IconRow';
@@ -44,6 +45,7 @@ export default memo(function ProfileScreen(): ReactElement {
             value={locations.map(({ name }) => name).join('\n') || 'None yet. Ask HR.'}
           />
         </Card>
+        <WorkPatternCard />
         <SectionTitle>{`Leave balances for ${year}`}</SectionTitle>
         <Card>
           {leaveTypes.length === 0 && <Text muted>HR has not set up leave types yet.</Text>}

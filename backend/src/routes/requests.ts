@@ -14,6 +14,7 @@ import {
   listWithoutApprover,
   showRequest,
 } from '../services/requests/lists';
+import { returnDays } from '../services/requests/returnDays';
 import { addWaitingFile } from '../services/requests/waitingFiles';
 import { parse } from './parse';
 import { createdOnce, download, storedFile } from './replies';
@@ -38,8 +39,8 @@ export function requestRoutes(context: Context): Handlers<'requests'> {
     counts: ({ actor }) => countRequests(db, actor),
     get: ({ actor, input }) => showRequest(db, actor, input.id),
     async create({ actor, input: { submit, files, clientId, ...input } }) {
-      const { saved, repeated } = await createRequest(context, actor, input, { submit, files, clientId });
-      return createdOnce(saved, !repeated);
+      const { request, repeated } = await createRequest(context, actor, input, { submit, files, clientId });
+      return createdOnce(request, !repeated);
     },
     edit({ actor, input: { id, submit, files, ...changes } }) {
       // A new amount is in the company's currency unless it says otherwise. An old one stays in its own.
@@ -54,6 +55,7 @@ export function requestRoutes(context: Context): Handlers<'requests'> {
     submit: ({ actor, input }) => submitDraft(context, actor, input.id),
     cancel: ({ actor, input }) => cancelRequest(context, actor, input.id),
     decide: ({ actor, input }) => decideRequest(context, actor, input.id, input),
+    returnDays: ({ actor, input }) => returnDays(context, actor, input),
     async upload({ actor, input, upload }) {
       const { file, repeated } = await addWaitingFile(context, actor, input.clientId, required(upload));
       return createdOnce(file, !repeated);

@@ -1,19 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { MAX_LENGTH } from '@/domain/common/limits';
-import { decisionProblem, STATUSES, type Decision, type ShownRequest } from '@/domain/requests/requests';
-import {
-  describeTeamLeave,
-  describeWait,
-  factsOf,
-  formatFileSize,
-  NO_TEAM_LEAVE,
-  titleOf,
-} from '@/domain/requests/requestText';
+import { decisionProblem, type Decision, type ShownRequest } from '@/domain/requests/requests';
+import { describeWait } from '@/domain/requests/requestText';
 import { api } from '../../api/client';
-import { useDownload } from '../../hooks/useDownload';
 import { useForm } from '../../hooks/useForm';
+import { useMe } from '../../hooks/useMe';
 import { useResource } from '../../hooks/useResource';
-import { Button, Dialog, Facts, Form, FormDialog, Loaded, Notice, TextArea } from '../../ui';
+import { Button, Dialog, Form, FormDialog, Loaded, Notice, TextArea } from '../../ui';
+import { RequestFacts } from './RequestFacts';
+import { ReturnDaysDialog } from './ReturnDaysDialog';
 
 interface DecisionProps {
   id: string;
@@ -67,46 +62,33 @@ function DecisionButtons({ id, onDone }: DecisionProps): ReactElement {
   );
 }
 
-function RequestFacts({ request }: { request: ShownRequest }): ReactElement {
-  const download = useDownload();
-  const { employee, attachments, teamLeave } = request;
-  const files = attachments.map(({ id, name, sizeBytes }) => (
-    <Button
-      key={id}
-      icon="download-outline"
-      busy={download.progress?.fileName === name}
-      onClick={() => download.start(api.requests.attachment, { id }, name)}
-    >
-      {name} ({formatFileSize(sizeBytes)})
-    </Button>
-  ));
-  const overlaps = teamLeave?.map((other) => <p key={other.id}>{describeTeamLeave(other)}</p>);
+function RequestActions({ request, onDecided }: { request: ShownRequest; onDecided(): void }): ReactElement | null {
+  const [returning, setReturning] = useState(false);
+  const isOwn = useMe().employee.id === request.employeeId;
+  const wait = describeWait(request);
+  if (request.canDecide) return <DecisionButtons id={request.id} onDone={onDecided} />;
+  if (wait) return <Notice>{wait}</Notice>;
+  if (request.kind !== 'leave' || request.status !== 'approved' || request.days === 0) return null;
+  if (isOwn) return <Notice>Another administrator can give days of your own leave back.</Notice>;
   return (
-    <Facts
-      facts={{
-        Employee: `${employee.fullName} (${employee.employeeNo})`,
-        Request: titleOf(request),
-        ...factsOf(request),
-        Attachments: files.length > 0 && <div className="row">{files}</div>,
-        "Team's overlapping leave": overlaps?.length === 0 ? NO_TEAM_LEAVE : overlaps,
-      }}
-    />
+    <div className="row end">
+      <Button icon="arrow-undo-outline" onClick={() => setReturning(true)}>
+        Give days back
+      </Button>
+      {returning && <ReturnDaysDialog leave={request} onClose={() => setReturning(false)} />}
+    </div>
   );
 }
 
 export function RequestDialog({ id, onClose }: { id: string; onClose(): void }): ReactElement {
   const query = useResource(api.requests.get, { id });
   return (
-    <Dialog title="Review request" wide onClose={onClose}>
+    <Dialog title="Request" wide onClose={onClose}>
       <Loaded query={query}>
         {(request) => (
           <>
             <RequestFacts request={request} />
-            {request.canDecide ? (
-              <DecisionButtons id={id} onDone={onClose} />
-            ) : (
-              <Notice tone="info">{describeWait(request) ?? STATUSES[request.status].label}</Notice>
-            )}
+            <RequestActions request={request} onDecided={onClose} />
           </>
         )}
       </Loaded>

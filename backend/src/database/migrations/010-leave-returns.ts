@@ -30,6 +30,7 @@ export async function leaveReturns(schema: SchemaBuilder): Promise<void> {
     key: ['employeeId', 'clientId'],
     references: { employeeId: 'employees' },
   });
+  await schema.column('leaveBalances', 'granted', 'real');
   await schema.index('requests', ['companyId', 'status', 'closedAt', 'id', 'kind']);
   await schema.index('requests', ['approverId', 'status', 'closedAt']);
 }

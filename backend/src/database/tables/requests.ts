@@ -18,6 +18,8 @@ export interface LeaveBalanceRow {
   /** Null follows the type's `annualDays`. */
   entitled: number | null;
   used: number;
+  /** What `used` was after the last approval. Null while it still is. */
+  granted: number | null;
 }
 
 export interface RequestRow {

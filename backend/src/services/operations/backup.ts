@@ -1,8 +1,7 @@
-import { existsSync } from 'node:fs';
 import { chmod, copyFile, mkdir, readdir, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { codeOf } from '../../database/failures';
-import { isMysql, sqliteFileIn, uploadsIn, type Settings } from '../../settings';
+import { requireDatabase, sqliteFileIn, uploadsIn, type Settings } from '../../settings';
 import { flushFile, flushFolder } from '../common/files';
 import { takeSnapshot, uploadsNamedIn, withSnapshot } from './snapshot';
 
@@ -46,9 +45,7 @@ async function copyMatching(settings: Settings, snapshot: string, uploads: strin
 
 /** Lists the uploads that the database names and the disk lacks. Everything else is saved. */
 export async function backUp(settings: Settings, dir: string): Promise<string[]> {
-  if (!isMysql(settings) && !existsSync(settings.database)) {
-    throw new Error(`There is no database in ${settings.dataDir}. Set DATA_DIR.`);
-  }
+  requireDatabase(settings);
   await mkdir(dir, { recursive: true, mode: 0o700 });
   if ((await readdir(dir)).length > 0) throw new Error(`${dir} is not empty. Name a new folder.`);
   await mkdir(uploadsIn(dir), { mode: 0o700 });

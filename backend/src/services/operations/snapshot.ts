@@ -75,7 +75,8 @@ async function copyMysql(uri: string, target: string): Promise<void> {
     if (!(await valuesFrom('show tables')).includes('companies')) {
       throw new Error('The database that DATABASE_URL names holds no attendance data.');
     }
-    await (await openStore(target)).close();
+    const [upTo] = await valuesFrom('select max(name) from kysely_migration');
+    await (await openStore(target, { upTo })).close();
     await withSnapshot(target, async (snapshot) => {
       snapshot.exec('pragma journal_mode = delete; pragma foreign_keys = off; begin');
       for (const { name, columns } of tablesOf(snapshot)) {

@@ -2,7 +2,6 @@ import type { SelectQueryBuilder } from 'kysely';
 import type { Db, Schema } from '../../database/store';
 import type { RequestRow } from '../../database/tables/requests';
 import { conflict, found, notAllowed } from '../../errors';
-import { lockEmployee } from '../clock/ledger';
 import type { Actor } from '../auth/sessions';
 
 /** A request with its owner and the people around it. */
@@ -64,14 +63,13 @@ export function checkStatus({ status }: RequestRow, expected: 'draft' | 'pending
   throw conflict(status === 'draft' ? 'This request has not been submitted.' : `This request is already ${status}.`);
 }
 
-/** The actor's own request in the given state, read under their lock. */
-export async function lockOwnRequest(
+/** The actor's own request in the given state. The caller holds their lock. */
+export async function ownRequest(
   tx: Db,
   actor: Actor,
   id: string,
   status: 'draft' | 'pending',
 ): Promise<RoutedRequest> {
-  await lockEmployee(tx, actor.id);
   const request = await readableRequest(tx, actor, id);
   if (request.employeeId !== actor.id) throw notAllowed();
   checkStatus(request, status);

@@ -6,7 +6,8 @@ import { newId } from '../../database/values';
 import { found, invalid } from '../../errors';
 import { removeFiles, storeFile, type Upload } from '../common/files';
 import type { Actor } from '../auth/sessions';
-import { lockOwnRequest, readableRequest } from './access';
+import { lockEmployee } from '../clock/ledger';
+import { ownRequest, readableRequest } from './access';
 
 export async function addAttachment(
   context: Context,
@@ -15,7 +16,8 @@ export async function addAttachment(
   upload: Upload,
 ): Promise<{ attachment: Attachment; repeated: boolean }> {
   const result = await storeFile(context, { upload, rule: ATTACHMENT_FILES, field: 'file' }, async (tx, file) => {
-    const draft = await lockOwnRequest(tx, actor, requestId, 'draft');
+    await lockEmployee(tx, actor.id);
+    const draft = await ownRequest(tx, actor, requestId, 'draft');
     if (draft.kind === 'permission') throw invalid({ requestId: ATTACHMENT_MESSAGES.permission });
     const present = await tx.selectFrom('attachments').selectAll().where('requestId', '=', requestId).execute();
     const earlier = present.find((attachment) => attachment.clientId === clientId);
@@ -44,8 +46,9 @@ export async function readableAttachment(db: Db, actor: Actor, id: string): Prom
 
 export async function removeAttachment(context: Context, actor: Actor, id: string): Promise<Attachment> {
   const removed = await context.store.write(async (tx) => {
+    await lockEmployee(tx, actor.id);
     const attachment = await readableAttachment(tx, actor, id);
-    await lockOwnRequest(tx, actor, attachment.requestId, 'draft');
+    await ownRequest(tx, actor, attachment.requestId, 'draft');
     await tx.deleteFrom('attachments').where('id', '=', attachment.id).execute();
     return attachment;
   });

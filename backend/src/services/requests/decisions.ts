@@ -1,20 +1,13 @@
 import { decisionProblem, KIND_LABELS, type Decision, type EmployeeRequest } from '@/domain/requests/requests';
 import type { Context } from '../../context';
 import { invalid, notAllowed } from '../../errors';
-import { openDays, type Ledger } from '../clock/ledger';
-import { type Actor } from '../auth/sessions';
+import { openDays } from '../clock/ledger';
+import type { Actor } from '../auth/sessions';
 import { checkStatus, isDecider, readableRequest } from './access';
 import { grantLeave } from './leave';
 import { retractSubmission, tellOwner } from './notices';
+import { grantPermission } from './permissions';
 import { describeRequest, loadRequest } from './views';
-
-async function grant(ledger: Ledger, request: EmployeeRequest): Promise<void> {
-  if (request.kind === 'leave') await grantLeave(ledger, request);
-  if (request.kind === 'permission') {
-    const { id: requestId, kind, date, fromTime, toTime } = request;
-    await ledger.append(date, { type: 'absence', absence: { kind, requestId, fromTime, toTime } });
-  }
-}
 
 export function decideRequest(context: Context, actor: Actor, id: string, input: Decision): Promise<EmployeeRequest> {
   return context.store.write(async (tx) => {
@@ -27,7 +20,8 @@ export function decideRequest(context: Context, actor: Actor, id: string, input:
     if (problem) throw invalid({ reason: problem });
 
     const request = await describeRequest(tx, actor, row);
-    if (input.decision === 'approved') await grant(ledger, request);
+    if (input.decision === 'approved' && request.kind === 'leave') await grantLeave(ledger, request);
+    if (input.decision === 'approved' && request.kind === 'permission') await grantPermission(ledger, request);
     await tx
       .updateTable('requests')
       .set({

@@ -1,76 +1,106 @@
-import type { SelectQueryBuilder } from 'kysely';
-import { balanceProblem, BOOKED, bookingErrors, chargesByYear, leaveDays } from '@/domain/requests/leave';
+import { datesFromTo } from '@/domain/common/time';
+import {
+  balanceProblem,
+  BOOKED,
+  bookingErrors,
+  chargesByYear,
+  leaveDays,
+  takesAnyOf,
+  totalDays,
+  type YearCharge,
+} from '@/domain/requests/leave';
 import { ATTACHMENT_MESSAGES } from '@/domain/requests/requestRules';
-import type { EmployeeRequest, LeaveDates, TeamLeave } from '@/domain/requests/requests';
-import type { Db, Schema } from '../../database/store';
+import type { DateRange, LeaveOutlook, LeaveRequest, TeamLeave } from '@/domain/requests/requests';
+import type { Calendar } from '@/domain/schedule/schedule';
+import type { Db } from '../../database/store';
 import { conflict, found } from '../../errors';
-import type { Ledger } from '../clock/ledger';
-import { changeBalance, recordedBalances } from './leaveBalances';
-import { findLeaveType } from './leaveTypes';
-import { calendarOf } from '../schedule/calendars';
-import type { Actor } from '../auth/sessions';
+import { saveLedgers, type Ledger } from '../clock/ledger';
 import type { RoutedRequest } from './access';
-import { offeredLeaveType, refuseIfAny } from './details';
+import { loadLeave, offeredLeaveType, refuseIfAny, withReturns } from './details';
+import { recordedBalances } from './leaveBalances';
+import { settleLeave } from './leaveCharges';
+import { findLeaveType } from './leaveTypes';
 
-type LeaveRequest = EmployeeRequest & { kind: 'leave' };
-type LeaveQuery = SelectQueryBuilder<Schema, 'requests' | 'leaveDetails' | 'employees', TeamLeave>;
+type Whose =
+  { employeeId: string } | ({ 'employees.status': 'active' } & ({ managerId: string } | { department: string }));
 
-function bookedDuring(db: Db, { startDate, endDate }: LeaveDates): LeaveQuery {
-  return db
-    .selectFrom('requests')
-    .innerJoin('leaveDetails', 'leaveDetails.requestId', 'requests.id')
-    .innerJoin('employees', 'employees.id', 'requests.employeeId')
-    .select(['requests.id', 'fullName', 'requests.status', 'startDate', 'endDate'])
-    .where('requests.status', 'in', BOOKED)
-    .where('startDate', '<=', endDate)
-    .where('endDate', '>=', startDate)
-    .orderBy('startDate');
-}
-
-/** The team is whoever has the same manager or, for someone with no manager, the same department. */
-export function teamLeave(db: Db, owner: RoutedRequest, dates: LeaveDates): Promise<TeamLeave[]> {
-  const team = db
+/** Pending and approved leave that takes any of these dates. */
+async function bookedDuring(
+  db: Db,
+  companyId: string,
+  whose: Whose,
+  dates: DateRange,
+): Promise<(TeamLeave & { employeeId: string })[]> {
+  const rows = await db
     .selectFrom('employees')
-    .select('id')
-    .where('companyId', '=', owner.companyId)
-    .where('id', '!=', owner.employeeId)
-    .where('status', '=', 'active')
-    .where((eb) => (owner.managerId ? eb('managerId', '=', owner.managerId) : eb('department', '=', owner.department)));
-  return bookedDuring(db, dates)
-    .where('requests.companyId', '=', owner.companyId)
-    .where('employeeId', 'in', team)
+    // SQLite keeps the order of a cross join, and would otherwise start from all of the company's requests.
+    .crossJoin('requests')
+    .innerJoin('leaveDetails', 'requestId', 'requests.id')
+    .select(['requestId', 'employeeId', 'fullName', 'requests.status', 'startDate', 'endDate'])
+    .whereRef('employeeId', '=', 'employees.id')
+    .where((eb) => eb.and({ 'employees.companyId': companyId, ...whose }))
+    .where('requests.status', 'in', BOOKED)
+    .where('startDate', '<=', dates.endDate)
+    .where('endDate', '>=', dates.startDate)
+    .orderBy('startDate')
     .execute();
+  const booked = (await withReturns(db, rows)).filter((leave) => takesAnyOf(leave, dates));
+  return booked.map(({ requestId: id, ...leave }) => ({ id, ...leave }));
 }
 
-/** The caller holds the owner's lock, so two overlapping submissions cannot both pass. */
-export async function checkLeaveFits(tx: Db, owner: Actor, request: LeaveRequest): Promise<void> {
-  const type = await offeredLeaveType(tx, owner, request.leaveTypeId);
-  const others = await bookedDuring(tx, request).where('employeeId', '=', owner.id).execute();
-  const charges = chargesByYear(
-    leaveDays(request, calendarOf(owner.workplace, owner.id)),
-    type,
-    await recordedBalances(tx, owner.id, [type]),
-  );
-  const errors = bookingErrors(request, others, charges);
+async function chargesOf(db: Db, companyId: string, request: LeaveRequest, calendar: Calendar): Promise<YearCharge[]> {
+  const type = found(await findLeaveType(db, companyId, request.leaveTypeId), 'Leave type');
+  return chargesByYear(leaveDays(request, calendar), type, await recordedBalances(db, request.employeeId, [type]));
+}
+
+/** What an approver weighs. The team is whoever has the same manager or, for someone with none, the same department. */
+export async function outlookOf(
+  db: Db,
+  { companyId, employeeId, managerId, department }: RoutedRequest,
+  request: LeaveRequest,
+  calendar: Calendar,
+): Promise<LeaveOutlook & { teamLeave: TeamLeave[] }> {
+  const team = { 'employees.status': 'active', ...(managerId ? { managerId } : { department }) } as const;
+  const pending = await db
+    .selectFrom('requests')
+    .select('id')
+    .where((eb) => eb.and({ status: 'pending', companyId, employeeId, kind: 'leave' }))
+    .execute();
+  const others = await loadLeave(db, [request.id, ...pending.map(({ id }) => id)]);
+  return {
+    teamLeave: (await bookedDuring(db, companyId, team, request)).filter((leave) => leave.employeeId !== employeeId),
+    charges: await chargesOf(db, companyId, request, calendar),
+    alsoPending: others
+      .filter(({ requestId, leaveTypeId }) => requestId !== request.id && leaveTypeId === request.leaveTypeId)
+      .map((other) => ({
+        startDate: other.startDate,
+        endDate: other.endDate,
+        days: totalDays(leaveDays(other, calendar)),
+      })),
+  };
+}
+
+/** The ledger holds the owner's lock, so two overlapping submissions cannot both pass. */
+export async function checkLeaveFits(
+  { tx, workplace, employeeId, calendar }: Ledger,
+  request: LeaveRequest,
+): Promise<void> {
+  const companyId = workplace.company.id;
+  const type = await offeredLeaveType(tx, companyId, request.leaveTypeId);
+  const others = await bookedDuring(tx, companyId, { employeeId }, request);
+  const errors = bookingErrors(request, others, await chargesOf(tx, companyId, request, calendar));
   if (type.requiresAttachment && request.attachments.length === 0) errors.attachments = ATTACHMENT_MESSAGES.leave;
   refuseIfAny(errors);
 }
 
-/** Charges the balance and marks the days, on the calendar as it is now. The caller holds the owner's lock. */
+/** Charges the balance and marks the days, on the owner's calendar as it is now. */
 export async function grantLeave(ledger: Ledger, request: LeaveRequest): Promise<void> {
-  const { tx, workplace, calendar } = ledger;
-  const { id: requestId, employeeId, leaveTypeId } = request;
-  const type = found(await findLeaveType(tx, workplace.company.id, leaveTypeId), 'Leave type');
-  const taken = leaveDays(request, calendar);
-  if (taken.length === 0) throw conflict('These dates no longer hold a working day, so there is no leave to approve.');
-  const charges = chargesByYear(taken, type, await recordedBalances(tx, employeeId, [type]));
+  const charges = await chargesOf(ledger.tx, ledger.workplace.company.id, request, ledger.calendar);
+  if (charges.length === 0)
+    throw conflict('These dates no longer hold a working day, so there is no leave to approve.');
   const shortfall = balanceProblem(charges);
   if (shortfall) throw conflict(shortfall);
-
-  for (const { year, days } of charges) {
-    await changeBalance(tx, { employeeId, leaveTypeId, year }, ({ used }) => ({ used: used + days }));
-  }
-  for (const { date, days } of taken)
-    await ledger.append(date, { type: 'absence', absence: { kind: 'leave', requestId, label: type.name, days } });
-  await tx.updateTable('leaveDetails').set({ days: request.days }).where('requestId', '=', requestId).execute();
+  const days = await settleLeave(ledger, request, datesFromTo(request.startDate, request.endDate), { approving: true });
+  await saveLedgers([ledger]);
+  await ledger.tx.updateTable('leaveDetails').set({ days }).where('requestId', '=', request.id).execute();
 }

@@ -4,6 +4,7 @@ import { balanceIn, isUnpaid, type LeaveBalance, type LeaveType } from '@/domain
 import type { Me } from '@/domain/people/people';
 import type { IsoDate } from '@/domain/common/time';
 import type { Context } from '../../context';
+import { prepared } from '../../database/prepared';
 import type { Db } from '../../database/store';
 import type { LeaveBalanceRow } from '../../database/tables/requests';
 import { invalid } from '../../errors';
@@ -15,13 +16,20 @@ import type { Actor } from '../auth/sessions';
 type Leave = Pick<Me, 'leaveTypes' | 'balances'>;
 type BalanceKey = Pick<LeaveBalance, 'employeeId' | 'leaveTypeId' | 'year'>;
 
+const balancesOf = prepared<{ employeeId: string }>()((db, { employeeId }) =>
+  db.selectFrom('leaveBalances').selectAll().where('employeeId', '=', employeeId),
+);
+
 /** The balances on record for these types. Days that were granted stay covered when HR lowers a type's days. */
 export async function recordedBalances(db: Db, employeeId: string, types: LeaveType[]): Promise<LeaveBalance[]> {
-  const rows = await db.selectFrom('leaveBalances').selectAll().where('employeeId', '=', employeeId).execute();
+  const rows = await balancesOf(db, { employeeId });
   return types.flatMap((type) =>
     rows
       .filter((row) => row.leaveTypeId === type.id)
-      .map((row) => ({ ...row, entitled: isUnpaid(type) ? 0 : Math.max(row.entitled ?? type.annualDays, row.used) })),
+      .map(({ granted, ...row }) => {
+        const covered = Math.min(granted ?? row.used, row.used);
+        return { ...row, entitled: isUnpaid(type) ? 0 : Math.max(row.entitled ?? type.annualDays, covered) };
+      }),
   );
 }
 
@@ -46,14 +54,14 @@ export function leaveOf(db: Db, actor: Actor, today: IsoDate): Promise<Leave> {
 export async function changeBalance(
   tx: Db,
   key: BalanceKey,
-  change: (row: LeaveBalanceRow) => Partial<Pick<LeaveBalanceRow, 'entitled' | 'used'>>,
+  change: (row: LeaveBalanceRow) => Partial<Pick<LeaveBalanceRow, 'entitled' | 'used' | 'granted'>>,
 ): Promise<LeaveBalanceRow> {
   const stored = await tx
     .selectFrom('leaveBalances')
     .selectAll()
     .where((eb) => eb.and(key))
     .executeTakeFirst();
-  const before = stored ?? { ...key, entitled: null, used: 0 };
+  const before = stored ?? { ...key, entitled: null, used: 0, granted: null };
   const row = { ...before, ...change(before) };
   if (stored)
     await tx
@@ -75,7 +83,7 @@ export function setEntitlement(
     const type = await findLeaveType(tx, companyId, key.leaveTypeId);
     if (!type) throw invalid({ leaveTypeId: 'This is not a leave type of the company.' });
     if (isUnpaid(type)) throw invalid({ entitled: `${type.name} is unpaid and has no limit.` });
-    const row = await changeBalance(tx, key, ({ used }) => {
+    const { granted, ...row } = await changeBalance(tx, key, ({ used }) => {
       if (entitled < used) throw invalid({ entitled: `This is less than the ${plural(used, 'day')} already used.` });
       return { entitled };
     });

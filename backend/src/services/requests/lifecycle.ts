@@ -1,16 +1,16 @@
 import { ATTACHMENT_MESSAGES } from '@/domain/requests/requestRules';
 import type { EmployeeRequest, RequestInput } from '@/domain/requests/requests';
 import type { Context } from '../../context';
-import type { Db } from '../../database/store';
 import { newId } from '../../database/values';
 import { conflict, invalid } from '../../errors';
-import { lockEmployee } from '../clock/ledger';
+import type { Actor } from '../auth/sessions';
+import { openDays, type Ledger } from '../clock/ledger';
 import { removeFiles } from '../common/files';
-import { todayOf, type Actor } from '../auth/sessions';
-import { lockOwnRequest } from './access';
+import { ownRequest } from './access';
 import { checkFields, deleteDetail, insertDetail } from './details';
 import { checkLeaveFits } from './leave';
 import { retractSubmission, tellDeciders } from './notices';
+import { checkPermissionFits } from './permissions';
 import { describeRequest, loadRequest } from './views';
 import { setFiles } from './waitingFiles';
 
@@ -20,56 +20,65 @@ interface Saving {
   submit?: boolean;
 }
 
-async function saveDetail(
-  context: Context,
-  tx: Db,
-  actor: Actor,
-  id: string,
-  input: RequestInput,
-): Promise<EmployeeRequest> {
-  await checkFields(tx, actor, input, todayOf(context, actor));
-  await deleteDetail(tx, { id, kind: input.kind });
-  await insertDetail(tx, actor, id, input);
-  return loadRequest(tx, actor, id);
+interface Outcome {
+  request: EmployeeRequest;
+  /** Stored files that no row names any more. */
+  unused?: string[];
 }
 
-async function submit(context: Context, tx: Db, actor: Actor, draft: EmployeeRequest): Promise<EmployeeRequest> {
-  if (draft.kind === 'leave') await checkLeaveFits(tx, actor, draft);
-  if (draft.kind === 'reimbursement' && draft.attachments.length === 0) {
-    throw invalid({ attachments: ATTACHMENT_MESSAGES.reimbursement });
-  }
-  await tx
-    .updateTable('requests')
-    .set({ status: 'pending', submittedAt: context.now() })
-    .where('id', '=', draft.id)
-    .execute();
+/** Runs a change to the actor's own requests under their lock. */
+async function asOwner<Result extends Outcome>(
+  context: Context,
+  actor: Actor,
+  job: (ledger: Ledger) => Promise<Result>,
+): Promise<Result> {
+  const result = await context.store.write(async (tx) => job(await openDays(tx, actor.id, context.now())));
+  await removeFiles(context, result.unused ?? []);
+  return result;
+}
 
+async function withDraft(
+  context: Context,
+  actor: Actor,
+  id: string,
+  job: (ledger: Ledger, draft: EmployeeRequest) => Promise<Outcome>,
+): Promise<EmployeeRequest> {
+  const { request } = await asOwner(context, actor, async (ledger) =>
+    job(ledger, await describeRequest(ledger.tx, actor, await ownRequest(ledger.tx, actor, id, 'draft'))),
+  );
+  return request;
+}
+
+async function submit(ledger: Ledger, actor: Actor, draft: EmployeeRequest): Promise<EmployeeRequest> {
+  const { tx, now } = ledger;
+  if (draft.kind === 'leave') await checkLeaveFits(ledger, draft);
+  else if (draft.kind === 'permission') await checkPermissionFits(ledger, draft);
+  else if (draft.attachments.length === 0) throw invalid({ attachments: ATTACHMENT_MESSAGES.reimbursement });
+  await tx.updateTable('requests').set({ status: 'pending', submittedAt: now }).where('id', '=', draft.id).execute();
   await tellDeciders(tx, actor.company.id, draft.id);
   return loadRequest(tx, actor, draft.id);
 }
 
-/** What follows the saving of a draft's fields. `unused` lists the files to remove after the commit. */
-async function finishSaving(
-  context: Context,
-  tx: Db,
-  actor: Actor,
-  draft: EmployeeRequest,
-  saving: Saving,
-): Promise<{ saved: EmployeeRequest; unused: string[] }> {
-  const unused = saving.files ? await setFiles(tx, draft, saving.files) : [];
-  const whole = saving.files ? await loadRequest(tx, actor, draft.id) : draft;
-  return { saved: saving.submit ? await submit(context, tx, actor, whole) : whole, unused };
+async function save(ledger: Ledger, actor: Actor, id: string, input: RequestInput, saving: Saving): Promise<Outcome> {
+  const { tx } = ledger;
+  await checkFields(ledger, input);
+  if (input.kind === 'permission' && saving.files?.length) throw invalid({ files: ATTACHMENT_MESSAGES.permission });
+  await deleteDetail(tx, { id, kind: input.kind });
+  await insertDetail(ledger, id, input);
+  const unused = saving.files && (await setFiles(tx, actor.id, id, saving.files));
+  const draft = await loadRequest(tx, actor, id);
+  return { request: saving.submit ? await submit(ledger, actor, draft) : draft, unused };
 }
 
 /** A `clientId` that is sent again names the same request: still a draft, it takes the new fields; otherwise it stands. */
-export async function createRequest(
+export function createRequest(
   context: Context,
   actor: Actor,
   input: RequestInput,
   { clientId = newId(), ...saving }: Saving & { clientId?: string },
-): Promise<{ saved: EmployeeRequest; repeated: boolean }> {
-  const { unused, ...result } = await context.store.write(async (tx) => {
-    await lockEmployee(tx, actor.id);
+): Promise<{ request: EmployeeRequest; repeated: boolean }> {
+  return asOwner(context, actor, async (ledger) => {
+    const { tx, now } = ledger;
     const key = { employeeId: actor.id, clientId };
     const earlier = await tx
       .selectFrom('requests')
@@ -78,84 +87,51 @@ export async function createRequest(
       .executeTakeFirst();
     if (earlier && earlier.kind !== input.kind) throw conflict(`This clientId belongs to a ${earlier.kind} request.`);
     if (earlier && earlier.status !== 'draft')
-      return { saved: await loadRequest(tx, actor, earlier.id), unused: [], repeated: true };
+      return { request: await loadRequest(tx, actor, earlier.id), repeated: true };
 
     const id = earlier?.id ?? newId();
     if (!earlier) {
       await tx
         .insertInto('requests')
-        .values({
-          id,
-          ...key,
-          companyId: actor.company.id,
-          kind: input.kind,
-          status: 'draft',
-          createdAt: context.now(),
-        })
+        .values({ id, ...key, companyId: actor.company.id, kind: input.kind, status: 'draft', createdAt: now })
         .execute();
     }
-    const draft = await saveDetail(context, tx, actor, id, input);
-    return { ...(await finishSaving(context, tx, actor, draft, saving)), repeated: !!earlier };
+    return { ...(await save(ledger, actor, id, input, saving)), repeated: !!earlier };
   });
-  await removeFiles(context, unused);
-  return result;
 }
 
-function withDraft<Result>(
-  { store }: Context,
-  actor: Actor,
-  id: string,
-  job: (tx: Db, draft: EmployeeRequest) => Promise<Result>,
-): Promise<Result> {
-  return store.write(async (tx) =>
-    job(tx, await describeRequest(tx, actor, await lockOwnRequest(tx, actor, id, 'draft'))),
-  );
-}
-
-export async function editDraft(
+export function editDraft(
   context: Context,
   actor: Actor,
   id: string,
   edit: (draft: RequestInput) => RequestInput,
   saving: Saving,
 ): Promise<EmployeeRequest> {
-  const { saved, unused } = await withDraft(context, actor, id, async (tx, draft) =>
-    finishSaving(context, tx, actor, await saveDetail(context, tx, actor, draft.id, edit(draft)), saving),
-  );
-  await removeFiles(context, unused);
-  return saved;
+  return withDraft(context, actor, id, (ledger, draft) => save(ledger, actor, draft.id, edit(draft), saving));
 }
 
 export function submitDraft(context: Context, actor: Actor, id: string): Promise<EmployeeRequest> {
-  return withDraft(context, actor, id, async (tx, draft) => {
-    await checkFields(tx, actor, draft, todayOf(context, actor));
-    return submit(context, tx, actor, draft);
+  return withDraft(context, actor, id, async (ledger, draft) => {
+    await checkFields(ledger, draft);
+    return { request: await submit(ledger, actor, draft) };
   });
 }
 
-export async function deleteDraft(context: Context, actor: Actor, id: string): Promise<EmployeeRequest> {
-  const deleted = await withDraft(context, actor, id, async (tx, draft) => {
-    await tx.deleteFrom('attachments').where('requestId', '=', draft.id).execute();
+export function deleteDraft(context: Context, actor: Actor, id: string): Promise<EmployeeRequest> {
+  return withDraft(context, actor, id, async ({ tx }, draft) => {
+    const unused = await setFiles(tx, actor.id, draft.id, []);
     await deleteDetail(tx, draft);
     await tx.deleteFrom('requests').where('id', '=', draft.id).execute();
-    return draft;
+    return { request: draft, unused };
   });
-  await removeFiles(
-    context,
-    deleted.attachments.map(({ storagePath }) => storagePath),
-  );
-  return deleted;
 }
 
-export function cancelRequest({ store, now }: Context, actor: Actor, id: string): Promise<EmployeeRequest> {
-  return store.write(async (tx) => {
-    const request = await lockOwnRequest(tx, actor, id, 'pending');
-    await tx
-      .updateTable('requests')
-      .set({ status: 'cancelled', closedAt: now() })
-      .where('id', '=', request.id)
-      .execute();
-    await retractSubmission(tx, request.companyId, request.id);
-    return loadRequest(tx, actor, request.id);
+export async function cancelRequest(context: Context, actor: Actor, id: string): Promise<EmployeeRequest> {
+  const { request } = await asOwner(context, actor, async ({ tx, now }) => {
+    const pending = await ownRequest(tx, actor, id, 'pending');
+    await tx.updateTable('requests').set({ status: 'cancelled', closedAt: now }).where('id', '=', pending.id).execute();
+    await retractSubmission(tx, pending.companyId, pending.id);
+    return { request: await loadRequest(tx, actor, pending.id) };
   });
+  return request;
 }

@@ -3,8 +3,9 @@ import type { EmployeeRequest, RequestCounts, RequestKind, ShownRequest } from '
 import type { Db } from '../../database/store';
 import { pageOf, type Paging } from '../common/paging';
 import type { Actor } from '../auth/sessions';
+import { calendarOf } from '../schedule/calendars';
 import { awaiting, readableRequest, requestsOf, type RoutedQuery } from './access';
-import { teamLeave } from './leave';
+import { outlookOf } from './leave';
 import { describeRequest, describeRequests } from './views';
 
 type Filter = Paging & { kind?: RequestKind };
@@ -54,6 +55,6 @@ export async function showRequest(db: Db, actor: Actor, id: string): Promise<Sho
   const row = await readableRequest(db, actor, id);
   const request = await describeRequest(db, actor, row);
   return request.kind === 'leave' && request.canDecide
-    ? { ...request, teamLeave: await teamLeave(db, row, request) }
+    ? { ...request, ...(await outlookOf(db, row, request, calendarOf(actor.workplace, row.employeeId))) }
     : request;
 }

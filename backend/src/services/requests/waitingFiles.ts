@@ -1,6 +1,6 @@
 import { DAY_MS } from '@/domain/common/time';
-import { ATTACHMENT_FILES, ATTACHMENT_MESSAGES } from '@/domain/requests/requestRules';
-import type { EmployeeRequest, WaitingFile } from '@/domain/requests/requests';
+import { ATTACHMENT_FILES } from '@/domain/requests/requestRules';
+import type { WaitingFile } from '@/domain/requests/requests';
 import type { Context } from '../../context';
 import type { Db } from '../../database/store';
 import { newId } from '../../database/values';
@@ -60,12 +60,8 @@ export async function addWaitingFile(
 }
 
 /** Leaves a draft with exactly these files, and lists those to remove after the commit. The caller holds the lock. */
-export async function setFiles(
-  tx: Db,
-  { id: requestId, employeeId, kind, attachments }: EmployeeRequest,
-  clientIds: string[],
-): Promise<string[]> {
-  if (kind === 'permission' && clientIds.length > 0) throw invalid({ attachments: ATTACHMENT_MESSAGES.permission });
+export async function setFiles(tx: Db, employeeId: string, requestId: string, clientIds: string[]): Promise<string[]> {
+  const attachments = await tx.selectFrom('attachments').selectAll().where('requestId', '=', requestId).execute();
   const waiting = await waitingFor(tx, employeeId);
   for (const clientId of new Set(clientIds)) {
     if (attachments.some((kept) => kept.clientId === clientId)) continue;
