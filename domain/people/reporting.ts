@@ -11,5 +11,3 @@ export function managerLoops<Id>(managerOf: Map<Id, Id | null>): Id[][] {
     return id !== null && chain.includes(id) ? [chain.slice(chain.indexOf(id))] : [];
   });
 }
-
-export const managerLoop = <Id>(managerOf: Map<Id, Id | null>): Id[] | null => managerLoops(managerOf)[0] ?? null;

@@ -40,11 +40,16 @@ test('an administrator sets a password with a code, and is signed out once deact
   const page = await openPage(DESKTOP);
   await page.goto(`${server.url}/console`);
   await press(page, 'First time here, or forgot your password?');
+  await page.getByText('attendance reset-code').waitFor();
+  await press(page, 'Send me a code');
+  await page.locator('.field', { hasText: 'Email' }).getByText('This is required.').waitFor();
+  await screenshot(page, 'console-reset');
   await fill(page, { Email: second.email });
   await press(page, 'Send me a code');
   await page.getByText('This server sends no mail').waitFor();
   await fill(page, { Code: code, 'New password': 'another sample password' });
   await press(page, 'Set password and sign in');
+  await goTo(page, 'Employees');
   await tableRow(page, 'Sample Administrator').waitFor();
 
   await ok(admin.api.patch(`/admin/employees/${second.id}`, { status: 'inactive' }));

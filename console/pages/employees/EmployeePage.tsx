@@ -7,6 +7,7 @@ import { useResource } from '../../hooks/useResource';
 import { LinkButton, Loaded, Notice, PageHeader } from '../../ui';
 import { EmployeeBalances } from '../leave/EmployeeBalances';
 import { useLocations } from '../locations/useLocations';
+import { EmployeePattern } from '../patterns/AssignPattern';
 import { AccountCard } from './AccountCard';
 import { EmployeeForm } from './EmployeeForm';
 import { MAIL_CHECK_MS } from './MailNotices';
@@ -57,6 +58,7 @@ export function EmployeePage(): ReactElement {
           <Loaded query={locations}>
             {({ items }) => <EmployeeForm key={id} employee={employee} locations={items} />}
           </Loaded>
+          <EmployeePattern employee={employee} />
           <EmployeeBalances employeeId={employee.id} />
         </>
       )}

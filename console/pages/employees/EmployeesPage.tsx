@@ -17,6 +17,7 @@ import {
   SiteFilter,
   type Column,
 } from '../../ui';
+import { AssignPatternButton } from '../patterns/AssignPattern';
 import { AssignSiteButton } from './AssignSiteButton';
 import { FailedMailNotice } from './MailNotices';
 
@@ -127,6 +128,7 @@ export function EmployeesPage(): ReactElement {
         </div>
         <div className="row">
           <AssignSiteButton filter={filter} count={total ?? 0} />
+          <AssignPatternButton count={total ?? 0} loadIds={async () => (await api.people.ids(filter)).items} />
         </div>
       </div>
       <PagedTable

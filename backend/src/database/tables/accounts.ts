@@ -1,4 +1,3 @@
-import type { ColumnType } from 'kysely';
 import type { EmployeeStatus, MailFailure } from '@/domain/people/people';
 import type { Bit } from '../values';
 
@@ -75,7 +74,7 @@ export interface MailRow {
 }
 
 export interface AccountTables {
-  employees: Omit<EmployeeRow, 'email'> & { email: ColumnType<string, string | null, string | null> };
+  employees: EmployeeRow;
   workLocations: WorkLocationRow;
   employeeLocations: { employeeId: string; locationId: string };
   sessions: { tokenHash: string; employeeId: string; expiresAt: number };

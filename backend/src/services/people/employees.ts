@@ -9,6 +9,7 @@ import { invalid } from '../../errors';
 import { todayOf, type Actor } from '../auth/sessions';
 import { finishJudging } from '../clock/judgingAgain';
 import { changeCompany, listLocations } from '../company/companies';
+import { refuseIfImporting } from '../import/journal';
 import { detailColumns } from './columns';
 import { employeeRecord, findEmployee, toEmployee } from './directory';
 import { insertPeople, savePeople } from './saving';
@@ -32,6 +33,7 @@ async function checkUnique(
   { id, email, employeeNo }: EmployeeDetails & { id: string },
   before?: EmployeeDetails,
 ): Promise<void> {
+  await refuseIfImporting(tx, [id, email, employeeNo]);
   const others = tx.selectFrom('employees').select('id').where('id', '!=', id);
   if (email && (await others.where('email', '=', email).executeTakeFirst())) {
     throw invalid({ email: 'Another account has this email.' });
