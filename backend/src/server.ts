@@ -40,6 +40,12 @@ async function drain(server: Server): Promise<void> {
   clearTimeout(giveUp);
 }
 
+function sweep(context: Context): void {
+  for (const clear of [sweepExpired, sweepUnfinished, sweepWaitingFiles]) {
+    clear(context).catch((error: unknown) => log.warn({ err: error }, 'Expired sessions or files were not cleared'));
+  }
+}
+
 export async function startServer(settings: Settings, now: () => number = Date.now): Promise<RunningServer> {
   const { tls, host, port } = settings;
   const stopping = new AbortController();
@@ -54,11 +60,8 @@ export async function startServer(settings: Settings, now: () => number = Date.n
   const server = tls ? createTlsServer(tls, options, app) : createServer(options, app);
   await once(server.listen(port, host, CONNECTION_BACKLOG), 'listening');
   void runMailer(context);
-  const sweeper = setInterval(() => {
-    for (const sweep of [sweepExpired, sweepUnfinished, sweepWaitingFiles]) {
-      sweep(context).catch((error: unknown) => log.warn({ err: error }, 'Expired sessions or files were not cleared'));
-    }
-  }, HOUR_MS);
+  sweep(context);
+  const sweeper = setInterval(sweep, HOUR_MS, context);
 
   const shownHost = ['0.0.0.0', '::'].includes(host) ? 'localhost' : isIPv6(host) ? `[${host}]` : host;
   const url = `${tls ? 'https' : 'http'}://${shownHost}:${(server.address() as AddressInfo).port}`;

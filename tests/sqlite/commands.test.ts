@@ -1,6 +1,6 @@
 import { attendance } from '../support/commands';
-import { client, ok, PASSWORD, signIn } from '../support/company';
-import { startServer, type TestServer } from '../support/server';
+import { addCompany, client, ok, PASSWORD, signIn } from '../support/company';
+import { emptyStore, startServer, type TestServer } from '../support/server';
 
 let server: TestServer;
 
@@ -40,5 +40,25 @@ describe('create-company', () => {
       stderr: expect.stringMatching(/^--timezone: .*time zone.*\n$/),
     });
     expect((await client(server).post('/auth/login', { email, password: PASSWORD })).status).toBe(401);
+  });
+});
+
+describe('reset-code', () => {
+  test('the code on its last line lets the only administrator set a new password', async () => {
+    const { email } = (await addCompany(server)).admin;
+    const { code: exitCode, stdout } = await attendance(server.env, 'reset-code', ` ${email.toUpperCase()}`);
+    expect(exitCode).toBe(0);
+    const [code, password] = [stdout.trimEnd().split('\n').at(-1), 'another password'];
+    await ok(client(server).post('/auth/reset', { email, code, password }));
+    await signIn(server, email, password);
+  });
+
+  test('an unknown account, and a folder with no database, are named', async () => {
+    const failure = (env: Record<string, string>) => attendance(env, 'reset-code', 'nobody@sample.example');
+    expect(await failure(server.env)).toMatchObject({ code: 1, stdout: '', stderr: expect.stringMatching(/not found/) });
+    expect(await failure(await emptyStore())).toMatchObject({
+      code: 1,
+      stderr: expect.stringContaining('Set DATA_DIR'),
+    });
   });
 });

@@ -72,3 +72,14 @@ export const balanceOf = async (person: Person, type: { id: string }, year = 202
   (await ok(person.api.get('/me'))).balances.find((row: any) => row.leaveTypeId === type.id && row.year === year);
 
 export const storedFiles = (server: TestServer) => readdirSync(join(server.env.DATA_DIR!, 'uploads')).sort();
+
+export const reload = (reader: Person, request: { id: string }) => ok(reader.api.get(`/requests/${request.id}`));
+
+export const idsIn = async (person: Person, path: string) =>
+  (await ok(person.api.get(path))).items.map(({ id }: any) => id);
+
+/** Each date of January 2027 with time off, and the days of leave on it. */
+export async function daysOff(person: Person) {
+  const { days } = await ok(person.api.get('/attendance?month=2027-01'));
+  return days.flatMap((day: any) => day.absences.map((absence: any) => [day.date, absence.days]));
+}

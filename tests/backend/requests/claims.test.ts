@@ -9,6 +9,7 @@ import {
   PDF,
   permission,
   PNG,
+  reload,
   requestsOf,
   storedFiles,
   submitClaim,
@@ -32,7 +33,6 @@ beforeEach(async () => {
 });
 
 const send = (request: object) => employee.api.post('/requests', request);
-const reload = (request: { id: string }) => ok(employee.api.get(`/requests/${request.id}`));
 
 describe('limits', () => {
   test.each([
@@ -44,7 +44,7 @@ describe('limits', () => {
     [claim({ expenseDate: '2026-10-08' }), { status: 'draft' }],
     [permission({ toTime: '13:00', date: '2026-12-07' }), { status: 'pending' }],
   ])('%j is stored', async (request, stored) => {
-    expect(await reload(await ask(employee, request))).toMatchObject(stored);
+    expect(await reload(employee, await ask(employee, request))).toMatchObject(stored);
   });
 
   test.each([
@@ -97,7 +97,7 @@ describe('receipts', () => {
     const draft = await ask(employee, claim());
     const before = storedFiles(server).length;
     await Promise.all(Array.from({ length: 7 }, () => attach(employee, draft)));
-    expect((await reload(draft)).attachments).toHaveLength(5);
+    expect((await reload(employee, draft)).attachments).toHaveLength(5);
     expect(storedFiles(server)).toHaveLength(before + 5);
   });
 
@@ -106,7 +106,7 @@ describe('receipts', () => {
     const [before, clientId] = [storedFiles(server).length, randomUUID()];
     const responses = await Promise.all([1, 2].map(() => attach(employee, draft, PDF, 'receipt.pdf', { clientId })));
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 201]);
-    expect((await reload(draft)).attachments).toHaveLength(1);
+    expect((await reload(employee, draft)).attachments).toHaveLength(1);
     expect(storedFiles(server)).toHaveLength(before + 1);
   });
 });
@@ -134,7 +134,7 @@ describe('drafts', () => {
       attach(employee, request),
     ]);
     expect(responses.map(({ status }) => status)).toEqual([409, 409, 409, 409, 409]);
-    expect(await reload(request)).toEqual(request);
+    expect(await reload(employee, request)).toEqual(request);
   });
 
   test('a draft that has grown too old is refused when it is submitted', async () => {
@@ -163,6 +163,9 @@ describe('profile', () => {
   test('a person changes their phone number and nothing else', async () => {
     const me = await ok(employee.api.put('/me', { phone: ' +62 812-0000 ', fullName: 'Other', isAdmin: true }));
     expect(me.employee).toMatchObject({ phone: '+62 812-0000', fullName: 'Sample Employee', isAdmin: false });
+    const pasted = await ok(employee.api.put('/me', { phone: '\u202A+62 812-0000\u202C' }));
+    expect(pasted.employee.phone).toBe('+62 812-0000');
+    await ok(company.admin.api.put('/me', { phone: '\u202D(555)\u00A0010\u20110100\u202C' }));
     expect((await employee.api.put('/me', { phone: 'call me' })).data.fields).toHaveProperty('phone');
     expect((await ok(sendPhoto(PNG))).employee.phone).toBe('+62 812-0000');
     expect((await ok(employee.api.put('/me', { phone: '' }))).employee).toMatchObject({
