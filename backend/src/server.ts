@@ -11,6 +11,7 @@ import { sweepUnfinished } from './services/common/files';
 import { finishJudging } from './services/clock/judgingAgain';
 import { ensureSummaries } from './services/clock/rebuilding';
 import { issueSetupToken } from './services/company/setup';
+import { finishImports } from './services/import/journal';
 import { sweepWaitingFiles } from './services/requests/waitingFiles';
 import type { Settings } from './settings';
 import { createTlsServer } from './tls';
@@ -40,9 +41,15 @@ async function drain(server: Server): Promise<void> {
   clearTimeout(giveUp);
 }
 
-function sweep(context: Context): void {
-  for (const clear of [sweepExpired, sweepUnfinished, sweepWaitingFiles]) {
-    clear(context).catch((error: unknown) => log.warn({ err: error }, 'Expired sessions or files were not cleared'));
+/** Finishes what a killed process left half done, and clears what has expired. */
+const UPKEEP = [finishImports, finishJudging, sweepExpired, sweepUnfinished, sweepWaitingFiles];
+
+async function keepUp(context: Context, jobs = UPKEEP): Promise<void> {
+  for (const job of jobs) {
+    if (context.stopping.aborted) return;
+    await job(context).catch((error: unknown) =>
+      log.warn({ err: error, job: job.name }, 'Upkeep failed, and is tried again in an hour'),
+    );
   }
 }
 
@@ -52,7 +59,7 @@ export async function startServer(settings: Settings, now: () => number = Date.n
   setMaxListeners(0, stopping.signal);
   const context = await openContext(settings, now, stopping.signal);
   await ensureSummaries(context);
-  finishJudging(context).catch((error: unknown) => log.warn({ err: error }, 'Some days were not judged again'));
+  await keepUp(context, [finishImports]);
   const setupToken = await issueSetupToken(context);
   const app = createApp(context);
   app.locals.uploadsDir = settings.uploadsDir;
@@ -60,8 +67,8 @@ export async function startServer(settings: Settings, now: () => number = Date.n
   const server = tls ? createTlsServer(tls, options, app) : createServer(options, app);
   await once(server.listen(port, host, CONNECTION_BACKLOG), 'listening');
   void runMailer(context);
-  sweep(context);
-  const sweeper = setInterval(sweep, HOUR_MS, context);
+  void keepUp(context);
+  const upkeep = setInterval(keepUp, HOUR_MS, context);
 
   const shownHost = ['0.0.0.0', '::'].includes(host) ? 'localhost' : isIPv6(host) ? `[${host}]` : host;
   const url = `${tls ? 'https' : 'http'}://${shownHost}:${(server.address() as AddressInfo).port}`;
@@ -71,7 +78,7 @@ export async function startServer(settings: Settings, now: () => number = Date.n
     setupUrl: setupToken && `${url}/console/setup#token=${setupToken}`,
     context,
     async stop() {
-      clearInterval(sweeper);
+      clearInterval(upkeep);
       stopping.abort();
       await drain(server);
       await context.store.close();

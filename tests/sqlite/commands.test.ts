@@ -55,7 +55,11 @@ describe('reset-code', () => {
 
   test('an unknown account, and a folder with no database, are named', async () => {
     const failure = (env: Record<string, string>) => attendance(env, 'reset-code', 'nobody@sample.example');
-    expect(await failure(server.env)).toMatchObject({ code: 1, stdout: '', stderr: expect.stringMatching(/not found/) });
+    expect(await failure(server.env)).toMatchObject({
+      code: 1,
+      stdout: '',
+      stderr: expect.stringMatching(/not found/),
+    });
     expect(await failure(await emptyStore())).toMatchObject({
       code: 1,
       stderr: expect.stringContaining('Set DATA_DIR'),

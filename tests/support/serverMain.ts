@@ -8,7 +8,7 @@ type Clock = { at: number; setAt: number; running: boolean } | null;
 let clock: Clock = JSON.parse(process.env.TEST_CLOCK!);
 const now = () => (clock ? clock.at + (clock.running ? Date.now() - clock.setAt : 0) : Date.now());
 
-startServer({ ...readSettings(process.env), pagesDir: 'dist' }, now).then((server) => {
+startServer({ ...readSettings(process.env), pagesDir: process.env.TEST_PAGES_DIR ?? 'dist' }, now).then((server) => {
   process.on('message', async ({ id, clock: next, company, peakMemory }: any) => {
     if (peakMemory) return process.send!({ id, result: process.resourceUsage().maxRSS * 1024 });
     if (company) await createCompany(server.context, company);

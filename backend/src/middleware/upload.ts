@@ -1,4 +1,3 @@
-import { readFileSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
 import type { Request, Response } from 'express';
@@ -63,17 +62,7 @@ function readUpload(request: Request, response: Response, rule: UploadRule, path
     read(request, response, (error: unknown) => {
       const { file } = request;
       if (error) reject(explain(error, rule));
-      else
-        resolve(
-          file && {
-            name: nameAsTyped(file.originalname),
-            path,
-            sizeBytes: file.size,
-            get bytes() {
-              return readFileSync(file.path);
-            },
-          },
-        );
+      else resolve(file && { name: nameAsTyped(file.originalname), path, sizeBytes: file.size });
     });
   });
 }

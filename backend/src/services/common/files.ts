@@ -24,7 +24,6 @@ export interface Upload {
   name: string;
   path: string;
   sizeBytes: number;
-  readonly bytes: Buffer;
 }
 
 export interface StoredFile {
