@@ -25,8 +25,8 @@ interface Clocking {
   queue: ClockQueue;
   /** Sends whatever is pending. Never rejects. */
   send(): Promise<void>;
-  /** Sends, and gives this tap as it stands after a moment. Nothing, if the session ended meanwhile. */
-  deliver(clientId: string): Promise<QueuedTap | undefined>;
+  /** Sends, and reports how this tap stands: within a moment, and again if a slow answer changes that. */
+  deliver(clientId: string, report: (entry: QueuedTap) => void): Promise<void>;
 }
 
 const ClockQueueContext = createContext<Clocking | null>(null);
@@ -64,9 +64,15 @@ export function ClockQueueProvider({ account, children }: { account: Account; ch
     return {
       queue,
       send,
-      async deliver(clientId) {
-        await within(ANSWER_AWAITED_MS, send());
-        return current.current?.stopped ? undefined : queue.taps.get().find(({ tap }) => tap.clientId === clientId);
+      async deliver(clientId, report) {
+        const sending = send();
+        let reported: QueuedTap | undefined;
+        for (const wait of [within(ANSWER_AWAITED_MS, sending), sending]) {
+          await wait;
+          const entry = queue.taps.get().find(({ tap }) => tap.clientId === clientId);
+          // The answer may have ended the session, and the sign-in screen then tells of the tap.
+          if (entry && entry.state !== reported?.state && !current.current?.stopped) report((reported = entry));
+        }
       },
     };
   }, [queue]);

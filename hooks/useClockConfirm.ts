@@ -43,7 +43,7 @@ export function useClockConfirm(kind: ClockKind, leave: () => void): ClockConfir
   const me = useMe();
   const minute = useMinute();
   const position = usePosition(me.locations);
-  const { days } = useTodayAttendance();
+  const { days, known } = useTodayAttendance();
   const [typed, setNote] = useState<string | null>(null);
   const markSaved = useDiscardGuard(Boolean(typed?.trim()));
   const saveTap = useSaveTap(kind, () => {
@@ -87,7 +87,8 @@ export function useClockConfirm(kind: ClockKind, leave: () => void): ClockConfir
     position,
     check,
     sitesKnown,
-    placement,
+    // With no copy of today, the phone cannot tell whose turn it is.
+    placement: known ? placement : { ...placement, refusal: null },
     note: noteWith(check),
     setNote,
     noteReason: canSubmit ? noteReasonFor(check, placement) : null,

@@ -26,13 +26,6 @@ export function useSaveTap(kind: ClockKind, onSaved: () => void): (submitted: Su
   const { queue, deliver } = useClockQueue();
   const [clientId] = useState(randomUUID);
 
-  async function report(): Promise<void> {
-    const entry = await deliver(clientId);
-    if (!entry) return;
-    const { message, tone } = describeOutcome(entry, me);
-    toast(message, { tone });
-  }
-
   return async ({ deviceTime, tappedAt, reading, note }) => {
     const { fix = NO_FIX, mocked = false } = reading ?? {};
     const platform = Platform.OS as ClientPlatform;
@@ -42,6 +35,9 @@ export function useSaveTap(kind: ClockKind, onSaved: () => void): (submitted: Su
     });
     onSaved();
     notificationAsync(NotificationFeedbackType.Success).catch(() => undefined);
-    void report();
+    void deliver(clientId, (entry) => {
+      const { message, tone } = describeOutcome(entry, me);
+      toast(message, { tone });
+    });
   };
 }

@@ -1,15 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { AxiosError } from 'axios';
 import fc from 'fast-check';
+import { API_HEADER } from '@/domain/contract/api';
 import { setServerUrl } from '@/services/api';
 import { ClockQueue } from '@/services/clockQueue';
-import { ClockSender } from '@/services/clockSender';
+import { ClockSender, sendWaitingTaps } from '@/services/clockSender';
 import storedQueue from '../fixtures/queue-v1.json';
+import secondFormat from '../fixtures/queue-v2.json';
 import { jakarta, metresAway } from '../support/company';
 import { moveClocks, openApp, press, see, type } from './support/app';
 import { network, type Fate } from './support/hardware/network';
-import { clock, MONDAY, recorded, sampleWorkplace } from './support/workplace';
+import { clock, MONDAY, recorded, sampleWorkplace, signOut } from './support/workplace';
 
 const at = sampleWorkplace();
 beforeEach(() => setServerUrl(at.server.url));
@@ -29,7 +30,7 @@ test('under any mix of faults, every tap is stored exactly once or shown as fail
     needsNote: fc.nat(7).map((n) => n === 0),
     doubled: fc.boolean(),
   });
-  const other = fc.record({ step: fc.constantFrom('send', 'settle', 'restart', 'expire', 'retry') });
+  const other = fc.record({ step: fc.constantFrom('send', 'settle', 'restart', 'expire', 'retry', 'resend', 'background') });
   const steps = fc.array(fc.oneof(tap, other), { minLength: 4, maxLength: 16, size: 'max' });
   const fates = fc.array(fc.constantFrom<Fate>('delivered', 'request lost', 'reply lost'), { maxLength: 12 });
   const seen = new Set<string>();
@@ -46,7 +47,7 @@ test('under any mix of faults, every tap is stored exactly once or shown as fail
       const fatesLeft = [...fateList];
       network.fate = () => fatesLeft.shift() ?? 'delivered';
 
-      const rounds: Promise<void>[] = [];
+      const rounds: Promise<unknown>[] = [];
       const start = (token: string) => {
         const queue = new ClockQueue(person.id);
         return { queue, sender: new ClockSender(queue, token, () => undefined) };
@@ -72,6 +73,8 @@ test('under any mix of faults, every tap is stored exactly once or shown as fail
         if (action.step === 'restart') restart(person.token);
         if (action.step === 'expire') restart('an-expired-token');
         if (action.step === 'retry') await app.queue.retryFailed('Sample note');
+        if (action.step === 'resend') await app.queue.resendAll();
+        if (action.step === 'background') rounds.push(sendWaitingTaps({ token: person.token, me: { employee: person } as any }));
         rounds.push(app.sender.send());
         if (action.step === 'settle') await Promise.all(rounds);
       }
@@ -98,24 +101,75 @@ test('under any mix of faults, every tap is stored exactly once or shown as fail
   expect([...seen].sort()).toEqual(['failed', 'synced']);
 });
 
-test.each([
-  [500, 'pending'],
-  [503, 'pending'],
-  [401, 'pending'],
-  [408, 'pending'],
-  [429, 'pending'],
-  [400, 'failed'],
-  [413, 'failed'],
-])('an answer of %i on the way leaves the tap %s', async (status, state) => {
-  network.fate = (config) => {
-    throw new AxiosError('Refused', undefined, config, null, { status, statusText: '', data: '', headers: {}, config });
-  };
-  const queue = new ClockQueue(at.person.id);
+const ours = (status: number, data: unknown = { code: 'invalid', message: 'Refused' }) => ({
+  status,
+  headers: { [API_HEADER]: '1', 'content-type': 'application/json' },
+  data,
+});
+
+async function sendOnce(queue: ClockQueue) {
   const sender = new ClockSender(queue, at.person.token, () => undefined);
-  await queue.add(tapNow('in'));
   await sender.send();
   sender.stop();
+}
+
+test.each<[string, Fate, string]>([
+  ...[500, 503, 401, 408, 429].map((status): any => [`our ${status}`, ours(status), 'pending']),
+  ...[400, 413].map((status): any => [`our ${status}`, ours(status), 'failed']),
+  ...[200, 302, 400, 403, 413].map((status): any => [`a proxy’s ${status}`, { status, data: '<html>' }, 'pending']),
+  ['a gateway’s JSON', { ...ours(403), headers: { 'content-type': 'application/json' } }, 'pending'],
+  ['JSON that was cut off', ours(201, '{"id":'), 'pending'],
+  ['something that is no event', ours(201, {}), 'pending'],
+])('a tap that is answered with %s', async (_, fate, state) => {
+  network.fate = () => fate;
+  const queue = new ClockQueue(at.person.id);
+  await queue.add(tapNow('in'));
+  await sendOnce(queue);
   expect(queue.taps.get()).toMatchObject([{ state }]);
+});
+
+test('synced taps are kept for 14 days, and not past signing out', async () => {
+  const queue = new ClockQueue(at.person.id);
+  for (const date of ['2027-01-11', '2027-01-12', '2027-01-26']) {
+    await moveClocks(at.server, jakarta(`${date} 09:00`));
+    await queue.add(tapNow('in'));
+    await sendOnce(queue);
+  }
+  expect(queue.taps.get()).toMatchObject([{ event: { date: '2027-01-12' } }, { event: { date: '2027-01-26' } }]);
+  await openApp(at.server, at.person);
+  await signOut();
+  await see('Sign in');
+  await queue.load();
+  expect(queue.taps.get()).toEqual([]);
+});
+
+test('a tap that another browser tab overwrote is put back', async () => {
+  const [queue, otherTab] = [new ClockQueue(at.person.id), new ClockQueue(at.person.id)];
+  const [mine, theirs] = [tapNow('in'), tapNow('out')];
+  await queue.add(mine);
+  await AsyncStorage.removeItem(queue.key);
+  await otherTab.add(theirs);
+  await queue.load();
+  await otherTab.load();
+  expect(otherTab.taps.get()).toMatchObject([theirs, mine]);
+});
+
+test('a queue stored in format 2 opens whole, and goes to a store other than its own with its own times', async () => {
+  await AsyncStorage.setItem(`clock-queue:${at.person.id}`, JSON.stringify(secondFormat));
+  const queue = new ClockQueue(at.person.id);
+  await queue.load();
+  expect(queue.taps.get()).toEqual(secondFormat.taps);
+  await openApp(at.server, at.person);
+  await recorded(at.person, secondFormat.taps.map(({ tap: { clientId } }) => ({ clientId })), '2027-01-08');
+  expect((await at.person.day('2027-01-08')).workedMinutes).toBe(420);
+});
+
+test('a tap that format 1 marked as synced on a Wi-Fi page’s answer is sent', async () => {
+  await moveClocks(at.server, jakarta(`${MONDAY} 08:54`));
+  const taps = [{ ...tapNow('in'), state: 'synced', event: '<html>Sign in to the Wi-Fi</html>' }];
+  await AsyncStorage.setItem(`clock-queue:${at.person.id}`, JSON.stringify({ version: 1, taps }));
+  await openApp(at.server, at.person);
+  await recorded(at.person, [{ clientId: taps[0]!.tap.clientId }]);
 });
 
 test('a queue stored in format 1 opens whole and syncs', async () => {

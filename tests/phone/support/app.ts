@@ -41,6 +41,7 @@ export async function openApp(server: TestServer, person: Person | null, { path 
 /** Closes the app and starts it again. */
 export async function restartApp(path = '/') {
   screen.unmount();
+  focusManager.setFocused(false);
   return launch(path);
 }
 
@@ -60,9 +61,12 @@ export async function press(name: string | RegExp, role: 'button' | 'tab' = 'but
   await act(async () => void fireEvent.press(control!));
 }
 
-export async function type(label: string, text: string) {
+export async function type(label: string | RegExp, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
 /** Waits until the text is on the screen. */
 export const see = (text: string | RegExp) => screen.findAllByText(text);
+
+/** Waits until the text is not on the screen. */
+export const gone = (text: string | RegExp) => waitFor(() => expect(screen.queryAllByText(text)).toHaveLength(0));

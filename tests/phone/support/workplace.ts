@@ -1,7 +1,8 @@
 import { waitFor } from '@testing-library/react-native';
-import { addCompany, jakarta, type Person, type TestCompany } from '../../support/company';
+import { addCompany, jakarta, ok, PASSWORD, type Person, type TestCompany } from '../../support/company';
 import { startServer, type TestServer } from '../../support/server';
-import { press } from './app';
+import { gone, openApp, press, see, type } from './app';
+import { network } from './hardware/network';
 
 export const MONDAY = '2027-01-11';
 export const TUESDAY = '2027-01-12';
@@ -28,3 +29,33 @@ export async function clock(button: 'Clock In' | 'Clock Out') {
 /** Waits until the server's events for the day match. */
 export const recorded = (person: Person, events: object[], date = MONDAY) =>
   waitFor(async () => expect((await person.day(date))?.events).toMatchObject(events));
+
+type Workplace = ReturnType<typeof sampleWorkplace>;
+
+export const nothingPending = () => gone(/clock events? pending/);
+
+export async function openAndGoOffline({ server, person }: Workplace) {
+  await openApp(server, person);
+  await see(/^(Not clocked in|Clocked in|Clocked out)$/);
+  await network.setConnected(false);
+}
+
+/** Clocks in and out in turn, straight at the server, at these times in Jakarta. */
+export async function work({ server, person }: Workplace, ...times: string[]) {
+  for (const [index, time] of times.entries()) {
+    await server.setTime(jakarta(time));
+    await ok(person.clock(index % 2 ? 'out' : 'in'));
+  }
+}
+
+export async function signInAs(person: Person) {
+  await type(/^Company email/, person.email);
+  await type('Password', PASSWORD);
+  await press('Sign in');
+}
+
+export async function signOut() {
+  await press('Profile', 'tab');
+  await press('Sign out');
+  await press('Yes, sign out');
+}
