@@ -2,8 +2,9 @@ import { useQuery } from '@tanstack/react-query';
 import { createContext, useEffect, type ReactElement, type ReactNode } from 'react';
 import { learnZones } from '@/domain/common/zones';
 import type { Me } from '@/domain/people/people';
+import { fetchHomePart } from '@/services/home';
 import { saveMe } from '@/services/session';
-import { fetchMe } from '@/services/storedMe';
+import { checkedMe } from '@/services/storedMe';
 import { useRequired } from './required';
 
 export const ME_QUERY_KEY = ['me'];
@@ -13,7 +14,7 @@ const MeContext = createContext<Me | null>(null);
 export function MeProvider({ stored, children }: { stored: Me; children: ReactNode }): ReactElement {
   const { data: me = stored } = useQuery({
     queryKey: ME_QUERY_KEY,
-    queryFn: ({ signal }) => fetchMe({ signal }),
+    queryFn: async () => checkedMe(await fetchHomePart('me')),
     initialData: stored,
     staleTime: 0,
     // The session keeps it, so that it is there whatever becomes of the cache.

@@ -17,8 +17,8 @@ export function useRecentDaysQuery(): UseQueryResult<RecentDays> {
   const { queue, send } = useClockQueue();
   return useQuery({
     queryKey: RECENT_DAYS_KEY,
-    async queryFn({ signal }) {
-      const { recent, lost } = await fetchRecentDays(me, queue, signal);
+    async queryFn() {
+      const { recent, lost } = await fetchRecentDays(me, queue);
       if (lost) queue.noticeLoss(lost).then(send, () => undefined);
       return recent;
     },

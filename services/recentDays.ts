@@ -4,8 +4,9 @@ import { isEvent, isInstant } from '@/domain/clock/shapes';
 import { HOUR_MS } from '@/domain/common/time';
 import { describeStanding } from '@/domain/history/standing';
 import type { Me } from '@/domain/people/people';
-import { api, UNREADABLE_REPLY } from './api';
+import { UNREADABLE_REPLY } from './api';
 import type { ClockQueue } from './clockQueue';
+import { fetchHomePart } from './home';
 import { learnServerTime } from './serverClock';
 
 export type RecentDays = Omit<AttendanceToday, 'now'>;
@@ -27,10 +28,9 @@ function canBeShown({ now, days }: AttendanceToday, me: Me): boolean {
 export async function fetchRecentDays(
   me: Me,
   queue: ClockQueue,
-  signal: AbortSignal,
 ): Promise<{ recent: RecentDays; lost: string | undefined }> {
   const [askedAt, tapsBefore] = [Date.now(), queue.taps.get()];
-  const reply = await api.clock.today(undefined, { signal });
+  const reply = await fetchHomePart('today');
   if (!canBeShown({ ...reply }, me)) throw new Error(UNREADABLE_REPLY);
   const { now, ...recent } = reply;
   learnServerTime(now, askedAt);

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@/domain/common/time';
 import { learnZones } from '@/domain/common/zones';
 import type { Company } from '@/domain/company/company';
 import type { Me } from '@/domain/people/people';
@@ -7,19 +8,34 @@ import type { CallOptions } from '@/domain/contract/client';
 import { api, UNREADABLE_REPLY } from './api';
 import { cacheOwner } from './queryCache';
 
-/** Fills in what an earlier release did not store. It knew no work patterns. */
+const isOffset = (minutes: number): boolean => Math.abs(minutes) < 24 * 60;
+
+/** A zone's present offset, by the phone's own rules. None is needed where the phone is in that zone. */
+function guessZones(timeZone: string): Me['zones'] {
+  const now = new Date(Date.now());
+  try {
+    const [there, here] = [timeZone, undefined].map((zone) =>
+      now.toLocaleString('en-US', { timeZone: zone, hour12: false }),
+    );
+    const [month = 0, day = 0, year = 0, hour = 0, minute = 0] = there?.match(/\d+/g)?.map(Number) ?? [];
+    const minutes = (Date.UTC(year, month - 1, day, hour % 24, minute) - now.setSeconds(0, 0)) / MINUTE_MS;
+    return there !== here && isOffset(minutes) ? { [timeZone]: [[0, minutes]] } : {};
+  } catch {
+    return {};
+  }
+}
+
+/** Fills in what an earlier release did not store. It knew no work patterns, and had no table of zones. */
 function completed(me: Partial<Me> & Pick<Me, 'company'>): Me {
   const { company, pastHours = [], periods = periodsOf({ company, pastHours, patterns: [] }, []) } = me;
-  return { ...me, pastHours, periods } as Me;
+  return { ...me, pastHours, periods, zones: me.zones ?? guessZones(company.timezone) } as Me;
 }
 
 /** Enough to clock with until the server is heard from. */
 function standInFor(employeeId: string): Me {
-  const timezone = Intl.DateTimeFormat().resolvedOptions().timeZone;
-  const company = { id: '', timezone, workdays: [] as number[], graceMinutes: 0 } as Company;
+  const company = { id: '', timezone: '', workdays: [] as number[], graceMinutes: 0 } as Company;
   const employee = { id: employeeId, fullName: '' } as Me['employee'];
-  const zones: Me['zones'] = { [timezone]: [[0, -new Date().getTimezoneOffset()]] };
-  return completed({ employee, company, zones, locations: [], holidays: [], leaveTypes: [], balances: [] });
+  return completed({ employee, company, locations: [], holidays: [], leaveTypes: [], balances: [] });
 }
 
 export const isStandIn = (me: Me): boolean => me.company.id === '';
@@ -38,7 +54,7 @@ function canClockWith(me: Me): boolean {
     return (
       texts.every((text) => typeof text === 'string') &&
       locations.flatMap(({ lat, lng, radiusM }) => [lat, lng, radiusM]).every(Number.isFinite) &&
-      Object.values(zones).every((offsets) => offsets.every(([, minutes]) => Math.abs(minutes) < 24 * 60)) &&
+      Object.values(zones).every((offsets) => offsets.every(([, minutes]) => isOffset(minutes))) &&
       !Number.isNaN(startOf(scheduleFor(me, dateAt(me, Date.now()))))
     );
   } catch {

@@ -63,12 +63,13 @@ export function describeCorrection({ action, author, requestedBy, createdAt }: C
   return `${action === 'add' ? 'Added' : 'Voided'} by ${author.fullName}${asked}, ${formatDateTime(createdAt, timezone)}`;
 }
 
-function describeDecision({ excuseLate, excuses = [], withdraws = [] }: Review): string {
+export function describeDecision({ covers, excuseLate, excuses = [], withdraws = [] }: Review): string {
   if (withdraws.length > 0) return 'Excuse withdrawn';
   const has = (flag: string): boolean => excuses.some((key) => key.startsWith(`${flag}:`));
   const late = has('late') || (excuseLate && excuses.length === 0);
   const excused = [late && 'lateness', has('left_early') && 'leaving early'].filter(Boolean).join(' and ');
-  return excused ? `Accepted and ${excused} excused` : 'Accepted';
+  if (!excused) return 'Accepted';
+  return `${covers.length > 0 ? `Accepted and ${excused}` : excused.replace('l', 'L')} excused`;
 }
 
 export function describeReview(review: Review, timezone: string): string {

@@ -4,7 +4,16 @@ import { openApp, restartApp, see } from './support/app';
 import { setPhoneTime } from './support/hardware/clock';
 import { network } from './support/hardware/network';
 import { setAppState } from './support/hardware/screen';
-import { clock, MONDAY, nothingPending, openAndGoOffline, recorded, sampleWorkplace, signInAs, signOut } from './support/workplace';
+import {
+  clock,
+  MONDAY,
+  nothingPending,
+  openAndGoOffline,
+  recorded,
+  sampleWorkplace,
+  signInAs,
+  signOut,
+} from './support/workplace';
 
 const at = sampleWorkplace();
 
@@ -71,7 +80,11 @@ test('two people who clock from one phone send its one id, and both are flagged'
   await signInAs(colleague);
   await clock('Clock In');
   await recorded(colleague, [{ flags: ['shared_device'], sharedWith: [{ id: at.person.id }] }]);
-  const device = { deviceId: sent[0].deviceId, device: Platform.OS === 'ios' ? 'iOS app' : 'Android app', waited: false };
+  const device = {
+    deviceId: sent[0].deviceId,
+    device: Platform.OS === 'ios' ? 'iOS app' : 'Android app',
+    waited: false,
+  };
   expect(sent).toMatchObject([device, device]);
   const day = await ok(at.company.admin.api.get(`/team/${at.person.id}/days/${MONDAY}`));
   expect(day.flags).toEqual(['shared_device']);

@@ -12,7 +12,9 @@ const changePerson = (fields: object) => ok(at.company.admin.api.patch(`/admin/e
 async function assignSites(...sites: [name: string, metres: number, radiusM: number][]) {
   const locationIds = [];
   for (const [name, metres, radiusM] of sites) {
-    locationIds.push((await ok(at.company.admin.api.post('/admin/locations', { name, ...metresAway(metres), radiusM }))).id);
+    locationIds.push(
+      (await ok(at.company.admin.api.post('/admin/locations', { name, ...metresAway(metres), radiusM }))).id,
+    );
   }
   await changePerson({ locationIds });
 }
@@ -75,7 +77,7 @@ test('the confirm screen catches up with a site that HR reassigned while the app
 });
 
 test('a site that is taken away under the confirm screen leaves the tap stored and flagged', async () => {
-  network.fate = (call) => (call.url === '/me' ? 'request lost' : 'delivered');
+  network.fate = (call) => (call.method === 'get' ? 'request lost' : 'delivered');
   await openConfirm('At Head office');
   await changePerson({ locationIds: [] });
   await press('Submit');

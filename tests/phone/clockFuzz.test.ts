@@ -24,7 +24,9 @@ function wounded(whole: any, { path: [step, ...path], value }: Wound): unknown {
   const keys = typeof whole === 'object' && whole !== null ? Object.keys(whole) : [];
   if (step === undefined || keys.length === 0) return value;
   const key = keys[step % keys.length]!;
-  return Object.assign(Array.isArray(whole) ? [...whole] : { ...whole }, { [key]: wounded(whole[key], { path, value }) });
+  return Object.assign(Array.isArray(whole) ? [...whole] : { ...whole }, {
+    [key]: wounded(whole[key], { path, value }),
+  });
 }
 
 /** A phone that has been used for a day. Gives what it then stores. */
@@ -68,7 +70,9 @@ async function startAndClock(storage: Record<string, string>, before: () => Prom
 test('whatever the phone has stored, it starts offline and its tap reaches the server once', async () => {
   const storage = await usedPhone();
   const [cacheKey, queueKey] = [`cache:${at.person.id}`, `clock-queue:${at.person.id}`];
-  const damage = (key: string, list: Wound[]) => ({ [key]: JSON.stringify(list.reduce(wounded, JSON.parse(storage[key] ?? '0')) ?? null) });
+  const damage = (key: string, list: Wound[]) => ({
+    [key]: JSON.stringify(list.reduce(wounded, JSON.parse(storage[key] ?? '0')) ?? null),
+  });
   const damageLists = (list: Wound[]) => {
     const cache = JSON.parse(storage[cacheKey]!);
     for (const { state } of cache.clientState.queries) state.data = list.reduce(wounded, state.data);

@@ -5,7 +5,16 @@ import { jakarta, ok } from '../support/company';
 import { gone, moveClocks, openApp, press, restartApp, savedInCache, see, type } from './support/app';
 import { setPhoneTime } from './support/hardware/clock';
 import { network } from './support/hardware/network';
-import { clock, MONDAY, nothingPending, openAndGoOffline, recorded, sampleWorkplace, signInAs, signOut } from './support/workplace';
+import {
+  clock,
+  MONDAY,
+  nothingPending,
+  openAndGoOffline,
+  recorded,
+  sampleWorkplace,
+  signInAs,
+  signOut,
+} from './support/workplace';
 
 const at = sampleWorkplace();
 
@@ -116,7 +125,10 @@ test('taps that waited while HR took their site away are stored with flags, in o
   await ok(at.company.admin.api.patch(`/admin/employees/${at.person.id}`, { locationIds: [] }));
   await network.setConnected(true);
   const flagged = { note: null, flags: ['outside_radius', 'delayed'] };
-  await recorded(at.person, [{ kind: 'in', ...flagged }, { kind: 'out', ...flagged }]);
+  await recorded(at.person, [
+    { kind: 'in', ...flagged },
+    { kind: 'out', ...flagged },
+  ]);
   expect((await at.person.day(MONDAY)).workedMinutes).toBe(240);
 });
 

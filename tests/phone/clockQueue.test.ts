@@ -30,7 +30,9 @@ test('under any mix of faults, every tap is stored exactly once or shown as fail
     needsNote: fc.nat(7).map((n) => n === 0),
     doubled: fc.boolean(),
   });
-  const other = fc.record({ step: fc.constantFrom('send', 'settle', 'restart', 'expire', 'retry', 'resend', 'background') });
+  const other = fc.record({
+    step: fc.constantFrom('send', 'settle', 'restart', 'expire', 'retry', 'resend', 'background'),
+  });
   const steps = fc.array(fc.oneof(tap, other), { minLength: 4, maxLength: 16, size: 'max' });
   const fates = fc.array(fc.constantFrom<Fate>('delivered', 'request lost', 'reply lost'), { maxLength: 12 });
   const seen = new Set<string>();
@@ -74,7 +76,8 @@ test('under any mix of faults, every tap is stored exactly once or shown as fail
         if (action.step === 'expire') restart('an-expired-token');
         if (action.step === 'retry') await app.queue.retryFailed('Sample note');
         if (action.step === 'resend') await app.queue.resendAll();
-        if (action.step === 'background') rounds.push(sendWaitingTaps({ token: person.token, me: { employee: person } as any }));
+        if (action.step === 'background')
+          rounds.push(sendWaitingTaps({ token: person.token, me: { employee: person } as any }));
         rounds.push(app.sender.send());
         if (action.step === 'settle') await Promise.all(rounds);
       }
@@ -160,7 +163,11 @@ test('a queue stored in format 2 opens whole, and goes to a store other than its
   await queue.load();
   expect(queue.taps.get()).toEqual(secondFormat.taps);
   await openApp(at.server, at.person);
-  await recorded(at.person, secondFormat.taps.map(({ tap: { clientId } }) => ({ clientId })), '2027-01-08');
+  await recorded(
+    at.person,
+    secondFormat.taps.map(({ tap: { clientId } }) => ({ clientId })),
+    '2027-01-08',
+  );
   expect((await at.person.day('2027-01-08')).workedMinutes).toBe(420);
 });
 

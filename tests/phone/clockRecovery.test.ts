@@ -28,21 +28,24 @@ async function restartWith(key: string, change: (value: string) => string) {
   await launch();
 }
 
-test.each([200, 403])('a Wi-Fi page that answers %i is a load error, is not cached, and leaves a tap pending', async (status) => {
-  network.fate = () => ({ status, headers: { 'content-type': 'text/html' }, data: PAGE });
-  await openApp(at.server, at.person);
-  await press('Announcements', 'tab');
-  await see('This could not be loaded');
-  await press('Home', 'tab');
-  await clock('Clock In');
-  await see(/is saved on your phone$/);
-  expect(JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).not.toContain('Wi-Fi');
+test.each([200, 403])(
+  'a Wi-Fi page that answers %i is a load error, is not cached, and leaves a tap pending',
+  async (status) => {
+    network.fate = () => ({ status, headers: { 'content-type': 'text/html' }, data: PAGE });
+    await openApp(at.server, at.person);
+    await press('Announcements', 'tab');
+    await see('This could not be loaded');
+    await press('Home', 'tab');
+    await clock('Clock In');
+    await see(/is saved on your phone$/);
+    expect(JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).not.toContain('Wi-Fi');
 
-  network.fate = () => 'delivered';
-  await recorded(at.person, [{ kind: 'in' }]);
-  await press('Announcements', 'tab');
-  await see('No announcements yet');
-});
+    network.fate = () => 'delivered';
+    await recorded(at.person, [{ kind: 'in' }]);
+    await press('Announcements', 'tab');
+    await see('No announcements yet');
+  },
+);
 
 test('a cache that holds such a page is dropped, and today’s state, clocking and signing out survive it', async () => {
   await ok(at.person.clock('in'));
@@ -62,17 +65,20 @@ test('a cache that holds such a page is dropped, and today’s state, clocking a
   await see('Sign in');
 });
 
-test.each([JSON.stringify(PAGE), '{"employee":{"id'])('with %s stored as the profile, it clocks offline and mends itself', async (bad) => {
-  await restartWith('me', () => bad);
-  await press('Clock In');
-  await see('Checked when sent');
-  await press('Submit');
-  await see('1 clock event pending');
-  await network.setConnected(true);
-  await recorded(at.person, [{ withinRadius: true }]);
-  await see('Sample Employee');
-  await waitFor(async () => expect(JSON.parse(await stored('me')).employee.id).toBe(at.person.id));
-});
+test.each([JSON.stringify(PAGE), '{"employee":{"id'])(
+  'with %s stored as the profile, it clocks offline and mends itself',
+  async (bad) => {
+    await restartWith('me', () => bad);
+    await press('Clock In');
+    await see('Checked when sent');
+    await press('Submit');
+    await see('1 clock event pending');
+    await network.setConnected(true);
+    await recorded(at.person, [{ withinRadius: true }]);
+    await see('Sample Employee');
+    await waitFor(async () => expect(JSON.parse(await stored('me')).employee.id).toBe(at.person.id));
+  },
+);
 
 test('a screen that cannot be drawn still offers to sign out', async () => {
   await restartWith('me', (me) => JSON.stringify({ ...JSON.parse(me), balances: 7, leaveTypes: 7 }));
@@ -83,7 +89,9 @@ test('a screen that cannot be drawn still offers to sign out', async () => {
 });
 
 test('a profile stored by the first release starts and clocks offline', async () => {
-  await restartWith('me', () => JSON.stringify({ ...releasedMe, employee: { ...releasedMe.employee, id: at.person.id } }));
+  await restartWith('me', () =>
+    JSON.stringify({ ...releasedMe, employee: { ...releasedMe.employee, id: at.person.id } }),
+  );
   await see('Starts 09:00');
   await see(/^08:5\d$/);
   await press('Clock In');

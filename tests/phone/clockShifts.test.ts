@@ -3,7 +3,16 @@ import { jakarta, ok } from '../support/company';
 import { addPattern, assign, NIGHTS, week } from '../support/patterns';
 import { gone, moveClocks, openApp, press, restartApp, savedInCache, see, type } from './support/app';
 import { network } from './support/hardware/network';
-import { clock, MONDAY, nothingPending, openAndGoOffline, recorded, sampleWorkplace, TUESDAY, work } from './support/workplace';
+import {
+  clock,
+  MONDAY,
+  nothingPending,
+  openAndGoOffline,
+  recorded,
+  sampleWorkplace,
+  TUESDAY,
+  work,
+} from './support/workplace';
 
 const at = sampleWorkplace();
 
@@ -85,7 +94,11 @@ test('a night worker stays clocked in past midnight, offline too, and a night wi
   await see('Mon · 22:00 – 06:00');
   await network.setConnected(true);
 
-  const taps = [['02:00', 'Clock Out'], ['02:30', 'Clock In'], ['06:00', 'Clock Out']] as const;
+  const taps = [
+    ['02:00', 'Clock Out'],
+    ['02:30', 'Clock In'],
+    ['06:00', 'Clock Out'],
+  ] as const;
   for (const [index, [time, button]] of taps.entries()) {
     await moveClocks(at.server, jakarta(`${TUESDAY} ${time}:30`));
     await clock(button);
