@@ -1,7 +1,17 @@
 import type { Page } from 'playwright-core';
-import { amend, announce, listOf, titlesOf } from '../tests/support/announcements';
-import { addCompany, jakarta, ok, type Person, type TestCompany } from '../tests/support/company';
-import { startServer, type TestServer } from '../tests/support/server';
+import {
+  amend,
+  announce,
+  announceMany,
+  listOf,
+  readerOf,
+  titlesOf,
+  uploadFile,
+  withNewCompany,
+} from '../tests/support/announcements';
+import { jakarta, ok, type Person, type TestCompany } from '../tests/support/company';
+import { PNG } from '../tests/support/requests';
+import { until, type TestServer } from '../tests/support/server';
 import { button, openApp, see } from './support/app';
 import { screenshot } from './support/browser';
 import { accessibilityFaults } from './support/console';
@@ -10,13 +20,7 @@ let server: TestServer;
 let company: TestCompany;
 let employee: Person;
 
-beforeAll(async () => {
-  server = await startServer({ time: jakarta('2027-01-11 08:10') });
-});
-beforeEach(async () => {
-  company = await addCompany(server);
-  employee = await company.addPerson();
-});
+withNewCompany('2027-01-11 08:10', (made) => ({ server, company, employee } = made));
 
 const tab = (page: Page, name: string | RegExp) => page.getByRole('tab', { name, exact: true });
 const badge = (page: Page, count: number) =>
@@ -102,20 +106,25 @@ test('Home shows the latest two; the list filters, searches and marks all read',
   expect(await accessibilityFaults(page)).toEqual([]);
 });
 
-test('scrolling loads older announcements, and search reaches those that are not loaded', async () => {
-  for (let i = 1; i <= 70; i++)
-    await announce(company, `Notice ${i}`, { body: i === 1 ? 'The oldest.' : 'Sample text.' });
+test('scrolling loads older announcements and keeps its place while the app is left, and search reaches those that are not loaded', async () => {
+  await amend(company, (await announceMany(company, 130))[0].id, { body: 'The oldest.' });
   const page = await openListening('/announcements');
   await page.getByLabel('Search announcements').fill('oldest');
   await expectCards(page, ['Notice 1']);
   await button(page, 'Clear search').click();
-  await see(page, 'Notice 70');
+  await see(page, 'Notice 130');
   await page.mouse.move(200, 500);
   while (!(await button(page, /Notice 1,/).isVisible())) await page.mouse.wheel(0, 600);
+  const refreshed = page.waitForResponse('**/announcements/changes*');
+  for (const value of ['hidden', 'visible']) {
+    await page.evaluate(`Object.defineProperty(document, 'visibilityState', { value: '${value}', configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'))`);
+  }
+  await refreshed;
   await button(page, /Notice 1,/).click();
   await see(page, 'The oldest.');
   await page.goBack();
-  await badge(page, 69);
+  await badge(page, 129);
 });
 
 test('markup shows as text and only web addresses become links, on a small phone too', async () => {
@@ -160,4 +169,33 @@ test('offline, the list still filters, and marking all read spares what is publi
   await page.context().setOffline(false);
   await badge(page, 1);
   expect(titlesOf(await listOf(employee, { filter: 'unread' }))).toEqual(['Published meanwhile']);
+});
+
+test('a policy waits on Home, shows its picture and is confirmed; its toast keeps clear of the header', async () => {
+  const page = await openListening('/requests');
+  const files = [await ok(uploadFile(company, PNG, 'Assembly point.png')), await ok(uploadFile(company))];
+  const policy = await announce(company, 'Fire safety rules', {
+    body: 'Keep the exits clear, and go to the assembly point when the alarm sounds.',
+    mustConfirm: true,
+    attachmentIds: files.map((file) => file.id),
+  });
+  const toast = (await button(page, 'New announcement: Fire safety rules').boundingBox())!;
+  const plus = (await button(page, 'New leave request').boundingBox())!;
+  expect(toast.y).toBeGreaterThan(plus.y + plus.height);
+  await announce(company, 'New parking permits');
+  await see(page, 'New announcement: New parking permits');
+  await screenshot(page, 'toasts');
+  for (let i = 0; i < 2; i++) await button(page, 'Dismiss message').first().click();
+
+  await amend(company, policy.id, { title: 'Fire safety rules for 2027' });
+  await tab(page, 'Home').click();
+  await see(page, 'Fire safety rules for 2027');
+  await screenshot(page, 'home-to-confirm');
+  await button(page, /Please confirm$/).click();
+  await page.waitForFunction(`document.querySelector('img[alt="Assembly point.png"]')?.naturalWidth > 0`);
+  expect(await accessibilityFaults(page)).toEqual([]);
+  await screenshot(page, 'announcement-to-confirm');
+  await button(page, 'Confirm I have read this').click();
+  await see(page, /^You confirmed this on/);
+  await until(async () => (await readerOf(company, policy.id, employee)).confirmedVersion === 2);
 });

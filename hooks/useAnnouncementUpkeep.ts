@@ -1,27 +1,26 @@
-import { focusManager, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
-import { useMe } from '@/contexts/MeContext';
-import { dropOlderPages, keepWholeTexts, showMark } from '@/services/announcements/cache';
-import { sendMarks, unsentMarks } from '@/services/announcements/readMarks';
+import { focusManager } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
+import { sendMarks } from '@/services/announcements/readMarks';
+import { retryDelayMs } from '@/services/notifications/retryDelay';
 import { onSignOut } from '@/services/session';
-import { useAllAnnouncements } from './useAnnouncements';
+import { useAnnouncements, useCopyKeeper } from './useAnnouncements';
 
-/** Keeps the phone's copy of the announcements fit for use offline. */
+/** Sees to it that every mark reaches the server, and that a failed refresh is tried again. */
 export function useAnnouncementUpkeep(): void {
-  const client = useQueryClient();
-  const { id } = useMe().employee;
-  const newest = useAllAnnouncements().data?.pages[0]?.items;
-
+  const keeper = useCopyKeeper();
   useEffect(() => {
-    // The app may have closed between saving a mark and saving the lists.
-    unsentMarks(id).then(
-      (marks) => marks.forEach((mark) => showMark(client, mark)),
-      () => undefined,
-    );
+    // The app may have closed between saving a mark and saving the copy.
+    keeper.edit().catch(() => undefined);
     return onSignOut(sendMarks);
-  }, [client, id]);
+  }, [keeper]);
 
-  useEffect(() => focusManager.subscribe((focused) => focused || dropOlderPages(client)), [client]);
-
-  useEffect(() => void keepWholeTexts(client, id, newest ?? []), [client, id, newest]);
+  const { error, isSuccess } = useAnnouncements();
+  const failures = useRef(0);
+  useEffect(() => {
+    if (isSuccess) failures.current = 0;
+    if (!error) return undefined;
+    // Coming to the front refreshes it anyway.
+    const timer = setTimeout(() => focusManager.isFocused() && keeper.refresh(), retryDelayMs(failures.current++));
+    return () => clearTimeout(timer);
+  }, [error, isSuccess, keeper]);
 }

@@ -1,105 +1,88 @@
 import {
-  useInfiniteQuery,
+  useMutation,
   useQuery,
   useQueryClient,
-  type UseInfiniteQueryResult,
+  type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useIsFocused } from 'expo-router/react-navigation';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useToast } from '@/contexts/FeedbackContext';
 import { useMe } from '@/contexts/MeContext';
-import { isShownBy, type Announcement, type AnnouncementFilter } from '@/domain/announcements/announcements';
-import { noticeKey } from '@/domain/notifications/notifications';
-import { findListed, recordMark } from '@/services/announcements/cache';
-import { detailQuery, itemsOf, listQuery, LISTS_KEY, type AnnouncementList } from '@/services/announcements/queries';
-import type { ReadMark } from '@/services/announcements/readMarks';
-import { describeFailure } from '@/services/api';
-import { tray } from '@/services/notifications/tray';
+import type { Announcement } from '@/domain/announcements/announcements';
+import { withFetched, type Copy, type ReadMark } from '@/domain/announcements/copy';
+import { toInstant } from '@/domain/common/time';
+import { announcementKeys, CopyKeeper, dismissNotice } from '@/services/announcements/copy';
+import { saveMark } from '@/services/announcements/readMarks';
+import { api, describeFailure } from '@/services/api';
+import { serverNow } from '@/services/serverClock';
 
-const TYPING_PAUSE_MS = 250;
+export type Status = Pick<UseQueryResult, 'data' | 'error' | 'dataUpdatedAt'> & { refetch(): Promise<unknown> };
 
-type ListResult = UseInfiniteQueryResult<AnnouncementList>;
-type Status = Pick<UseQueryResult, 'data' | 'error' | 'dataUpdatedAt'> & { refetch(): Promise<unknown> };
+/** The options of a query under `announcementKeys.lookups`. */
+export const LOOKUP = { gcTime: 0, meta: { persist: false } };
 
-/** The tab's badge, Home and the list all read this one query, so they cannot disagree. */
-export function useAllAnnouncements(): ListResult {
-  return useInfiniteQuery(listQuery(useMe().employee.id));
-}
-
-/** Until the server answers, and when it cannot, a search or filter is applied to what the phone has. */
-export function useAnnouncementList(
-  filter: AnnouncementFilter,
-  typed: string,
-): { query: Status; items: Announcement[] } {
-  const [search, setSearch] = useState('');
-  useEffect(() => {
-    const pause = setTimeout(() => setSearch(typed.trim()), typed ? TYPING_PAUSE_MS : 0);
-    return () => clearTimeout(pause);
-  }, [typed]);
-  const client = useQueryClient();
-  const all = useAllAnnouncements();
-  const chosen = useInfiniteQuery(listQuery(useMe().employee.id, filter, search));
-  const refetch = (): Promise<unknown> => client.refetchQueries({ queryKey: LISTS_KEY, type: 'active' });
-
-  if (chosen.data) {
-    return { query: { ...chosen, refetch }, items: itemsOf(chosen.data).filter((item) => isShownBy(item, filter)) };
-  }
-  const items = itemsOf(all.data).filter((item) => isShownBy(item, filter, search));
-  const data = items.length > 0 || chosen.error ? all.data : undefined;
-  return { query: { data, error: chosen.error, dataUpdatedAt: all.dataUpdatedAt, refetch }, items };
-}
-
-function useRecordMark(): (mark: ReadMark) => void {
+export function useCopyKeeper(): CopyKeeper {
   const client = useQueryClient();
   const { id } = useMe().employee;
-  const toast = useToast();
-  return (mark) =>
-    void recordMark(client, id, mark).catch(() =>
-      toast('This could not be marked as read. Free some space on your phone and try again.', { tone: 'bad' }),
-    );
+  return useMemo(() => new CopyKeeper(client, id), [client, id]);
 }
 
-/** Marks what the phone knows of, and nothing that appears later. */
-export function useMarkAllRead(): () => void {
-  const upTo = useAllAnnouncements().data?.pages[0]?.latestPosition ?? 0;
-  const record = useRecordMark();
+/** The tab's badge, Home, each filter and the text's page all read this one query, so they cannot disagree. */
+export function useAnnouncements(): UseQueryResult<Copy> {
+  return useQuery(useCopyKeeper().query);
+}
+
+/** Saves a mark on the phone and shows it. The refresh that follows sends it, as does any later one. */
+export function useMark(): UseMutationResult<void, Error, ReadMark> {
+  const keeper = useCopyKeeper();
   const toast = useToast();
-  return () => {
-    toast('All marked as read');
-    record({ upTo });
-  };
+  return useMutation({
+    async mutationFn(mark) {
+      await saveMark(keeper.employeeId, { ...mark, at: toInstant(serverNow()) });
+      await keeper.edit();
+    },
+    onError: () => toast('This could not be saved. Free some space on your phone and try again.', { tone: 'bad' }),
+    meta: { refreshes: [announcementKeys.copy] },
+  });
 }
 
 interface Opened {
   announcement: Announcement | undefined;
-  withdrawn: boolean;
+  unavailable: boolean;
   query: Status;
 }
 
-/** One announcement, from a list's copy until its own arrives. Opening it marks it read. */
+/** One announcement, fetched only if the copy lacks it or part of it. Showing it marks it opened. */
 export function useOpenedAnnouncement(id: string): Opened {
-  const client = useQueryClient();
-  const all = useAllAnnouncements();
-  const own = useQuery(detailQuery(useMe().employee.id, id));
-  const listed = findListed(client, id);
-  const usesOwn = !listed || (own.data !== undefined && own.data.version >= listed.version);
-  const withdrawn = own.error !== null && describeFailure(own.error).status === 404;
-  const announcement = withdrawn ? undefined : usesOwn ? own.data : listed;
-
-  const record = useRecordMark();
-  const onShown = useEffectEvent(() => {
-    if (!announcement?.readAt) record({ id });
-    tray.dismiss(noticeKey({ type: 'announcement', targetId: id })).catch(() => undefined);
+  const keeper = useCopyKeeper();
+  const { data: copy, error, dataUpdatedAt } = useAnnouncements();
+  const known = copy?.items.find((item) => item.id === id);
+  const lacking = copy !== undefined && (!known || known.truncated === true);
+  const lookup = useQuery({
+    ...LOOKUP,
+    queryKey: [...announcementKeys.lookups, id, copy?.state],
+    queryFn: ({ signal }) =>
+      keeper.add(
+        () => api.announcements.get({ id }, { signal }),
+        (kept, whole) => withFetched(kept, [whole]),
+      ),
+    enabled: lacking,
   });
-  const shownId = announcement?.id;
-  useEffect(() => {
-    if (shownId) onShown();
-  }, [shownId]);
+  const failure = lacking ? lookup.error : null;
+  const unavailable = describeFailure(failure).status === 404;
+  const announcement = unavailable ? undefined : known;
 
-  const { dataUpdatedAt } = usesOwn ? own : all;
-  return {
-    announcement,
-    withdrawn,
-    query: { data: announcement, error: own.error, dataUpdatedAt, refetch: own.refetch },
-  };
+  const { mutate } = useMark();
+  const onShown = useEffectEvent((position: number) => {
+    if (!announcement?.openedAt) mutate({ id, position, version: announcement?.version });
+    dismissNotice(id);
+  });
+  const shownPosition = useIsFocused() ? announcement?.position : undefined;
+  useEffect(() => {
+    if (shownPosition) onShown(shownPosition);
+  }, [shownPosition]);
+
+  const refetch = (): Promise<unknown> => Promise.all([keeper.refresh(), lacking && lookup.refetch()]);
+  return { announcement, unavailable, query: { data: announcement, error: failure ?? error, dataUpdatedAt, refetch } };
 }

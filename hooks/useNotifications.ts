@@ -1,10 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { router, type Href } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
-import { useToast } from '@/contexts/FeedbackContext';
+import { useHideToast, useToast } from '@/contexts/FeedbackContext';
 import { useMe } from '@/contexts/MeContext';
-import { noticesFor } from '@/domain/notifications/notifications';
-import { refreshAnnouncements } from '@/services/announcements/cache';
+import { noticeKey, noticesFor, typeOfNotice, type NotificationType } from '@/domain/notifications/notifications';
 import { onForeground } from '@/services/connection';
 import { startBackgroundChecks, stopBackgroundChecks } from '@/services/notifications/backgroundTask';
 import { deviceToken } from '@/services/notifications/deviceToken';
@@ -13,26 +12,38 @@ import { checkNotifications } from '@/services/notifications/permission';
 import type { Delivery } from '@/services/notifications/pushChannel';
 import { tray } from '@/services/notifications/tray';
 import { onSignOut } from '@/services/session';
-import { TIME_OFF_KEY } from './useReminders';
+import { useCopyKeeper } from './useAnnouncements';
+import { leaveForms } from './useDiscardGuard';
 
-/** The queries that a submitted or decided request can change. */
-const CHANGED_BY_REQUESTS = ['requests', 'approvals', 'me', 'attendance', TIME_OFF_KEY];
+/** The queries that each kind of news makes stale. Announcements bring their own state. */
+const STALE_AFTER: Record<NotificationType, string[]> = {
+  announcement: [],
+  request_submitted: ['requests', 'approvals'],
+  request_decided: ['requests', 'me', 'attendance'],
+  fix_proposed: ['team'],
+  fix_decided: ['attendance'],
+  day_corrected: ['attendance'],
+};
 
-const open = (route: string): void => router.navigate(route as Href);
+async function open(route: string): Promise<void> {
+  if (await leaveForms()) router.navigate(route as Href);
+}
 
 /** Listens for notifications while someone is signed in, and opens the one that is tapped. */
 export function useNotifications(): void {
   const client = useQueryClient();
   const { id } = useMe().employee;
   const toast = useToast();
+  const hideToast = useHideToast();
+  const keeper = useCopyKeeper();
 
-  const receive = useEffectEvent(({ items, announcementsChanged }: Delivery) => {
-    if (announcementsChanged) void refreshAnnouncements(client);
-    if (items.some((item) => item.type !== 'announcement')) {
-      for (const key of CHANGED_BY_REQUESTS) void client.invalidateQueries({ queryKey: [key] });
-    }
-    const [notice] = noticesFor(items, 1);
-    if (notice) toast(notice.line, { tone: 'info', onPress: () => open(notice.route) });
+  const receive = useEffectEvent(({ items, retracted, announcements }: Delivery) => {
+    if (announcements) keeper.hear(announcements).catch(() => undefined);
+    const stale = [...items.map(noticeKey), ...retracted].flatMap((key) => STALE_AFTER[typeOfNotice(key)]);
+    for (const key of new Set(stale)) void client.invalidateQueries({ queryKey: [key] });
+    retracted.forEach(hideToast);
+    for (const { key, line, route } of noticesFor(items, 1))
+      toast(line, { key, tone: 'info', onPress: () => open(route) });
   });
 
   useEffect(() => {

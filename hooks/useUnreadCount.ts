@@ -1,5 +1,9 @@
-import { useAllAnnouncements } from './useAnnouncements';
+import { useQuery } from '@tanstack/react-query';
+import type { Copy } from '@/domain/announcements/copy';
+import { useCopyKeeper } from './useAnnouncements';
+
+const select = (copy: Copy): number => copy.unreadCount;
 
 export function useUnreadCount(): number {
-  return useAllAnnouncements().data?.pages[0]?.unreadCount ?? 0;
+  return useQuery({ ...useCopyKeeper().query, select }).data ?? 0;
 }

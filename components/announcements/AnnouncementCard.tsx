@@ -3,26 +3,33 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '@/constants/theme';
 import { useMe } from '@/contexts/MeContext';
-import { previewOf, type Announcement } from '@/domain/announcements/announcements';
-import { formatRecent } from '@/domain/common/format';
-import { useToday } from '@/hooks/useNow';
+import { awaitsConfirmation, previewOf, type Announcement } from '@/domain/announcements/announcements';
+import { formatRecent, plural } from '@/domain/common/format';
+import type { IsoDate } from '@/domain/common/time';
+import { periodOn } from '@/domain/schedule/schedule';
 import { Card } from '../ui/Card';
+import { Chip } from '../ui/Chip';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
-export const AnnouncementCard = memo(function AnnouncementCard({
-  announcement,
-}: {
+const TO_CONFIRM = 'Please confirm';
+
+interface Props {
   announcement: Announcement;
-}): ReactElement {
-  const { id, title, body, pinned, publishedAt, readAt } = announcement;
-  const when = formatRecent(publishedAt, useMe().company.timezone, useToday());
-  const footnote = pinned ? `Pinned · ${when}` : when;
+  today: IsoDate;
+}
+
+export const AnnouncementCard = memo(function AnnouncementCard({ announcement, today }: Props): ReactElement {
+  const { id, title, body, pinned, publishedAt, editedAt, attachments, readAt } = announcement;
+  const when = formatRecent(publishedAt, periodOn(useMe(), today).timezone, today);
+  const files = attachments.length > 0 && plural(attachments.length, 'file');
+  const footnote = [pinned && 'Pinned', editedAt && 'Edited', files, when].filter(Boolean).join(' · ');
+  const toConfirm = awaitsConfirmation(announcement);
   const preview = previewOf(body);
   const unread = readAt === null;
   return (
     <Card
-      aria-label={`${unread ? 'Unread: ' : ''}${title}, ${preview}, ${footnote}`}
+      aria-label={`${unread ? 'Unread: ' : ''}${title}, ${preview}, ${footnote}${toConfirm ? `, ${TO_CONFIRM}` : ''}`}
       onPress={() => router.navigate(`/announcements/${id}`)}
       contentStyle={styles.row}
     >
@@ -39,6 +46,7 @@ export const AnnouncementCard = memo(function AnnouncementCard({
         <Text size="smallest" muted>
           {footnote}
         </Text>
+        {toConfirm && <Chip label={TO_CONFIRM} tone="warning" icon="hand-left-outline" />}
       </View>
       {unread && <View style={styles.dot} />}
       <Icon name="chevron-forward" size={18} color={colors.secondaryText} />

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '@/constants/theme';
@@ -11,7 +11,7 @@ interface PagedQueryState extends QueryState {
   hasNextPage?: boolean;
   isFetching?: boolean;
   isFetchingNextPage?: boolean;
-  fetchNextPage?(): Promise<unknown>;
+  fetchNextPage?(): unknown;
 }
 
 interface Props<Item> {
@@ -29,11 +29,13 @@ interface Props<Item> {
 export function QueryList<Item>({ query, items, keyOf, renderItem, empty, header }: Props<Item>): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const loadMore = (): void => void query.fetchNextPage?.();
+  const renderRow = useCallback(({ item }: { item: Item }) => renderItem(item), [renderItem]);
+  const busy = query.isFetching || query.isFetchingNextPage;
   return (
     <FlatList
       data={items}
       keyExtractor={keyOf}
-      renderItem={({ item }) => renderItem(item)}
+      renderItem={renderRow}
       ListHeaderComponent={
         <View style={styles.header}>
           {header}
@@ -46,7 +48,7 @@ export function QueryList<Item>({ query, items, keyOf, renderItem, empty, header
           <Button label="Show more" variant="plain" compact busy={query.isFetchingNextPage} onPress={loadMore} />
         ) : null
       }
-      onEndReached={() => query.hasNextPage && !query.isFetching && !query.error && loadMore()}
+      onEndReached={() => query.hasNextPage && !busy && !query.error && loadMore()}
       onEndReachedThreshold={1}
       windowSize={7}
       maxToRenderPerBatch={4}

@@ -1,6 +1,5 @@
 import type { Page } from '../contract/api';
-import type { Employee } from '../people/people';
-import { foldText } from '../common/search';
+import type { Attachment } from '../requests/requests';
 import type { Instant } from '../common/time';
 
 export const ANNOUNCEMENTS_PER_PAGE = 20;
@@ -8,62 +7,100 @@ export const ANNOUNCEMENTS_PER_PAGE = 20;
 export const ANNOUNCEMENT_FILTERS = ['all', 'unread', 'pinned'] as const;
 export type AnnouncementFilter = (typeof ANNOUNCEMENT_FILTERS)[number];
 
-/** `POST /admin/announcements` */
-export interface AnnouncementInput {
+export type AnnouncementFile = Pick<Attachment, 'id' | 'name' | 'mime' | 'sizeBytes'>;
+
+/** What people read, and confirm. */
+export interface Wording {
+  /** Rises when the wording is edited after it has gone out, and when HR asks people to read it again. */
+  version: number;
   title: string;
   body: string;
-  pinned?: boolean;
-  /** Null means now, as does leaving it out of a new announcement. */
-  publishedAt?: Instant | null;
+  attachments: AnnouncementFile[];
 }
 
-/** `PATCH /admin/announcements/:id`. Archiving withdraws it. */
-export type AnnouncementChanges = Partial<AnnouncementInput & { archived: boolean }>;
-
-interface AnnouncementFields extends Required<AnnouncementInput> {
+export interface AnnouncementFields extends Wording {
   id: string;
   companyId: string;
   publishedAt: Instant;
+  editedAt: Instant | null;
+  pinned: boolean;
+  mustConfirm: boolean;
+}
+
+/** The part of an announcement that is the same for all who see it. */
+export interface ShownAnnouncement extends AnnouncementFields {
+  /** Rises in the order in which people were asked to read announcements, whatever dates they bear. */
+  position: number;
+  /** `body` is only the beginning. */
+  truncated?: true;
+}
+
+/** What one person has done with an announcement since they were last asked to read it. */
+export interface Reading {
+  /** Null exactly while it is unread. One from before they joined counts as read when it was published. */
+  readAt: Instant | null;
+  openedAt: Instant | null;
+  confirmedAt: Instant | null;
 }
 
 /** An announcement as one employee sees it. */
-export interface Announcement extends AnnouncementFields {
-  /** Rises in the order in which announcements appeared, whatever dates they bear. */
-  position: number;
-  /** Rises with each edit. */
-  version: number;
-  /** In a list asked for with `brief=true`: `body` is only the beginning. */
-  truncated?: true;
-  readAt: Instant | null;
-}
+export interface Announcement extends ShownAnnouncement, Reading {}
 
-/** `GET /announcements`. The two figures cover all announcements, whatever the search and filter. */
-export interface AnnouncementPage extends Page<Announcement> {
+/** Over all that a person can see, whatever the search and filter. */
+export interface AnnouncementTotals {
   unreadCount: number;
   /** Pass as `upTo` to `POST /announcements/read-all`, so that it spares what appears later. */
   latestPosition: number;
 }
 
-export type AnnouncementStatus = 'scheduled' | 'published' | 'withdrawn';
+/** `GET /announcements` */
+export interface AnnouncementPage extends Page<Announcement>, AnnouncementTotals {}
 
-/** An announcement as HR sees it. */
-export interface ManagedAnnouncement extends AnnouncementFields {
-  archived: boolean;
-  status: AnnouncementStatus;
-  /** It has appeared on phones, so its `publishedAt` is fixed. */
-  released: boolean;
+/** For each filter, the cursor down to which none is missing, or null if none is missing at all. */
+export type ListEnds = Record<AnnouncementFilter, string | null>;
+
+/** `GET /announcements/changes`. With nothing changed, it has only `state`. */
+export interface AnnouncementChanges {
+  /** Pass as `since` next time. */
+  state: string;
+  /** New, edited and restored ones. */
+  items?: Announcement[];
+  /** Of others that have been read, on any device. */
+  readings?: (Reading & { id: string })[];
+  /** The ids of withdrawn ones. */
+  removed?: string[];
+  totals?: AnnouncementTotals;
+  /** Set when the items replace all that the caller had. */
+  restart?: ListEnds;
 }
 
-/** An item of `GET /admin/announcements`. Both figures count active employees. */
-export interface TrackedAnnouncement extends ManagedAnnouncement {
-  readCount: number;
-  audienceCount: number;
+/** What the notification feed says of a person's announcements. */
+export interface AnnouncementNews {
+  state: string;
+  /** Set when these new ones are all that separates the state `since` from `state`, so that no call is needed. */
+  added?: { since: string; items: Announcement[] };
 }
 
-/** An item of `GET /admin/announcements/:id/readers`. */
-export interface Reader extends Pick<Employee, 'id' | 'fullName' | 'employeeNo' | 'department'> {
-  readAt: Instant | null;
+/** Where an announcement stands in the list. */
+export interface Rank {
+  publishedAt: number;
+  position: number;
 }
+
+export const newestFirst = (a: Rank, b: Rank): number => b.publishedAt - a.publishedAt || b.position - a.position;
+
+/** A cursor names a page's last row, so nothing published meanwhile shifts the next page. */
+export const cursorAt = ({ publishedAt, position }: Rank): string => `${publishedAt}_${position}`;
+
+export function rankOfCursor(cursor: string): Rank {
+  const [publishedAt = 0, position = 0] = cursor.split('_').map(Number);
+  return { publishedAt, position };
+}
+
+export const awaitsConfirmation = ({ mustConfirm, confirmedAt }: Announcement): boolean => mustConfirm && !confirmedAt;
+
+/** A brief list carries this much of each body: all of most announcements, and never much for a phone to keep. */
+export const BRIEF_BODY_LENGTH = 1000;
 
 /** The start of a text, never cut inside a surrogate pair. */
 export function beginningOf(text: string, length: number): string {
@@ -76,19 +113,4 @@ const PREVIEW_LENGTH = 160;
 export function previewOf(body: string): string {
   const line = body.replace(/\s+/g, ' ');
   return line.length <= PREVIEW_LENGTH ? line : `${beginningOf(line, PREVIEW_LENGTH)}…`;
-}
-
-/** An announcement matches a search when it holds each of these. */
-export function searchWords(search: string): string[] {
-  return search.split(/\s+/).filter(Boolean);
-}
-
-/** The list's filter and search, for the announcements that a phone already has. */
-export function isShownBy(
-  { title, body, pinned, readAt }: Announcement,
-  filter: AnnouncementFilter,
-  search = '',
-): boolean {
-  if ((filter === 'unread' && readAt) || (filter === 'pinned' && !pinned)) return false;
-  return searchWords(search).every((word) => foldText(`${title}\n${body}`).includes(foldText(word)));
 }

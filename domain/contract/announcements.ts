@@ -1,25 +1,51 @@
 import {
   ANNOUNCEMENT_FILTERS,
   type Announcement,
+  type AnnouncementChanges,
+  type AnnouncementFile,
   type AnnouncementPage,
+} from '../announcements/announcements';
+import {
+  READER_STATES,
+  type AnnouncementRecord,
+  type AudienceChoices,
   type ManagedAnnouncement,
   type Reader,
   type TrackedAnnouncement,
-} from '../announcements/announcements';
+} from '../announcements/managed';
 import { MAX_LENGTH } from '../common/limits';
+import { MAX_ATTACHMENTS, MAX_UPLOAD_MB } from '../requests/requestRules';
 import type { CountedPage } from './api';
-import { created, json, nothing, route, type Fields } from './route';
+import { created, file, json, nothing, route, type Fields } from './route';
 
-export const announcementErrors = {} as const;
+export const announcementErrors = { already_published: 422, confirmation_not_asked: 409 } as const;
 
 const CURSOR_PATTERN = /^-?\d{1,15}_\d{1,15}$/;
+const MAX_AUDIENCE_CHOICES = 2000;
 
-const announcement = ({ z, text, instant }: Fields) =>
+const audience = ({ z, id, name }: Fields) =>
+  z
+    // A misspelt key would otherwise mean everyone.
+    .strictObject({
+      locationIds: z.array(id).max(MAX_AUDIENCE_CHOICES).default([]),
+      departments: z.array(name).max(MAX_AUDIENCE_CHOICES).default([]),
+    })
+    .transform(({ locationIds, departments }) =>
+      locationIds.length + departments.length === 0
+        ? null
+        : { locationIds: [...new Set(locationIds)].sort(), departments: [...new Set(departments)].sort() },
+    )
+    .nullish();
+
+const announcement = (fields: Fields, { z, id, text, instant } = fields) =>
   z.object({
     title: text(MAX_LENGTH.announcementTitle),
     body: text(MAX_LENGTH.announcementBody),
     pinned: z.boolean().optional(),
+    mustConfirm: z.boolean().optional(),
     publishedAt: instant.nullish(),
+    audience: audience(fields),
+    attachmentIds: z.array(id).max(MAX_ATTACHMENTS).optional(),
   });
 
 export const announcements = {
@@ -37,6 +63,14 @@ export const announcements = {
       }),
     output: json<AnnouncementPage>(),
   }),
+  changes: route({
+    summary: 'What has changed in one’s announcements since a state, or the latest ones without it',
+    method: 'GET',
+    path: '/announcements/changes',
+    access: 'employee',
+    input: ({ z }) => z.object({ since: z.string().max(MAX_LENGTH.name).optional() }),
+    output: json<AnnouncementChanges>(),
+  }),
   get: route({
     summary: 'One announcement',
     method: 'GET',
@@ -45,12 +79,28 @@ export const announcements = {
     input: ({ byId }) => byId,
     output: json<Announcement>(),
   }),
+  attachment: route({
+    summary: 'An announcement’s file',
+    method: 'GET',
+    path: '/announcements/:id/attachments/:fileId',
+    access: 'employee',
+    input: ({ byId, ref }) => byId.extend({ fileId: ref }),
+    output: file,
+  }),
   markRead: route({
-    summary: 'Mark an announcement read',
+    summary: 'Record that an announcement was opened',
     method: 'POST',
     path: '/announcements/:id/read',
     access: 'employee',
-    input: ({ byId }) => byId,
+    input: ({ z, byId, instant }) => byId.extend({ version: z.int().min(1).optional(), at: instant.optional() }),
+    output: nothing,
+  }),
+  confirm: route({
+    summary: 'Confirm having read a version of an announcement',
+    method: 'POST',
+    path: '/announcements/:id/confirm',
+    access: 'employee',
+    input: ({ z, byId, instant }) => byId.extend({ version: z.int().min(1), at: instant.optional() }),
     output: nothing,
   }),
   markAllRead: route({
@@ -58,7 +108,7 @@ export const announcements = {
     method: 'POST',
     path: '/announcements/read-all',
     access: 'employee',
-    input: ({ z }) => z.object({ upTo: z.int().min(0).optional() }),
+    input: ({ z, instant }) => z.object({ upTo: z.int().min(0).optional(), at: instant.optional() }),
     output: nothing,
   }),
   listManaged: route({
@@ -70,11 +120,11 @@ export const announcements = {
     output: json<CountedPage<TrackedAnnouncement>>(),
   }),
   publish: route({
-    summary: 'Publish or schedule an announcement',
+    summary: 'Publish or schedule an announcement. A repeated clientId answers 200 with the stored one',
     method: 'POST',
     path: '/admin/announcements',
     access: 'admin',
-    input: announcement,
+    input: (fields) => announcement(fields).extend({ clientId: fields.id.optional() }),
     output: created<ManagedAnnouncement>(),
   }),
   getManaged: route({
@@ -83,14 +133,17 @@ export const announcements = {
     path: '/admin/announcements/:id',
     access: 'admin',
     input: ({ byId }) => byId,
-    output: json<ManagedAnnouncement>(),
+    output: json<AnnouncementRecord>(),
   }),
   revise: route({
     summary: 'Edit, withdraw or restore an announcement',
     method: 'PATCH',
     path: '/admin/announcements/:id',
     access: 'admin',
-    input: (fields) => announcement(fields).partial().extend(fields.archivable),
+    input: (fields) =>
+      announcement(fields)
+        .partial()
+        .extend({ ...fields.archivable, askAgain: fields.z.boolean().optional() }),
     output: json<ManagedAnnouncement>(),
   }),
   readers: route({
@@ -98,7 +151,53 @@ export const announcements = {
     method: 'GET',
     path: '/admin/announcements/:id/readers',
     access: 'admin',
-    input: ({ paging, ref, search, trueOrFalse }) => paging.extend({ id: ref, search, read: trueOrFalse.optional() }),
+    input: ({ z, paging, ref, search, trueOrFalse, fileFormat }) =>
+      paging.extend({
+        id: ref,
+        search,
+        read: trueOrFalse.optional(),
+        state: z.enum(READER_STATES).optional(),
+        format: fileFormat.optional(),
+      }),
     output: json<CountedPage<Reader>>(),
+  }),
+  remind: route({
+    summary: 'Notify those who have not confirmed an announcement, or not opened one that asks for no confirmation',
+    method: 'POST',
+    path: '/admin/announcements/:id/remind',
+    access: 'admin',
+    input: ({ byId }) => byId,
+    output: json<{ reminded: number }>(),
+  }),
+  upload: route({
+    summary: 'Store a file, for an announcement to name in its attachmentIds',
+    method: 'POST',
+    path: '/admin/announcement-files',
+    access: 'admin',
+    upload: { field: 'file', maxMegabytes: MAX_UPLOAD_MB },
+    output: created<AnnouncementFile>(),
+  }),
+  uploaded: route({
+    summary: 'A file of any announcement, or of an earlier version',
+    method: 'GET',
+    path: '/admin/announcement-files/:id',
+    access: 'admin',
+    input: ({ byId }) => byId,
+    output: file,
+  }),
+  audienceChoices: route({
+    summary: 'The work locations and departments that an announcement can go to',
+    method: 'GET',
+    path: '/admin/audiences',
+    access: 'admin',
+    output: json<AudienceChoices>(),
+  }),
+  countAudience: route({
+    summary: 'How many people an audience has now',
+    method: 'POST',
+    path: '/admin/audiences/count',
+    access: 'admin',
+    input: (fields) => fields.z.object({ audience: audience(fields) }),
+    output: json<{ people: number }>(),
   }),
 };

@@ -1,3 +1,4 @@
+import type { AnnouncementNews } from '../announcements/announcements';
 import { plural } from '../common/format';
 import type { IsoDate } from '../common/time';
 import type { RequestKind } from '../requests/requests';
@@ -17,6 +18,8 @@ export interface Subject {
 }
 
 export interface NotificationContent extends Subject {
+  /** Why an announcement is raised again. */
+  reason?: 'reminder' | 'update';
   title: string;
   body: string;
 }
@@ -35,8 +38,9 @@ export interface FeedPage {
   cursor: string;
   /** More items are ready now. */
   more: boolean;
-  /** Changes with the company's announcements. Pass it back to be woken by an edit too, which raises no item. */
+  /** Changes with the person's announcements. Pass it back to be woken by an edit or a retraction too. */
   revision: number;
+  announcements?: AnnouncementNews;
 }
 
 /** A notification as the phone shows it. */
@@ -83,13 +87,22 @@ const KINDS: Record<NotificationType, Kind> = {
   day_corrected: { noun: 'corrected day', one: ownDay, several: () => '/history' },
 };
 
-export function noticeKey({ type, targetId, date }: Subject): string {
+export function noticeKey({
+  type,
+  targetId,
+  date,
+}: Pick<Subject, 'type' | 'targetId'> & { date?: IsoDate | null }): string {
   return date ? `${type}:${targetId}:${date}` : `${type}:${targetId}`;
 }
 
+export const typeOfNotice = (key: string): NotificationType => key.split(':')[0] as NotificationType;
+
+const REASONS = { reminder: 'Reminder', update: 'Updated' };
+
 function noticeOf(item: FeedItem): NewsNotice {
-  const { type, title, body } = item;
-  const line = type === 'announcement' ? `New announcement: ${title}` : title;
+  const { type, reason, body } = item;
+  const title = reason ? `${REASONS[reason]}: ${item.title}` : item.title;
+  const line = type === 'announcement' && !reason ? `New announcement: ${title}` : title;
   return { key: noticeKey(item), title, body, line, route: KINDS[type].one(item) };
 }
 

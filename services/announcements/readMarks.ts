@@ -1,9 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Mutex } from 'async-mutex';
+import type { ReadMark } from '@/domain/announcements/copy';
 import { api, describeFailure, http } from '../api';
-
-/** One announcement was read, or all up to a position. */
-export type ReadMark = { id: string } | { upTo: number };
 
 const keyOf = (employeeId: string): string => `read-marks:${employeeId}`;
 const storageLock = new Mutex();
@@ -31,11 +29,12 @@ export function saveMark(employeeId: string, mark: ReadMark): Promise<void> {
 async function send(mark: ReadMark, authorization: string): Promise<void> {
   const config = { headers: { Authorization: authorization } };
   try {
-    if ('id' in mark) await api.announcements.markRead(mark, config);
-    else await api.announcements.markAllRead(mark, config);
+    if ('upTo' in mark) await api.announcements.markAllRead(mark, config);
+    else if (mark.confirmed) await api.announcements.confirm(mark, config);
+    else await api.announcements.markRead(mark, config);
   } catch (error) {
-    // An announcement that was withdrawn meanwhile needs no mark.
-    if (describeFailure(error).status !== 404) throw error;
+    // It was withdrawn meanwhile, or asks for this no more. Sending it again would only hold up the rest.
+    if (![404, 409, 422].includes(describeFailure(error).status ?? 0)) throw error;
   }
 }
 

@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Mutex } from 'async-mutex';
-import { noticesFor, type FeedItem, type FeedPage } from '@/domain/notifications/notifications';
+import { noticesFor, type FeedPage } from '@/domain/notifications/notifications';
 import { api } from '../api';
+import type { Delivery } from './pushChannel';
 import { tray } from './tray';
 
 const MOST_SEPARATE_NOTICES = 3;
@@ -13,13 +14,17 @@ const cursorLock = new Mutex();
 interface Reading {
   /** Seconds for which the server may hold the call. */
   wait?: number;
-  revision?: number;
   signal?: AbortSignal;
 }
 
-async function fetchPage(after: string | null, { wait = 0, revision, signal }: Reading): Promise<FeedPage> {
+function fetchPage(
+  after: string | undefined,
+  revision: string | undefined,
+  { wait = 0, signal }: Reading,
+): Promise<FeedPage> {
   const timeout = (wait + REPLY_MARGIN_SECONDS) * 1000;
-  return api.notifications.feed({ after: after ?? undefined, wait, revision }, { timeout, signal });
+  // Without a revision, an edit would not end the wait.
+  return api.notifications.feed({ after, revision, wait: revision ? wait : 0 }, { timeout, signal });
 }
 
 /** False when another reader, such as the background task, has taken the same items first. */
@@ -32,22 +37,23 @@ function moveCursor(employeeId: string, from: string | null, to: string, signal?
 }
 
 /** Raises all that has come since the stored cursor. With none stored, it only notes where the feed ends. */
-export async function raiseNews(
-  employeeId: string,
-  reading: Reading = {},
-): Promise<{ items: FeedItem[]; revision: number }> {
-  const after = await AsyncStorage.getItem(cursorKey(employeeId));
-  let page = await fetchPage(after, reading);
-  const items = page.items;
+export async function raiseNews(employeeId: string, reading: Reading = {}): Promise<Delivery> {
+  const stored = await AsyncStorage.getItem(cursorKey(employeeId));
+  const [after, revision] = stored?.split(' ') ?? [];
+  let page = await fetchPage(after, revision, reading);
+  const { items, retracted } = page;
   while (page.more) {
-    page = await fetchPage(page.cursor, { signal: reading.signal });
+    page = await fetchPage(page.cursor, revision, { signal: reading.signal });
     items.push(...page.items);
+    retracted.push(...page.retracted);
   }
-  const { cursor, revision } = page;
-  if (!(await moveCursor(employeeId, after, cursor, reading.signal))) return { items: [], revision };
+  const { announcements } = page;
+  const first = await moveCursor(employeeId, stored, `${page.cursor} ${page.revision}`, reading.signal);
+  if (!first) return { items: [], retracted: [], announcements };
   // A tray that refuses must not keep the news from the toast and the lists.
+  await Promise.allSettled(retracted.map((key) => tray.dismiss(key)));
   await Promise.allSettled(noticesFor(items, MOST_SEPARATE_NOTICES).map((notice) => tray.show(notice)));
-  return { items, revision };
+  return { items, retracted, announcements };
 }
 
 /** The next sign-in then raises no backlog. */

@@ -1,20 +1,17 @@
 import { focusManager } from '@tanstack/react-query';
-import { Platform } from 'react-native';
-import { api } from '../api';
 import { onReconnect } from '../connection';
+import { registerDevice, unregisterDevice } from './deviceToken';
 import { forgetCursor, raiseNews } from './feed';
 import type { Delivery, PushChannel } from './pushChannel';
+import { retryDelayMs } from './retryDelay';
 
 /** Short enough for the mobile networks that drop a silent connection after half a minute. */
 const WAIT_SECONDS = 25;
-const FIRST_RETRY_MS = 1000;
-const LAST_RETRY_MS = 15_000;
 
 /** Long-polls the backend's feed while the app is in front. The background task reads the same feed while it is not. */
 export class LocalPushChannel implements PushChannel {
   private readonly handlers = new Set<(delivery: Delivery) => void>();
   private token: string | null = null;
-  private knownToServer = false;
   private polling: AbortController | undefined;
   private retry: ReturnType<typeof setTimeout> | undefined;
   private subscriptions: (() => void)[] = [];
@@ -37,7 +34,7 @@ export class LocalPushChannel implements PushChannel {
     const { token } = this;
     this.close();
     await forgetCursor(this.employeeId);
-    if (token && Platform.OS !== 'web') await api.notifications.removeDevice({ token });
+    if (token) await unregisterDevice(token);
   }
 
   /** Stops polling and keeps the cursor, so that the next start catches up. */
@@ -47,45 +44,24 @@ export class LocalPushChannel implements PushChannel {
     this.restart();
   }
 
-  private restart(retryMs = FIRST_RETRY_MS): void {
+  private restart(failures = 0): void {
     clearTimeout(this.retry);
     this.polling?.abort();
     if (!this.token || !focusManager.isFocused()) return;
     this.polling = new AbortController();
-    void this.poll(this.token, this.polling.signal, retryMs);
+    void this.poll(this.token, this.polling.signal, failures);
   }
 
-  private async poll(token: string, signal: AbortSignal, retryMs: number): Promise<void> {
-    let revision: number | undefined;
+  private async poll(token: string, signal: AbortSignal, failures: number): Promise<void> {
     try {
-      while (!signal.aborted) {
-        const news = await raiseNews(this.employeeId, {
-          wait: revision === undefined ? 0 : WAIT_SECONDS,
-          revision,
-          signal,
-        });
-        const delivery = { items: news.items, announcementsChanged: news.revision !== revision };
+      for (; !signal.aborted; failures = 0) {
+        // The feed does not depend on this, so if it fails it is simply tried again in the next round.
+        registerDevice(this.employeeId, token).catch(() => undefined);
+        const delivery = await raiseNews(this.employeeId, { wait: failures > 0 ? 0 : WAIT_SECONDS, signal });
         this.handlers.forEach((handler) => handler(delivery));
-        revision = news.revision;
-        this.introduce(token);
       }
     } catch {
-      if (signal.aborted) return;
-      const delay = revision === undefined ? retryMs : FIRST_RETRY_MS;
-      // Chance spreads out the phones that lost a server together.
-      this.retry = setTimeout(
-        () => this.restart(Math.min(2 * delay, LAST_RETRY_MS)),
-        delay * (0.5 + Math.random() / 2),
-      );
+      if (!signal.aborted) this.retry = setTimeout(() => this.restart(failures + 1), retryDelayMs(failures));
     }
-  }
-
-  /** The feed does not depend on this call, so one that fails is simply made again after the next answer. */
-  private introduce(token: string): void {
-    if (this.knownToServer || !this.token || Platform.OS === 'web') return;
-    this.knownToServer = true;
-    api.notifications
-      .addDevice({ token, platform: Platform.OS === 'ios' ? 'ios' : 'android' })
-      .catch(() => (this.knownToServer = false));
   }
 }

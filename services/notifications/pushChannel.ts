@@ -1,11 +1,7 @@
-import type { FeedItem } from '@/domain/notifications/notifications';
+import type { FeedPage } from '@/domain/notifications/notifications';
 
-export interface Delivery {
-  /** Oldest first. Each item is delivered once. */
-  items: FeedItem[];
-  /** The announcements may differ from the phone's copy, also with no item: an edit notifies nobody. */
-  announcementsChanged: boolean;
-}
+/** Each item is delivered once. */
+export type Delivery = Pick<FeedPage, 'items' | 'retracted' | 'announcements'>;
 
 /** How notifications reach the phone. A push vendor would be another version of this. */
 export interface PushChannel {

@@ -1,20 +1,24 @@
-import { amend, announce, feedOf, startWaiting, titlesOf } from '../support/announcements';
+import { openStore } from '@/backend/src/database/open';
+import { readSettings } from '@/backend/src/settings';
+import {
+  amend,
+  announce,
+  changesOf,
+  feedOf,
+  listOf,
+  startWaiting,
+  titlesOf,
+  withNewCompany,
+} from '../support/announcements';
 import { addCompany, jakarta, ok, type Person, type TestCompany } from '../support/company';
 import { ask, decide, permission } from '../support/requests';
-import { startServer, type TestServer } from '../support/server';
+import type { TestServer } from '../support/server';
 
 let server: TestServer;
 let company: TestCompany;
 let employee: Person;
 
-beforeAll(async () => {
-  server = await startServer();
-});
-beforeEach(async () => {
-  await server.setTime(jakarta('2027-01-11 09:00'));
-  company = await addCompany(server);
-  employee = await company.addPerson();
-});
+withNewCompany('2027-01-11 09:00', (made) => ({ server, company, employee } = made));
 
 test('a first call gives only a cursor, and each later item comes once', async () => {
   await announce(company, 'Before');
@@ -75,6 +79,19 @@ test('an edit notifies nobody, and wakes a phone that watches the revision', asy
   expect(titlesOf(await ok(plain.answer))).toEqual(['Next']);
 });
 
+test('a crowd larger than a batch all hear, each with the announcement itself and the state that it leads to', async () => {
+  const [{ cursor, revision }, { state: since }] = [await feedOf(employee), await changesOf(employee)];
+  const crowd = Array.from({ length: 150 }, () => feedOf(employee, { after: cursor, revision, wait: 50 }));
+  await startWaiting(company.admin);
+  await announce(company, 'Fire drill', { body: 'Sample text. '.repeat(200) });
+  const answers = await Promise.all(crowd);
+  const expected = {
+    state: (await changesOf(employee)).state,
+    added: { since, items: (await listOf(employee)).items },
+  };
+  expect(answers.map((answer) => answer.announcements)).toEqual(answers.map(() => expected));
+});
+
 test('a scheduled announcement notifies once, at its time', async () => {
   const { answer, cursor } = await startWaiting(employee);
   await announce(company, 'At ten', { publishedAt: jakarta('2027-01-11 10:00') });
@@ -103,7 +120,7 @@ test('someone deactivated while their phone waits hears nothing more', async () 
   const { answer, cursor } = await startWaiting(employee);
   await ok(company.admin.api.patch(`/admin/employees/${employee.id}`, { status: 'inactive' }));
   await announce(company, 'For staff only');
-  expect(JSON.stringify((await answer).data)).not.toContain('For staff only');
+  expect(await ok(answer)).toEqual({ items: [], retracted: [], cursor, more: false, revision: 0 });
   expect((await employee.api.get(`/notifications?after=${cursor}`)).status).toBe(401);
 });
 
@@ -114,11 +131,20 @@ test('a cursor from before a restore is brought back to the end of the feed, and
   expect([status, Object.keys(data.fields)]).toEqual([422, ['after', 'wait']]);
 });
 
+/** No route lists them. */
+async function storedDevices() {
+  const store = await openStore(readSettings(server.env).database);
+  const devices = store.read.selectFrom('deviceTokens').select(['employeeId', 'token', 'platform']);
+  return devices.execute().finally(() => store.close());
+}
+
 test('a phone registers again under whoever signs in, and unregisters', async () => {
   const device = { token: 'sample-token', platform: 'android' };
-  for (const person of [employee, employee, company.admin])
-    expect((await person.api.post('/devices', device)).status).toBe(204);
-  expect((await company.admin.api.delete('/devices/sample-token')).status).toBe(204);
+  for (const person of [employee, employee, company.admin]) await ok(person.api.post('/devices', device));
+  await ok(employee.api.delete('/devices/sample-token'));
+  expect(await storedDevices()).toEqual([{ ...device, employeeId: company.admin.id }]);
+  await ok(company.admin.api.delete('/devices/sample-token'));
+  expect(await storedDevices()).toEqual([]);
   const { status, data } = await employee.api.post('/devices', { token: '', platform: 'pager' });
   expect([status, Object.keys(data.fields)]).toEqual([422, ['token', 'platform']]);
 });

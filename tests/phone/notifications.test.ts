@@ -1,36 +1,25 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { amend, announce, feedOf, listOf } from '../support/announcements';
-import { addCompany, jakarta, ok, type Person, type TestCompany } from '../support/company';
+import { amend, announce, feedOf, listOf, withNewCompany } from '../support/announcements';
+import { ok, type Person, type TestCompany } from '../support/company';
 import { ask, decide, permission } from '../support/requests';
-import { startServer, type TestServer } from '../support/server';
-import { launch, openApp, press, restartApp, savedInCache, see } from './support/app';
+import type { TestServer } from '../support/server';
+import { launch, press, restartApp, savedInCache, see } from './support/app';
 import { network } from './support/hardware/network';
 import { notifications, runBackgroundTasks, tapNotification } from './support/hardware/notifications';
 import { setAppState } from './support/hardware/screen';
+import { expectBadge, openListening } from './support/news';
 
 let server: TestServer;
 let company: TestCompany;
 let employee: Person;
 
-beforeAll(async () => {
-  server = await startServer({ time: jakarta('2027-01-11 08:00') });
-});
-beforeEach(async () => {
-  company = await addCompany(server);
-  employee = await company.addPerson();
-});
+withNewCompany('2027-01-11 08:00', (made) => ({ server, company, employee } = made));
 
 const raisedTitles = () => notifications.raised.map((posted) => posted.content.title);
 const expectRaised = (titles: string[]) => waitFor(() => expect(raisedTitles()).toEqual(titles));
-const expectBadge = (count: number) =>
-  screen.findByRole('tab', { name: count ? `Announcements, ${count} unread` : 'Announcements' });
-
-async function openAndListen() {
-  await openApp(server, employee);
-  await waitFor(async () => expect(await AsyncStorage.getItem(`feed-cursor:${employee.id}`)).not.toBeNull());
-}
+const openAndListen = () => openListening(server, employee);
 
 test('a first sign-in raises no backlog, and each new announcement is raised once, also across a restart', async () => {
   await announce(company, 'Old news');
@@ -115,10 +104,12 @@ test('with notifications refused, the toast and the badge still work and the que
   expect(notifications).toMatchObject({ raised: [], timesAsked: 1 });
 });
 
-test('the phone registers at sign-in, and at sign-out unregisters and leaves nothing behind', async () => {
+test('the phone registers at sign-in only, and at sign-out unregisters and leaves nothing behind', async () => {
   const calls: any[] = [];
   network.fate = (call) => (call.url?.startsWith('/devices') && calls.push(call), 'delivered');
   await openAndListen();
+  await waitFor(async () => expect(await AsyncStorage.getItem('device-registered')).toContain(employee.id));
+  await restartApp();
   await announce(company, 'For staff only');
   await expectRaised(['For staff only']);
   await waitFor(() => expect(notifications.scheduled.size).toBeGreaterThan(0));
@@ -155,4 +146,17 @@ test('one read offline stays read through a restart and reaches the server later
   await network.setConnected(true);
   await waitFor(async () => expect((await listOf(employee)).unreadCount).toBe(1));
   await expectBadge(1);
+});
+
+test('marks and a cursor that the released app stored are taken up', async () => {
+  const [first, second] = [await announce(company, 'Marked'), await announce(company, 'Opened')];
+  const { cursor } = await feedOf(employee);
+  await announce(company, 'Missed');
+  const upTo = (await ok(employee.api.get(`/announcements/${first.id}`))).position;
+  await AsyncStorage.setItem(`read-marks:${employee.id}`, JSON.stringify([{ id: second.id }, { upTo }]));
+  await AsyncStorage.setItem(`feed-cursor:${employee.id}`, cursor);
+  await openAndListen();
+  await expectRaised(['Missed']);
+  await expectBadge(1);
+  expect((await listOf(employee)).unreadCount).toBe(1);
 });

@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { AnnouncementArticle } from '@/components/announcements/AnnouncementArticle';
-import { Banner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryStatus } from '@/components/ui/QueryStatus';
 import { goBack, Screen, ScreenScroll } from '@/components/ui/Screen';
@@ -9,11 +8,11 @@ import { useOpenedAnnouncement } from '@/hooks/useAnnouncements';
 
 export default function AnnouncementScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { announcement, withdrawn, query } = useOpenedAnnouncement(id);
+  const { announcement, unavailable, query } = useOpenedAnnouncement(id);
   return (
     <Screen title="Announcement" back>
       <ScreenScroll onRefresh={query.refetch}>
-        {withdrawn ? (
+        {unavailable ? (
           <EmptyState
             icon="megaphone-outline"
             title="This announcement is no longer available"
@@ -23,10 +22,7 @@ export default function AnnouncementScreen(): ReactElement {
         ) : (
           <QueryStatus query={query} skeletons={1} />
         )}
-        {announcement && <AnnouncementArticle announcement={announcement} />}
-        {announcement?.truncated && query.error && (
-          <Banner message="This is only the beginning. Reconnect to read the rest." />
-        )}
+        {announcement && <AnnouncementArticle announcement={announcement} offline={query.error !== null} />}
       </ScreenScroll>
     </Screen>
   );

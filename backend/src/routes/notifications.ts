@@ -7,8 +7,7 @@ import type { Handlers } from './serve';
 export function notificationRoutes(context: Context): Handlers<'notifications'> {
   const watcher = new FeedWatcher(context);
   return {
-    feed: ({ actor, input, response }) =>
-      readFeed(context, watcher, actor, { ...input, onHangUp: (release) => void response.once('close', release) }),
+    feed: ({ actor, input, response }) => readFeed(context, watcher, { actor, line: response }, input),
     addDevice: ({ actor, input }) => registerDevice(context, actor.id, input),
     removeDevice: ({ actor, input }) => unregisterDevice(context, actor.id, input.token),
   };

@@ -1,33 +1,41 @@
 import { useState, type ReactElement } from 'react';
 import { Link } from 'react-router';
-import type { TrackedAnnouncement } from '@/domain/announcements/announcements';
+import { previewOf } from '@/domain/announcements/announcements';
+import type { TrackedAnnouncement } from '@/domain/announcements/managed';
 import { formatDateTime } from '@/domain/common/format';
 import { api } from '../../api/client';
-import { useDebounced } from '../../hooks/useDebounced';
+import { useSearch } from '../../hooks/useFilters';
 import { useMe } from '../../hooks/useMe';
 import { usePagedList } from '../../hooks/usePagedList';
 import { Button, PagedTable, PageHeader, SearchBox, type Column } from '../../ui';
 import { AnnouncementForm } from './AnnouncementForm';
+import { useAudienceName } from './AudienceField';
 import { StatusChips } from './StatusChips';
 
 export function AnnouncementList(): ReactElement {
   const { timezone } = useMe().company;
-  const [typed, setTyped] = useState('');
+  const audienceName = useAudienceName();
   const [writing, setWriting] = useState(false);
-  const search = useDebounced(typed);
+  const { search, searchBox } = useSearch();
   const list = usePagedList(api.announcements.listManaged, { search, limit: 20 });
 
   const columns: Column<TrackedAnnouncement>[] = [
     { header: 'Title', cell: (row) => <Link to={`/announcements/${row.id}`}>{row.title}</Link> },
     { header: 'Status', cell: (row) => <StatusChips announcement={row} /> },
+    { header: 'For', cell: (row) => previewOf(audienceName(row.audience)) },
     {
       header: 'Publish time',
       cell: (row) => <span className="nowrap">{formatDateTime(row.publishedAt, timezone)}</span>,
     },
     {
-      header: 'Read by',
+      header: 'Opened by',
       kind: 'number',
-      cell: (row) => (row.released ? `${row.readCount} of ${row.audienceCount}` : '–'),
+      cell: (row) => (row.released ? `${row.openedCount} of ${row.audienceCount}` : '–'),
+    },
+    {
+      header: 'Confirmed',
+      kind: 'number',
+      cell: (row) => (row.released && row.mustConfirm ? row.confirmedCount : '–'),
     },
   ];
 
@@ -38,7 +46,7 @@ export function AnnouncementList(): ReactElement {
           Write announcement
         </Button>
       </PageHeader>
-      <SearchBox label="Search announcements" value={typed} onChange={setTyped} />
+      <SearchBox label="Search announcements" {...searchBox} />
       <PagedTable
         list={list}
         label="Announcements"
@@ -50,7 +58,7 @@ export function AnnouncementList(): ReactElement {
             : {
                 icon: 'megaphone-outline',
                 title: 'No announcements yet',
-                text: 'Write one, and everyone in the company is notified.',
+                text: 'Write one for everyone, or for some locations or departments.',
               }
         }
       />

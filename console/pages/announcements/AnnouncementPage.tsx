@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useParams } from 'react-router';
-import type { AnnouncementChanges, ManagedAnnouncement } from '@/domain/announcements/announcements';
+import type { AnnouncementRecord } from '@/domain/announcements/managed';
 import { formatDateTime } from '@/domain/common/format';
 import { api } from '../../api/client';
 import { useAction } from '../../hooks/useAction';
@@ -8,21 +8,31 @@ import { useMe } from '../../hooks/useMe';
 import { useResource } from '../../hooks/useResource';
 import { Button, Card, ConfirmDialog, Loaded, PageHeader } from '../../ui';
 import { AnnouncementForm } from './AnnouncementForm';
+import { headcount, useAudienceName } from './AudienceField';
+import { FileList } from './Files';
 import { Readers } from './Readers';
 import { StatusChips } from './StatusChips';
 
+/** A scheduled one goes out by the server's clock, with nobody doing anything. */
+const WATCH_SCHEDULED_MS = 3000;
+
 export function AnnouncementPage(): ReactElement {
-  const query = useResource(api.announcements.getManaged, { id: useParams().id ?? '' });
+  const query = useResource(
+    api.announcements.getManaged,
+    { id: useParams().id ?? '' },
+    { refetchInterval: ({ state }) => state.data?.status === 'scheduled' && WATCH_SCHEDULED_MS },
+  );
   return <Loaded query={query}>{(announcement) => <Details announcement={announcement} />}</Loaded>;
 }
 
-function Details({ announcement }: { announcement: ManagedAnnouncement }): ReactElement {
-  const { id, title, body, pinned, archived, released, publishedAt } = announcement;
+function Details({ announcement }: { announcement: AnnouncementRecord }): ReactElement {
+  const { id, title, body, pinned, archived, released, publishedAt, audience, audienceCount, earlierVersions } =
+    announcement;
+  const audienceName = useAudienceName();
   const { timezone } = useMe().company;
   const [dialog, setDialog] = useState<'edit' | 'withdraw' | 'restore' | null>(null);
   const close = (): void => setDialog(null);
-  const change = (changes: AnnouncementChanges): Promise<unknown> => api.announcements.revise({ id, ...changes });
-  const pin = useAction(change, 'Announcement saved');
+  const pin = useAction(api.announcements.revise, 'Announcement saved');
 
   return (
     <>
@@ -30,7 +40,7 @@ function Details({ announcement }: { announcement: ManagedAnnouncement }): React
         <Button icon="create-outline" onClick={() => setDialog('edit')}>
           Edit
         </Button>
-        <Button icon="pin-outline" busy={pin.isPending} onClick={() => pin.mutate({ pinned: !pinned })}>
+        <Button icon="pin-outline" busy={pin.isPending} onClick={() => pin.mutate({ id, pinned: !pinned })}>
           {pinned ? 'Unpin' : 'Pin'}
         </Button>
         <Button
@@ -43,11 +53,29 @@ function Details({ announcement }: { announcement: ManagedAnnouncement }): React
       <Card>
         <div className="row">
           <StatusChips announcement={announcement} />
-          <span className="muted">{formatDateTime(publishedAt, timezone)}</span>
+          <span className="muted">
+            {formatDateTime(publishedAt, timezone)} · {audienceName(audience)} ({headcount(audienceCount)})
+            {earlierVersions.length > 0 && ` · Version ${announcement.version}`}
+          </span>
         </div>
         <p className="prose">{body}</p>
+        <FileList files={announcement.attachments} />
       </Card>
-      {released && <Readers announcementId={id} />}
+      {released && <Readers announcement={announcement} />}
+      {earlierVersions.length > 0 && (
+        <Card title="Earlier versions">
+          {earlierVersions.map((earlier) => (
+            <details key={earlier.version} className="announcement-version">
+              <summary>
+                Version {earlier.version}, from {formatDateTime(earlier.shownAt, timezone)}
+              </summary>
+              <strong className="prose">{earlier.title}</strong>
+              <p className="prose">{earlier.body}</p>
+              <FileList files={earlier.attachments} />
+            </details>
+          ))}
+        </Card>
+      )}
 
       {dialog === 'edit' && <AnnouncementForm announcement={announcement} onClose={close} />}
       {dialog === 'withdraw' && (
@@ -56,11 +84,11 @@ function Details({ announcement }: { announcement: ManagedAnnouncement }): React
           title="Withdraw this announcement?"
           confirmLabel="Withdraw"
           success="Announcement withdrawn"
-          onConfirm={() => change({ archived: true })}
+          onConfirm={() => api.announcements.revise({ id, archived: true })}
           onClose={close}
         >
-          {released ? 'It leaves everyone’s list.' : 'It will not be published.'} It stays on record here, and you can
-          restore it.
+          {released ? 'It has gone out, and leaves everyone’s list.' : 'It will not be published.'} It stays on record
+          here, and you can restore it.
         </ConfirmDialog>
       )}
       {dialog === 'restore' && (
@@ -68,7 +96,7 @@ function Details({ announcement }: { announcement: ManagedAnnouncement }): React
           title="Restore this announcement?"
           confirmLabel="Restore"
           success="Announcement restored"
-          onConfirm={() => change({ archived: false })}
+          onConfirm={() => api.announcements.revise({ id, archived: false })}
           onClose={close}
         >
           {released

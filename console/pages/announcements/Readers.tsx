@@ -1,69 +1,116 @@
 import { useState, type ReactElement } from 'react';
-import type { Reader } from '@/domain/announcements/announcements';
+import {
+  READER_STATE_LABELS,
+  READER_STATES,
+  readersByState,
+  stillToRemind,
+  type Reader,
+  type ReaderState,
+  type TrackedAnnouncement,
+} from '@/domain/announcements/managed';
 import { formatDateTime } from '@/domain/common/format';
+import { localDate, type Instant } from '@/domain/common/time';
 import { api } from '../../api/client';
-import { useDebounced } from '../../hooks/useDebounced';
+import { useFilters, useSearch } from '../../hooks/useFilters';
 import { useMe } from '../../hooks/useMe';
 import { usePagedList } from '../../hooks/usePagedList';
-import { useResource } from '../../hooks/useResource';
-import { PagedTable, SearchBox, Segmented, type Column } from '../../ui';
+import { Button, ConfirmDialog, PagedTable, SearchBox, Segmented, toast, type Column } from '../../ui';
+import type { EmptyStateProps } from '../../ui/Feedback';
+import { FileDownloads } from '../import/FileDownloads';
+import { headcount } from './AudienceField';
 
-const GROUPS = {
+const EMPTY: Record<ReaderState | 'search', EmptyStateProps> = {
   unread: {
-    label: 'Not read',
-    empty: { icon: 'checkmark-done-outline', title: 'Everyone has read it', text: 'There is nobody to remind.' },
+    icon: 'checkmark-done-outline',
+    title: 'It is unread for nobody',
+    text: 'The other groups show how far each person has got.',
   },
-  read: {
-    label: 'Read',
-    empty: {
-      icon: 'time-outline',
-      title: 'Nobody has read it yet',
-      text: 'People appear here once they open it or mark all as read.',
-    },
+  marked: {
+    icon: 'checkmark-done-outline',
+    title: 'Nobody is here',
+    text: 'These people used “Mark all read” without opening it.',
   },
-} as const;
-const NO_MATCH = {
-  icon: 'search-outline',
-  title: 'Nobody here matches',
-  text: 'Try the other group, or another name.',
-} as const;
+  opened: { icon: 'time-outline', title: 'Nobody is here', text: 'People appear here once they open it.' },
+  confirmed: {
+    icon: 'time-outline',
+    title: 'Nobody has confirmed yet',
+    text: 'People confirm with a button under the text.',
+  },
+  search: { icon: 'search-outline', title: 'Nobody here matches', text: 'Try another group, or another name.' },
+};
 
-type Group = keyof typeof GROUPS;
+function FollowUp({ announcement }: { announcement: TrackedAnnouncement }): ReactElement {
+  const { id, status, mustConfirm, publishedAt } = announcement;
+  const date = localDate(Date.parse(publishedAt), useMe().company.timezone);
+  const [asking, setAsking] = useState(false);
+  const owing = stillToRemind(announcement);
+  return (
+    <div className="row">
+      {status === 'published' && owing > 0 && (
+        <Button icon="notifications-outline" onClick={() => setAsking(true)}>
+          Remind {headcount(owing)}
+        </Button>
+      )}
+      <FileDownloads call={api.announcements.readers} input={{ id }} fileName={`readers-${date}`} label="Export" />
+      {asking && (
+        <ConfirmDialog
+          title={`Remind ${headcount(owing)}?`}
+          confirmLabel="Send reminder"
+          onConfirm={async () => toast(`Reminded ${headcount((await api.announcements.remind({ id })).reminded)}`)}
+          onClose={() => setAsking(false)}
+        >
+          Only those who have not {mustConfirm ? 'confirmed' : 'opened'} it are notified.
+        </ConfirmDialog>
+      )}
+    </div>
+  );
+}
 
-export function Readers({ announcementId }: { announcementId: string }): ReactElement {
+export function Readers({ announcement }: { announcement: TrackedAnnouncement }): ReactElement {
   const { timezone } = useMe().company;
-  const [group, setGroup] = useState<Group>('unread');
-  const [typed, setTyped] = useState('');
-  const search = useDebounced(typed);
-  const list = usePagedList(api.announcements.readers, { id: announcementId, read: group === 'read', search });
-  const totals = {
-    unread: useResource(api.announcements.readers, { id: announcementId, read: false, limit: 1 }).data?.total,
-    read: useResource(api.announcements.readers, { id: announcementId, read: true, limit: 1 }).data?.total,
-  };
-  const options = (['unread', 'read'] as const).map((value) => ({
-    value,
-    label: `${GROUPS[value].label} (${totals[value] ?? '…'})`,
-  }));
+  const counts = readersByState(announcement);
+  const confirming = announcement.mustConfirm || counts.confirmed > 0;
+  const states = READER_STATES.filter((value) => confirming || value !== 'confirmed');
+  const [filters, filter] = useFilters({ state: 'unread' });
+  const state = states.find((value) => value === filters.state) ?? 'unread';
+  const { search, searchBox } = useSearch();
+  const list = usePagedList(api.announcements.readers, { id: announcement.id, state, search });
 
+  const when = (at: Instant | null, version: number | null = null): string =>
+    at ? formatDateTime(at, timezone) + (version && announcement.version > 1 ? `, version ${version}` : '') : 'Not yet';
+  const confirmation = ({ confirmedAt, confirmedVersion, earlierConfirmation: earlier }: Reader): string =>
+    earlier && !confirmedAt ? `Only version ${earlier.version}` : when(confirmedAt, confirmedVersion);
   const columns: Column<Reader>[] = [
     { header: 'Name', cell: (row) => row.fullName },
     { header: 'Number', cell: (row) => row.employeeNo },
     { header: 'Department', cell: (row) => row.department },
-    { header: 'Read', cell: (row) => (row.readAt ? formatDateTime(row.readAt, timezone) : 'Not yet') },
+    state === 'marked'
+      ? { header: 'Marked read', cell: (row) => when(row.readAt) }
+      : { header: 'Opened', cell: (row) => when(row.openedAt, row.openedVersion) },
+    ...(confirming ? [{ header: 'Confirmed', cell: confirmation }] : []),
   ];
 
   return (
     <>
       <div className="row spread">
-        <Segmented<Group> label="Who has read it" options={options} value={group} onChange={setGroup} />
-        <SearchBox label="Search people" value={typed} onChange={setTyped} />
+        <h2>Who has read it</h2>
+        <FollowUp announcement={announcement} />
+      </div>
+      <div className="row spread">
+        <Segmented<ReaderState>
+          label="Who has read it"
+          options={states.map((value) => ({ value, label: `${READER_STATE_LABELS[value]} (${counts[value]})` }))}
+          value={state}
+          onChange={(chosen) => filter({ state: chosen })}
+        />
+        <SearchBox label="Search people" {...searchBox} />
       </div>
       <PagedTable
         list={list}
         label="Readers"
         columns={columns}
         rowKey={(row) => row.id}
-        empty={search ? NO_MATCH : GROUPS[group].empty}
+        empty={EMPTY[search ? 'search' : state]}
       />
     </>
   );

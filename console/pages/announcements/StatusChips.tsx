@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { ManagedAnnouncement } from '@/domain/announcements/announcements';
+import type { ManagedAnnouncement } from '@/domain/announcements/managed';
 import { Chip } from '../../ui';
 
 const STATUSES = {
@@ -14,6 +14,8 @@ export function StatusChips({ announcement }: { announcement: ManagedAnnouncemen
     <span className="chips">
       <Chip tone={tone}>{label}</Chip>
       {announcement.pinned && <Chip tone="info">Pinned</Chip>}
+      {announcement.mustConfirm && <Chip tone="info">To confirm</Chip>}
+      {announcement.editedAt && <Chip>Edited</Chip>}
     </span>
   );
 }

@@ -1,67 +1,48 @@
-import type { SelectQueryBuilder } from 'kysely';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type {
-  AnnouncementStatus,
+  AnnouncementRecord,
   ManagedAnnouncement,
-  Reader,
+  ReaderCounts,
   TrackedAnnouncement,
-} from '@/domain/announcements/announcements';
-import type { CountedPage } from '@/domain/contract/api';
+} from '@/domain/announcements/managed';
 import { toInstant } from '@/domain/common/time';
+import type { CountedPage } from '@/domain/contract/api';
 import type { Context } from '../../context';
-import type { Db, Schema } from '../../database/store';
-import { contains } from '../../database/values';
-import { found } from '../../errors';
+import type { Db } from '../../database/store';
+import type { AnnouncementRow } from '../../database/tables/announcements';
 import { pageOf, type Paging } from '../common/paging';
+import { amongSql, countAudience, parseAudience, staffOf } from './audience';
 import { currentFeed } from './release';
-import { matching, SHOWN_COLUMNS, type AnnouncementQuery } from './visible';
+import { fieldsOf, ofCompany, storedAnnouncement, wordingOf } from './rows';
 
-function staffOf(db: Db, companyId: string): SelectQueryBuilder<Schema, 'employees', object> {
-  return db.selectFrom('employees').where('companyId', '=', companyId);
-}
-
-async function countOf<Tables, Table extends keyof Tables>(
-  query: SelectQueryBuilder<Tables, Table, object>,
-): Promise<number> {
-  const row = await query
-    .select((eb) => eb.fn.countAll().as('total'))
-    .$castTo<{ total: number }>()
-    .executeTakeFirstOrThrow();
-  return row.total;
-}
-
-async function describeAll(query: AnnouncementQuery): Promise<ManagedAnnouncement[]> {
-  const rows = await query.select([...SHOWN_COLUMNS, 'archived']).execute();
-  return rows.map(({ position, version, ...row }) => {
-    const released = position !== null;
-    const status: AnnouncementStatus = released ? 'published' : 'scheduled';
-    return {
-      ...row,
-      publishedAt: toInstant(row.publishedAt),
-      pinned: !!row.pinned,
-      archived: !!row.archived,
-      status: row.archived ? 'withdrawn' : status,
-      released,
-    };
-  });
-}
-
-async function withReadCounts(db: Db, companyId: string, items: ManagedAnnouncement[]): Promise<TrackedAnnouncement[]> {
-  if (items.length === 0) return [];
-  const ids = items.map((item) => item.id);
-  const audienceCount = await countOf(staffOf(db, companyId).where('status', '=', 'active'));
-  const counts = await db
+/** It starts from the marks, so one that has just been published costs nothing, whatever the headcount. */
+function countReaders(db: Db, { id, companyId, position, audience }: AnnouncementRow): Promise<ReaderCounts> {
+  const outsiders = staffOf(db, companyId)
+    .select('id')
+    .where((eb) => eb.not(amongSql(db, parseAudience(audience))));
+  return db
     .selectFrom('announcementReads')
-    .select((eb) => ['announcementId', eb.fn.countAll<number>().as('readCount')])
-    .where('announcementId', 'in', ids)
-    .where('employeeId', 'not in', staffOf(db, companyId).select('id').where('status', '!=', 'active'))
-    .groupBy('announcementId')
-    .execute();
-  const readCounts = new Map(counts.map((count) => [count.announcementId, count.readCount]));
-  return items.map((item) => ({ ...item, readCount: readCounts.get(item.id) ?? 0, audienceCount }));
+    .select(({ fn }) => [
+      fn.countAll<number>().as('readCount'),
+      fn.count<number>('openedAt').as('openedCount'),
+      fn.count<number>('confirmedAt').as('confirmedCount'),
+    ])
+    .where((eb) => eb.and({ announcementId: id, position: position ?? 0 }))
+    .where('employeeId', 'not in', outsiders)
+    .executeTakeFirstOrThrow();
 }
 
-function ofCompany(db: Db, companyId: string): AnnouncementQuery {
-  return db.selectFrom('announcements').where('companyId', '=', companyId);
+async function describe(db: Db, row: AnnouncementRow): Promise<ManagedAnnouncement> {
+  const released = row.position !== null;
+  const status = released ? 'published' : 'scheduled';
+  return {
+    ...fieldsOf(row),
+    audience: parseAudience(row.audience),
+    archived: !!row.archived,
+    status: row.archived ? 'withdrawn' : status,
+    released,
+    ...(await countReaders(db, row)),
+  };
 }
 
 /** Scheduled and withdrawn ones too, latest first. */
@@ -72,40 +53,39 @@ export async function listManaged(
 ): Promise<CountedPage<TrackedAnnouncement>> {
   const db = context.store.read;
   await currentFeed(context, companyId);
-  const query = matching(ofCompany(db, companyId), options.search);
+  const query = ofCompany(db, companyId, options.search);
   const page = query.orderBy('publishedAt', 'desc').orderBy('id', 'desc').limit(options.limit).offset(options.cursor);
-  return pageOf(await withReadCounts(db, companyId, await describeAll(page)), options, await countOf(query));
+  const sizes = new Map<string, number>();
+  const items: TrackedAnnouncement[] = [];
+  for (const row of await page.selectAll().execute()) {
+    const item = await describe(db, row);
+    const audienceCount = sizes.get(row.audience) ?? (await countAudience(db, companyId, item.audience));
+    sizes.set(row.audience, audienceCount);
+    items.push({ ...item, audienceCount });
+    // Each count may pass over the whole staff, and SQLite holds the thread meanwhile.
+    await nextTurn();
+  }
+  const { total } = await query.select(db.fn.countAll<number>().as('total')).executeTakeFirstOrThrow();
+  return pageOf(items, options, total);
 }
 
-export async function getManaged(context: Context, companyId: string, id: string): Promise<ManagedAnnouncement> {
+export async function getManaged(db: Db, companyId: string, id: string): Promise<ManagedAnnouncement> {
+  return describe(db, await storedAnnouncement(db, companyId, id));
+}
+
+export async function getRecord(context: Context, companyId: string, id: string): Promise<AnnouncementRecord> {
+  const db = context.store.read;
   await currentFeed(context, companyId);
-  const [announcement] = await describeAll(ofCompany(context.store.read, companyId).where('id', '=', id));
-  return found(announcement, 'Announcement');
-}
-
-/** Active employees by name, each with when they read it. `read` keeps only those who have, or have not. */
-export async function listReaders(
-  { store }: Context,
-  companyId: string,
-  id: string,
-  options: Paging & { read?: boolean; search?: string },
-): Promise<CountedPage<Reader>> {
-  const stored = ofCompany(store.read, companyId).select('position').where('id', '=', id);
-  const { position } = found(await stored.executeTakeFirst(), 'Announcement');
-  let query = staffOf(store.read, companyId)
-    .leftJoin('announcementReads', (join) =>
-      join.onRef('employeeId', '=', 'id').on('announcementReads.position', '=', position ?? 0),
-    )
-    .where('status', '=', 'active');
-  if (options.read !== undefined) query = query.where('readAt', options.read ? 'is not' : 'is', null);
-  if (options.search) query = query.where(contains('searchText', options.search));
-  const rows = await query
-    .select(['id', 'fullName', 'employeeNo', 'department', 'readAt'])
-    .orderBy('searchText')
-    .orderBy('id')
-    .limit(options.limit)
-    .offset(options.cursor)
+  const managed = await getManaged(db, companyId, id);
+  const versions = await db
+    .selectFrom('announcementVersions')
+    .selectAll()
+    .where('announcementId', '=', id)
+    .orderBy('version', 'desc')
     .execute();
-  const readers = rows.map((row) => ({ ...row, readAt: row.readAt === null ? null : toInstant(row.readAt) }));
-  return pageOf(readers, options, await countOf(query));
+  return {
+    ...managed,
+    audienceCount: await countAudience(db, companyId, managed.audience),
+    earlierVersions: versions.map((row) => ({ ...wordingOf(row), shownAt: toInstant(row.shownAt) })),
+  };
 }

@@ -1,21 +1,29 @@
 import { previewOf } from '@/domain/announcements/announcements';
+import type { NotificationContent } from '@/domain/notifications/notifications';
 import type { Context } from '../../context';
 import { prepared } from '../../database/prepared';
 import type { Db } from '../../database/store';
-import type { FeedRow } from '../../database/tables/announcements';
+import type { AnnouncementRow, FeedRow } from '../../database/tables/announcements';
 import { lockFeed, notify } from '../notifications/notifications';
 
 export function isDue({ nextDueAt }: Pick<FeedRow, 'nextDueAt'>, now: number): boolean {
   return nextDueAt !== null && nextDueAt <= now;
 }
 
-/** Notes that what employees see has changed, and by how many announcements. The caller holds the feed's lock. */
-export async function reviseFeed(tx: Db, companyId: string, added: number): Promise<void> {
-  await tx
-    .updateTable('feeds')
-    .set((eb) => ({ revision: eb('revision', '+', 1), visibleCount: eb('visibleCount', '+', added) }))
-    .where('companyId', '=', companyId)
-    .execute();
+/** Notes that what employees see has changed. */
+export async function nextRevision(tx: Db, companyId: string): Promise<number> {
+  const revision = (await lockFeed(tx, companyId)).revision + 1;
+  await tx.updateTable('feeds').set({ revision }).where('companyId', '=', companyId).execute();
+  return revision;
+}
+
+/** One row, whatever the headcount: who hears of it is decided as each person reads the feed. */
+export function notifyAudience(
+  tx: Db,
+  { id, companyId, title, body }: Pick<AnnouncementRow, 'id' | 'companyId' | 'title' | 'body'>,
+  reason?: NotificationContent['reason'],
+): Promise<number> {
+  return notify(tx, companyId, companyId, { type: 'announcement', title, body: previewOf(body), targetId: id, reason });
 }
 
 /** Shows and notifies each announcement whose time has come. The caller holds the feed's lock, so each goes once. */
@@ -26,17 +34,19 @@ export async function releaseDue(tx: Db, companyId: string, now: number): Promis
     .where('archived', '=', 0)
     .where('position', 'is', null)
     .orderBy('publishedAt');
-  const feed = tx.updateTable('feeds').where('companyId', '=', companyId);
-  const due = await waiting.select(['id', 'title', 'body']).where('publishedAt', '<=', now).orderBy('id').execute();
-  for (const { id, title, body } of due) {
-    const content = { type: 'announcement', title, body: previewOf(body), targetId: id } as const;
-    const position = await notify(tx, companyId, companyId, content);
-    await tx.updateTable('announcements').set({ position }).where('id', '=', id).execute();
-    await feed.set({ latestPosition: position }).execute();
+  const due = waiting.select(['id', 'companyId', 'title', 'body']).where('publishedAt', '<=', now).orderBy('id');
+  for (const row of await due.execute()) {
+    const position = await notifyAudience(tx, row);
+    const revision = await nextRevision(tx, companyId);
+    const released = { position, revision, releasedRevision: revision, shownAt: now };
+    await tx.updateTable('announcements').set(released).where('id', '=', row.id).execute();
   }
-  if (due.length > 0) await reviseFeed(tx, companyId, due.length);
   const next = await waiting.select('publishedAt').limit(1).executeTakeFirst();
-  await feed.set({ nextDueAt: next?.publishedAt ?? null }).execute();
+  await tx
+    .updateTable('feeds')
+    .set({ nextDueAt: next?.publishedAt ?? null })
+    .where('companyId', '=', companyId)
+    .execute();
 }
 
 const findFeed = prepared<{ companyId: string }>()((db, { companyId }) =>

@@ -1,23 +1,19 @@
 import { sql } from 'kysely';
+import type { Contract } from '@/domain/contract';
+import type { ParsedOf } from '@/domain/contract/route';
 import type { FeedPage } from '@/domain/notifications/notifications';
 import type { Context } from '../../context';
 import { prepared } from '../../database/prepared';
-import { currentFeed } from '../announcements/release';
-import type { FeedWatcher, Hold } from './feedWatcher';
-import { newsOf, NO_NEWS } from './news';
+import { viewerOf } from '../announcements/viewer';
 import type { Actor } from '../auth/sessions';
+import type { FeedWatcher, Line } from './feedWatcher';
+import { isNews, sorterOf } from './news';
 
 const MAX_ITEMS_PER_ANSWER = 100;
 /** Under the 60 seconds after which a proxy usually gives up. */
 const MAX_WAIT_SECONDS = 55;
 
-interface FeedQuery extends Pick<Hold, 'onHangUp'> {
-  after?: number;
-  revision?: number;
-  wait: number;
-}
-
-const findItems = prepared<{ employeeId: string; companyId: string; after: number; upTo: number }>()((db, values) =>
+const findRows = prepared<{ employeeId: string; companyId: string; after: number; upTo: number }>()((db, values) =>
   db
     .selectFrom('notifications')
     .selectAll()
@@ -32,24 +28,21 @@ const findItems = prepared<{ employeeId: string; companyId: string; after: numbe
 export async function readFeed(
   context: Context,
   watcher: FeedWatcher,
-  actor: Actor,
-  query: FeedQuery,
+  { actor, line }: { actor: Actor; line: Line },
+  query: ParsedOf<Contract['notifications']['feed']>,
 ): Promise<FeedPage> {
-  const { after, wait, onHangUp } = query;
-  const feed = await currentFeed(context, actor.company.id);
-  const { companyId, position, revision } = feed;
-  const nothing: FeedPage = { ...NO_NEWS, cursor: String(position), more: false, revision };
-  // A cursor past the end was issued before the database was restored from a backup.
-  if (after === undefined || after > position) return nothing;
-
-  const rows =
-    after < position
-      ? await findItems(context.store.read, { employeeId: actor.id, companyId, after, upTo: position })
-      : [];
+  const db = context.store.read;
+  const viewer = await viewerOf(context, actor);
+  const { companyId, position: upTo } = viewer.feed;
+  const { after = Infinity, revision, wait } = query;
+  const rows = after < upTo ? await findRows(db, { employeeId: actor.id, companyId, after, upTo }) : [];
   const more = rows.splice(MAX_ITEMS_PER_ANSWER).length > 0;
-  const page = { ...newsOf(rows), cursor: String(more ? rows.at(-1)?.position : position), more, revision };
-  const wakesOnRevision = query.revision !== undefined;
-  const changed = wakesOnRevision && (query.revision !== revision || page.retracted.length > 0);
-  if (page.items.length > 0 || more || changed || wait === 0 || context.stopping.aborted) return page;
-  return watcher.wait(actor, feed, { ms: Math.min(wait, MAX_WAIT_SECONDS) * 1000, wakesOnRevision, onHangUp });
+  const heard = { position: after, revision };
+  const pageFor = await sorterOf(db, rows, [viewer]);
+  const page = await pageFor(viewer, heard);
+  if (more) return { ...page, more, cursor: String(rows.at(-1)?.position) };
+  // A cursor past the end was issued before the database was restored from a backup.
+  if (after > upTo || wait === 0 || isNews(page, heard) || context.stopping.aborted) return page;
+  const ms = Math.min(wait, MAX_WAIT_SECONDS) * 1000;
+  return watcher.wait({ actor, line, viewer, revision, ms });
 }

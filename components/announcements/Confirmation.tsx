@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import type { Announcement } from '@/domain/announcements/announcements';
+import { formatDateTime } from '@/domain/common/format';
+import { useMark } from '@/hooks/useAnnouncements';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { Text } from '../ui/Text';
+
+export function Confirmation({
+  announcement,
+  timezone,
+}: {
+  announcement: Announcement;
+  timezone: string;
+}): ReactElement {
+  const { id, position, version, confirmedAt, truncated } = announcement;
+  const mark = useMark();
+  if (confirmedAt)
+    return <Banner tone="good" message={`You confirmed this on ${formatDateTime(confirmedAt, timezone)}.`} />;
+  return (
+    <>
+      <Text size="secondary" muted centered>
+        {truncated ? 'You can confirm once the whole text is here.' : 'HR asks you to confirm, and sees when you did.'}
+      </Text>
+      <Button
+        label="Confirm I have read this"
+        icon="checkmark-circle-outline"
+        disabled={truncated}
+        busy={mark.isPending}
+        onPress={() => mark.mutate({ id, position, version, confirmed: true })}
+      />
+    </>
+  );
+}
