@@ -3,6 +3,7 @@ import {
   addLeaveType,
   ask,
   balanceOf,
+  decide,
   leave,
   PDF,
   permission,
@@ -56,7 +57,9 @@ test('HR decides the requests that have no approver, but not their own', async (
   const page = await openConsole(server, company.admin, '/requests');
   const review = (text: string) => tableRow(page, text).getByRole('button', { name: 'Review' }).click();
 
+  await page.getByRole('link', { name: /^Requests\s*3/ }).waitFor();
   await review('Annual leave');
+  await page.getByText('10 days left, 8 after this').waitFor();
   await press(page, 'Approve');
   await tableRow(page, 'Annual leave').waitFor({ state: 'detached' });
   expect(await balanceOf(employee, annual)).toMatchObject({ used: 2 });
@@ -79,4 +82,42 @@ test('HR decides the requests that have no approver, but not their own', async (
   await review('Permission');
   await page.getByText('appoint a manager or a second administrator').waitFor();
   expect(await page.getByRole('button', { name: 'Approve' }).count()).toBe(0);
+});
+
+test('HR finds approved claims and exports them, and gives days of leave back', async () => {
+  const annual = await addLeaveType(company);
+  const { manager, employee } = await company.addTeam();
+  await ok(decide(manager, await submitClaim(employee)));
+  await ok(
+    decide(manager, await ask(employee, leave(annual, '2027-01-11', '2027-01-15', { reason: 'Wedding\nTravel' }))),
+  );
+  const page = await openConsole(server, company.admin, '/requests');
+  await press(page, 'Approved');
+  await page.getByLabel('Kind').selectOption('Reimbursement');
+  await fill(page, { 'Approved from': '2027-01-07' });
+  await page.getByText('No requests match').waitFor();
+  await fill(page, { 'Approved from': '2027-01-06' });
+  await tableRow(page, 'USD 19.99').getByText('Sample Manager').waitFor();
+  const { name, bytes } = await download(page, 'Export CSV');
+  expect([name, String(bytes).trim().split('\n').slice(1)]).toEqual([
+    'approved-requests.csv',
+    [expect.stringContaining(',19.99,USD,')],
+  ]);
+
+  await page.getByLabel('Kind').selectOption('All kinds');
+  await tableRow(page, 'Annual leave').waitFor();
+  expect(await accessibilityFaults(page)).toEqual([]);
+  await screenshot(page, 'console-requests');
+  await tableRow(page, 'Annual leave').getByRole('button', { name: 'Open' }).click();
+  expect(await page.getByText('Wedding').innerText()).toBe('Wedding\nTravel');
+  await press(page, 'Give days back');
+  await fill(page, { 'First date': '2027-01-18', Reason: 'Back early' });
+  await press(page, 'Give back');
+  await page.getByText('Choose a date within the leave, 11 – 15 Jan 2027.').waitFor();
+  await screenshot(page, 'console-give-back');
+  await fill(page, { 'First date': '2027-01-14' });
+  await press(page, 'Give back');
+  await page.getByText('2 days (14 – 15 Jan 2027) given back by Sample Administrator').waitFor();
+  await screenshot(page, 'console-given-back');
+  expect(await balanceOf(employee, annual)).toMatchObject({ used: 3 });
 });

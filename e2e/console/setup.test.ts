@@ -3,7 +3,7 @@ import { startServer } from '../../tests/support/server';
 import { button, moveClocks, see } from '../support/app';
 import { DESKTOP, openPage, screenshot } from '../support/browser';
 import { accessibilityFaults, fill, press } from '../support/console';
-import { ADMIN_EMAIL, setUpCompany } from '../support/setUp';
+import { ADMIN_EMAIL, createOwnCompany, setUpCompany } from '../support/setUp';
 
 async function openSetup(options = {}) {
   const server = await startServer();
@@ -70,7 +70,7 @@ test('set-up names each mistake under its field, keeps what was typed and works 
   await fill(page, { Password: PASSWORD, 'Password again': PASSWORD });
   await press(page, 'Create company');
   await page.getByRole('link', { name: 'Open the HR console' }).click();
-  await page.getByRole('link', { name: 'Sample Administrator' }).waitFor();
+  await page.getByRole('heading', { name: 'Today' }).waitFor();
   const admin = await signIn(server, 'admin@sample.example');
   expect((await admin.api.get('/me')).data).toMatchObject({
     company: { name: 'Sample Company', timezone: 'America/Toronto' },
@@ -81,7 +81,7 @@ test('set-up names each mistake under its field, keeps what was typed and works 
   await page.getByRole('heading', { name: 'This link does not work' }).waitFor();
 });
 
-test('the sample company is put where the person is, and its passwords work', async () => {
+test('the sample company is put where the person is, its passwords work, and it leads to a company of one’s own', async () => {
   const geolocation = { latitude: 52.52, longitude: 13.405, accuracy: 20 };
   const { server, page } = await openSetup({ geolocation, permissions: ['geolocation'] });
   await press(page, 'Try a sample company');
@@ -95,9 +95,24 @@ test('the sample company is put where the person is, and its passwords work', as
 
   const rows = await page.locator('tbody tr').all();
   expect(rows.length).toBeGreaterThanOrEqual(3);
-  for (const row of rows) {
-    const [, email, password] = await row.getByRole('cell').allInnerTexts();
+  const accounts = await Promise.all(rows.map((row) => row.getByRole('cell').allInnerTexts()));
+  for (const [, email, password] of accounts) {
     const person = await signIn(server, email, password);
     expect((await person.api.get('/me')).data.locations[0]).toMatchObject({ lat: 52.52, lng: 13.405 });
   }
+
+  const [, email, password] = accounts.at(-1)!;
+  await page.goto(`${server.url}/console`);
+  await page.getByLabel(/email/i).fill(email!);
+  await fill(page, { Password: password! });
+  await press(page, 'Sign in');
+  await page.getByText('This is the sample company.').waitFor();
+  await screenshot(page, 'console-sample-notice');
+  await press(page, 'Set up my company');
+  await page.getByText('ends every account of the sample company').waitFor();
+  await createOwnCompany(page);
+  await page.getByRole('link', { name: 'Open the HR console' }).click();
+  await page.getByRole('heading', { name: 'Today' }).waitFor();
+  expect(await page.getByText('This is the sample company.').count()).toBe(0);
+  await expect(signIn(server, email, password)).rejects.toThrow('401');
 });

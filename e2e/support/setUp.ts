@@ -1,3 +1,4 @@
+import type { Page } from 'playwright-core';
 import { PASSWORD, SITE } from '../../tests/support/company';
 import type { TestServer } from '../../tests/support/server';
 import { standingAt } from './app';
@@ -11,6 +12,11 @@ export async function setUpCompany(server: TestServer) {
   const page = await openPage({ ...DESKTOP, permissions: ['geolocation'], geolocation: standingAt(0) });
   await page.clock.install({ time: server.now() });
   await page.goto(server.setupUrl!);
+  await createOwnCompany(page);
+  return page;
+}
+
+export async function createOwnCompany(page: Page) {
   await page.getByLabel('Time zone').selectOption('Asia/Jakarta');
   await press(page, 'Use my position');
   await page.getByRole('img', { name: 'A circle of 100 m' }).waitFor();
@@ -24,5 +30,4 @@ export async function setUpCompany(server: TestServer) {
   });
   await press(page, 'Create company');
   await page.getByRole('heading', { name: 'Your company is ready' }).waitFor();
-  return page;
 }
