@@ -22,6 +22,7 @@ import {
   type ShownRequest,
 } from '@/domain/requests/requests';
 import { api, describeFailure } from '@/services/api';
+import { fetchHomePart } from '@/services/home';
 import { saveRequest, type Saving } from '@/services/saveRequest';
 import { useSingleMutation } from './useSingleMutation';
 
@@ -63,7 +64,7 @@ export function useRequestList(list: RequestListName, kind: RequestKind): UseInf
 export function useRequestCounts(options?: { staleTime: number }): RequestCounts | undefined {
   return useQuery({
     queryKey: requestKeys.counts,
-    queryFn: ({ signal }) => api.requests.counts(undefined, { signal }),
+    queryFn: () => fetchHomePart('counts'),
     ...options,
   }).data;
 }
