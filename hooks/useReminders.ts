@@ -2,18 +2,11 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef, useSyncExternalStore } from 'react';
 import { useMe } from '@/contexts/MeContext';
 import { trayPermission } from '@/services/notifications/permission';
-import {
-  areRemindersOn,
-  clearReminders,
-  fetchTimeOff,
-  setReminders,
-  switchReminders,
-} from '@/services/notifications/reminders';
+import { areRemindersOn, clearReminders, setReminders, switchReminders } from '@/services/notifications/reminders';
 import type { TrayPermission } from '@/services/notifications/trayTypes';
 import { clockOffset } from '@/services/serverClock';
 import { onSignOut } from '@/services/session';
 import { useTodayAttendance } from './useAttendance';
-import { useToday } from './useNow';
 
 export const TIME_OFF_KEY = 'time-off';
 const SETTING_KEY = ['reminders-on'];
@@ -42,16 +35,10 @@ export function useReminderSetting(): ReminderSetting {
 /** Keeps the phone's scheduled reminders in step with the calendar, time off and clock events, sent or not. */
 export function useReminders(): void {
   const calendar = useMe();
-  const date = useToday();
-  const { days, known } = useTodayAttendance();
+  const { days, query } = useTodayAttendance();
+  const timeOff = query.data?.timeOff;
   const { on, permission } = useReminderSetting();
   const offset = useSyncExternalStore(clockOffset.subscribe, clockOffset.get);
-  const { data: timeOff } = useQuery({
-    queryKey: [TIME_OFF_KEY],
-    queryFn: () => fetchTimeOff(date),
-    enabled: on === true && permission === 'granted',
-    meta: { essential: true },
-  });
 
   const signedOut = useRef(false);
   useEffect(
@@ -66,6 +53,7 @@ export function useReminders(): void {
   useEffect(() => {
     if (signedOut.current) return;
     if (on === false) clearReminders().catch(() => undefined);
-    else if (on && known && timeOff) setReminders({ calendar, days, timeOff }).catch(() => undefined);
-  }, [on, known, timeOff, calendar, days, permission, offset]);
+    else if (on && timeOff && permission === 'granted')
+      setReminders({ calendar, days, timeOff }).catch(() => undefined);
+  }, [on, timeOff, calendar, days, permission, offset]);
 }

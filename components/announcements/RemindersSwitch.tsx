@@ -3,7 +3,10 @@ import type { ReactElement } from 'react';
 import { Switch } from 'react-native';
 import { colors } from '@/constants/theme';
 import { useToast } from '@/contexts/FeedbackContext';
-import { REMIND_AFTER_IN_HOURS, REMIND_BEFORE_START_MINUTES } from '@/domain/notifications/reminders';
+import { useMe } from '@/contexts/MeContext';
+import { describeReminders } from '@/domain/notifications/reminders';
+import { periodOn } from '@/domain/schedule/schedule';
+import { useToday } from '@/hooks/useNow';
 import { useReminderSetting } from '@/hooks/useReminders';
 import { askForNotifications } from '@/services/notifications/permission';
 import { Banner } from '../ui/Banner';
@@ -17,6 +20,7 @@ const LABEL = 'Clocking reminders';
 export function RemindersSwitch(): ReactElement | null {
   const { on, permission, set } = useReminderSetting();
   const toast = useToast();
+  const period = periodOn(useMe(), useToday());
   if (on === undefined || permission === null || permission === 'unsupported') return null;
 
   const change = (next: boolean): void =>
@@ -42,8 +46,7 @@ export function RemindersSwitch(): ReactElement | null {
         }
       />
       <Text size="secondary" muted>
-        {REMIND_BEFORE_START_MINUTES} minutes before work starts, and if you are still clocked in after{' '}
-        {REMIND_AFTER_IN_HOURS} hours.
+        {describeReminders(period)}
       </Text>
       {permission !== 'granted' && (
         <Banner

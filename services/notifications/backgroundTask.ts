@@ -1,37 +1,34 @@
 import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
-import { withQueuedTaps } from '@/domain/clock/queuedTaps';
-import { localDate } from '@/domain/common/time';
+import { withQueuedTaps, type QueuedTap } from '@/domain/clock/queuedTaps';
 import { sendMarks } from '../announcements/readMarks';
 import { api, describeFailure } from '../api';
-import { ClockQueue } from '../clockQueue';
+import { sendWaitingTaps } from '../clockSender';
 import { serverNow } from '../serverClock';
 import { restoreSession } from '../session';
+import { fetchMe } from '../storedMe';
 import { raiseNews } from './feed';
-import { areRemindersOn, clearReminders, fetchTimeOff, setReminders } from './reminders';
+import { areRemindersOn, clearReminders, setReminders } from './reminders';
 
 const TASK = 'check-for-news';
 /** The least that the systems allow. They often wait much longer. */
 const INTERVAL_MINUTES = 15;
 
-/** Leave may have been approved, or a holiday added, since the app was last open. */
-async function renewReminders(): Promise<void> {
-  const calendar = await api.profile.get();
-  const today = localDate(serverNow(), calendar.company.timezone);
-  const timeOff = await fetchTimeOff(today);
-  const { days } = await api.clock.today();
-  const queue = new ClockQueue(calendar.employee.id);
-  await queue.load();
-  await setReminders({ calendar, days: withQueuedTaps(days, queue.taps.get(), calendar, serverNow()), timeOff });
+/** Leave may have been approved, or the person's hours changed, since the app was last open. */
+async function renewReminders(taps: QueuedTap[]): Promise<void> {
+  const [me, { days, timeOff }] = await Promise.all([fetchMe(), api.clock.today()]);
+  await setReminders({ calendar: me, days: withQueuedTaps(days, taps, me, serverNow()), timeOff });
 }
 
 defineTask(TASK, async () => {
   try {
-    const employeeId = (await restoreSession())?.me.employee.id;
-    if (employeeId) {
-      await raiseNews(employeeId);
-      await sendMarks(employeeId);
-      if (await areRemindersOn(employeeId)) await renewReminders();
+    const session = await restoreSession();
+    if (session) {
+      const { id } = session.me.employee;
+      const taps = await sendWaitingTaps(session);
+      await raiseNews(id);
+      await sendMarks(id);
+      if (await areRemindersOn(id)) await renewReminders(taps);
     }
     return BackgroundTaskResult.Success;
   } catch (error) {

@@ -8,6 +8,9 @@ import type { Tray, TrayPermission } from './trayTypes';
 const CHANNELS = { updates: 'Announcements and requests', reminders: 'Clocking reminders' };
 type Channel = keyof typeof CHANNELS;
 
+/** Given a time that has passed, Android drops the notice and iOS throws. iOS counts in whole seconds. */
+const LEAD_MS = 2000;
+
 const scheduleLock = new Mutex();
 
 Notifications.setNotificationHandler({
@@ -61,12 +64,13 @@ export const tray: Tray = {
   schedule: (notices) =>
     scheduleLock.runExclusive(async () => {
       const wanted = (await tray.permission()) === 'granted' ? notices : [];
-      const missing = new Map(wanted.map((notice) => [notice.key, notice]));
       for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
-        if (!missing.delete(identifier)) await Notifications.cancelScheduledNotificationAsync(identifier);
+        if (!wanted.some(({ key }) => key === identifier))
+          await Notifications.cancelScheduledNotificationAsync(identifier);
       }
-      if (missing.size > 0) await createChannels();
-      for (const notice of missing.values()) await post(notice, 'reminders', notice.at);
+      if (wanted.length > 0) await createChannels();
+      // Android's force-stop drops the alarms but not the library's list of them, so those in the list are set again too.
+      for (const notice of wanted) if (notice.at > Date.now() + LEAD_MS) await post(notice, 'reminders', notice.at);
     }),
 
   onTap(open) {

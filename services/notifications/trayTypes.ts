@@ -15,7 +15,7 @@ export interface Tray {
   show(notice: Notice): Promise<void>;
   dismiss(key: string): Promise<void>;
   dismissAll(): Promise<void>;
-  /** Makes these the only notices that are waiting for their time. */
+  /** Makes these the only notices that are waiting. One whose time has passed is left to the system, if it still has it. */
   schedule(notices: TimedNotice[]): Promise<void>;
   /** Hears of each tap, and of the one that started the app. Returns a function that stops listening. */
   onTap(open: (route: string) => void): () => void;

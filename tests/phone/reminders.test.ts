@@ -3,10 +3,11 @@ import { Platform } from 'react-native';
 import { addCompany, jakarta, ok, type Person, type TestCompany } from '../support/company';
 import { addLeaveType, ask, decide, leave } from '../support/requests';
 import { startServer, type TestServer } from '../support/server';
-import { openApp, press, restartApp, see } from './support/app';
+import { moveClocks, openApp, press, restartApp, savedInCache, see } from './support/app';
+import { gps } from './support/hardware/gps';
 import { network } from './support/hardware/network';
-import { notifications, runBackgroundTasks } from './support/hardware/notifications';
-import { clock } from './support/workplace';
+import { fireAlarms, notifications, runBackgroundTasks } from './support/hardware/notifications';
+import { clock, recorded } from './support/workplace';
 
 let server: TestServer;
 let company: TestCompany;
@@ -14,9 +15,10 @@ let manager: Person;
 let employee: Person;
 
 beforeAll(async () => {
-  server = await startServer({ time: jakarta('2027-01-28 08:00') });
+  server = await startServer();
 });
 beforeEach(async () => {
+  await server.setTime(jakarta('2027-01-28 08:00'));
   company = await addCompany(server);
   ({ manager, employee } = await company.addTeam());
 });
@@ -75,4 +77,62 @@ test('Profile says when notifications are off, and allowing them sets the remind
   notifications.allows = true;
   await press('Allow notifications');
   await expectNext('2027-01-28 08:50');
+});
+
+test('a night worker is reminded by their own shift, also offline, and no month is fetched for it', async () => {
+  const nights = { name: 'Nights', days: [{ start: '22:00', end: '06:00' }, null], firstDate: '2027-01-28' };
+  const { id: patternId } = await ok(company.admin.api.post('/admin/patterns', nights));
+  const assignment = { employeeIds: [employee.id], patternId, from: '2027-01-28' };
+  await ok(company.admin.api.post('/admin/pattern-assignments', assignment));
+  await server.setTime(jakarta('2027-01-28 21:40'));
+  const called: unknown[] = [];
+  network.fate = ({ url }) => (called.push(url), 'delivered');
+  await openApp(server, employee);
+  await expectNext('2027-01-28 21:50', '2027-01-30 21:50');
+  expect(called).toContain('/attendance/today');
+  expect(called).not.toContain('/attendance');
+
+  await savedInCache(employee, 'timeOff');
+  await network.setConnected(false);
+  await restartApp();
+  await clock('Clock In');
+  await expectNext('2027-01-29 06:15', '2027-01-30 21:50');
+  await restartApp('/profile');
+  await see(/still clocked in 15 minutes after your shift ends/);
+});
+
+test('a reminder that the system is late with survives a background check, and comes once', async () => {
+  await openApp(server, employee);
+  await expectNext('2027-01-28 08:50');
+  screen.unmount();
+  await moveClocks(server, jakarta('2027-01-28 09:20'));
+  for (let check = 0; check < 2; check++) {
+    expect(await runBackgroundTasks()).toEqual([1]);
+    fireAlarms();
+    expect(notifications.raised.map(({ content }) => content.title)).toEqual(['Time to clock in']);
+  }
+});
+
+test('starting the app sets again the alarms that a force-stop dropped', async () => {
+  await openApp(server, employee);
+  await waitFor(() => expect(times()).toContain(jakarta('2027-02-18 08:50')));
+  await act(runBackgroundTasks);
+  notifications.alarms.clear();
+  await restartApp();
+  await waitFor(() => expect(notifications.alarms).toEqual(new Set(notifications.scheduled.keys())));
+});
+
+test('the background check sends a waiting tap with the app closed, and reads no position', async () => {
+  await openApp(server, employee);
+  await expectNext('2027-01-28 08:50');
+  await network.setConnected(false);
+  await clock('Clock In');
+  await screen.findByRole('button', { name: 'Clock Out' });
+  screen.unmount();
+  await network.setConnected(true);
+  const { watchesStarted } = gps;
+  expect(await employee.day('2027-01-28')).toBeUndefined();
+  await runBackgroundTasks();
+  await recorded(employee, [{ kind: 'in', withinRadius: true }], '2027-01-28');
+  expect(gps.watchesStarted).toBe(watchesStarted);
 });
