@@ -26,6 +26,8 @@ module.exports = {
     node('mariadb', [BACKEND_TESTS, '<rootDir>/tests/mariadb/**/*.test.ts'], { globals: { ON_MARIADB: true } }),
     phoneProject('ios'),
     phoneProject('android'),
-    node('browser', ['<rootDir>/e2e/**/*.test.ts']),
+    node('hermes', ['<rootDir>/tests/hermes/*.test.ts']),
+    node('browser', ['<rootDir>/e2e/**/*.test.ts', '!<rootDir>/e2e/webkit/**']),
+    node('webkit', ['<rootDir>/e2e/webkit/*.test.ts']),
   ],
 };

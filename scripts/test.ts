@@ -2,7 +2,7 @@
 import { spawnSync } from 'node:child_process';
 import { availableParallelism } from 'node:os';
 import { startMariaDb } from './mariaDb';
-import { findChromium } from './programs';
+import { findChromium, findHermes, hasWebKit } from './programs';
 
 async function main(): Promise<void> {
   const ownMariaDb = process.env.TEST_MARIADB_URL ? undefined : await startMariaDb();
@@ -10,6 +10,8 @@ async function main(): Promise<void> {
   const skipped = new Map<string, string>();
   if (!TEST_MARIADB_URL) skipped.set('mariadb', 'install MariaDB, or set TEST_MARIADB_URL');
   if (!findChromium()) skipped.set('browser', 'install Chromium, or set CHROMIUM');
+  if (!hasWebKit()) skipped.set('webkit', 'install webkit2gtk-driver, xvfb and xauth');
+  if (!findHermes()) skipped.set('hermes', 'run it on an x86-64 machine');
 
   // Each worker also runs a server and perhaps a browser.
   const workers = `--maxWorkers=${Math.max(2, Math.min(4, availableParallelism() - 1))}`;

@@ -1,6 +1,6 @@
-import { existsSync, mkdirSync } from 'node:fs';
 import { chromium, type Browser, type BrowserContextOptions, type Page } from 'playwright-core';
 import { findChromium } from '../../scripts/programs';
+import { screenshotPath } from './screenshots';
 
 let browser: Promise<Browser> | undefined;
 const pageErrors: Error[] = [];
@@ -27,8 +27,6 @@ export async function openPage(options: BrowserContextOptions) {
 
 /** Saves a picture of the page when SCREENSHOTS names a folder. */
 export async function screenshot(page: Page, name: string) {
-  const dir = process.env.SCREENSHOTS;
-  if (!dir) return;
-  if (!existsSync(dir)) mkdirSync(dir, { recursive: true });
-  await page.screenshot({ path: `${dir}/${name}.png`, animations: 'disabled' });
+  const path = screenshotPath(name);
+  if (path) await page.screenshot({ path, animations: 'disabled' });
 }
