@@ -19,6 +19,8 @@ export interface Reading {
 /** The location hardware, on a phone or in a browser. */
 export interface Gps {
   checkAccess(): Promise<LocationAccess>;
+  /** Hears of a change that comes with the app in front. Returns a function that stops listening. */
+  onAccessChange?(listener: () => void): () => void;
   /** Shows the system's question. */
   askAccess(): Promise<void>;
   /** Reports fresh fixes until the returned function is called. */
