@@ -3,7 +3,8 @@ import type { AttendanceEvent } from '@/domain/clock/attendance';
 import type { DayFact } from '@/domain/clock/facts';
 import type { Flag } from '@/domain/clock/flags';
 import { toInstant, type IsoDate } from '@/domain/common/time';
-import { prepared, preparedInsert } from './prepared';
+import { preparedInsert } from './prepared';
+import { sharedRead } from './sharedRead';
 import type { Db } from './store';
 import type { EventRow, FactKey } from './tables/attendance';
 import { bit } from './values';
@@ -108,26 +109,30 @@ export interface PeopleSpan {
   to: IsoDate;
 }
 
-const eventsIn = prepared<PeopleSpan>()((db, { employeeIds, from, to }) =>
+const eventsIn = sharedRead<Omit<PeopleSpan, 'employeeIds'>>()('employeeId', (db, { keys, from, to }) =>
   db
     .selectFrom('clockEvents')
     .selectAll()
-    .where('employeeId', 'in', employeeIds)
+    .where('employeeId', 'in', keys)
     .where((eb) => eb.between('date', from, to)),
 );
-const othersIn = prepared<PeopleSpan>()((db, { employeeIds, from, to }) =>
+const othersIn = sharedRead<Omit<PeopleSpan, 'employeeIds'>>()('employeeId', (db, { keys, from, to }) =>
   db
     .selectFrom('dayFacts')
     .selectAll()
-    .where('employeeId', 'in', employeeIds)
+    .where('employeeId', 'in', keys)
     .where((eb) => eb.between('date', from, to)),
 );
 
 export type FactsByDate = Map<IsoDate, DayFact[]>;
 
 /** The facts of these people's days, by person and date, in the order in which they were recorded. */
-export async function loadFacts(db: Db, span: PeopleSpan): Promise<Map<string, FactsByDate>> {
-  const people = new Map(span.employeeIds.map((id): [string, FactsByDate] => [id, new Map()]));
+export async function loadFacts(
+  db: Db,
+  { employeeIds: keys, from, to }: PeopleSpan,
+): Promise<Map<string, FactsByDate>> {
+  const span = { keys, from, to };
+  const people = new Map(keys.map((id): [string, FactsByDate] => [id, new Map()]));
   const put = ({ employeeId, date, position }: FactKey, fact: DayFact): void => {
     const days = people.get(employeeId);
     const facts = days?.get(date) ?? [];

@@ -2,6 +2,7 @@ import type { Socket } from 'node:net';
 import { CompiledQuery, Kysely, MysqlDialect, type MysqlPool } from 'kysely';
 import { createPool, type Pool, type PoolConnection } from 'mysql2';
 import { codeOf } from './failures';
+import { allowSharedReads } from './sharedRead';
 import type { Schema, Store } from './store';
 
 /** A job can lose a race: a deadlock, or a key that was free when it looked. Run again, it sees the winner. */
@@ -48,6 +49,7 @@ export function openMysql(url: string, { patient = false } = {}): Store {
       },
     }),
   });
+  allowSharedReads(db);
   return {
     read: db,
     async write(job) {

@@ -10,7 +10,7 @@ class Placeholder {
   ) {}
 }
 
-type Placeholders<Values> = {
+export type Placeholders<Values> = {
   [Name in keyof Values]-?: Values[Name] extends (infer Item)[] ? RawBuilder<Item>[] : RawBuilder<Values[Name]>;
 };
 
