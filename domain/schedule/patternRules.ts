@@ -3,7 +3,8 @@ import type { PatternDay } from './patterns';
 
 export const MAX_CYCLE_DAYS = 56;
 export const MAX_PATTERNS = 500;
-export const MAX_ASSIGNED_AT_ONCE = 20_000;
+/** As many ids as fit in a request. The console sends a longer list in parts. */
+export const MAX_ASSIGNED_AT_ONCE = 6000;
 
 const DAY_MINUTES = 24 * 60;
 

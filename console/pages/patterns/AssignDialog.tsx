@@ -8,6 +8,9 @@ import { CycleLines } from './CycleLines';
 import { COMPANY_HOURS, patternOptions, toPatternId } from './usePatterns';
 import { PATIENTLY, usePreviewedForm } from './usePreviewedForm';
 
+/** Keeps each write short. Assigning twice changes nothing, so a list that failed part-way can be sent again. */
+const PEOPLE_PER_CALL = 2000;
+
 interface Props {
   /** A name, or how many people. */
   whom: string;
@@ -21,11 +24,20 @@ export function AssignDialog({ whom, patterns, loadIds, onClose }: Props): React
   const options = patternOptions(patterns);
   const { form, question } = usePreviewedForm({
     initial: { patternId: options[0]?.value ?? COMPANY_HOURS.value, from: useToday() },
-    save: async ({ patternId, from }, preview) =>
-      api.schedule.assign(
-        { employeeIds: await loadIds(), patternId: toPatternId(patternId), from, preview },
-        PATIENTLY,
-      ),
+    async save({ patternId, from }, preview) {
+      const ids = await loadIds();
+      let changedDays = 0;
+      for (let start = 0; start < ids.length; start += PEOPLE_PER_CALL) {
+        const input = {
+          employeeIds: ids.slice(start, start + PEOPLE_PER_CALL),
+          patternId: toPatternId(patternId),
+          from,
+          preview,
+        };
+        changedDays += (await api.schedule.assign(input, PATIENTLY)).changedDays;
+      }
+      return { changedDays };
+    },
     success: 'Work pattern assigned',
     onDone: onClose,
   });
