@@ -63,12 +63,15 @@ test("a company's month, from set-up to a timesheet with the right hours", async
     .setInputFiles({ name: 'staff.csv', mimeType: 'text/csv', buffer: Buffer.from(csvOf(STAFF)) });
   await press(hr, 'Import 300 employees');
   await hr.getByText('Import finished: 300 added').waitFor();
-  await goTo(hr, 'Employees');
-  await press(hr, 'Sign-in codes');
-  await press(hr, 'Create');
-  const codeOf = (n: number) => tableRow(hr, email(n)).locator('code').innerText();
+  await hr.getByRole('link', { name: 'Make sign-in slips' }).click();
+  await hr.getByRole('button', { name: /^Make \d+ slips/ }).click();
+  const codeOf = (n: number) =>
+    hr
+      .getByRole('article')
+      .filter({ hasText: email(n) })
+      .locator('code')
+      .innerText();
   const [employeeCode, managerCode] = [await codeOf(EMPLOYEE), await codeOf(MANAGER)];
-  await press(hr, 'Close');
   await ok(client(server).post('/auth/reset', { email: email(MANAGER), code: managerCode, password: PASSWORD }));
 
   // The employee clocks on site, off site and offline, and forgets Thursday's clock-out.

@@ -49,12 +49,15 @@ function Imported({ created, updated, unchanged }: ImportResult): ReactElement {
     <>
       <Notice tone="good">
         Import finished: {created} added, {updated} changed, {unchanged} unchanged.
-        {created > 0 && ' New employees need a sign-in code to set their password.'}
+        {created > 0 && ' New employees need a sign-in slip to set their password.'}
       </Notice>
       <div className="row">
-        <LinkButton to="/employees" variant="primary">
-          Go to employees
-        </LinkButton>
+        {created > 0 && (
+          <LinkButton to="/employees/slips" variant="primary">
+            Make sign-in slips
+          </LinkButton>
+        )}
+        <LinkButton to="/employees">Go to employees</LinkButton>
       </div>
     </>
   );

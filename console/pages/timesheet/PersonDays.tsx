@@ -1,21 +1,24 @@
 import type { ReactElement } from 'react';
-import { Link } from 'react-router';
+import { Link, useLocation } from 'react-router';
 import { FLAGS } from '@/domain/clock/flags';
-import { formatDate, formatDuration, formatMonth } from '@/domain/common/format';
-import type { IsoMonth } from '@/domain/common/time';
-import { DAY_STATUSES, type PersonTimesheet, type TimesheetDay } from '@/domain/timesheet/timesheet';
+import { formatDate, formatDuration } from '@/domain/common/format';
+import { formatRange } from '@/domain/timesheet/ranges';
+import { DAY_STATUSES, type DateRange, type PersonTimesheet, type TimesheetDay } from '@/domain/timesheet/timesheet';
 import { api } from '../../api/client';
+import { useMe } from '../../hooks/useMe';
 import { useResource } from '../../hooks/useResource';
-import { Card, Chip, Facts, Loaded, PageHeader, Table, type Column } from '../../ui';
-import { OpenItems, totalHours } from './totalColumns';
+import { Card, Chip, Facts, Loaded, Notice, PageHeader, Table, type Column } from '../../ui';
+import { OpenItems, totalHours, weekLabel } from './totalColumns';
 
 function Hours({ day: { status, workedMinutes, awaitingReview } }: { day: TimesheetDay }): ReactElement {
   const known = workedMinutes === null ? null : formatDuration(workedMinutes);
   return (
     <>
-      <strong className={status === 'missing' ? 'muted' : undefined}>
-        {status === 'worked' ? known : DAY_STATUSES[status]}
-      </strong>
+      {status === 'missing' ? (
+        <Chip tone="bad">{DAY_STATUSES.missing}</Chip>
+      ) : (
+        <strong>{status === 'worked' ? known : DAY_STATUSES[status]}</strong>
+      )}
       {status !== 'worked' && known && <small>at least {known}</small>}
       {awaitingReview.length > 0 && <small>awaits review</small>}
     </>
@@ -31,7 +34,8 @@ function Flags({ day }: { day: TimesheetDay }): ReactElement {
         </Chip>
       ))}
       {day.lateness === 'excused' && <Chip tone="good">Late, excused</Chip>}
-      {!day.isWorkday && <Chip>Not a workday</Chip>}
+      {day.leftEarly === 'excused' && <Chip tone="good">Left early, excused</Chip>}
+      {day.holiday ? <Chip tone="info">Holiday: {day.holiday}</Chip> : !day.isWorkday && <Chip>Not a workday</Chip>}
     </div>
   );
 }
@@ -61,46 +65,66 @@ function dayColumns(employeeId: string): Column<TimesheetDay>[] {
   ];
 }
 
-function Totals({ totals }: PersonTimesheet): ReactElement {
+function Totals({ totals, weeks }: PersonTimesheet): ReactElement {
   const facts = {
     Hours: totalHours(totals),
+    'Of which on holidays': totals.holidayMinutes > 0 && formatDuration(totals.holidayMinutes),
     'Days present': totals.daysPresent,
     'Days late': totals.lateDays,
+    'Days left early': totals.leftEarlyDays > 0 && totals.leftEarlyDays,
     'Leave days': totals.leaveDays,
     Permissions: totals.permissionMinutes > 0 && formatDuration(totals.permissionMinutes),
   };
   return (
-    <Card>
-      <div className="row spread">
-        <Facts facts={facts} />
-        <OpenItems totals={totals} />
-      </div>
-    </Card>
+    <>
+      <Card>
+        <div className="row spread">
+          <Facts facts={facts} />
+          <OpenItems totals={totals} />
+        </div>
+      </Card>
+      <Card title="Hours by week">
+        <Facts facts={Object.fromEntries(weeks.map((week) => [weekLabel(week), totalHours(week)]))} />
+      </Card>
+    </>
   );
+}
+
+function describe({ employee, days }: PersonTimesheet): string {
+  const zones = [...new Set(days.map(({ timezone }) => timezone))];
+  const times = zones.length > 0 ? ` Times are in ${zones.join(', then ')}.` : '';
+  return `${employee.employeeNo} · ${employee.department}.${times} Open a date to review or correct it.`;
 }
 
 interface PersonDaysProps {
   employeeId: string;
-  month: IsoMonth;
-  monthSwitch: ReactElement;
+  range: DateRange;
+  periodSwitch: ReactElement;
 }
 
-export function PersonDays({ employeeId, month, monthSwitch }: PersonDaysProps): ReactElement {
-  const query = useResource(api.timesheet.get, { month, employeeId });
-  const employee = query.data?.items[0]?.employee;
+export function PersonDays({ employeeId, range, periodSwitch }: PersonDaysProps): ReactElement {
+  const query = useResource(api.timesheet.get, { ...range, employeeId });
+  const person = query.data?.items[0];
+  const { closedThrough } = useMe().company;
+  const list = new URLSearchParams(useLocation().search);
+  // Without any query, the link would lead to this page as it was left, which is here.
+  list.set('employee', '');
   return (
     <>
       <PageHeader
-        title={employee?.fullName ?? 'Timesheet'}
-        description={
-          employee && `${employee.employeeNo} · ${employee.department}. Open a date to review or correct it.`
-        }
-        back={{ to: `/timesheet?month=${month}`, label: 'All employees' }}
+        title={person?.employee.fullName ?? 'Timesheet'}
+        description={person && describe(person)}
+        back={{ to: `/timesheet?${list}`, label: 'All employees' }}
       >
-        {monthSwitch}
+        {periodSwitch}
       </PageHeader>
+      {closedThrough && closedThrough >= range.from && (
+        <Notice>
+          The days through {formatDate(closedThrough, 'full')} are closed, and show as they were at the closing.
+        </Notice>
+      )}
       <Loaded query={query}>
-        {({ items: [person] }) => (
+        {() => (
           <>
             {person && <Totals {...person} />}
             <Table
@@ -110,8 +134,8 @@ export function PersonDays({ employeeId, month, monthSwitch }: PersonDaysProps):
               rowKey={({ date }) => date}
               empty={{
                 icon: 'calendar-outline',
-                title: `No days in ${formatMonth(month)}`,
-                text: 'Choose another month.',
+                title: `No days in ${formatRange(range)}`,
+                text: 'Choose another period.',
               }}
             />
           </>

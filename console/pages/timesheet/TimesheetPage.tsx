@@ -1,44 +1,45 @@
-import { useState, type ReactElement } from 'react';
-import { Link, useSearchParams } from 'react-router';
-import { formatMonth, plural } from '@/domain/common/format';
+import type { ReactElement } from 'react';
+import { Link } from 'react-router';
+import { plural } from '@/domain/common/format';
 import { isIsoDate, monthOf } from '@/domain/common/time';
+import { isClosed } from '@/domain/company/company';
+import { formatRange, monthRange, rangeProblem, timesheetFileName, weeksOf } from '@/domain/timesheet/ranges';
+import type { DateRange } from '@/domain/timesheet/timesheet';
 import { api } from '../../api/client';
-import { useDebounced } from '../../hooks/useDebounced';
+import { useFilters, useSearch } from '../../hooks/useFilters';
 import { useMe, useToday } from '../../hooks/useMe';
 import { usePagedList } from '../../hooks/usePagedList';
-import { MonthSwitch, Notice, PagedTable, PageHeader, SearchBox } from '../../ui';
+import { FilterSelect, Notice, PagedTable, PageHeader, SearchBox, Segmented, SiteFilter } from '../../ui';
 import { FileDownloads } from '../import/FileDownloads';
+import { ClosingBar } from './ClosingBar';
+import { PeriodSwitch } from './PeriodSwitch';
 import { PersonDays } from './PersonDays';
-import { totalColumns } from './totalColumns';
+import { TOTAL_COLUMNS, weekColumns } from './totalColumns';
 
-/** The month and the person are in the address, so that coming back from a day's review finds them again. */
-export function TimesheetPage(): ReactElement {
-  const { timezone } = useMe().company;
-  const thisMonth = monthOf(useToday());
-  const [address, setAddress] = useSearchParams();
-  const [asked, employeeId] = [address.get('month') ?? '', address.get('employee')];
-  const month = isIsoDate(`${asked}-01`) ? asked : thisMonth;
-  const [typed, setTyped] = useState('');
-  const search = useDebounced(typed);
-  const list = usePagedList(api.timesheet.get, { month, search });
-  const awaiting = list.query.data?.daysAwaitingReview ?? 0;
+const VIEWS = [
+  { value: '', label: 'Totals' },
+  { value: 'weeks', label: 'Weeks' },
+];
 
-  const monthSwitch = (
-    <MonthSwitch
-      value={month}
-      max={thisMonth}
-      onChange={(next) => setAddress({ month: next, ...(employeeId && { employee: employeeId }) }, { replace: true })}
-    />
-  );
-  if (employeeId) return <PersonDays employeeId={employeeId} month={month} monthSwitch={monthSwitch} />;
+function Everyone({ range, periodSwitch }: { range: DateRange; periodSwitch: ReactElement }): ReactElement {
+  const [{ department, site, view }, filter] = useFilters({ department: '', site: '', view: '' });
+  const { search, searchBox } = useSearch();
+  const wanted = { ...range, department: department || undefined, locationId: site || undefined };
+  const list = usePagedList(api.timesheet.get, { ...wanted, search });
+  const { data, isPlaceholderData } = list.query;
+  const awaiting = isClosed(range.to, useMe().company) ? 0 : (data?.daysAwaitingReview ?? 0);
+  const departments = [...new Set([...(data?.departments ?? []), department])].filter(Boolean);
   return (
     <>
-      <PageHeader title="Timesheet" description={`Times are in ${timezone}. Downloads hold every employee and day.`}>
-        <FileDownloads call={api.timesheet.get} input={{ month }} fileName={`timesheet-${month}`} label="Download" />
+      <PageHeader
+        title="Timesheet"
+        description={`Downloads hold every day of ${department || site ? 'the chosen department and location' : 'every employee'}, in each person’s own time zone.`}
+      >
+        <FileDownloads call={api.timesheet.get} input={wanted} fileName={timesheetFileName(range)} label="Download" />
       </PageHeader>
       <div className="row spread">
-        {monthSwitch}
-        <SearchBox label="Search employees" value={typed} onChange={setTyped} />
+        {periodSwitch}
+        <ClosingBar range={range} />
       </div>
       {awaiting > 0 && (
         <Notice tone="warning">
@@ -46,23 +47,46 @@ export function TimesheetPage(): ReactElement {
           <Link to="/days">Review flagged days</Link>
         </Notice>
       )}
-      <div className="stack" inert={list.query.isPlaceholderData}>
+      <div className="row">
+        <SearchBox label="Search employees" {...searchBox} />
+        <FilterSelect
+          label="Department"
+          all="All departments"
+          options={departments.map((name) => ({ value: name, label: name }))}
+          value={department}
+          onChange={(next) => filter({ department: next })}
+        />
+        <SiteFilter value={site} onChange={(next) => filter({ site: next })} />
+        <Segmented label="Figures" options={VIEWS} value={view} onChange={(next) => filter({ view: next })} />
+      </div>
+      <div className="stack" inert={isPlaceholderData}>
         <PagedTable
           list={list}
           label="Totals"
-          columns={totalColumns(month)}
+          columns={view ? weekColumns(weeksOf(data ?? range)) : TOTAL_COLUMNS}
           rowKey={({ employee }) => employee.id}
           empty={
-            search
-              ? { icon: 'search-outline', title: 'Nobody matches', text: 'Try part of a name, number or department.' }
+            search || department || site
+              ? { icon: 'search-outline', title: 'Nobody matches', text: 'Try another search, department or location.' }
               : {
                   icon: 'calendar-outline',
-                  title: `No employees in ${formatMonth(month)}`,
-                  text: 'Choose a later month.',
+                  title: `No employees in ${formatRange(range)}`,
+                  text: 'Choose a later period.',
                 }
           }
         />
       </div>
     </>
   );
+}
+
+/** The period and the person are in the address, so that coming back from a day's review finds them again. */
+export function TimesheetPage(): ReactElement {
+  const today = useToday();
+  const [{ month, from, to, employee }, filter] = useFilters({ month: '', from: '', to: '', employee: '' });
+  const isRange = isIsoDate(from) && isIsoDate(to) && !rangeProblem({ from, to });
+  const range = isRange ? { from, to } : monthRange(isIsoDate(`${month}-01`) ? month : monthOf(today));
+  const periodSwitch = <PeriodSwitch value={range} onChange={(next) => filter({ ...next, month: '' })} />;
+  if (employee) return <PersonDays employeeId={employee} range={range} periodSwitch={periodSwitch} />;
+  return <Everyone range={range} periodSwitch={periodSwitch} />;
 }

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { Link } from 'react-router';
-import { formatDuration, plural } from '@/domain/common/format';
-import type { IsoMonth } from '@/domain/common/time';
-import type { PersonTimesheet, TimesheetTotals } from '@/domain/timesheet/timesheet';
+import { Link, useLocation } from 'react-router';
+import { formatDate, formatDuration, plural } from '@/domain/common/format';
+import type { DateRange, PersonTimesheet, TimesheetTotals } from '@/domain/timesheet/timesheet';
 import { Chip, type Column } from '../../ui';
 
 /** What stands between a total and payroll. */
@@ -17,8 +16,9 @@ export function OpenItems({ totals }: { totals: TimesheetTotals }): ReactElement
           {minutesAwaitingReview > 0 && `, ${formatDuration(minutesAwaitingReview)}`}
         </Chip>
       )}
-      {missingDays > 0 && <Chip>{plural(missingDays, 'day')} without record</Chip>}
+      {missingDays > 0 && <Chip tone="bad">{plural(missingDays, 'day')} without record</Chip>}
       {openDays > 0 && <Chip tone="info">Still clocked in</Chip>}
+      {totals.status === 'complete' && <Chip tone="good">Complete</Chip>}
     </div>
   );
 }
@@ -28,24 +28,55 @@ export function totalHours({ workedMinutes, incompleteDays, openDays }: Timeshee
   return workedMinutes > 0 ? `at least ${formatDuration(workedMinutes)}` : 'Not known yet';
 }
 
-export function totalColumns(month: IsoMonth): Column<PersonTimesheet>[] {
-  return [
-    {
-      header: 'Employee',
-      cell: ({ employee }) => (
-        <>
-          <Link to={`?month=${month}&employee=${employee.id}`}>{employee.fullName}</Link>
-          <small>
-            {employee.employeeNo} · {employee.department}
-            {employee.status === 'inactive' && ' · Inactive'}
-          </small>
-        </>
-      ),
-    },
-    { header: 'Hours', kind: 'number', cell: ({ totals }) => <strong>{totalHours(totals)}</strong> },
-    { header: 'Days present', kind: 'number', cell: ({ totals }) => totals.daysPresent },
-    { header: 'Days late', kind: 'number', cell: ({ totals }) => totals.lateDays },
-    { header: 'Leave days', kind: 'number', cell: ({ totals }) => totals.leaveDays },
-    { header: 'To check', cell: ({ totals }) => <OpenItems totals={totals} /> },
-  ];
+export const weekLabel = ({ from, to }: DateRange): string =>
+  [...new Set([from, to])].map((date) => formatDate(date, 'day')).join(' – ');
+
+/** Keeps the rest of the address, so that the way back finds the same page of the list. */
+function EmployeeLink({ employee }: Pick<PersonTimesheet, 'employee'>): ReactElement {
+  const address = new URLSearchParams(useLocation().search);
+  address.set('employee', employee.id);
+  return (
+    <>
+      <Link to={`?${address}`}>{employee.fullName}</Link>
+      <small>
+        {employee.employeeNo} · {employee.department}
+        {employee.status === 'inactive' && ' · Has left'}
+      </small>
+    </>
+  );
+}
+
+const EMPLOYEE: Column<PersonTimesheet> = {
+  header: 'Employee',
+  cell: ({ employee }) => <EmployeeLink employee={employee} />,
+};
+
+const HOURS: Column<PersonTimesheet> = {
+  header: 'Hours',
+  kind: 'number',
+  cell: ({ totals }) => (
+    <>
+      <strong>{totalHours(totals)}</strong>
+      {totals.holidayMinutes > 0 && <small>{formatDuration(totals.holidayMinutes)} on holidays</small>}
+    </>
+  ),
+};
+
+export const TOTAL_COLUMNS: Column<PersonTimesheet>[] = [
+  EMPLOYEE,
+  HOURS,
+  { header: 'Days present', kind: 'number', cell: ({ totals }) => totals.daysPresent },
+  { header: 'Late', kind: 'number', cell: ({ totals }) => totals.lateDays },
+  { header: 'Left early', kind: 'number', cell: ({ totals }) => totals.leftEarlyDays },
+  { header: 'Leave', kind: 'number', cell: ({ totals }) => totals.leaveDays },
+  { header: 'To check', cell: ({ totals }) => <OpenItems totals={totals} /> },
+];
+
+export function weekColumns(weeks: DateRange[]): Column<PersonTimesheet>[] {
+  const columns = weeks.map((week, index): Column<PersonTimesheet> => ({
+    header: weekLabel(week),
+    kind: 'number',
+    cell: (person) => person.weeks[index] && totalHours(person.weeks[index]),
+  }));
+  return [EMPLOYEE, ...columns, HOURS];
 }

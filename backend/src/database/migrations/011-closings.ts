@@ -26,6 +26,7 @@ export async function closings(schema: SchemaBuilder): Promise<void> {
       status: 'word',
       searchText: 'text',
       locationIds: 'text',
+      awaitingDates: 'text',
       listed: 'text',
     },
     key: ['closingId', 'employeeId'],

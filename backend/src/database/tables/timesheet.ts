@@ -21,8 +21,9 @@ export interface ClosedPersonRow extends Pick<
 > {
   closingId: string;
   employeeId: string;
-  /** Separated by commas. */
+  /** These two are separated by commas. */
   locationIds: string;
+  awaitingDates: string;
   /** The `DateSpan`s, as JSON, in which they are on the timesheet. */
   listed: string;
 }
@@ -30,7 +31,7 @@ export interface ClosedPersonRow extends Pick<
 export interface TimesheetTables {
   closings: ClosingRow;
   closedPeople: ClosedPersonRow;
-  /** `days` holds a month of one person's timesheet rows as JSON. */
+  /** `days` holds a month of one person's timesheet rows, from `packDays`. */
   closedDays: { closingId: string; employeeId: string; month: string; days: string };
   /** `choice` is a `ColumnChoice` as JSON. */
   columnChoices: { id: string; companyId: string; signature: string; choice: string };

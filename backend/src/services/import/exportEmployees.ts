@@ -1,8 +1,7 @@
 import { COLUMN_LABELS, DATE_COLUMNS, FILE_COLUMNS, type FileColumn } from '@/domain/import/employeeFile';
 import { inBatches } from '../../database/values';
 import type { Cell, Destination, SheetColumn } from '../spreadsheets/sheet';
-import { writeCsv } from '../spreadsheets/writeCsv';
-import { writeXlsx } from '../spreadsheets/writeXlsx';
+import { writeTable } from '../spreadsheets/writeTable';
 import { cellSpeller, type Staff } from './staff';
 
 const WIDE_COLUMNS: FileColumn[] = ['fullName', 'email', 'locations'];
@@ -23,6 +22,5 @@ function* rowsOf(staff: Staff): Generator<Cell[][]> {
 
 /** Without `staff`, the file is the template: the headings alone. */
 export function writeEmployees(destination: Destination, format: 'csv' | 'xlsx', staff?: Staff): Promise<void> {
-  const sheet = { columns: COLUMNS, batches: staff ? rowsOf(staff) : [] };
-  return format === 'csv' ? writeCsv(destination, sheet) : writeXlsx(destination, { Employees: sheet });
+  return writeTable(destination, format, 'Employees', { columns: COLUMNS, batches: staff ? rowsOf(staff) : [] });
 }

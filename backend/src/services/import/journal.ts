@@ -5,8 +5,9 @@ import type { Context } from '../../context';
 import type { Db } from '../../database/store';
 import { newId } from '../../database/values';
 import { Refusal } from '../../errors';
+import { finishJudging } from '../clock/judgingAgain';
 import { changeCompany } from '../company/companies';
-import { saveBatch, type Batch } from './save';
+import { changesCalendars, saveBatch, type Batch } from './save';
 
 /** Rises with every change to any company's staff. Emails are unique across companies. */
 export async function staffRevision(db: Db, { lock = false } = {}): Promise<number> {
@@ -33,44 +34,42 @@ export async function refuseIfImporting(tx: Db, values: (string | null)[]): Prom
 }
 
 /** Several processes may be at it, so a batch is stored by the one that takes it off the list. */
-async function storeBatch(tx: Db, companyId: string, importId: string, remaining: number): Promise<void> {
-  const key = { importId, remaining };
-  const row = await tx
+async function finishBatch(
+  context: Context,
+  companyId: string | null,
+  key: { importId: string; remaining: number },
+): Promise<void> {
+  const { store } = context;
+  const row = await store.read
     .selectFrom('importBatches')
     .select('batch')
     .where((eb) => eb.and(key))
-    .forUpdate()
     .executeTakeFirst();
   if (!row) return;
-  await tx
-    .deleteFrom('importBatches')
-    .where((eb) => eb.and(key))
-    .execute();
-  await saveBatch(tx, companyId, JSON.parse(row.batch) as Batch);
-  if (remaining === 0) await tx.deleteFrom('decidedImports').where('id', '=', importId).execute();
+  const [batch, isLast] = [JSON.parse(row.batch) as Batch, key.remaining === 0];
+  async function job(tx: Db): Promise<void> {
+    const { numDeletedRows } = await tx
+      .deleteFrom('importBatches')
+      .where((eb) => eb.and(key))
+      .executeTakeFirst();
+    if (!companyId || !numDeletedRows) return;
+    await saveBatch(tx, companyId, batch);
+    if (isLast) await tx.deleteFrom('decidedImports').where('id', '=', key.importId).execute();
+  }
+  await (companyId && (isLast || changesCalendars(batch)) ? changeCompany(context, companyId, job) : store.write(job));
 }
 
 /** Stores the rest of any import that counts, and drops the batches of those that never can. */
 export async function finishImports(context: Context): Promise<void> {
-  const { store } = context;
-  const revision = await staffRevision(store.read);
-  const batches = await store.read
+  const db = context.store.read;
+  const batches = await db
     .selectFrom('importBatches')
     .leftJoin('decidedImports', 'decidedImports.id', 'importBatches.importId')
     .select(['importId', 'remaining', 'companyId'])
-    .where('plannedAt', '<', revision)
+    .where('plannedAt', '<', await staffRevision(db))
     .orderBy('remaining', 'desc')
     .execute();
-  for (const { companyId, ...key } of batches) {
-    const job = (tx: Db): Promise<unknown> =>
-      companyId
-        ? storeBatch(tx, companyId, key.importId, key.remaining)
-        : tx
-            .deleteFrom('importBatches')
-            .where((eb) => eb.and(key))
-            .execute();
-    await (companyId && key.remaining === 0 ? changeCompany(context, companyId, job) : store.write(job));
-  }
+  for (const { companyId, ...key } of batches) await finishBatch(context, companyId, key);
 }
 
 interface Planned {
@@ -95,5 +94,6 @@ export async function storeImport(context: Context, { companyId, batches, planne
     return true;
   });
   await finishImports(context);
+  await finishJudging(context);
   return decided;
 }

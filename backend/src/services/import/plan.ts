@@ -1,3 +1,4 @@
+import { foldText } from '@/domain/common/search';
 import type { IsoDate } from '@/domain/common/time';
 import { FILE_COLUMNS, type FileCells, type FileColumn } from '@/domain/import/employeeFile';
 import { employmentAfter } from '@/domain/people/employment';
@@ -71,13 +72,13 @@ function setEmployment({ before, after, edits }: Step, hasStatus: boolean, today
   after.leavingDate = employmentAfter({ ...(before ?? after), gaps: [] }, after, today).leavingDate;
 }
 
-const patternKey = (name: string): string => tidy(name).toLowerCase();
+const patternKey = (name: string): string => foldText(tidy(name));
 
 /** Sets what a row says of a person, but for the manager, whose own row may come later. */
 function editor(stored: Staff, { today, problems }: PlanInput): (step: Step, cells: Partial<FileCells>) => void {
   const matchSites = siteMatcher(stored.sites);
   const patternIds = new Map(
-    stored.patterns.flatMap(({ id, name, archived }) => (archived ? [] : [[patternKey(name), id]])),
+    stored.workplace.patterns.flatMap(({ id, name, archived }) => (archived ? [] : [[patternKey(name), id]])),
   );
   return (step, cells) => {
     const { row, before, after } = step;

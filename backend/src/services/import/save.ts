@@ -1,8 +1,13 @@
 import type { IsoDate } from '@/domain/common/time';
+import { dateAt } from '@/domain/schedule/schedule';
+import { preparedInsert } from '../../database/prepared';
 import type { Db } from '../../database/store';
 import { inBatches } from '../../database/values';
 import { mapInTurns } from '../common/turns';
+import { loadWorkplace } from '../company/companies';
 import { savePeople } from '../people/saving';
+import { saveAssignments } from '../schedule/assignments';
+import { calendarOf } from '../schedule/calendars';
 import { movesSites, type Step } from './plan';
 import type { Person } from './staff';
 
@@ -60,7 +65,11 @@ export async function batchesOf(steps: Step[], time: Omit<Batch, 'people'>): Pro
   return batches;
 }
 
-async function saveSites(tx: Db, companyId: string, people: Write[]): Promise<void> {
+const insertLinks = preparedInsert('employeeLocations');
+const insertAssignments = preparedInsert('patternAssignments');
+
+async function saveSites(tx: Db, companyId: string, batch: Batch): Promise<void> {
+  const people = batch.people.filter((person) => person.movesSites);
   const inUse = tx
     .selectFrom('workLocations')
     .select('id')
@@ -72,14 +81,42 @@ async function saveSites(tx: Db, companyId: string, people: Write[]): Promise<vo
   const links = people.flatMap(({ id, locationIds }) =>
     locationIds.map((locationId) => ({ employeeId: id, locationId })),
   );
-  for (const batch of inBatches(links)) await tx.insertInto('employeeLocations').values(batch).execute();
+  await insertLinks(tx, links);
 }
 
-export async function saveBatch(tx: Db, companyId: string, { people, ...time }: Batch): Promise<void> {
-  await savePeople(tx, companyId, people, time);
-  await saveSites(
+/** A new hire has no days to place again, and follows their pattern from the start. Others change over today. */
+async function savePatterns(tx: Db, companyId: string, { people, now, today }: Batch): Promise<void> {
+  const moving = people.filter((person) => person.movesPattern);
+  const first = moving
+    .filter(({ isNew }) => isNew)
+    .map(({ id, patternId, joinDate }) => ({
+      companyId,
+      employeeId: id,
+      fromDate: joinDate < today ? joinDate : today,
+      patternId,
+    }));
+  await insertAssignments(tx, first);
+
+  const known = moving.filter(({ isNew }) => !isNew);
+  if (known.length === 0) return;
+  const workplace = await loadWorkplace(
     tx,
     companyId,
-    people.filter((person) => person.movesSites),
+    known.map(({ id }) => id),
   );
+  const archived = workplace.patterns.filter((pattern) => pattern.archived).map(({ id }) => id);
+  const changes = known
+    .filter(({ patternId }) => !archived.includes(patternId ?? ''))
+    .map(({ id, patternId }) => ({ employeeId: id, patternId, from: dateAt(calendarOf(workplace, id), now) }));
+  await saveAssignments(tx, companyId, changes, now);
+}
+
+/** Whether every process has to learn of the batch at once, since people may be clocking by the calendars that it changes. */
+export const changesCalendars = ({ people }: Batch): boolean =>
+  people.some(({ isNew, movesPattern }) => movesPattern && !isNew);
+
+export async function saveBatch(tx: Db, companyId: string, batch: Batch): Promise<void> {
+  await savePeople(tx, companyId, batch.people, batch);
+  await saveSites(tx, companyId, batch);
+  await savePatterns(tx, companyId, batch);
 }

@@ -1,9 +1,12 @@
 import type { WorkLocation } from '@/domain/company/company';
 import type { FileCells } from '@/domain/import/employeeFile';
 import type { EmployeeDetails } from '@/domain/people/people';
+import { prepared } from '../../database/prepared';
 import type { Db } from '../../database/store';
-import { readInTurns } from '../common/turns';
-import { listLocations } from '../company/companies';
+import { mapInTurns } from '../common/turns';
+import { listLocations, workplaceOf, type Workplace } from '../company/companies';
+import { byName, readEveryone, siteIdsOf } from '../people/everyone';
+import { patternOn } from '../schedule/assignments';
 
 /** `locationIds` leaves out archived sites: no file shows or changes those. */
 export type Person = EmployeeDetails & { id: string; locationIds: string[]; patternId: string | null };
@@ -12,54 +15,43 @@ export interface Staff {
   /** By id, in the order of their names. */
   people: Map<string, Person>;
   sites: WorkLocation[];
-  patterns: { id: string; name: string; archived: boolean }[];
+  workplace: Workplace;
 }
 
-export const byName = (a: { searchText: string }, b: { searchText: string }): number =>
-  a.searchText < b.searchText ? -1 : Number(a.searchText > b.searchText);
+const peopleWith = prepared<{ ids: string[] }>()((db, { ids }) =>
+  db
+    .selectFrom('employees')
+    .select(['id', 'employeeNo', 'fullName', 'email', 'phone', 'department', 'position', 'searchText'])
+    .select(['managerId', 'isApprover', 'isAdmin', 'offSite', 'joinDate', 'leavingDate', 'status'])
+    .where('id', 'in', ids),
+);
 
-/** The sites that these people are assigned to, archived ones included. */
-export async function siteIdsOf(db: Db, people: { id: string }[]): Promise<Map<string, string[]>> {
-  const siteIds = new Map(people.map(({ id }) => [id, [] as string[]]));
-  if (people.length === 0) return siteIds;
-  const links = await db
-    .selectFrom('employeeLocations')
-    .selectAll()
-    .where('employeeId', 'in', [...siteIds.keys()])
-    .execute();
-  for (const { employeeId, locationId } of links) siteIds.get(employeeId)?.push(locationId);
-  return siteIds;
-}
-
-export async function loadStaff(db: Db, companyId: string, _now: number): Promise<Staff> {
-  const sites = await listLocations(db, companyId);
-  const inUse = new Set(sites.filter((site) => !site.archived).map((site) => site.id));
-  const rows = await readInTurns<{ searchText: string; person: Person }>(async (last, limit) => {
-    const page = await db
-      .selectFrom('employees')
-      .select(['id', 'employeeNo', 'fullName', 'email', 'phone', 'department', 'position', 'searchText'])
-      .select(['managerId', 'isApprover', 'isAdmin', 'offSite', 'joinDate', 'leavingDate', 'status'])
-      .where('companyId', '=', companyId)
-      .where('employeeNo', '>', last?.person.employeeNo ?? '')
-      .orderBy('employeeNo')
-      .limit(limit)
-      .execute();
-    const siteIds = await siteIdsOf(db, page);
-    return page.map(({ searchText, ...row }) => ({
+export async function loadStaff(db: Db, companyId: string, now: number): Promise<Staff> {
+  const { revision } = await db
+    .selectFrom('companies')
+    .select('revision')
+    .where('id', '=', companyId)
+    .executeTakeFirstOrThrow();
+  const workplace = await workplaceOf(db, companyId, revision);
+  const inUse = new Set(workplace.sites.map((site) => site.id));
+  const rows = await readEveryone(db, companyId, async (ids) => {
+    const [people, siteIds] = [await peopleWith(db, { ids }), await siteIdsOf(db, ids)];
+    return people.map(({ searchText, ...row }) => ({
       searchText,
       person: {
         ...{ ...row, isApprover: !!row.isApprover, isAdmin: !!row.isAdmin, offSite: !!row.offSite },
         locationIds: siteIds.get(row.id)?.filter((id) => inUse.has(id)) ?? [],
-        patternId: null,
+        patternId: workplace.assignments.has(row.id) ? (patternOn(workplace, row.id, now)?.id ?? null) : null,
       },
     }));
   });
-  return { people: new Map(rows.sort(byName).map(({ person }) => [person.id, person])), sites, patterns: [] };
+  const people = new Map(await mapInTurns(rows.sort(byName), ({ person }) => [person.id, person] as const));
+  return { people, sites: await listLocations(db, companyId), workplace };
 }
 
 /** Spells people as the export writes them. */
-export function cellSpeller({ people, sites, patterns }: Staff): (person: Person) => FileCells {
-  const names = new Map([...sites, ...patterns].map(({ id, name }) => [id, name]));
+export function cellSpeller({ people, sites, workplace }: Staff): (person: Person) => FileCells {
+  const names = new Map([...sites, ...workplace.patterns].map(({ id, name }) => [id, name]));
   return (person) => ({
     employeeNo: person.employeeNo,
     fullName: person.fullName,

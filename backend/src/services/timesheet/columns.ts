@@ -1,6 +1,8 @@
 import { FLAGS, type Flag } from '@/domain/clock/flags';
+import { weeksOf } from '@/domain/timesheet/ranges';
 import {
   DAY_STATUSES,
+  type DateRange,
   type PersonTimesheet,
   type TimesheetDay,
   type TimesheetTotals,
@@ -9,7 +11,7 @@ import type { Cell, SheetColumn } from '../spreadsheets/sheet';
 
 export type Column<Source> = SheetColumn & { cell(source: Source): Cell };
 
-const LATENESS = { late: 'Late', excused: 'Excused' };
+const PUNCTUALITY = { late: 'Late', early: 'Left early', excused: 'Excused' };
 
 const hours = (minutes: number): number => Math.round((minutes * 100) / 60) / 100;
 const list = (items: string[]): Cell => (items.length > 0 ? items.join('; ') : null);
@@ -23,13 +25,6 @@ function hoursCell({ workedMinutes, status }: TimesheetDay): Cell {
 
 function awaitingCell(day: TimesheetDay): Cell {
   return day.awaitingReview.length > 0 ? hoursCell(day) : null;
-}
-
-/** Whether a person's total can be paid as it stands. */
-export function totalStatus({ incompleteDays, openDays, daysAwaitingReview }: TimesheetTotals): string {
-  if (incompleteDays > 0) return DAY_STATUSES.incomplete;
-  if (openDays > 0) return DAY_STATUSES.open;
-  return daysAwaitingReview > 0 ? 'Awaiting review' : 'Complete';
 }
 
 export const PERSON_COLUMNS: Column<PersonTimesheet['employee']>[] = [
@@ -46,7 +41,7 @@ export const DAY_COLUMNS: Column<TimesheetDay>[] = [
   { header: 'Hours', width: 14, kind: 'hours', cell: hoursCell },
   { header: 'Minutes', width: 11, cell: (day) => day.workedMinutes },
   { header: 'Workday', width: 11, cell: (day) => (day.isWorkday ? 'Yes' : 'No') },
-  { header: 'Lateness', width: 11, cell: (day) => day.lateness && LATENESS[day.lateness] },
+  { header: 'Lateness', width: 11, cell: (day) => day.lateness && PUNCTUALITY[day.lateness] },
   { header: 'Flags', width: 26, cell: (day) => flagList(day.flags) },
   { header: 'Awaiting Review', width: 26, cell: (day) => flagList(day.awaitingReview) },
   { header: 'Hours Awaiting Review', width: 24, kind: 'hours', cell: awaitingCell },
@@ -55,6 +50,13 @@ export const DAY_COLUMNS: Column<TimesheetDay>[] = [
   { header: 'Reviews', width: 32, cell: (day) => list(day.reviews) },
   { header: 'Notes', width: 44, cell: (day) => list(day.notes) },
   { header: 'All Times', width: 36, cell: (day) => list(day.allTimes) },
+];
+
+/** These come last in a file, since payroll sheets find the other columns by their position. */
+export const SCHEDULE_COLUMNS: Column<TimesheetDay>[] = [
+  { header: 'Left Early', width: 13, cell: (day) => day.leftEarly && PUNCTUALITY[day.leftEarly] },
+  { header: 'Holiday', width: 22, cell: (day) => day.holiday },
+  { header: 'Time Zone', width: 20, cell: (day) => day.timezone },
 ];
 
 export const TOTAL_COLUMNS: Column<TimesheetTotals>[] = [
@@ -67,4 +69,15 @@ export const TOTAL_COLUMNS: Column<TimesheetTotals>[] = [
   { header: 'Days Late', width: 12, cell: (sum) => sum.lateDays },
   { header: 'Leave Days', width: 13, cell: (sum) => sum.leaveDays },
   { header: 'Permission Hours', width: 19, kind: 'hours', cell: (sum) => hours(sum.permissionMinutes) },
+  { header: 'Days Left Early', width: 17, cell: (sum) => sum.leftEarlyDays },
+  { header: 'Holiday Hours', width: 16, kind: 'hours', cell: (sum) => hours(sum.holidayMinutes) },
 ];
+
+export function weekColumns(range: DateRange): Column<PersonTimesheet['weeks']>[] {
+  return weeksOf(range).map(({ from, to }, index) => ({
+    header: `Week ${from} to ${to}`,
+    width: 32,
+    kind: 'hours',
+    cell: (weeks) => hours(weeks[index]?.workedMinutes ?? 0),
+  }));
+}

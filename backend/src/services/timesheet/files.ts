@@ -1,63 +1,59 @@
-import type { PersonTimesheet } from '@/domain/timesheet/timesheet';
-import type { Db } from '../../database/store';
+import { TOTAL_STATUSES, type PersonTimesheet } from '@/domain/timesheet/timesheet';
+import { inBatches } from '../../database/values';
 import type { Cell, Destination } from '../spreadsheets/sheet';
 import { writeCsv } from '../spreadsheets/writeCsv';
 import { writeXlsx } from '../spreadsheets/writeXlsx';
-import { DAY_COLUMNS, PERSON_COLUMNS, TOTAL_COLUMNS, totalStatus, type Column } from './columns';
-import { peopleOf, timesheetsOf, type TimesheetQuery } from './month';
-
-type Timesheets = AsyncIterable<PersonTimesheet[]>;
+import { DAY_COLUMNS, PERSON_COLUMNS, SCHEDULE_COLUMNS, TOTAL_COLUMNS, weekColumns, type Column } from './columns';
+import { sheetsOf, type Timesheet } from './timesheet';
 
 const cellsOf = <Source>(columns: Column<Source>[], source: Source): Cell[] =>
   columns.map((column) => column.cell(source));
 
-const blanks = (count: number): Cell[] => Array<Cell>(count).fill(null);
+const blanks = (columns: unknown[]): Cell[] => columns.map(() => null);
 
-function dayRows({ employee, days }: PersonTimesheet, padding: Cell[] = []): Cell[][] {
-  const person = cellsOf(PERSON_COLUMNS, employee);
-  return days.map((day) => person.concat(cellsOf(DAY_COLUMNS, day), padding));
-}
-
-async function* rowsOf(timesheets: Timesheets, toRows: (one: PersonTimesheet) => Cell[][]): AsyncGenerator<Cell[][]> {
-  for await (const batch of timesheets) yield batch.flatMap(toRows);
+async function* rowsOf(
+  sheet: Timesheet,
+  toRows: (person: Cell[], one: PersonTimesheet) => Cell[][],
+): AsyncGenerator<Cell[][]> {
+  for await (const batch of sheetsOf(sheet))
+    yield batch.flatMap((one) => toRows(cellsOf(PERSON_COLUMNS, one.employee), one));
 }
 
 /** Totals have columns of their own, so that summing any one column counts each minute once. */
-function asCsv(destination: Destination, timesheets: Timesheets): Promise<void> {
-  const noTotals = blanks(TOTAL_COLUMNS.length);
-  const totalRow = ({ employee, totals }: PersonTimesheet): Cell[] => [
-    ...cellsOf(PERSON_COLUMNS, employee),
-    'Total',
-    totalStatus(totals),
-    ...blanks(DAY_COLUMNS.length - 2),
-    ...cellsOf(TOTAL_COLUMNS, totals),
-  ];
+function asCsv(destination: Destination, sheet: Timesheet): Promise<void> {
+  const weekly = weekColumns(sheet.range);
+  const [noTotals, noWeeks] = [blanks(TOTAL_COLUMNS), blanks(weekly)];
   return writeCsv(destination, {
-    columns: [...PERSON_COLUMNS, ...DAY_COLUMNS, ...TOTAL_COLUMNS],
-    batches: rowsOf(timesheets, (one) => [...dayRows(one, noTotals), totalRow(one)]),
+    columns: [...PERSON_COLUMNS, ...DAY_COLUMNS, ...TOTAL_COLUMNS, ...SCHEDULE_COLUMNS, ...weekly],
+    batches: rowsOf(sheet, (person, { days, totals, weeks }) => [
+      ...days.map((day) => person.concat(cellsOf(DAY_COLUMNS, day), noTotals, cellsOf(SCHEDULE_COLUMNS, day), noWeeks)),
+      [
+        ...[...person, 'Total', TOTAL_STATUSES[totals.status], ...blanks(DAY_COLUMNS.slice(2))],
+        ...[...cellsOf(TOTAL_COLUMNS, totals), ...blanks(SCHEDULE_COLUMNS), ...cellsOf(weekly, weeks)],
+      ],
+    ]),
   });
 }
 
-function asXlsx(destination: Destination, timesheets: Timesheets): Promise<void> {
+function asXlsx(destination: Destination, sheet: Timesheet): Promise<void> {
+  const [daily, weekly] = [[...DAY_COLUMNS, ...SCHEDULE_COLUMNS], weekColumns(sheet.range)];
   const totalRows: Cell[][] = [];
-  const days = rowsOf(timesheets, (one) => {
-    const { employee, totals } = one;
-    totalRows.push([...cellsOf(PERSON_COLUMNS, employee), totalStatus(totals), ...cellsOf(TOTAL_COLUMNS, totals)]);
-    return dayRows(one);
+  const dayRows = rowsOf(sheet, (person, { days, totals, weeks }) => {
+    totalRows.push([
+      ...person,
+      TOTAL_STATUSES[totals.status],
+      ...cellsOf(TOTAL_COLUMNS, totals),
+      ...cellsOf(weekly, weeks),
+    ]);
+    return days.map((day) => person.concat(cellsOf(daily, day)));
   });
-  const status = { header: 'Status', width: 17 };
+  const status = { header: 'Status', width: 20 };
   return writeXlsx(destination, {
-    Days: { columns: [...PERSON_COLUMNS, ...DAY_COLUMNS], batches: days },
-    Totals: { columns: [...PERSON_COLUMNS, status, ...TOTAL_COLUMNS], batches: [totalRows] },
+    Days: { columns: [...PERSON_COLUMNS, ...daily], batches: dayRows },
+    Totals: { columns: [...PERSON_COLUMNS, status, ...TOTAL_COLUMNS, ...weekly], batches: inBatches(totalRows) },
   });
 }
 
-export async function writeTimesheet(
-  db: Db,
-  query: TimesheetQuery,
-  format: 'csv' | 'xlsx',
-  destination: Destination,
-): Promise<void> {
-  const timesheets = timesheetsOf(db, query, await peopleOf(db, query));
-  await (format === 'csv' ? asCsv : asXlsx)(destination, timesheets);
+export function writeTimesheet(sheet: Timesheet, format: 'csv' | 'xlsx', destination: Destination): Promise<void> {
+  return (format === 'csv' ? asCsv : asXlsx)(destination, sheet);
 }
