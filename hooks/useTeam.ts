@@ -4,98 +4,142 @@ import {
   useQuery,
   useQueryClient,
   type UseInfiniteQueryResult,
+  type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useMe } from '@/contexts/MeContext';
+import type { IsoMonth } from '@/domain/common/time';
 import type { Call } from '@/domain/contract/client';
-import type { Page } from '@/domain/contract/api';
-import type { AttendanceDays } from '@/domain/clock/attendance';
-import type { AcceptInput, CorrectionInput, FlaggedDay, TeamMember } from '@/domain/team/team';
-import type { PersonDays } from '@/domain/team/review';
-import type { IsoDate, IsoMonth } from '@/domain/common/time';
-import { api } from '@/services/api';
+import { FLAGGED_PER_PAGE, isFiltered } from '@/domain/team/flaggedList';
+import {
+  refOf,
+  type DayRef,
+  type FlagFilter,
+  type FlaggedDay,
+  type FlaggedPage,
+  type ListedMember,
+  type MemberMonth,
+} from '@/domain/team/team';
+import { api, describeFailure } from '@/services/api';
+import { useSingleMutation } from './useSingleMutation';
 
-function teamQuery<Input, Data>(
-  call: Call<Input, Data>,
-  input: NoInfer<Input>,
-): { queryKey: unknown[]; queryFn(): Promise<Data>; staleTime: number } {
-  return {
-    queryKey: ['team', call.route.path, input],
-    queryFn: () => call(input),
-    // HR may be reviewing the same days.
-    staleTime: 0,
-  };
+export const teamKeys = {
+  all: ['team'],
+  flagged: (filter: FlagFilter) => ['team', 'flagged', filter],
+  count: ['team', 'count'],
+  next: (day: DayRef) => ['team', 'next', refOf(day)],
+  members: (search: string) => ['team', 'members', search],
+  month: (employeeId: string, month: IsoMonth) => ['team', 'month', employeeId, month],
+  day: (day: DayRef) => ['team', 'day', refOf(day)],
+} as const;
+
+/** HR may be reviewing the same days. */
+const ALWAYS_STALE = { staleTime: 0 };
+const PAGED = {
+  ...ALWAYS_STALE,
+  initialPageParam: undefined as string | undefined,
+  placeholderData: keepPreviousData,
+};
+
+export function useFlaggedDays(filter: FlagFilter): UseInfiniteQueryResult<Pick<FlaggedPage, 'items' | 'byFlag'>> {
+  return useInfiniteQuery({
+    ...PAGED,
+    queryKey: teamKeys.flagged(filter),
+    queryFn: ({ pageParam: cursor, signal }) =>
+      api.team.flagged({ ...filter, cursor, limit: FLAGGED_PER_PAGE }, { signal }),
+    getNextPageParam: (page) => page.nextCursor,
+    select: ({ pages }) => ({ items: pages.flatMap((page) => page.items), byFlag: pages[0]?.byFlag ?? {} }),
+    meta: { persist: !isFiltered(filter) },
+  });
 }
 
-function useTeamList<Item>(
-  call: Call<{ search?: string; cursor?: string }, Page<Item>>,
-  search?: string,
-): UseInfiniteQueryResult<Item[]> {
+export function useTeamMembers(typed: string): UseInfiniteQueryResult<ListedMember[]> {
+  const search = typed.trim();
   return useInfiniteQuery({
-    queryKey: ['team', call.route.path, search],
-    queryFn: ({ pageParam: cursor, signal }) => call({ search, cursor }, { signal }),
-    initialPageParam: undefined as string | undefined,
+    ...PAGED,
+    queryKey: teamKeys.members(search),
+    queryFn: ({ pageParam: cursor, signal }) => api.team.members({ search, cursor }, { signal }),
     getNextPageParam: (page) => page.nextCursor,
     select: ({ pages }) => pages.flatMap((page) => page.items),
-    placeholderData: keepPreviousData,
-    staleTime: 0,
     meta: { persist: !search },
   });
 }
 
-export const useFlaggedDays = (): UseInfiniteQueryResult<FlaggedDay[]> => useTeamList(api.team.flagged);
-
-export const useTeamMembers = (search: string): UseInfiniteQueryResult<TeamMember[]> =>
-  useTeamList(api.team.members, search.trim() || undefined);
-
 export function useFlagCount(): number {
   const enabled = useMe().employee.isApprover;
-  return useQuery({ ...teamQuery(api.team.flaggedCount, {}), enabled }).data?.total ?? 0;
+  const queryFn = (): Promise<{ total: number }> => api.team.flaggedCount({});
+  return useQuery({ ...ALWAYS_STALE, queryKey: teamKeys.count, queryFn, enabled }).data?.total ?? 0;
 }
 
-export function useMemberMonth(
-  employeeId: string,
-  month: IsoMonth,
-): UseQueryResult<AttendanceDays & { employee: TeamMember }> {
-  return useQuery(teamQuery(api.team.month, { employeeId, month }));
+export function useNextFlagged(after: DayRef): DayRef | null {
+  const { data } = useQuery({
+    ...ALWAYS_STALE,
+    queryKey: teamKeys.next(after),
+    queryFn: () => api.team.nextFlagged({ afterEmployeeId: after.employeeId, afterDate: after.date }),
+    gcTime: 0,
+    meta: { persist: false },
+  });
+  return data?.next ?? null;
 }
 
-export function useMemberDay(employeeId: string, date: IsoDate): UseQueryResult<FlaggedDay> {
-  return useQuery(teamQuery(api.team.day, { employeeId, date }));
+export function useMemberMonth(employeeId: string, month: IsoMonth): UseQueryResult<MemberMonth> {
+  return useQuery({
+    ...ALWAYS_STALE,
+    queryKey: teamKeys.month(employeeId, month),
+    queryFn: () => api.team.month({ employeeId, month }),
+  });
 }
 
-interface ReviewActions {
-  accept(day: FlaggedDay, input: AcceptInput): Promise<unknown>;
-  /** Resolves to the number of days that were accepted. */
-  acceptAll(group: PersonDays, note: string): Promise<number>;
-  correct(day: FlaggedDay, correction: CorrectionInput): Promise<unknown>;
+/** This screen shows positions, so it has no copy to fall back on: the server says each time who may see them. */
+export function useMemberDay(day: DayRef): UseQueryResult<FlaggedDay> {
+  return useQuery({
+    ...ALWAYS_STALE,
+    queryKey: teamKeys.day(day),
+    queryFn: () => api.team.day(refOf(day)),
+    gcTime: 0,
+    meta: { persist: false },
+  });
 }
 
-/** Accepting covers only the flags of the days that are passed in, which are those that the reviewer saw. */
-export function useReviewActions(): ReviewActions {
-  const queries = useQueryClient();
-  const refresh = (): void => void queries.invalidateQueries({ queryKey: ['team'] });
+/** The mutation that makes one call of the API. */
+export type Saving<Of> = Of extends Call<infer Input, infer Result> ? UseMutationResult<Result, Error, Input> : never;
 
-  async function changeDay(
-    { employeeId, date }: FlaggedDay,
-    change: (day: { employeeId: string; date: IsoDate }) => Promise<FlaggedDay>,
-  ): Promise<void> {
-    const day = { employeeId, date };
-    try {
-      queries.setQueryData(teamQuery(api.team.day, day).queryKey, await change(day));
-    } finally {
-      // A refusal often means that the screen is out of date.
-      refresh();
-    }
-  }
+const meta = { refreshes: [teamKeys.all] };
 
-  return {
-    accept: (day, input) =>
-      changeDay(day, (which) => api.team.accept({ ...which, ...input, reviewKeys: day.reviewKeys })),
-    correct: (day, correction) => changeDay(day, (which) => api.team.correct({ ...which, ...correction })),
-    async acceptAll({ employee, days }, note) {
-      const body = { note, reviewKeys: days.flatMap((day) => day.reviewKeys) };
-      return (await api.team.acceptAll({ employeeId: employee.id, ...body }).finally(refresh)).accepted;
+interface DayDecision<Of> {
+  /** As it was when the dialog opened, so that nothing is decided unseen, until the server has said that it changed. */
+  day: FlaggedDay;
+  mutation: Saving<Of>;
+}
+
+function useDayDecision<Input>(
+  opened: FlaggedDay,
+  decide: Call<Input, FlaggedDay>,
+): DayDecision<Call<Input, FlaggedDay>> {
+  const client = useQueryClient();
+  const [day, setDay] = useState(opened);
+  const mutation = useSingleMutation({
+    mutationFn: (input: Input) => decide(input),
+    meta,
+    onSuccess: (changed) => client.setQueryData<FlaggedDay>(teamKeys.day(changed), (shown) => shown && changed),
+    async onError(error) {
+      if (describeFailure(error).code === 'day_changed') setDay(await api.team.day(refOf(day)).catch(() => day));
     },
-  };
+  });
+  return { day, mutation };
 }
+
+export const useAcceptDay = (day: FlaggedDay): DayDecision<typeof api.team.accept> =>
+  useDayDecision(day, api.team.accept);
+
+export const useExcuse = (day: FlaggedDay): DayDecision<typeof api.team.excuse> => useDayDecision(day, api.team.excuse);
+
+export const useCorrectDay = (day: FlaggedDay): DayDecision<typeof api.team.correct> =>
+  useDayDecision(day, api.team.correct);
+
+export const useAcceptDays = (): Saving<typeof api.team.acceptDays> =>
+  useSingleMutation({ mutationFn: api.team.acceptDays, meta });
+
+export const useDecideFix = (): Saving<typeof api.team.decideFix> =>
+  useSingleMutation({ mutationFn: api.team.decideFix, meta });

@@ -3,64 +3,77 @@ import { CheckField } from '@/components/fields/CheckField';
 import { ChipRow } from '@/components/history/chips';
 import { Banner } from '@/components/ui/Banner';
 import { Text } from '@/components/ui/Text';
-import type { FlaggedDay } from '@/domain/team/team';
-import { formatDate, plural } from '@/domain/common/format';
-import { acceptanceWarning, awaitingMarks, type PersonDays } from '@/domain/team/review';
-import { useReviewActions } from '@/hooks/useTeam';
+import { formatDate } from '@/domain/common/format';
+import { flagMark } from '@/domain/history/dayMarks';
+import { acceptanceWarning, bulkAcceptance, describeAccepted } from '@/domain/team/accepting';
+import { excusesToGive, type Excuse } from '@/domain/team/excuses';
+import { asSeen, type FlaggedDay } from '@/domain/team/team';
+import { useAcceptDay, useAcceptDays, useExcuse } from '@/hooks/useTeam';
 import { ReviewDialog } from './ReviewDialog';
 
-function FlagsToAccept({ days }: { days: FlaggedDay[] }): ReactElement {
-  const warning = acceptanceWarning(days);
-  return (
-    <>
-      <ChipRow chips={awaitingMarks(days)} />
-      {warning ? <Banner tone="warning" message={warning} /> : null}
-    </>
-  );
+export interface DayDialogProps {
+  day: FlaggedDay;
+  onClose(): void;
 }
 
-/** With no flag to accept, it only excuses lateness. */
-export function AcceptDialog({ day, onClose }: { day: FlaggedDay; onClose(): void }): ReactElement {
-  const { accept } = useReviewActions();
-  const excuseOnly = day.reviewKeys.length === 0;
-  const [excuseLate, setExcuseLate] = useState(excuseOnly);
-  const verb = excuseOnly ? 'Excuse' : 'Accept';
-  const save = (note: string): Promise<string> =>
-    accept(day, { note, excuseLate }).then(() => (excuseOnly ? 'Lateness excused' : 'Day accepted'));
+export function AcceptDialog({ day: opened, onClose }: DayDialogProps): ReactElement {
+  const { day, mutation } = useAcceptDay(opened);
+  const [excused, setExcused] = useState({ excuseLate: false, excuseEarly: false });
+  const warning = acceptanceWarning(day);
   return (
     <ReviewDialog
-      title={`${verb} ${formatDate(day.date, 'long')}`}
-      verb={verb}
+      title={`Accept ${formatDate(day.date, 'long')}`}
+      verb="Accept"
       text="Note"
-      save={save}
+      mutation={mutation}
+      input={(note) => ({ ...asSeen(day), ...excused, note, reviewKeys: day.reviewKeys })}
+      done="Day accepted"
       onClose={onClose}
     >
-      <FlagsToAccept days={[day]} />
-      {day.lateness === 'late' && !excuseOnly && (
-        <CheckField label="Excuse lateness" value={excuseLate} onChange={setExcuseLate} />
-      )}
+      <ChipRow chips={day.awaitingReview.map(flagMark)} />
+      {warning ? <Banner tone="warning" message={warning} /> : null}
+      {excusesToGive(day).map(({ field, label }) => (
+        <CheckField
+          key={field}
+          label={label}
+          value={excused[field]}
+          onChange={(value) => setExcused({ ...excused, [field]: value })}
+        />
+      ))}
     </ReviewDialog>
   );
 }
 
-export function AcceptAllDialog({ group, onClose }: { group: PersonDays; onClose(): void }): ReactElement {
-  const { acceptAll } = useReviewActions();
-  const { employee, days } = group;
-  const save = async (note: string): Promise<string> => `${plural(await acceptAll(group, note), 'day')} accepted`;
+export function ExcuseDialog({ day: opened, excuse, onClose }: DayDialogProps & { excuse: Excuse }): ReactElement {
+  const { day, mutation } = useExcuse(opened);
+  const { title, verb, done, flag, withdraw } = excuse;
   return (
     <ReviewDialog
-      title={`Accept ${plural(days.length, 'day')} of ${employee.fullName}`}
+      {...{ title, verb, done, mutation, onClose }}
+      text="Note"
+      input={(note) => ({ ...asSeen(day), flag, withdraw, note })}
+    >
+      <Text>{excuse.effect}</Text>
+    </ReviewDialog>
+  );
+}
+
+export function AcceptDaysDialog({ days, onClose }: { days: FlaggedDay[]; onClose(): void }): ReactElement {
+  const [excuseLate, setExcuseLate] = useState(false);
+  const { title, marks, excuse, leftOut, days: routine } = bulkAcceptance(days);
+  return (
+    <ReviewDialog
+      title={title}
       verb="Accept all"
       text="Note"
-      save={save}
+      mutation={useAcceptDays()}
+      input={(note) => ({ days: routine, excuseLate, note })}
+      done={describeAccepted}
       onClose={onClose}
     >
-      <FlagsToAccept days={days} />
-      {days.some((day) => day.lateness === 'late') && (
-        <Text size="secondary" muted>
-          Late days stay late. Excuse them one by one.
-        </Text>
-      )}
+      <ChipRow chips={marks} />
+      {excuse ? <CheckField label={excuse} value={excuseLate} onChange={setExcuseLate} /> : null}
+      {leftOut && <Banner title={leftOut.title} message={leftOut.lines.join('\n')} />}
     </ReviewDialog>
   );
 }

@@ -1,110 +1,102 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ChipRow } from '@/components/history/chips';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
-import { IconRow } from '@/components/ui/IconRow';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { QueryList } from '@/components/ui/QueryList';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import { Text } from '@/components/ui/Text';
-import { colors, spacing } from '@/constants/theme';
-import type { FlaggedDay } from '@/domain/team/team';
-import { dayMarks } from '@/domain/history/dayMarks';
-import { describeTimes } from '@/domain/history/dayWording';
-import { formatDate } from '@/domain/common/format';
-import { describeCause, eventsToReview, groupByPerson, type PersonDays } from '@/domain/team/review';
+import { spacing } from '@/constants/theme';
+import { plural } from '@/domain/common/format';
+import { routineDays } from '@/domain/team/accepting';
+import { groupByPerson, isFiltered, usableFilter, type PersonDays } from '@/domain/team/flaggedList';
+import type { FlagFilter, FlaggedDay } from '@/domain/team/team';
 import { useFlaggedDays } from '@/hooks/useTeam';
-import { AcceptAllDialog } from './AcceptDialogs';
+import { AcceptDaysDialog } from './AcceptDialogs';
+import { FlagFilters } from './FlagFilters';
+import { FlaggedCard } from './FlaggedCard';
 
 export function FlaggedList({ header }: { header: ReactNode }): ReactElement {
-  const query = useFlaggedDays();
-  const [accepting, setAccepting] = useState<PersonDays | null>(null);
-  const rows = groupByPerson(query.data ?? []).flatMap((group) => [group, ...group.days]);
+  /** Null while the filter's fields are put away. */
+  const [typed, setTyped] = useState<FlagFilter | null>(null);
+  const [dialog, setDialog] = useState<ReactElement | null>(null);
+  const filter = usableFilter(typed ?? {});
+  const query = useFlaggedDays(filter);
+  const groups = groupByPerson(query.data?.items ?? []);
+  const listed = groups.flatMap(({ days }) => days);
+  const routine = routineDays(listed).length;
+  const accept = (days: FlaggedDay[]): void =>
+    setDialog(<AcceptDaysDialog days={days} onClose={() => setDialog(null)} />);
+
+  const tools = (
+    <ButtonRow>
+      <Button
+        label={typed ? 'Clear filter' : 'Filter'}
+        icon={typed ? 'close' : 'funnel-outline'}
+        variant="secondary"
+        compact
+        onPress={() => setTyped(typed ? null : {})}
+      />
+      {routine > 0 && (
+        <Button
+          label={`Accept ${plural(routine, 'day')}`}
+          compact
+          disabled={query.isPlaceholderData}
+          onPress={() => accept(listed)}
+        />
+      )}
+    </ButtonRow>
+  );
   return (
     <>
       <QueryList
         query={query}
-        header={header}
-        items={rows}
+        header={
+          <>
+            {header}
+            {(typed || listed.length > 0) && tools}
+            {typed && <FlagFilters filter={typed} byFlag={query.data?.byFlag ?? {}} onChange={setTyped} />}
+          </>
+        }
+        items={groups.flatMap((group) => [group, ...group.days])}
         keyOf={(row) => ('date' in row ? `${row.employeeId} ${row.date}` : row.employee.id)}
         renderItem={(row) =>
-          'date' in row ? <FlaggedCard day={row} /> : <PersonTitle group={row} onAcceptAll={setAccepting} />
+          'date' in row ? <FlaggedCard day={row} setDialog={setDialog} /> : <PersonTitle {...row} onAccept={accept} />
         }
-        empty={{
-          icon: 'checkmark-done-outline',
-          title: 'Nothing to review',
-          message: 'To correct a day that has no flag, look under People.',
-        }}
+        empty={
+          isFiltered(filter)
+            ? { icon: 'funnel-outline', title: 'No day matches', message: 'Clear the filter to see the others.' }
+            : {
+                icon: 'checkmark-done-outline',
+                title: 'Nothing to review',
+                message: 'To correct a day that has no flag, look under People.',
+              }
+        }
       />
-      {accepting && <AcceptAllDialog group={accepting} onClose={() => setAccepting(null)} />}
+      {dialog}
     </>
   );
 }
 
-function PersonTitle({
-  group,
-  onAcceptAll,
-}: {
-  group: PersonDays;
-  onAcceptAll(group: PersonDays): void;
-}): ReactElement {
-  const { employee, days } = group;
-  const label = `Accept all ${days.length}`;
+function PersonTitle({ employee, days, onAccept }: PersonDays & { onAccept(days: FlaggedDay[]): void }): ReactElement {
+  const routine = routineDays(days).length;
   return (
-    <View style={[styles.row, styles.heading]}>
+    <View style={styles.heading}>
       <View style={styles.name}>
         <SectionTitle>{employee.fullName}</SectionTitle>
       </View>
-      {days.length > 1 && (
+      {routine > 1 && (
         <Button
-          label={label}
-          aria-label={`${label} of ${employee.fullName}`}
-          variant="secondary"
+          label={`Accept ${routine}`}
+          aria-label={`Accept ${routine} of ${employee.fullName}`}
+          variant="plain"
           compact
-          onPress={() => onAcceptAll(group)}
+          onPress={() => onAccept(days)}
         />
       )}
     </View>
   );
 }
 
-function FlaggedCard({ day }: { day: FlaggedDay }): ReactElement {
-  return (
-    <Card onPress={() => router.navigate(`/team/${day.employeeId}/${day.date}`)}>
-      <View style={styles.row}>
-        <Text weight="bold" style={styles.grow}>
-          {formatDate(day.date, 'short')}
-        </Text>
-        <Text size="secondary" muted>
-          {describeTimes(day)}
-        </Text>
-        <Icon name="chevron-forward" size={18} color={colors.secondaryText} />
-      </View>
-      <ChipRow chips={dayMarks(day)} />
-      {eventsToReview(day).map((event) =>
-        event.note ? (
-          <IconRow
-            key={event.id}
-            icon="chatbubble-outline"
-            label={describeCause(event, day)}
-            value={event.note}
-            numberOfLines={3}
-          />
-        ) : (
-          <Text key={event.id} size="secondary" muted>
-            {describeCause(event, day)}
-          </Text>
-        ),
-      )}
-    </Card>
-  );
-}
-
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
-  heading: { flexWrap: 'wrap' },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.gap },
   name: { flexGrow: 1, flexShrink: 1 },
-  grow: { flex: 1 },
 });

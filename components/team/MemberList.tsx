@@ -1,10 +1,28 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
 import { IconRow } from '@/components/ui/IconRow';
 import { QueryList } from '@/components/ui/QueryList';
 import { SearchBox } from '@/components/ui/SearchBox';
+import { describeLeaving } from '@/domain/team/review';
+import type { ListedMember } from '@/domain/team/team';
 import { useTeamMembers } from '@/hooks/useTeam';
+
+function MemberCard({ member }: { member: ListedMember }): ReactElement {
+  const left = describeLeaving(member);
+  return (
+    <Card>
+      <IconRow
+        icon="person-outline"
+        label={`${member.employeeNo} · ${member.department}`}
+        value={member.fullName}
+        onPress={() => router.navigate(`/team/${member.id}`)}
+      />
+      {left ? <Chip label={left} icon="exit-outline" /> : null}
+    </Card>
+  );
+}
 
 export function MemberList({ header }: { header: ReactNode }): ReactElement {
   const [search, setSearch] = useState('');
@@ -20,16 +38,7 @@ export function MemberList({ header }: { header: ReactNode }): ReactElement {
       }
       items={query.data ?? []}
       keyOf={({ id }) => id}
-      renderItem={({ id, fullName, employeeNo, department }) => (
-        <Card>
-          <IconRow
-            icon="person-outline"
-            label={`${employeeNo} · ${department}`}
-            value={fullName}
-            onPress={() => router.navigate(`/team/${id}`)}
-          />
-        </Card>
-      )}
+      renderItem={(member) => <MemberCard member={member} />}
       empty={
         search
           ? { icon: 'search-outline', title: 'Nobody matches', message: 'Try a name, number or email.' }

@@ -1,4 +1,4 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import type { UseMutationResult } from '@tanstack/react-query';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -7,59 +7,55 @@ import { Dialog } from '@/components/ui/Dialog';
 import { TextField } from '@/components/ui/TextField';
 import { useToast } from '@/contexts/FeedbackContext';
 import { MAX_LENGTH } from '@/domain/common/limits';
+import { SEEN_BY_EMPLOYEE } from '@/domain/team/review';
 import { describeFailure } from '@/services/api';
 
-interface Props {
+interface Props<Input, Result> {
   title: string;
   verb: string;
   /** A correction needs a reason; an acceptance may have a note. */
   text: 'Reason' | 'Note';
-  /** Keeps the button disabled while another field is empty. */
+  hint?: string;
+  /** Keeps the button disabled while another field is empty or wrong. */
   incomplete?: boolean;
-  /** Resolves to the toast. */
-  save(text: string): Promise<string>;
+  mutation: UseMutationResult<Result, Error, Input>;
+  input(text: string): NoInfer<Input>;
+  /** The toast. */
+  done: string | ((result: Result) => string);
+  frame?: typeof Dialog;
   onClose(): void;
   children?: ReactNode;
 }
 
-export function ReviewDialog({ title, verb, text: label, incomplete, save, onClose, children }: Props): ReactElement {
+/** A change to a day, saved with a reason or a note. What was typed outlives a refusal. */
+export function ReviewDialog<Input, Result>(props: Props<Input, Result>): ReactElement {
+  const { title, verb, hint = SEEN_BY_EMPLOYEE, mutation, done, frame: Frame = Dialog, onClose } = props;
   const toast = useToast();
-  const client = useQueryClient();
-  const mutationKey = ['team', title];
-  const {
-    mutate,
-    isPending: busy,
-    error,
-  } = useMutation({
-    mutationKey,
-    mutationFn: (text: string) => save(text),
-    onSuccess(done) {
-      toast(done);
-      onClose();
-    },
-  });
-  const message = error && describeFailure(error).message;
   const [text, setText] = useState('');
   const [leaving, setLeaving] = useState(false);
-  const required = label === 'Reason';
+  const required = props.text === 'Reason';
   const close = (): void => (text.trim() ? setLeaving(true) : onClose());
-  const send = (): void => {
-    if (!client.isMutating({ mutationKey })) mutate(text);
-  };
+  const send = (): void =>
+    mutation.mutate(props.input(text), {
+      onSuccess(result) {
+        toast(typeof done === 'string' ? done : done(result));
+        onClose();
+      },
+    });
 
   return (
-    <Dialog title={title} onClose={close}>
-      {children}
+    <Frame title={title} onClose={close}>
+      {props.children}
       <TextField
-        label={label}
+        label={props.text}
         required={required}
-        hint="The employee sees it, with your name."
+        hint={hint}
         multiline
         maxLength={MAX_LENGTH.note}
         value={text}
         onChangeText={setText}
       />
-      {message ? <Banner tone="bad" message={message} /> : null}
+      {mutation.error && <Banner tone="bad" message={describeFailure(mutation.error).message} />}
       {/* The question is asked in place, since iOS shows no second dialog beside this one. */}
       {leaving ? (
         <Banner
@@ -73,9 +69,15 @@ export function ReviewDialog({ title, verb, text: label, incomplete, save, onClo
       ) : (
         <ButtonRow>
           <Button label="Cancel" variant="secondary" compact onPress={close} />
-          <Button label={verb} compact busy={busy} disabled={incomplete || (required && !text.trim())} onPress={send} />
+          <Button
+            label={verb}
+            compact
+            busy={mutation.isPending}
+            disabled={props.incomplete || (required && !text.trim())}
+            onPress={send}
+          />
         </ButtonRow>
       )}
-    </Dialog>
+    </Frame>
   );
 }

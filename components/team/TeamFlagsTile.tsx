@@ -10,11 +10,11 @@ export function TeamFlagsTile(): ReactElement | null {
   if (!isApprover) return null;
   return (
     <HomeTile
-      icon="flag-outline"
-      label="Team flags"
+      icon="people-outline"
+      label="Team"
       badge={count}
       aria-label={`Team flags, ${count} to review`}
-      onPress={() => router.navigate('/team')}
+      onPress={() => router.navigate(count > 0 ? '/team' : '/team?view=today')}
     />
   );
 }

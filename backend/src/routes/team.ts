@@ -3,30 +3,44 @@ import type { ParsedOf } from '@/domain/contract/route';
 import type { CorrectionInput } from '@/domain/team/team';
 import type { Context } from '../context';
 import { invalid } from '../errors';
-import { loadDays, monthSpan } from '../services/clock/days';
-import { correctDay } from '../services/team/corrections';
-import { acceptAllDays, acceptDay, showDay } from '../services/team/reviews';
-import { countFlagged, listFlagged, listMembers, reviewableMember } from '../services/team/team';
+import { correctDay, previewCorrection } from '../services/team/corrections';
+import { cancelFix, decideFix } from '../services/team/fixDecisions';
+import { askForFix, previewFix } from '../services/team/fixes';
+import { countFlagged, listFlagged, nextFlagged } from '../services/team/flagged';
+import { dismissGaps } from '../services/team/gaps';
+import { acceptAllOf, acceptDays, excuseOnTimeTaps } from '../services/team/manyDays';
+import { acceptDay, changeExcuse } from '../services/team/reviews';
+import { listMembers, showDay, showMonth } from '../services/team/team';
+import { createdOnce } from './replies';
 import type { Handlers } from './serve';
 
-function correctionOf({ reason, kind, at, voidEventId }: ParsedOf<Contract['team']['correct']>): CorrectionInput {
+function correctionOf({ kind, at, voidEventId }: ParsedOf<Contract['team']['previewCorrection']>): CorrectionInput {
   if (voidEventId && (kind || at)) throw invalid({ voidEventId: 'A correction either adds an event or voids one.' });
-  if (voidEventId) return { reason, voidEventId };
-  if (kind && at) return { reason, kind, at };
+  if (voidEventId) return { voidEventId };
+  if (kind && at) return { kind, at };
   throw invalid({ [kind ? 'at' : 'kind']: 'Give kind and at to add an event, or voidEventId to void one.' });
 }
 
 export const teamRoutes = (context: Context): Handlers<'team'> => ({
   flagged: ({ actor, input }) => listFlagged(context, actor, input),
-  flaggedCount: ({ actor, input }) => countFlagged(context, actor, input),
+  flaggedCount: async ({ actor, input }) => ({ total: await countFlagged(context, actor, input) }),
+  nextFlagged: async ({ actor, input }) => ({ next: await nextFlagged(context, actor, input) }),
   members: ({ actor, input }) => listMembers(context.store.read, actor, input),
-  async month({ actor, input }) {
-    const db = context.store.read;
-    const employee = await reviewableMember(db, actor, input.employeeId);
-    return { employee, days: await loadDays(db, actor.workplace, monthSpan(employee.id, input.month), context.now()) };
-  },
-  day: ({ actor, input }) => showDay(context, actor, input.employeeId, input.date),
-  accept: ({ actor, input }) => acceptDay(context, actor, input, input),
+  month: ({ actor, input }) => showMonth(context, actor, input.employeeId, input.month),
+  day: ({ actor, input }) => showDay(context, actor, input),
+  accept: ({ actor, input }) => acceptDay(context, actor, input),
+  excuse: ({ actor, input }) => changeExcuse(context, actor, input),
   correct: ({ actor, input }) => correctDay(context, actor, input, correctionOf(input)),
-  acceptAll: async ({ actor, input }) => ({ accepted: await acceptAllDays(context, actor, input.employeeId, input) }),
+  previewCorrection: ({ actor, input }) => previewCorrection(context, actor, input, correctionOf(input)),
+  acceptDays: ({ actor, input }) => acceptDays(context, actor, input),
+  acceptAll: ({ actor, input }) => acceptAllOf(context, actor, input.employeeId, input),
+  excuseOnTime: async ({ actor, input }) => ({ excused: await excuseOnTimeTaps(context, actor, input) }),
+  async askFix({ actor, input }) {
+    const { fix, isNew } = await askForFix(context, actor, input);
+    return createdOnce(fix, isNew);
+  },
+  previewFix: ({ actor, input }) => previewFix(context, actor, input),
+  cancelFix: ({ actor, input }) => cancelFix(context, actor, input.id),
+  decideFix: ({ actor, input }) => decideFix(context, actor, input),
+  dismissGaps: ({ actor, input }) => dismissGaps(context, actor, input.dates),
 });

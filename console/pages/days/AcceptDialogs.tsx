@@ -1,73 +1,75 @@
 import type { ReactElement } from 'react';
-import type { FlaggedDay } from '@/domain/team/team';
-import { formatDate, plural } from '@/domain/common/format';
-import { MAX_LENGTH } from '@/domain/common/limits';
-import { acceptanceWarning, awaitingMarks, type PersonDays } from '@/domain/team/review';
+import { formatDate } from '@/domain/common/format';
+import { flagMark } from '@/domain/history/dayMarks';
+import { acceptanceWarning, bulkAcceptance, describeAccepted } from '@/domain/team/accepting';
+import { excusesToGive, type Excuse } from '@/domain/team/excuses';
+import { asSeen, type FlaggedDay } from '@/domain/team/team';
 import { api } from '../../api/client';
-import { useForm, type FieldBinding } from '../../hooks/useForm';
-import { Checkbox, FormDialog, Notice, TextArea, toast } from '../../ui';
+import { useForm } from '../../hooks/useForm';
+import { Checkbox, FormDialog, Notice, toast } from '../../ui';
 import { Marks } from './Marks';
+import { ReviewText } from './ReviewText';
+import { useSeenDay, type DayDialogProps } from './useSeenDay';
 
-function Acceptance({ days, note }: { days: FlaggedDay[]; note: FieldBinding<string> }): ReactElement {
-  const warning = acceptanceWarning(days);
-  return (
-    <>
-      <Marks marks={awaitingMarks(days)} />
-      {warning && <Notice tone="warning">{warning}</Notice>}
-      <TextArea label="Note" hint="Optional. The employee sees it." maxLength={MAX_LENGTH.note} {...note} />
-    </>
-  );
-}
-
-/** With no flag to accept, it only excuses lateness. */
-export function AcceptDialog({ day, onClose }: { day: FlaggedDay; onClose(): void }): ReactElement {
-  const excuseOnly = day.reviewKeys.length === 0;
+export function AcceptDialog({ day: opened, onClose }: DayDialogProps): ReactElement {
+  const { day, catchUp } = useSeenDay(opened);
   const form = useForm({
-    initial: { note: '', excuseLate: excuseOnly },
-    submit: (values) =>
-      api.team.accept({
-        employeeId: day.employeeId,
-        date: day.date,
-        ...values,
-        reviewKeys: day.reviewKeys,
-      }),
-    success: excuseOnly ? 'Lateness excused' : 'Day accepted',
+    initial: { note: '', excuseLate: false, excuseEarly: false },
+    submit: (values) => api.team.accept({ ...asSeen(day), ...values, reviewKeys: day.reviewKeys }).catch(catchUp),
+    success: 'Day accepted',
     onDone: onClose,
   });
-  const verb = excuseOnly ? 'Excuse' : 'Accept';
+  const warning = acceptanceWarning(day);
   return (
-    <FormDialog title={`${verb} ${formatDate(day.date, 'long')}`} form={form} submitLabel={verb} onClose={onClose}>
-      <Acceptance days={[day]} note={form.field('note')} />
-      {day.lateness === 'late' && !excuseOnly && (
-        <Checkbox label="Excuse lateness" hint="Otherwise the day stays late." {...form.field('excuseLate')} />
-      )}
+    <FormDialog title={`Accept ${formatDate(day.date, 'long')}`} form={form} submitLabel="Accept" onClose={onClose}>
+      <Marks marks={day.awaitingReview.map(flagMark)} />
+      {warning && <Notice tone="warning">{warning}</Notice>}
+      <ReviewText label="Note" {...form.field('note')} />
+      {excusesToGive(day).map(({ field, label }) => (
+        <Checkbox key={field} label={label} {...form.field(field)} />
+      ))}
     </FormDialog>
   );
 }
 
-export function AcceptAllDialog({ employee, days, onClose }: PersonDays & { onClose(): void }): ReactElement {
+export function ExcuseDialog({ day: opened, excuse, onClose }: DayDialogProps & { excuse: Excuse }): ReactElement {
+  const { day, catchUp } = useSeenDay(opened);
+  const { flag, withdraw } = excuse;
   const form = useForm({
     initial: { note: '' },
-    submit: ({ note }) =>
-      api.team.acceptAll({
-        employeeId: employee.id,
-        note,
-        reviewKeys: days.flatMap((day) => day.reviewKeys),
-      }),
-    onDone({ accepted }) {
-      toast(`${plural(accepted, 'day')} accepted`);
+    submit: ({ note }) => api.team.excuse({ ...asSeen(day), flag, withdraw, note }).catch(catchUp),
+    success: excuse.done,
+    onDone: onClose,
+  });
+  return (
+    <FormDialog title={excuse.title} form={form} submitLabel={excuse.verb} onClose={onClose}>
+      <p>{excuse.effect}</p>
+      <ReviewText label="Note" {...form.field('note')} />
+    </FormDialog>
+  );
+}
+
+export function AcceptDaysDialog({ days, onClose }: { days: FlaggedDay[]; onClose(): void }): ReactElement {
+  const { title, marks, excuse, leftOut, days: routine } = bulkAcceptance(days);
+  const form = useForm({
+    initial: { note: '', excuseLate: false },
+    submit: (values) => api.team.acceptDays({ days: routine, ...values }),
+    onDone(result) {
+      toast(describeAccepted(result));
       onClose();
     },
   });
   return (
-    <FormDialog
-      title={`Accept ${plural(days.length, 'day')} of ${employee.fullName}`}
-      form={form}
-      submitLabel="Accept all"
-      onClose={onClose}
-    >
-      <Acceptance days={days} note={form.field('note')} />
-      {days.some((day) => day.lateness === 'late') && <small>Late days stay late. Excuse them one by one.</small>}
+    <FormDialog title={title} form={form} submitLabel="Accept all" onClose={onClose}>
+      <Marks marks={marks} />
+      {leftOut && (
+        <Notice>
+          <strong>{leftOut.title}</strong>
+          <p className="prose">{leftOut.lines.join('\n')}</p>
+        </Notice>
+      )}
+      <ReviewText label="Note" {...form.field('note')} />
+      {excuse && <Checkbox label={excuse} {...form.field('excuseLate')} />}
     </FormDialog>
   );
 }

@@ -2,41 +2,41 @@ import { useState, type ReactElement } from 'react';
 import type { AttendanceEvent } from '@/domain/clock/attendance';
 import type { FlaggedDay } from '@/domain/team/team';
 import { eventMarks } from '@/domain/history/dayMarks';
-import { describeCorrection, describePlace, describeTiming, timeOnDay } from '@/domain/history/dayWording';
-import { remedyFor, type EventRemedy } from '@/domain/team/review';
+import { describeCorrection, describePlace, describeTiming, eventTime } from '@/domain/history/dayWording';
+import { coordinatesOf, remedyFor, type EventRemedy } from '@/domain/team/review';
 import { Button } from '../../ui';
-import { Icon, type IconName } from '../../ui/Icon';
-import { RemedyDialog } from './CorrectionDialogs';
+import { CopyButton } from '../../ui/CopyButton';
+import { Detail } from './Detail';
 import { Marks } from './Marks';
 
-export function Detail({ icon, label, value }: { icon: IconName; label?: string; value: string | null }): ReactElement {
-  return (
-    <div className="detail">
-      <Icon name={icon} />
-      <div className="prose">
-        {label && <small>{label}</small>}
-        {value}
-      </div>
-    </div>
-  );
+interface Props {
+  event: AttendanceEvent;
+  day: FlaggedDay;
+  onRemedy(remedy: EventRemedy): void;
 }
 
-export function EventItem({ event, day }: { event: AttendanceEvent; day: FlaggedDay }): ReactElement {
-  const [chosen, setChosen] = useState<EventRemedy>();
+function EventItem({ event, day, onRemedy }: Props): ReactElement {
+  const coordinates = coordinatesOf(event);
   const remedy = remedyFor(event, day);
-  const title = `Clock ${event.kind} ${timeOnDay(event.occurredAt, day)}`;
+  const title = `Clock ${event.kind} ${eventTime(event, day)}`;
   return (
     <article className="event" aria-label={title}>
       <div className="row spread">
         <strong>{event.voided ? <s>{title}</s> : title}</strong>
         {remedy && (
-          <Button variant="plain" aria-label={remedy.title} onClick={() => setChosen(remedy)}>
+          <Button variant="plain" aria-label={remedy.title} onClick={() => onRemedy(remedy)}>
             {remedy.verb}
           </Button>
         )}
       </div>
       <Marks marks={eventMarks(event)} />
       {!event.correctionId && <Detail icon="location-outline" value={describePlace(event)} />}
+      {coordinates && (
+        <div className="row spread">
+          <Detail icon="navigate-outline" value={coordinates} />
+          <CopyButton text={coordinates} label="Copy coordinates" variant="plain" />
+        </div>
+      )}
       {describeTiming(event, day).map((line) => (
         <Detail key={line} icon="cloud-done-outline" value={line} />
       ))}
@@ -51,7 +51,22 @@ export function EventItem({ event, day }: { event: AttendanceEvent; day: Flagged
             value={correction.reason}
           />
         ))}
-      {chosen && <RemedyDialog day={day} remedy={chosen} onClose={() => setChosen(undefined)} />}
     </article>
+  );
+}
+
+const SHOWN_AT_ONCE = 20;
+
+export function EventList({ events, ...shared }: Omit<Props, 'event'> & { events: AttendanceEvent[] }): ReactElement {
+  const [shown, setShown] = useState(SHOWN_AT_ONCE);
+  return (
+    <>
+      {events.slice(0, shown).map((event) => (
+        <EventItem key={event.id} event={event} {...shared} />
+      ))}
+      {events.length > shown && (
+        <Button onClick={() => setShown(shown + SHOWN_AT_ONCE)}>Show more ({events.length - shown})</Button>
+      )}
+    </>
   );
 }

@@ -1,23 +1,60 @@
 import { useState, type ReactElement } from 'react';
-import { Link, useNavigate } from 'react-router';
-import type { FlaggedDay } from '@/domain/team/team';
-import { dayMarks } from '@/domain/history/dayMarks';
-import { describeHours, describeTimes } from '@/domain/history/dayWording';
-import { formatDate, plural } from '@/domain/common/format';
-import { describeCause, eventsToReview, groupByPerson, type PersonDays } from '@/domain/team/review';
+import { useNavigate } from 'react-router';
+import { plural } from '@/domain/common/format';
+import { routineDays } from '@/domain/team/accepting';
+import { FLAGGED_PER_PAGE, flagOptions, groupByPerson, isFiltered } from '@/domain/team/flaggedList';
 import { api } from '../../api/client';
 import { useMe } from '../../hooks/useMe';
 import { usePagedList } from '../../hooks/usePagedList';
-import { Button, EmployeePicker, EmptyState, Loaded, PageHeader, Pager, Table, type Column } from '../../ui';
-import { AcceptAllDialog, AcceptDialog } from './AcceptDialogs';
-import { Marks } from './Marks';
+import {
+  Button,
+  EmployeePicker,
+  EmptyState,
+  Loaded,
+  Notice,
+  PageHeader,
+  Pager,
+  SelectField,
+  TextField,
+} from '../../ui';
+import { AcceptDaysDialog } from './AcceptDialogs';
+import { OWN_DAYS_ADVICE } from './NotOwnDays';
+import { OutageDialog } from './OutageDialog';
+import { PersonFlags } from './PersonFlags';
+import { useFlagFilter } from './useFlagFilter';
+import './days.css';
+
+/** It holds what is typed itself, since a date input starts again if its value lags behind the keys. */
+function DateFilter({ label, name }: { label: string; name: 'from' | 'to' }): ReactElement {
+  const { filter, change } = useFlagFilter();
+  const [typed, setTyped] = useState(filter[name] ?? '');
+  function onChange(date: string): void {
+    setTyped(date);
+    change({ [name]: date });
+  }
+  return <TextField label={label} type="date" value={typed} onChange={onChange} />;
+}
 
 export function FlaggedDaysPage(): ReactElement {
   const navigate = useNavigate();
   const { employee } = useMe();
-  const list = usePagedList(api.team.flagged, { scope: 'company' });
-  const total = list.query.data?.total;
+  const { filter, change } = useFlagFilter();
+  const list = usePagedList(api.team.flagged, { scope: 'company', ...filter, limit: FLAGGED_PER_PAGE });
+  // A dialog keeps the days as they stood when it opened, and stays when they leave the list.
+  const [dialog, setDialog] = useState<ReactElement | null>(null);
+  const onClose = (): void => setDialog(null);
+  const { items = [], total = 0, byFlag = {}, ownDays = 0 } = list.query.data ?? {};
+  const routine = routineDays(items).length;
 
+  const empty = isFiltered(filter) ? (
+    <EmptyState icon="funnel-outline" title="No day matches" text="Choose another flag or other dates." />
+  ) : (
+    <EmptyState
+      icon="checkmark-done-outline"
+      title={ownDays > 0 ? 'Nothing for you to review' : 'Nothing to review'}
+      text="To correct a day that has no flag, look up the person above."
+    />
+  );
   return (
     <>
       <PageHeader
@@ -32,87 +69,48 @@ export function FlaggedDaysPage(): ReactElement {
           onChange={(person) => navigate(`/days/${person?.id}`)}
         />
       </PageHeader>
+      {ownDays > 0 && (
+        <Notice>
+          Waiting for someone else: {plural(ownDays, 'day')} of your own. {OWN_DAYS_ADVICE}
+        </Notice>
+      )}
+      <div className="row flag-filters">
+        <SelectField
+          label="Flag"
+          options={flagOptions(byFlag, filter.flag)}
+          value={filter.flag ?? 'any'}
+          onChange={(flag) => change({ flag: flag === 'any' ? '' : flag })}
+        />
+        <DateFilter label="From" name="from" />
+        <DateFilter label="To" name="to" />
+        <div className="row end" inert={list.query.isPlaceholderData}>
+          {byFlag.late !== undefined && (
+            <Button icon="time-outline" onClick={() => setDialog(<OutageDialog {...filter} onClose={onClose} />)}>
+              Excuse on-time taps
+            </Button>
+          )}
+          {routine > 0 && (
+            <Button
+              variant="primary"
+              icon="checkmark-done"
+              onClick={() => setDialog(<AcceptDaysDialog days={items} onClose={onClose} />)}
+            >
+              Accept {plural(routine, 'day')}
+            </Button>
+          )}
+        </div>
+      </div>
       <Loaded query={list.query}>
-        {({ items }) =>
-          items.length > 0 ? (
-            groupByPerson(items).map((group) => <PersonFlags key={group.employee.id} {...group} />)
-          ) : (
-            <EmptyState
-              icon="checkmark-done-outline"
-              title="Nothing to review"
-              text="To correct a day that has no flag, look up the person above."
-            />
-          )
+        {() =>
+          items.length === 0
+            ? empty
+            : groupByPerson(items).map((group) => (
+                <PersonFlags key={group.employee.id} {...group} setDialog={setDialog} />
+              ))
         }
       </Loaded>
       <Pager list={list} />
+      {dialog}
     </>
-  );
-}
-
-function Causes({ day }: { day: FlaggedDay }): ReactElement[] {
-  return eventsToReview(day).map((event) => (
-    <div key={event.id} className="prose">
-      {event.note}
-      <small>{describeCause(event, day)}</small>
-    </div>
-  ));
-}
-
-function PersonFlags({ employee, days }: PersonDays): ReactElement {
-  // A dialog keeps the days as they stood when it opened: only flags that the reviewer saw are accepted.
-  const [acceptingOne, setAcceptingOne] = useState<FlaggedDay>();
-  const [acceptingAll, setAcceptingAll] = useState<FlaggedDay[]>();
-  const columns: Column<FlaggedDay>[] = [
-    { header: 'Day', cell: ({ date }) => <Link to={`/days/${employee.id}/${date}`}>{formatDate(date, 'short')}</Link> },
-    {
-      header: 'Times',
-      cell: (day) => (
-        <>
-          {describeTimes(day)}
-          <small>{describeHours(day)}</small>
-        </>
-      ),
-    },
-    { header: 'Flags', cell: (day) => <Marks marks={dayMarks(day)} /> },
-    { header: 'Note and place', cell: (day) => <Causes day={day} /> },
-    {
-      header: 'Actions',
-      kind: 'actions',
-      cell: (day) => (
-        <Button
-          variant="plain"
-          aria-label={`Accept ${formatDate(day.date, 'short')}`}
-          onClick={() => setAcceptingOne(day)}
-        >
-          Accept
-        </Button>
-      ),
-    },
-  ];
-
-  return (
-    <section className="stack person-flags" aria-label={employee.fullName}>
-      <div className="row spread">
-        <div>
-          <h2>
-            <Link to={`/days/${employee.id}`}>{employee.fullName}</Link>
-          </h2>
-          <small>
-            {employee.employeeNo} · {employee.department}
-          </small>
-        </div>
-        {days.length > 1 && (
-          <Button icon="checkmark-done" onClick={() => setAcceptingAll(days)}>
-            Accept all {days.length}
-          </Button>
-        )}
-      </div>
-      <Table label={`Flagged days of ${employee.fullName}`} rows={days} columns={columns} rowKey={({ date }) => date} />
-      {acceptingOne && <AcceptDialog day={acceptingOne} onClose={() => setAcceptingOne(undefined)} />}
-      {acceptingAll && (
-        <AcceptAllDialog employee={employee} days={acceptingAll} onClose={() => setAcceptingAll(undefined)} />
-      )}
-    </section>
   );
 }

@@ -4,6 +4,7 @@ import { dayMarks } from '@/domain/history/dayMarks';
 import { describeHours, describeTimes } from '@/domain/history/dayWording';
 import { formatDate } from '@/domain/common/format';
 import { everyDayOf } from '@/domain/team/review';
+import { describeZones } from '@/domain/team/zone';
 import { isIsoDate, monthOf } from '@/domain/common/time';
 import { api } from '../../api/client';
 import { useMe, useToday } from '../../hooks/useMe';
@@ -13,17 +14,19 @@ import { Marks } from './Marks';
 
 export function MonthPage(): ReactElement {
   const { employeeId = '' } = useParams();
-  const [calendar, today] = [useMe(), useToday()];
+  const today = useToday();
   const [address, setAddress] = useSearchParams();
   const asked = address.get('month');
   const month = asked && isIsoDate(`${asked}-01`) ? asked : monthOf(today);
   const query = useResource(api.team.month, { employeeId, month });
+  const days = query.data ? everyDayOf(query.data) : [];
+  const zones = describeZones(days, useMe(), today);
 
   return (
     <>
       <PageHeader
         title={query.data?.employee.fullName ?? 'Attendance'}
-        description="Open any day to review or correct it."
+        description={`Open any day to review or correct it. ${zones ?? ''}`}
         back={{ to: '/days', label: 'Flagged days' }}
       >
         <MonthSwitch
@@ -33,10 +36,10 @@ export function MonthPage(): ReactElement {
         />
       </PageHeader>
       <Loaded query={query}>
-        {({ days }) => (
+        {() => (
           <Table
             label="Days"
-            rows={everyDayOf(month, days, calendar, today)}
+            rows={days}
             rowKey={({ date }) => date}
             columns={[
               {

@@ -3,6 +3,9 @@ import { Outlet, useParams } from 'react-router';
 import { useMe } from '../../hooks/useMe';
 import { EmptyState, PageHeader } from '../../ui';
 
+export const OWN_DAYS_ADVICE =
+  'Your manager or another HR administrator reviews your days. If you have neither, appoint one.';
+
 /** Explains what the server would only refuse. */
 export function NotOwnDays(): ReactElement {
   const { employee } = useMe();
@@ -13,7 +16,7 @@ export function NotOwnDays(): ReactElement {
       <EmptyState
         icon="eye-off-outline"
         title="Nobody reviews their own days"
-        text="Yours are in the app's history. To have them reviewed, appoint a manager for yourself or a second HR administrator."
+        text={`Yours are in the app’s history. ${OWN_DAYS_ADVICE}`}
       />
     </>
   );

@@ -9,7 +9,7 @@ import { useMemberDay } from '@/hooks/useTeam';
 
 export default function MemberDayScreen(): ReactElement {
   const { employeeId, date } = useLocalSearchParams<{ employeeId: string; date: string }>();
-  const query = useMemberDay(employeeId, date);
+  const query = useMemberDay({ employeeId, date });
   return (
     <Screen title={isIsoDate(date) ? formatDate(date, 'long') : 'Day'} back>
       <ScreenScroll onRefresh={query.refetch}>

@@ -1,95 +1,100 @@
-import type { AttendanceDay } from '@/domain/clock/attendance';
-import type { AcceptInput, FlaggedDay, TeamMember } from '@/domain/team/team';
-import type { PersonRef } from '@/domain/people/people';
-import { toInstant, type Instant, type IsoDate } from '@/domain/common/time';
+import type { AttendanceDay, Review } from '@/domain/clock/attendance';
+import type { DayFact } from '@/domain/clock/facts';
+import { excuseKey, isExcusedByReviewer, type ExcusableFlag } from '@/domain/team/excuses';
+import type { FlaggedDay } from '@/domain/team/team';
 import type { Context } from '../../context';
-import type { Db } from '../../database/store';
 import { newId } from '../../database/values';
-import { conflict } from '../../errors';
-import { loadDay } from '../clock/days';
+import { conflict, Refusal } from '../../errors';
+import type { Actor } from '../auth/sessions';
 import { trustBrowsersOf } from '../clock/devices';
-import { openDays, type Ledger } from '../clock/ledger';
-import { countedEvents } from '@/domain/clock/day';
-import { type Actor } from '../auth/sessions';
-import { asFlaggedDay, reviewableMember } from './team';
+import { dayChanged, requireUnchanged, reviewing, stampOf, type SeenDay } from './reviewing';
+import { acceptableKeys, asFlaggedDay, revisionOf, wasSeen } from './views';
 
-/** One reviewer at work on one person's days, inside a transaction that holds that person's lock. */
-export interface Reviewing {
-  tx: Db;
-  member: TeamMember;
-  ledger: Ledger;
-  now: number;
-  /** What a review or correction carries within its day, and in its own table. */
-  stamp: { author: PersonRef; createdAt: Instant };
+export interface Acceptance {
+  note?: string | null;
+  excuseLate?: boolean;
+  /** The day's `reviewKeys` as the reviewer saw them. */
+  reviewKeys?: string[];
 }
 
-export function reviewing<Result>(
-  context: Context,
+type Verdict = Partial<Pick<Review, 'covers' | 'excuses' | 'withdraws' | 'note'>>;
+
+export function reviewFact(
   actor: Actor,
-  employeeId: string,
-  job: (review: Reviewing) => Promise<Result>,
-): Promise<Result> {
-  return context.store.write(async (tx) => {
-    const member = await reviewableMember(tx, actor, employeeId);
-    const now = context.now();
-    return job({
-      tx,
-      member,
-      ledger: await openDays(tx, member.id, now),
-      now,
-      stamp: { author: { id: actor.id, fullName: actor.fullName }, createdAt: toInstant(now) },
-    });
-  });
+  now: number,
+  { covers = [], excuses = [], withdraws, note }: Verdict,
+): DayFact {
+  const excuseLate = excuses.some((key) => key.startsWith('late:'));
+  return {
+    type: 'review',
+    review: { id: newId(), covers, excuseLate, excuses, withdraws, note: note ?? null, ...stampOf(actor, now) },
+  };
 }
 
-export async function showDay(context: Context, actor: Actor, employeeId: string, date: IsoDate): Promise<FlaggedDay> {
-  const db = context.store.read;
-  const member = await reviewableMember(db, actor, employeeId);
-  return asFlaggedDay(await loadDay(db, actor.workplace, { employeeId: member.id, date }, context.now()), member);
+/** The keys that excuse those of these flags which the day has. */
+export function excusesFor(day: AttendanceDay, wanted: Partial<Record<ExcusableFlag, boolean>>): string[] {
+  return (['late', 'left_early'] as const)
+    .filter((flag) => wanted[flag] && day.flags.includes(flag))
+    .map((flag) => excuseKey(day, flag));
 }
 
-const wasSeen = (day: AttendanceDay, { reviewKeys }: AcceptInput): boolean =>
-  !reviewKeys || day.reviewKeys.every((key) => reviewKeys.includes(key));
-
-async function accept(review: Reviewing, day: AttendanceDay, input: AcceptInput): Promise<AttendanceDay> {
-  const excuseLate = !!input.excuseLate && day.lateness === 'late';
-  if (day.reviewKeys.length === 0 && !excuseLate) return day;
-  const firstIn = countedEvents(day).find(({ kind }) => kind === 'in');
-  const excuses = excuseLate ? [`late:${firstIn?.id}`] : undefined;
-  const entry = { id: newId(), covers: day.reviewKeys, excuseLate, excuses, note: input.note || null, ...review.stamp };
-  const accepted = await review.ledger.append(day.date, { type: 'review', review: entry });
-  await trustBrowsersOf(review.ledger, accepted);
-  return accepted;
+/** The one change since the reviewer looked is their own review: its reply was lost, and they have pressed again. */
+function isRepeat(day: AttendanceDay, actor: Actor, { revision, note }: SeenDay & Verdict): boolean {
+  const last = day.reviews.at(-1);
+  return revision === revisionOf(day) - 1 && last?.author.id === actor.id && last.note === (note ?? null);
 }
 
 export function acceptDay(
   context: Context,
   actor: Actor,
-  { employeeId, date }: { employeeId: string; date: IsoDate },
-  input: AcceptInput,
+  input: SeenDay & Acceptance & { excuseEarly?: boolean },
 ): Promise<FlaggedDay> {
-  return reviewing(context, actor, employeeId, async (review) => {
-    const day = await review.ledger.day(date);
-    if (!wasSeen(day, input)) throw conflict('This day has a new flag. Look at it again before you accept it.');
-    return asFlaggedDay(await accept(review, day, input), review.member);
+  const { date, revision, reviewKeys, note, excuseLate } = input;
+  return reviewing(context, actor, input.employeeId, async (review) => {
+    const { ledger, now } = review;
+    const day = await ledger.day(date);
+    const covers = acceptableKeys(day, actor, ledger.isClosed(date));
+    const excuseEarly = input.excuseEarly ?? (excuseLate && day.lateness === null);
+    const excuses = excusesFor(day, { late: excuseLate, left_early: excuseEarly });
+    const decides = covers.length + excuses.length > 0;
+    if (!decides && isRepeat(day, actor, input)) return asFlaggedDay(day, review);
+    if (covers.length === 0) ledger.requireOpen(date);
+    if (!wasSeen(day, reviewKeys)) {
+      throw new Refusal('day_changed', 'This day has a new flag. Look at it again before you accept it.');
+    }
+    requireUnchanged(day, revision, actor);
+    if (!decides && revision === undefined) {
+      const settledByAnother = [...day.corrections, ...day.reviews].every(({ author }) => author.id !== actor.id);
+      if (reviewKeys?.length && settledByAnother) throw dayChanged(day, actor);
+    }
+    // A note is kept even where nothing is left to accept, but only once.
+    if (!decides && (!note || day.reviews.some((earlier) => earlier.note === note))) return asFlaggedDay(day, review);
+
+    const accepted = await ledger.append(date, reviewFact(actor, now, { covers, excuses, note }));
+    if (covers.some((key) => key.startsWith('browser:'))) await trustBrowsersOf(ledger, accepted);
+    return asFlaggedDay(accepted, review);
   });
 }
 
-/** Answers how many days were accepted. */
-export function acceptAllDays(context: Context, actor: Actor, employeeId: string, input: AcceptInput): Promise<number> {
-  return reviewing(context, actor, employeeId, async (review) => {
-    const rows = await review.tx
-      .selectFrom('daySummaries')
-      .select('date')
-      .where('employeeId', '=', review.member.id)
-      .where('reviewFrom', '<=', review.now)
-      .execute();
-    const days: AttendanceDay[] = [];
-    for (const { date } of rows) {
-      const day = await review.ledger.day(date);
-      if (wasSeen(day, input)) days.push(day);
-    }
-    for (const day of days) await accept(review, day, input);
-    return days.length;
+interface ExcuseInput extends SeenDay, Pick<Acceptance, 'note'> {
+  flag: ExcusableFlag;
+  withdraw?: boolean;
+}
+
+export function changeExcuse(context: Context, actor: Actor, input: ExcuseInput): Promise<FlaggedDay> {
+  const { date, flag, withdraw, note } = input;
+  return reviewing(context, actor, input.employeeId, async (review) => {
+    const { ledger, now } = review;
+    ledger.requireOpen(date);
+    const day = await ledger.day(date);
+    const applies = withdraw ? isExcusedByReviewer(day, flag) : day.flags.includes(flag);
+    if (!applies && isRepeat(day, actor, input)) return asFlaggedDay(day, review);
+    requireUnchanged(day, input.revision, actor);
+    if (!applies)
+      throw conflict(
+        withdraw ? 'This day has no such excuse to withdraw.' : 'This day has nothing of that kind to excuse.',
+      );
+    const verdict = { [withdraw ? 'withdraws' : 'excuses']: [excuseKey(day, flag)], note };
+    return asFlaggedDay(await ledger.append(date, reviewFact(actor, now, verdict)), review);
   });
 }

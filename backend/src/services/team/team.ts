@@ -1,15 +1,22 @@
-import type { Expression, ExpressionBuilder, SelectQueryBuilder, SqlBool } from 'kysely';
-import type { CountedPage } from '@/domain/contract/api';
+import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 import type { AttendanceDay } from '@/domain/clock/attendance';
-import type { FlaggedDay, TeamMember } from '@/domain/team/team';
+import { dayOf } from '@/domain/clock/facts';
+import { datesOfMonth, type IsoMonth } from '@/domain/common/time';
+import type { CountedPage } from '@/domain/contract/api';
+import { markMissed, type ShownDay } from '@/domain/history/month';
+import { dateAt, scheduleFor } from '@/domain/schedule/schedule';
+import type { DayRef, FlaggedDay, ListedMember, MemberMonth, TeamMember } from '@/domain/team/team';
 import type { Context } from '../../context';
 import type { Db, Schema } from '../../database/store';
 import { contains } from '../../database/values';
 import { notAllowed } from '../../errors';
-import { loadDay } from '../clock/days';
-import { findEmployee } from '../people/directory';
+import type { Actor } from '../auth/sessions';
+import { loadDay, loadDays, monthSpan } from '../clock/days';
 import { pageOf, type Paging } from '../common/paging';
-import { type Actor } from '../auth/sessions';
+import { findEmployee } from '../people/directory';
+import { calendarOf } from '../schedule/calendars';
+import { dueSpansOf } from '../timesheet/employment';
+import { asFlaggedDay } from './views';
 
 /** Direct reports, or for HR the whole company. Never the reviewer. */
 export interface TeamFilter {
@@ -17,7 +24,7 @@ export interface TeamFilter {
   employeeId?: string;
 }
 
-const MEMBER = ['id', 'fullName', 'employeeNo', 'department'] as const;
+export const MEMBER = ['id', 'fullName', 'employeeNo', 'department'] as const;
 
 export function inTeam(actor: Actor, { scope, employeeId }: TeamFilter) {
   if (!actor.isAdmin && (scope === 'company' || !actor.isApprover)) throw notAllowed();
@@ -37,59 +44,47 @@ export async function reviewableMember(db: Db, actor: Actor, employeeId: string)
   return { id, fullName, employeeNo, department };
 }
 
-export function asFlaggedDay(day: AttendanceDay, employee: TeamMember): FlaggedDay {
-  return { employeeId: employee.id, employee, ...day };
-}
-
+/** Those who have left come last. */
 export async function listMembers(
   db: Db,
   actor: Actor,
   { search, scope, ...paging }: Paging & TeamFilter & { search?: string },
-): Promise<CountedPage<TeamMember>> {
+): Promise<CountedPage<ListedMember>> {
   let members = db.selectFrom('employees').where(inTeam(actor, { scope }));
   if (search) members = members.where(contains('searchText', search));
   const { total } = await members.select(db.fn.countAll<number>().as('total')).executeTakeFirstOrThrow();
-  const items = await members.select(MEMBER).orderBy('searchText').limit(paging.limit).offset(paging.cursor).execute();
+  const items = await members
+    .select([...MEMBER, 'status', 'leavingDate'])
+    .orderBy('status')
+    .orderBy('searchText')
+    .limit(paging.limit)
+    .offset(paging.cursor)
+    .execute();
   return pageOf(items, paging, total);
 }
 
-type FlaggedQuery = SelectQueryBuilder<Schema, 'daySummaries' | 'employees', object>;
-
-function flagged(context: Context, actor: Actor, filter: TeamFilter): FlaggedQuery {
-  return context.store.read
-    .selectFrom('daySummaries')
-    .innerJoin('employees', 'employees.id', 'daySummaries.employeeId')
-    .where('reviewFrom', '<=', context.now())
-    .where(inTeam(actor, filter));
-}
-
-export function countFlagged(context: Context, actor: Actor, filter: TeamFilter): Promise<{ total: number }> {
-  return flagged(context, actor, filter)
-    .select((eb) => eb.fn.countAll<number>().as('total'))
-    .executeTakeFirstOrThrow();
-}
-
-export async function listFlagged(
+export async function showMonth(
   context: Context,
   actor: Actor,
-  query: Paging & TeamFilter,
-): Promise<CountedPage<FlaggedDay>> {
-  const { total } = await countFlagged(context, actor, query);
-  const rows = await flagged(context, actor, query)
-    .select([...MEMBER, 'date'])
-    .orderBy('searchText')
-    .orderBy('date')
-    .limit(query.limit)
-    .offset(query.cursor)
-    .execute();
-  const items: FlaggedDay[] = [];
-  for (const { date, ...member } of rows) {
-    items.push(
-      asFlaggedDay(
-        await loadDay(context.store.read, actor.workplace, { employeeId: member.id, date }, context.now()),
-        member,
-      ),
-    );
-  }
-  return pageOf(items, query, total);
+  employeeId: string,
+  month: IsoMonth,
+): Promise<MemberMonth> {
+  const [db, now] = [context.store.read, context.now()];
+  const employee = await reviewableMember(db, actor, employeeId);
+  const calendar = calendarOf(actor.workplace, employee.id);
+  const days = await loadDays(db, actor.workplace, monthSpan(employee.id, month), now);
+  const emptyDays = datesOfMonth(month)
+    .filter((date) => date <= dateAt(calendar, now) && !days.some((day) => day.date === date))
+    .map((date) => dayOf([], scheduleFor(calendar, date), now));
+  const due = await dueSpansOf(db, actor.company.id, employee.id);
+  const mark = (day: AttendanceDay): ShownDay => markMissed(day, due, now);
+  return { employee, days: days.map(mark), emptyDays: emptyDays.map(mark) };
+}
+
+export async function showDay(context: Context, actor: Actor, ref: DayRef): Promise<FlaggedDay> {
+  const db = context.store.read;
+  const member = await reviewableMember(db, actor, ref.employeeId);
+  const now = context.now();
+  const day = await loadDay(db, actor.workplace, ref, now);
+  return asFlaggedDay(markMissed(day, await dueSpansOf(db, actor.company.id, member.id), now), { actor, member, now });
 }

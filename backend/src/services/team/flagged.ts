@@ -1,0 +1,118 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import type { SelectQueryBuilder } from 'kysely';
+import type { AttendanceDay } from '@/domain/clock/attendance';
+import type { IsoDate } from '@/domain/common/time';
+import type { DayRef, FlagFilter, FlaggedPage } from '@/domain/team/team';
+import type { Context } from '../../context';
+import { toFlags } from '../../database/factRows';
+import type { Schema } from '../../database/store';
+import { inBatches } from '../../database/values';
+import type { Actor } from '../auth/sessions';
+import { loadDaysOfPeople } from '../clock/days';
+import { pageOf, type Paging } from '../common/paging';
+import { findEmployee } from '../people/directory';
+import { inTeam, MEMBER, type TeamFilter } from './team';
+import { asFlaggedDay, asListed } from './views';
+
+const PEOPLE_PER_READ = 100;
+
+type Filter = TeamFilter & FlagFilter;
+type FlaggedQuery = SelectQueryBuilder<Schema, 'daySummaries' | 'employees', object>;
+
+/** Nothing can be done about a closed day's flags, so it is listed only for a tap that came after the closing. */
+function awaitingReview({ store, now }: Context, { company }: Actor): FlaggedQuery {
+  return store.read
+    .selectFrom('daySummaries')
+    .innerJoin('employees', 'employees.id', 'daySummaries.employeeId')
+    .where('reviewFrom', '<=', now())
+    .$if(company.closedThrough !== null, (days) =>
+      days.where((eb) => eb('date', '>', company.closedThrough).or('awaitingReview', 'like', '%after_close%')),
+    );
+}
+
+export function flagged(context: Context, actor: Actor, { flag, from, to, ...team }: Filter): FlaggedQuery {
+  let days = awaitingReview(context, actor).where(inTeam(actor, team));
+  if (from) days = days.where('date', '>=', from);
+  if (to) days = days.where('date', '<=', to);
+  // No flag's name is part of another's.
+  if (flag) days = days.where('awaitingReview', 'like', `%${flag}%`);
+  // A summary takes an open In for a missing clock-out, which it is only once the day is over.
+  if (flag === 'missing_clock_out') days = days.where((eb) => eb('open', '=', 0).or('dayEnds', '<=', context.now()));
+  return days;
+}
+
+async function count(days: FlaggedQuery): Promise<number> {
+  return (await days.select((eb) => eb.fn.countAll<number>().as('total')).executeTakeFirstOrThrow()).total;
+}
+
+export const countFlagged = (context: Context, actor: Actor, filter: Filter): Promise<number> =>
+  count(flagged(context, actor, filter));
+
+async function countByFlag(context: Context, actor: Actor, filter: Filter): Promise<FlaggedPage['byFlag']> {
+  const groups = await flagged(context, actor, { ...filter, flag: undefined })
+    .select((eb) => ['awaitingReview', eb.fn.countAll<number>().as('days')])
+    .groupBy('awaitingReview')
+    .execute();
+  const byFlag: FlaggedPage['byFlag'] = {};
+  for (const group of groups)
+    for (const flag of toFlags(group.awaitingReview)) byFlag[flag] = (byFlag[flag] ?? 0) + group.days;
+  byFlag.missing_clock_out &&=
+    (await countFlagged(context, actor, { ...filter, flag: 'missing_clock_out' })) || undefined;
+  return byFlag;
+}
+
+/** Reads these days a date at a time, letting other calls in between, and keeps only what `pick` makes of each. */
+export async function readDays<Row extends DayRef, Item>(
+  context: Context,
+  actor: Actor,
+  rows: Row[],
+  pick: (day: AttendanceDay, row: Row) => Item | undefined,
+): Promise<Item[]> {
+  const items = new Map<Row, Item | undefined>();
+  for (const date of new Set(rows.map((row) => row.date))) {
+    for (const batch of inBatches(
+      rows.filter((row) => row.date === date),
+      PEOPLE_PER_READ,
+    )) {
+      const span = { employeeIds: batch.map(({ employeeId }) => employeeId), from: date, to: date };
+      const people = await loadDaysOfPeople(context.store.read, actor.workplace, span, context.now());
+      for (const row of batch) for (const day of people.get(row.employeeId) ?? []) items.set(row, pick(day, row));
+      await nextTurn();
+    }
+  }
+  return rows.flatMap((row) => items.get(row) ?? []);
+}
+
+const inListOrder = (days: FlaggedQuery): FlaggedQuery => days.orderBy('searchText').orderBy('date');
+
+export async function listFlagged(context: Context, actor: Actor, query: Paging & Filter): Promise<FlaggedPage> {
+  const rows = await inListOrder(flagged(context, actor, query))
+    .select([...MEMBER, 'employeeId', 'date'])
+    .limit(query.limit)
+    .offset(query.cursor)
+    .execute();
+  const items = await readDays(context, actor, rows, (day, { id, fullName, employeeNo, department }) =>
+    asListed(asFlaggedDay(day, { actor, member: { id, fullName, employeeNo, department }, now: context.now() })),
+  );
+  return {
+    ...pageOf(items, query, await countFlagged(context, actor, query)),
+    byFlag: await countByFlag(context, actor, query),
+    ownDays: await count(awaitingReview(context, actor).where('employeeId', '=', actor.id)),
+  };
+}
+
+export async function nextFlagged(
+  context: Context,
+  actor: Actor,
+  { afterEmployeeId, afterDate, ...filter }: Filter & { afterEmployeeId: string; afterDate: IsoDate },
+): Promise<DayRef | null> {
+  const others = inListOrder(flagged(context, actor, filter))
+    .select(['employeeId', 'date'])
+    .where((eb) => eb('employeeId', '!=', afterEmployeeId).or('date', '!=', afterDate))
+    .limit(1);
+  const { searchText } = await findEmployee(context.store.read, actor.company.id, afterEmployeeId);
+  const later = others.where((eb) =>
+    eb('searchText', '>', searchText).or(eb('searchText', '=', searchText).and('date', '>', afterDate)),
+  );
+  return (await later.executeTakeFirst()) ?? (await others.executeTakeFirst()) ?? null;
+}
