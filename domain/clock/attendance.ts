@@ -2,6 +2,7 @@ import type { WorkLocation } from '../company/company';
 import type { Flag } from './flags';
 import type { PersonRef } from '../people/people';
 import type { Schedule } from '../schedule/schedule';
+import type { DayGap } from '../team/gaps';
 import type { Instant, IsoDate, TimeOfDay } from '../common/time';
 
 export type ClockKind = 'in' | 'out';
@@ -162,4 +163,6 @@ export interface AttendanceToday extends AttendanceDays {
   now: Instant;
   /** Approved absences by date, from yesterday to three weeks ahead. */
   timeOff: Record<IsoDate, Absence[]>;
+  /** Recent days that are incomplete or have no record. */
+  gaps: DayGap[];
 }

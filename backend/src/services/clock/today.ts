@@ -5,6 +5,7 @@ import { shiftDate, toInstant } from '@/domain/common/time';
 import { REMINDER_DAYS } from '@/domain/notifications/reminders';
 import type { Context } from '../../context';
 import { todayOf, type Actor } from '../auth/sessions';
+import { recentGaps } from '../team/gaps';
 import { loadDays } from './days';
 
 /** What Home and the reminders need of the actor's days. */
@@ -19,6 +20,7 @@ export async function describeToday(context: Context, actor: Actor): Promise<Att
   return {
     now: toInstant(now),
     days: days.filter(({ date }) => date <= today),
+    gaps: await recentGaps(context, actor),
     timeOff: Object.fromEntries(
       days.filter(({ absences }) => absences.length > 0).map((day) => [day.date, day.absences]),
     ),
