@@ -83,8 +83,7 @@ select {
   appearance: none;
   padding-right: 2.25rem;
   background:
-    linear-gradient(45deg, transparent 50%, var(--secondary-text) 50%) right 1.2rem center / 0.35rem 0.35rem no-repeat,
-    linear-gradient(135deg, var(--secondary-text) 50%, transparent 50%) right 0.85rem center / 0.35rem 0.35rem no-repeat,
+    url('./chevron.svg') right var(--space-gap) center / 0.75rem no-repeat,
     var(--card);
   text-overflow: ellipsis;
   &.filter {

@@ -53,7 +53,7 @@ test('an administrator sets a password with a code, and is signed out once deact
   await tableRow(page, 'Sample Administrator').waitFor();
 
   await ok(admin.api.patch(`/admin/employees/${second.id}`, { status: 'inactive' }));
-  await goTo(page, 'Holidays');
+  await page.goBack();
   await page.getByRole('heading', { name: 'Sign in' }).waitFor();
 });
 

@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
-import * as SecureStore from 'expo-secure-store';
 import { openQueryCache } from '@/services/queryCache';
 import { tokenStore } from '@/services/tokenStore';
 import { ok, PASSWORD } from '../support/company';
@@ -78,7 +77,7 @@ test('signing out ends the session on the server', async () => {
 });
 
 test('a keychain that cannot be read signs nobody out', async () => {
-  jest.mocked(SecureStore.getItemAsync).mockRejectedValueOnce(new Error('The keychain is locked'));
+  jest.spyOn(tokenStore, 'read').mockRejectedValueOnce(new Error('The keychain is locked'));
   await openApp(at.server, at.person);
   await press('Try again');
   expect(await see('Not clocked in')).toHaveLength(1);

@@ -30,8 +30,8 @@ export const Slip = memo(function Slip({ slip }: { slip: SignInCode }): ReactEle
       </dl>
       <ol>
         <li>Scan the square with your phone’s camera. Or open the address and tap “Forgot password, or new here?”.</li>
-        <li>Choose a password.</li>
-        <li>Add the app to your home screen, and tap Clock In.</li>
+        <li>Choose a password. You can now clock in.</li>
+        <li>Add it to your home screen. On an iPhone, sign in there too.</li>
       </ol>
     </article>
   );

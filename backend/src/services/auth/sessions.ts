@@ -3,7 +3,7 @@ import type { Company } from '@/domain/company/company';
 import { dateAt } from '@/domain/schedule/schedule';
 import { DAY_MS, type IsoDate } from '@/domain/common/time';
 import type { Context } from '../../context';
-import { prepared } from '../../database/prepared';
+import { sharedRead } from '../../database/sharedRead';
 import type { Db } from '../../database/store';
 import { Refusal } from '../../errors';
 import { log } from '../../log';
@@ -41,19 +41,20 @@ export async function startSession(tx: Db, employeeId: string, now: number): Pro
   return token;
 }
 
-const findSession = prepared<{ tokenHash: string }>()((db, { tokenHash }) =>
+const findSession = sharedRead()('tokenHash', (db, { keys }) =>
   db
     .selectFrom('sessions')
     .innerJoin('employees', 'employees.id', 'sessions.employeeId')
     .innerJoin('companies', 'companies.id', 'employees.companyId')
     .select(['employees.id', 'companyId', 'fullName', 'isApprover', 'isAdmin', 'status', 'expiresAt', 'revision'])
-    .where('tokenHash', '=', tokenHash),
+    .select('tokenHash')
+    .where('tokenHash', 'in', keys),
 );
 
 /** Checked in the database on every request, so that signing out or deactivating takes effect at once. */
 export async function authenticate({ store, now }: Context, token: string): Promise<Actor> {
   const tokenHash = digest(token);
-  const [session] = await findSession(store.read, { tokenHash });
+  const [session] = await findSession(store.read, { keys: [tokenHash] });
   if (!session || session.expiresAt <= now()) throw new Refusal('signed_out', 'Your session has ended. Sign in again.');
   if (session.status !== 'active') throw new Refusal('deactivated', MESSAGES.inactive);
   const expiresAt = now() + SESSION_MS;

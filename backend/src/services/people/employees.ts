@@ -10,21 +10,11 @@ import { todayOf, type Actor } from '../auth/sessions';
 import { finishJudging } from '../clock/judgingAgain';
 import { changeCompany, listLocations } from '../company/companies';
 import { refuseIfImporting } from '../import/journal';
-import { detailColumns } from './columns';
 import { employeeRecord, findEmployee, toEmployee } from './directory';
 import { insertPeople, savePeople } from './saving';
 
 export type NewEmployee = Omit<EmployeeDetails, 'offSite' | 'leavingDate'> &
   Partial<EmployeeDetails> & { locationIds: string[] };
-
-export type EmployeeFields = NewEmployee & { email: string };
-
-export function employeeColumns(
-  fields: Omit<EmployeeFields, 'locationIds'>,
-): ReturnType<typeof detailColumns> & { email: string; signInKey: string } {
-  const { email } = fields;
-  return { ...detailColumns({ offSite: false, leavingDate: null, ...fields }), email, signInKey: email };
-}
 
 /** Stored numbers may differ only in case, so a number is checked only when it changes. */
 async function checkUnique(

@@ -16,7 +16,7 @@ export type PersonToSave = EmployeeDetails & EmploymentChange & { id: string };
 
 type SavedColumns = DetailColumns & Pick<EmployeeRow, 'id' | 'signInKey' | 'employmentGaps'>;
 
-export interface PersonChange {
+interface PersonChange {
   before: EmployeeRow;
   after: SavedColumns;
 }
@@ -95,7 +95,7 @@ export async function savePeople(
   companyId: string,
   people: PersonToSave[],
   { now, today }: { now: number; today: IsoDate },
-): Promise<PersonChange[]> {
+): Promise<void> {
   const changes = await changesTo(tx, people, today);
   const renamed = changes.filter(losesName);
   const readdressed = changes.filter(({ before, after }) => before.email !== after.email);
@@ -121,5 +121,4 @@ export async function savePeople(
   if (changes.length > 0 || added.some(({ isAdmin }) => isAdmin)) await tellDeciders(tx, companyId);
   const employeeIds = changes.filter(changesDays).map(({ after }) => after.id);
   await queueJudging(tx, companyId, { employeeIds, mode: 'judge', reason: 'The dates of employment changed' });
-  return changes;
 }

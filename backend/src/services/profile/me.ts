@@ -1,6 +1,6 @@
 import type { Me } from '@/domain/people/people';
 import type { Context } from '../../context';
-import { prepared } from '../../database/prepared';
+import { sharedRead } from '../../database/sharedRead';
 import { found } from '../../errors';
 import { toEmployee } from '../people/directory';
 import { leaveOf } from '../requests/leaveBalances';
@@ -8,20 +8,20 @@ import { calendarOf } from '../schedule/calendars';
 import { companyZones } from '../schedule/zones';
 import { todayOf, type Actor } from '../auth/sessions';
 
-const withManagerAndSites = prepared<{ id: string }>()((db, { id }) =>
+const withManagerAndSites = sharedRead()('id', (db, { keys }) =>
   db
     .selectFrom('employees')
     .leftJoin('employees as manager', 'manager.id', 'employees.managerId')
     .leftJoin('employeeLocations', 'employeeLocations.employeeId', 'employees.id')
     .selectAll('employees')
     .select(['manager.fullName as managerName', 'locationId'])
-    .where('employees.id', '=', id),
+    .where('employees.id', 'in', keys),
 );
 
 export async function describeMe(context: Context, actor: Actor): Promise<Me> {
   const { company, pastHours, sites } = actor.workplace;
   const db = context.store.read;
-  const rows = await withManagerAndSites(db, { id: actor.id });
+  const rows = await withManagerAndSites(db, { keys: [actor.id] });
   const row = found(rows[0], 'Employee');
   const assigned = new Set(rows.map(({ locationId }) => locationId));
   return {
