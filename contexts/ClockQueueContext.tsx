@@ -47,10 +47,7 @@ export function ClockQueueProvider({ account, children }: { account: Account; ch
       onReconnect(send),
       // The tab that saved a tap sends it. From here it would count as having waited.
       onChangeElsewhere(queue.key, () => void queue.load().catch(() => undefined)),
-      onSignOut(() => {
-        sender.stop();
-        return queue.forgetSynced();
-      }),
+      onSignOut(() => sender.stop()),
     ];
     send();
     return () => {

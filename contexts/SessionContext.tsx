@@ -37,6 +37,8 @@ interface SessionControls {
   signOut(): Promise<void>;
 }
 
+const SESSION_ENDED = 'Your session has ended. Sign in again.';
+
 const SessionContext = createContext<SessionControls | null>(null);
 
 async function stateFor(session: Session | null): Promise<SessionState> {
@@ -78,6 +80,8 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactEle
       if (!account || ended.current === account) return;
       ended.current = account;
       await endSession(account);
+      // A restore also ends the sessions that began after its backup, and then needs their taps.
+      if (notice !== SESSION_ENDED) await account.queue.forgetSynced().catch(() => undefined);
       setState({ status: 'signedOut', notice });
       await Promise.allSettled([account.cache.erase(), account.queue.load()]);
       if (notice) await noteUnsent(account.queue.taps.get(), account.me);
@@ -91,7 +95,7 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactEle
       const { status, code, message } = describeFailure(error);
       // A late answer to an earlier session must not end this one.
       if (status === 401 && isAxiosError(error) && error.config?.headers.Authorization === bearer(account.token)) {
-        void end(code === 'deactivated' ? message : 'Your session has ended. Sign in again.');
+        void end(code === 'deactivated' ? message : SESSION_ENDED);
       }
       throw error;
     });

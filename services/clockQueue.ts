@@ -21,13 +21,16 @@ function withoutOldSynced(taps: QueuedTap[]): QueuedTap[] {
   return taps.filter((entry) => entry.state !== 'synced' || kept.includes(entry));
 }
 
-/** Failed taps go again too: an Out is refused while the server lacks its In. */
 function pendingAgain(entry: QueuedTap): QueuedTap {
   const { tap, tappedAt, resent } = entry;
   return entry.state === 'synced'
     ? { tap, tappedAt: entry.event.occurredAt, resent: true, state: 'pending' }
     : { tap, tappedAt, resent, state: 'pending' };
 }
+
+/** Failed taps go again too, as an Out is refused while the server lacks its In. Not so one that waits for a note. */
+const allAgain = (taps: QueuedTap[]): QueuedTap[] =>
+  taps.map((entry) => (entry.state === 'failed' && entry.needsNote ? entry : pendingAgain(entry)));
 
 /** One employee's taps, oldest first. A change shows in `taps` only after the phone has stored it. */
 export class ClockQueue {
@@ -77,7 +80,7 @@ export class ClockQueue {
 
   /** For a server that has lost taps. Those that it still has are answered, and not stored twice. */
   resendAll(): Promise<void> {
-    return this.changeTaps((taps) => taps.map(pendingAgain));
+    return this.changeTaps(allAgain);
   }
 
   /** Acts once for each tap, in case the server has it after all, on a day that was not looked at. */
@@ -91,7 +94,7 @@ export class ClockQueue {
   noticeStore(storeId: string): Promise<void> {
     return this.change((contents) => {
       if (contents.storeId === storeId) return contents;
-      return { storeId, taps: contents.storeId === null ? contents.taps : contents.taps.map(pendingAgain) };
+      return { storeId, taps: contents.storeId === null ? contents.taps : allAgain(contents.taps) };
     });
   }
 

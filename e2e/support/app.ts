@@ -39,7 +39,7 @@ export async function moveClocks(server: TestServer, page: Page, time: string) {
   let release = () => {};
   const moved = new Promise<void>((resolve) => (release = resolve));
   // The handler stays: once the clocks have moved, it passes every request straight on.
-  await page.route('**/api/attendance/today', (route) => moved.then(() => route.fallback()));
+  await page.route(/\/api\/(home|attendance\/today)$/, (route) => moved.then(() => route.fallback()));
   await page.clock.setSystemTime(time);
   await server.setTime(time);
   release();

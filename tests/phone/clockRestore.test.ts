@@ -1,10 +1,10 @@
 import { cpSync, rmSync } from 'node:fs';
 import { attendance } from '../support/commands';
-import { jakarta } from '../support/company';
+import { jakarta, signIn } from '../support/company';
 import { emptyStore, scratchDir } from '../support/server';
 import { moveClocks, openApp, restartApp, see } from './support/app';
 import { network } from './support/hardware/network';
-import { clock, MONDAY, nothingPending, recorded, sampleWorkplace } from './support/workplace';
+import { clock, MONDAY, nothingPending, recorded, sampleWorkplace, signInAs } from './support/workplace';
 
 const at = sampleWorkplace();
 const FRIDAY = '2027-01-15';
@@ -75,4 +75,16 @@ test('a new tap waits for the lost ones, which it would otherwise put out of ord
   await network.setConnected(true);
   await recorded(at.person, [...events, { kind: 'in', flags: [] }]);
   expect(await at.person.day(MONDAY)).toMatchObject({ workedMinutes: 180, refused: [] });
+});
+
+test('someone whose session the backup lacks gets their taps back by signing in again', async () => {
+  const putBack = await backUp();
+  const earlierSession = at.person;
+  at.person = await signIn(at.server, at.person.email);
+  const events = await workMondayMorning();
+  await putBack();
+  await network.setConnected(true);
+  await see('Your session has ended. Sign in again.');
+  await signInAs(at.person);
+  await recorded(earlierSession, events);
 });
