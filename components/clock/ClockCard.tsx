@@ -36,6 +36,7 @@ export function ClockCard({
       <ScrollView
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
+        tabIndex={0}
         style={styles.scroll}
         contentContainerStyle={styles.details}
       >

@@ -1,5 +1,6 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { DayFixes } from '@/components/fixes/DayFixes';
 import { DayView } from '@/components/history/DayView';
 import { LastUpdated, QueryStatus } from '@/components/ui/QueryStatus';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
@@ -20,7 +21,7 @@ function Day({ date }: { date: IsoDate }): ReactElement {
     <Screen title={formatDate(date, 'long')} back>
       <ScreenScroll onRefresh={query.refetch}>
         <LastUpdated query={query} />
-        {day && <DayView day={day} />}
+        {day && <DayView day={day}>{!lacksEvents && <DayFixes day={day} />}</DayView>}
         {lacksEvents && !query.data && <QueryStatus query={query} skeletons={2} />}
       </ScreenScroll>
     </Screen>
