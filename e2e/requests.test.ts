@@ -216,13 +216,13 @@ test('a refused file keeps the form, and the one draft can be edited and deleted
   await see(page, 'No reimbursement requests yet');
 });
 
-test('a manager who has been replaced is told "Not allowed"', async () => {
+test('a manager who has been replaced is told "Not allowed", and sees the request no more', async () => {
   const { id } = await ask(employee, permission());
   const page = await openApp(server, manager, { path: `/requests/${id}` });
   await button(page, 'Approve').waitFor();
   await ok(company.admin.api.patch(`/admin/employees/${employee.id}`, { managerId: null }));
-  await button(page, 'Approve').click();
   await see(page, 'Not allowed');
+  expect(await page.getByText('Dentist').count()).toBe(0);
   expect(await requestsOf(employee)).toMatchObject([{ status: 'pending' }]);
 });
 

@@ -14,6 +14,7 @@ import { ensureSummaries } from './services/clock/rebuilding';
 import { issueSetupToken } from './services/company/setup';
 import { finishImports } from './services/import/journal';
 import { sweepWaitingFiles } from './services/requests/waitingFiles';
+import { finishClosings } from './services/timesheet/copying';
 import type { Settings } from './settings';
 import { createTlsServer } from './tls';
 
@@ -60,7 +61,7 @@ export async function startServer(settings: Settings, now: () => number = Date.n
   setMaxListeners(0, stopping.signal);
   const context = await openContext(settings, now, stopping.signal);
   await ensureSummaries(context);
-  await keepUp(context, [finishImports]);
+  await keepUp(context, [finishImports, finishClosings]);
   const setupToken = await issueSetupToken(context);
   const app = createApp(context);
   app.locals.uploadsDir = settings.uploadsDir;

@@ -81,7 +81,7 @@ test('HR decides the requests that have no approver, but not their own', async (
 
   await review('Permission');
   await page.getByText('appoint a manager or a second administrator').waitFor();
-  expect(await page.getByRole('button', { name: 'Approve' }).count()).toBe(0);
+  expect(await page.getByRole('button', { name: 'Approve', exact: true }).count()).toBe(0);
 });
 
 test('HR finds approved claims and exports them, and gives days of leave back', async () => {

@@ -85,6 +85,18 @@ test('an open list and its count follow another person’s decision, and one’s
   expect(screen.queryByText('Dentist')).toBeNull();
 });
 
+test('a decision from a screen that has not heard of a new manager shows "Not allowed"', async () => {
+  const { manager, employee } = await at.company.addTeam();
+  const { id } = await ask(employee, permission());
+  network.fate = ({ url }) => (url === '/notifications' ? 'request lost' : 'delivered');
+  await openApp(at.server, manager, { path: `/requests/${id}` });
+  await see('Dentist');
+  await ok(at.company.admin.api.patch(`/admin/employees/${employee.id}`, { managerId: null }));
+  await press('Approve');
+  await see('Not allowed');
+  expect(await requestsOf(employee)).toMatchObject([{ status: 'pending' }]);
+});
+
 test('with no leave types, the form says to ask HR', async () => {
   await at.openForm('leave');
   await see('Ask HR to set them up.');

@@ -12,8 +12,8 @@ export const leaveRoutes = (context: Context): Handlers<'leave'> => ({
   addType: ({ actor, input }) => addLeaveType(context, actor.company.id, input),
   updateType: ({ actor, input: { id, ...changes } }) => updateLeaveType(context, actor, id, changes),
   async balances({ actor, input }) {
-    const { id, companyId } = await findEmployee(context.store.read, actor.company.id, input.id);
-    return leaveIn(context.store.read, companyId, id, input.year ?? yearOf(todayOf(context, actor)));
+    const { id } = await findEmployee(context.store.read, actor.company.id, input.id);
+    return leaveIn(context.store.read, actor.workplace, id, input.year ?? yearOf(todayOf(context, actor)));
   },
   setEntitlement: ({ actor, input: { id, ...balance } }) =>
     setEntitlement(context, actor.company.id, { employeeId: id, ...balance }),

@@ -3,8 +3,7 @@ import { CATEGORIES, KIND_LABELS, STATUSES, type EmployeeRequest } from '@/domai
 import type { Db } from '../../database/store';
 import type { Actor } from '../auth/sessions';
 import type { Cell, Destination, SheetColumn } from '../spreadsheets/sheet';
-import { writeCsv } from '../spreadsheets/writeCsv';
-import { writeXlsx } from '../spreadsheets/writeXlsx';
+import { writeTable } from '../spreadsheets/writeTable';
 import { allByState, type RequestFilter } from './byState';
 
 const COLUMNS = [
@@ -82,6 +81,5 @@ export function writeRequests(
       yield batch.map((request) => cellsOf(request, actor.company.timezone));
     }
   }
-  const sheet = { columns: COLUMNS, batches: batches() };
-  return format === 'csv' ? writeCsv(destination, sheet) : writeXlsx(destination, { Requests: sheet });
+  return writeTable(destination, format, 'Requests', { columns: COLUMNS, batches: batches() });
 }

@@ -4,11 +4,12 @@ import { balanceIn, isUnpaid, type LeaveBalance, type LeaveType } from '@/domain
 import type { Me } from '@/domain/people/people';
 import type { IsoDate } from '@/domain/common/time';
 import type { Context } from '../../context';
-import { prepared } from '../../database/prepared';
+import { sharedRead } from '../../database/sharedRead';
 import type { Db } from '../../database/store';
 import type { LeaveBalanceRow } from '../../database/tables/requests';
 import { invalid } from '../../errors';
 import { lockEmployee } from '../clock/ledger';
+import type { Workplace } from '../company/companies';
 import { findEmployee } from '../people/directory';
 import { findLeaveType, listLeaveTypes } from './leaveTypes';
 import type { Actor } from '../auth/sessions';
@@ -16,13 +17,13 @@ import type { Actor } from '../auth/sessions';
 type Leave = Pick<Me, 'leaveTypes' | 'balances'>;
 type BalanceKey = Pick<LeaveBalance, 'employeeId' | 'leaveTypeId' | 'year'>;
 
-const balancesOf = prepared<{ employeeId: string }>()((db, { employeeId }) =>
-  db.selectFrom('leaveBalances').selectAll().where('employeeId', '=', employeeId),
+const balancesOf = sharedRead()('employeeId', (db, { keys }) =>
+  db.selectFrom('leaveBalances').selectAll().where('employeeId', 'in', keys),
 );
 
 /** The balances on record for these types. Days that were granted stay covered when HR lowers a type's days. */
 export async function recordedBalances(db: Db, employeeId: string, types: LeaveType[]): Promise<LeaveBalance[]> {
-  const rows = await balancesOf(db, { employeeId });
+  const rows = types.length === 0 ? [] : await balancesOf(db, { keys: [employeeId] });
   return types.flatMap((type) =>
     rows
       .filter((row) => row.leaveTypeId === type.id)
@@ -33,9 +34,14 @@ export async function recordedBalances(db: Db, employeeId: string, types: LeaveT
   );
 }
 
+/** Any change to a leave type is a change to the company, and so makes a new `Workplace`. */
+const typesInUse = new WeakMap<Workplace, LeaveType[]>();
+
 /** The types in use, with one balance each for `year`, and then whatever other years have on record. */
-export async function leaveIn(db: Db, companyId: string, employeeId: string, year: number): Promise<Leave> {
-  const leaveTypes = (await listLeaveTypes(db, companyId)).filter((type) => !type.archived);
+export async function leaveIn(db: Db, workplace: Workplace, employeeId: string, year: number): Promise<Leave> {
+  const leaveTypes =
+    typesInUse.get(workplace) ?? (await listLeaveTypes(db, workplace.company.id)).filter((type) => !type.archived);
+  typesInUse.set(workplace, leaveTypes);
   const recorded = await recordedBalances(db, employeeId, leaveTypes);
   const ofYear = leaveTypes.map((type) => ({
     employeeId,
@@ -47,7 +53,7 @@ export async function leaveIn(db: Db, companyId: string, employeeId: string, yea
 }
 
 export function leaveOf(db: Db, actor: Actor, today: IsoDate): Promise<Leave> {
-  return leaveIn(db, actor.company.id, actor.id, yearOf(today));
+  return leaveIn(db, actor.workplace, actor.id, yearOf(today));
 }
 
 /** The caller holds the employee's lock. */

@@ -2,7 +2,6 @@ import { yearOf } from '@/domain/requests/leave';
 import type { LeaveType } from '@/domain/requests/leaveTypes';
 import { foldText } from '@/domain/common/search';
 import type { Context } from '../../context';
-import { prepared } from '../../database/prepared';
 import type { Db } from '../../database/store';
 import type { LeaveTypeRow } from '../../database/tables/requests';
 import { bit, newId } from '../../database/values';
@@ -22,13 +21,14 @@ function toRow(type: LeaveType): LeaveTypeRow {
   return { ...type, requiresAttachment: bit(type.requiresAttachment), archived: bit(type.archived) };
 }
 
-const typesOf = prepared<{ companyId: string }>()((db, { companyId }) =>
-  db.selectFrom('leaveTypes').selectAll().where('companyId', '=', companyId).orderBy('name'),
-);
-
 /** Archived ones too. */
 export async function listLeaveTypes(db: Db, companyId: string): Promise<LeaveType[]> {
-  const rows = await typesOf(db, { companyId });
+  const rows = await db
+    .selectFrom('leaveTypes')
+    .selectAll()
+    .where('companyId', '=', companyId)
+    .orderBy('name')
+    .execute();
   return rows.map((row) => ({ ...row, requiresAttachment: !!row.requiresAttachment, archived: !!row.archived }));
 }
 

@@ -1,5 +1,6 @@
 import type { CountedPage } from '@/domain/contract/api';
 import type { EmployeeRequest, RequestCounts, RequestKind, ShownRequest } from '@/domain/requests/requests';
+import { sharedRead } from '../../database/sharedRead';
 import type { Db } from '../../database/store';
 import { pageOf, type Paging } from '../common/paging';
 import type { Actor } from '../auth/sessions';
@@ -19,12 +20,11 @@ async function listed(db: Db, actor: Actor, all: RoutedQuery, { kind, ...paging 
   return pageOf(await describeRequests(db, actor, rows), paging, total);
 }
 
-const own = (db: Db, actor: Actor): RoutedQuery => requestsOf(db, actor.company.id).where('employeeId', '=', actor.id);
-
 const longestWaitingFirst = (query: RoutedQuery): RoutedQuery => query.orderBy('submittedAt').orderBy('id');
 
 export function listOwnRequests(db: Db, actor: Actor, filter: Filter): RequestPage {
-  return listed(db, actor, own(db, actor).orderBy('createdAt', 'desc').orderBy('id', 'desc'), filter);
+  const own = requestsOf(db, actor.company.id).where('employeeId', '=', actor.id);
+  return listed(db, actor, own.orderBy('createdAt', 'desc').orderBy('id', 'desc'), filter);
 }
 
 export function listApprovals(db: Db, actor: Actor, filter: Filter): RequestPage {
@@ -37,17 +37,49 @@ export function listWithoutApprover(db: Db, actor: Actor, filter: Filter): Reque
   return listed(db, actor, longestWaitingFirst(unrouted), filter);
 }
 
-async function countByKind(query: RoutedQuery | null): Promise<Record<RequestKind, number>> {
+const pendingOf = sharedRead<{ companyId: string }>()('employeeId', (db, { keys, companyId }) =>
+  db
+    .selectFrom('requests')
+    .select(['employeeId', 'kind', db.fn.countAll<number>().as('total')])
+    .where((eb) => eb.and({ status: 'pending', companyId }))
+    .where('employeeId', 'in', keys)
+    .groupBy(['employeeId', 'kind']),
+);
+
+const pendingOfReports = sharedRead<{ companyId: string }>()('managerId', (db, { keys, companyId }) =>
+  db
+    .selectFrom('employees')
+    .crossJoin('requests')
+    .select(['managerId', 'kind', db.fn.countAll<number>().as('total')])
+    .whereRef('employeeId', '=', 'employees.id')
+    .where((eb) => eb.and({ 'requests.status': 'pending', 'requests.companyId': companyId }))
+    .where('managerId', 'in', keys)
+    .groupBy(['managerId', 'kind']),
+);
+
+type Tally = { kind: RequestKind; total: number }[];
+
+async function tallyApprovals(db: Db, actor: Actor): Promise<Tally> {
+  if (actor.isAdmin) {
+    return awaiting(db, actor)
+      .select(['kind', db.fn.countAll<number>().as('total')])
+      .groupBy('kind')
+      .execute();
+  }
+  return actor.isApprover ? pendingOfReports(db, { keys: [actor.id], companyId: actor.company.id }) : [];
+}
+
+function byKind(tally: Tally): Record<RequestKind, number> {
   const counts = { leave: 0, permission: 0, reimbursement: 0 };
-  const grouped = query?.select((eb) => ['kind', eb.fn.countAll<number>().as('total')]).groupBy('kind');
-  for (const { kind, total } of (await grouped?.execute()) ?? []) counts[kind] = total;
+  for (const { kind, total } of tally) counts[kind] = total;
   return counts;
 }
 
+/** Everyone asks at each start of the app. */
 export async function countRequests(db: Db, actor: Actor): Promise<RequestCounts> {
   return {
-    pending: await countByKind(own(db, actor).where('status', '=', 'pending')),
-    approvals: await countByKind(actor.isApprover || actor.isAdmin ? awaiting(db, actor) : null),
+    pending: byKind(await pendingOf(db, { keys: [actor.id], companyId: actor.company.id })),
+    approvals: byKind(await tallyApprovals(db, actor)),
   };
 }
 

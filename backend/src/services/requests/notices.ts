@@ -1,10 +1,10 @@
-import type { NotificationContent } from '@/domain/notifications/notifications';
+import type { NotificationContent, Subject } from '@/domain/notifications/notifications';
 import type { RequestDetail } from '@/domain/requests/requests';
 import { summaryOf, titleOf } from '@/domain/requests/requestText';
 import type { Db } from '../../database/store';
 import { inBatches } from '../../database/values';
 import { found } from '../../errors';
-import { notify, retract } from '../notifications/notifications';
+import { notify, notifyEach, retract } from '../notifications/notifications';
 import { administratorsOf } from '../people/directory';
 import { requestsOf, type RoutedRequest } from './access';
 import { loadDetails } from './details';
@@ -27,9 +27,11 @@ export async function tellOwner(
   await notify(tx, companyId, request.employeeId, { type: 'request_decided', title, ...about(request) });
 }
 
+const submission = (targetId: string): Subject => ({ type: 'request_submitted', targetId });
+
 /** For a request that no longer waits for those who were told of it. */
 export function retractSubmission(tx: Db, companyId: string, requestId: string): Promise<void> {
-  return retract(tx, companyId, { type: 'request_submitted', targetId: requestId });
+  return retract(tx, companyId, submission(requestId));
 }
 
 async function whoWasTold(tx: Db, requests: Waiting[]): Promise<Map<string, string[]>> {
@@ -67,15 +69,16 @@ export async function tellDeciders(tx: Db, companyId: string, requestId?: string
       return hasMoved || toTell.length > 0 ? { ...request, hasMoved, toTell } : [];
     });
     const details = await loadDetails(tx, changes);
-    for (const { id, kind, fullName, hasMoved, toTell } of changes) {
-      if (hasMoved) await retractSubmission(tx, companyId, id);
+    const notices = changes.flatMap(({ id, kind, fullName, toTell }) => {
       const { body, ...subject } = about({ id, ...found(details.get(id), 'Request') });
-      const content = {
-        type: 'request_submitted',
-        title: `New ${kind} request`,
-        body: `${fullName}: ${body}`,
-      } as const;
-      for (const deciderId of toTell) await notify(tx, companyId, deciderId, { ...subject, ...content });
-    }
+      const content = { ...subject, ...submission(id), title: `New ${kind} request`, body: `${fullName}: ${body}` };
+      return toTell.map((audienceId) => ({ ...content, audienceId }));
+    });
+    await retract(
+      tx,
+      companyId,
+      changes.flatMap(({ id, hasMoved }) => (hasMoved ? submission(id) : [])),
+    );
+    if (notices.length > 0) await notifyEach(tx, companyId, notices);
   }
 }
