@@ -3,6 +3,7 @@ import {
   useInfiniteQuery,
   useQuery,
   useQueryClient,
+  type QueryClient,
   type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryResult,
@@ -83,11 +84,27 @@ export function useNextFlagged(after: DayRef): DayRef | null {
   return data?.next ?? null;
 }
 
+/** A refusal means that the person is no longer on the team, so no copy of the team's days may hold theirs. */
+async function aboutMember<Data>(client: QueryClient, reading: Promise<Data>): Promise<Data> {
+  try {
+    return await reading;
+  } catch (error) {
+    if (describeFailure(error).code === 'not_allowed') {
+      void client.resetQueries({
+        queryKey: teamKeys.all,
+        fetchStatus: 'idle',
+        predicate: ({ state }) => state.data !== undefined,
+      });
+    }
+    throw error;
+  }
+}
+
 export function useMemberMonth(employeeId: string, month: IsoMonth): UseQueryResult<MemberMonth> {
   return useQuery({
     ...ALWAYS_STALE,
     queryKey: teamKeys.month(employeeId, month),
-    queryFn: () => api.team.month({ employeeId, month }),
+    queryFn: ({ client }) => aboutMember(client, api.team.month({ employeeId, month })),
   });
 }
 
@@ -96,7 +113,7 @@ export function useMemberDay(day: DayRef): UseQueryResult<FlaggedDay> {
   return useQuery({
     ...ALWAYS_STALE,
     queryKey: teamKeys.day(day),
-    queryFn: () => api.team.day(refOf(day)),
+    queryFn: ({ client }) => aboutMember(client, api.team.day(refOf(day))),
     gcTime: 0,
     meta: { persist: false },
   });

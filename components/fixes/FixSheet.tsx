@@ -37,6 +37,7 @@ export function FixSheet({ day, onClose }: { day: AttendanceDay; onClose(): void
       verb="Send for approval"
       text="Reason"
       hint="Your hours change once this is approved."
+      touched={change.add.length + voided.length > 0}
       incomplete={!preview.result}
       mutation={useAskFix()}
       input={(reason) => ({ date: day.date, ...change, reason, clientId })}

@@ -26,6 +26,7 @@ export function AddEventDialog({ day: opened, onClose }: DayDialogProps): ReactE
       mutation={mutation}
       input={(reason) => ({ ...asSeen(day), ...change.add[0], reason })}
       done="Event added"
+      touched={typed.time !== ''}
       onClose={onClose}
     >
       <SegmentedControl options={CLOCK_KINDS} value={typed.kind} onChange={(kind) => setTyped({ ...typed, kind })} />

@@ -18,6 +18,8 @@ interface Props<Input, Result> {
   hint?: string;
   /** Keeps the button disabled while another field is empty or wrong. */
   incomplete?: boolean;
+  /** Another field has been filled in. */
+  touched?: boolean;
   mutation: UseMutationResult<Result, Error, Input>;
   input(text: string): NoInfer<Input>;
   /** The toast. */
@@ -34,7 +36,7 @@ export function ReviewDialog<Input, Result>(props: Props<Input, Result>): ReactE
   const [text, setText] = useState('');
   const [leaving, setLeaving] = useState(false);
   const required = props.text === 'Reason';
-  const close = (): void => (text.trim() ? setLeaving(true) : onClose());
+  const close = (): void => (text.trim() || props.touched ? setLeaving(true) : onClose());
   const send = (): void =>
     mutation.mutate(props.input(text), {
       onSuccess(result) {

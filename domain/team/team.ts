@@ -70,6 +70,8 @@ export interface FlaggedPage extends CountedPage<FlaggedDay> {
 
 export interface MemberMonth {
   employee: TeamMember;
+  /** The date that it is for that person. */
+  today: IsoDate;
   /** The days that have anything on record. */
   days: ShownDay[];
   /** The others, up to that person's today. */

@@ -23,9 +23,14 @@ test('HR reads why days were flagged, excuses one and accepts the rest', async (
   await page.getByLabel('Excuse lateness').check();
   await fill(page, { Note: 'No signal in the basement' });
   await press(page, 'Accept');
-  await press(page, 'Accept all 3');
-  await page.getByText('1 day will stay incomplete').waitFor();
+  await press(page, 'Accept 2 days');
+  await page.getByText('Sample Employee, Tue 5 Jan: Missing clock-out').waitFor();
+  await screenshot(page, 'console-accept-days');
   await press(page, 'Accept all');
+  await page.getByText('1 day to review').waitFor();
+  await press(page, 'Accept Tue 5 Jan');
+  await page.getByText('This day will stay incomplete').waitFor();
+  await press(page, 'Accept');
   await page.getByText('Nothing to review').waitFor();
 
   expect(await employee.day('2027-01-06')).toMatchObject({
@@ -60,7 +65,7 @@ test('HR uses a refused tap and voids the wrong one, each with a reason', async 
   await press(page, 'Use the clock-in at 09:05');
   await fill(page, { Reason: 'The real arrival' });
   await press(page, 'Use');
-  await page.getByText('8h 00m').waitFor();
+  await page.getByText('8h 00m', { exact: true }).waitFor();
   await screenshot(page, 'console-day-corrected');
   expect(await page.getByRole('button', { name: 'Use the clock-in' }).count()).toBe(0);
   expect(await employee.day('2027-01-07')).toMatchObject({ clockIn: jakarta('2027-01-07 09:05'), workedMinutes: 480 });
@@ -70,6 +75,9 @@ test('HR fills an empty day in company time, past midnight too but never ahead o
   const { admin, manager } = await addFlaggedWeek(server);
   const page = await openConsole(server, admin, '/days');
   await pickEmployee(page, "Open anyone's days", 'Sample Manager');
+  expect(await tableRow(page, 'Fri 1 Jan').innerText()).not.toContain('No record');
+  expect(await tableRow(page, 'Thu 7 Jan').innerText()).toContain('No record');
+  await screenshot(page, 'console-month');
   await page.getByRole('link', { name: 'Fri 8 Jan' }).click();
   await press(page, 'Add In or Out');
   await fill(page, { Time: '22:00', Reason: 'Night count' });
@@ -83,12 +91,14 @@ test('HR fills an empty day in company time, past midnight too but never ahead o
   await press(page, 'Add In or Out');
   await fill(page, { Time: '22:00', Reason: 'Night count' });
   await press(page, 'Add');
-  await page.getByText('Incomplete').waitFor();
+  await page.getByText('Incomplete', { exact: true }).waitFor();
   await press(page, 'Add In or Out');
-  await page.getByLabel('After midnight, on Fri 8 Jan').check();
   await fill(page, { Time: '05:30', Reason: 'Night count' });
+  await page.getByText('22:00 – 05:30 · 7h 30m').waitFor();
+  expect(await page.getByLabel('After midnight, on Fri 8 Jan').isChecked()).toBe(true);
+  await screenshot(page, 'console-add-out');
   await press(page, 'Add');
-  await page.getByText('7h 30m').waitFor();
+  await page.getByText('7h 30m', { exact: true }).waitFor();
   await press(page, 'Excuse lateness');
   await press(page, 'Excuse');
   await page.getByText('Late, excused').waitFor();

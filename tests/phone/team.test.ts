@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { jakarta } from '../support/company';
 import { addFlaggedWeek } from '../support/flaggedWeek';
 import { startServer, type TestServer } from '../support/server';
@@ -11,7 +11,7 @@ beforeAll(async () => {
   server = await startServer();
 });
 
-test('a manager excuses one day from Home and accepts the rest at once', async () => {
+test('a manager excuses one day from Home and accepts the routine ones at once', async () => {
   const { manager, employee } = await addFlaggedWeek(server);
   await openApp(server, manager);
   await press('Team flags, 4 to review');
@@ -25,10 +25,10 @@ test('a manager excuses one day from Home and accepts the rest at once', async (
   await see('Late, excused');
 
   await press('Back');
-  await press('Accept all 3 of Sample Employee');
-  await see(/^1 day will stay incomplete/);
+  await press('Accept 2 days');
+  await see('Sample Employee, Tue 5 Jan: Missing clock-out');
   await press('Accept all');
-  await see('Nothing to review');
+  await see('Flagged (1)');
   expect(await employee.day('2027-01-06')).toMatchObject({
     lateness: 'excused',
     reviews: [{ author: { id: manager.id } }],
@@ -43,11 +43,12 @@ test('a forgotten clock-out is added in company time, and a failed save keeps th
   await pickDateTime('Time', '17:30');
   expect(screen.getByRole('button', { name: 'Add' })).toBeDisabled();
   await type('Reason', 'Left with me');
+  await see('09:00 – 17:30 · 8h 30m');
 
-  await act(async () => network.setConnected(false));
+  await network.setConnected(false);
   await press('Add');
   await screen.findByText(/connection|reach/i);
-  await act(async () => network.setConnected(true));
+  await network.setConnected(true);
   await press('Cancel');
   await press('Keep editing');
   await press('Add');
@@ -62,6 +63,7 @@ test('a manager voids a wrong tap and uses the refused one', async () => {
   const { manager, employee } = await addFlaggedWeek(server);
   await openApp(server, manager, { path: `/team/${employee.id}/2027-01-07` });
   await press('Void the clock-in at 06:00');
+  await see('The day will then lack a clock-in, so not all its hours will count.');
   await type('Reason', 'Tapped by mistake');
   await press('Void it');
   await see(/^Voided by Sample Manager/);
@@ -77,12 +79,12 @@ test('a manager reaches an empty day, where a time that has not come is refused'
   await openApp(server, manager, { path: '/team' });
   await press('People', 'tab');
   await press(/Sample Employee/);
-  await press(/^8 Fri, No clock events/);
+  await press(/^8 Fri, .*No record/);
   await press('Add In or Out');
   await pickDateTime('Time', '21:00');
   await type('Reason', 'Phone was broken');
-  await press('Add');
   await see('This time has not come yet.');
+  expect(screen.getByRole('button', { name: 'Add' })).toBeDisabled();
   await pickDateTime('Time', '09:00');
   await press('Add');
   await see(/^Added by Sample Manager/);

@@ -3,6 +3,7 @@ import { Link, useParams, useSearchParams } from 'react-router';
 import { dayMarks } from '@/domain/history/dayMarks';
 import { describeHours, describeTimes } from '@/domain/history/dayWording';
 import { formatDate } from '@/domain/common/format';
+import { isPresent } from '@/domain/team/presence';
 import { everyDayOf } from '@/domain/team/review';
 import { describeZones } from '@/domain/team/zone';
 import { isIsoDate, monthOf } from '@/domain/common/time';
@@ -31,7 +32,7 @@ export function MonthPage(): ReactElement {
       >
         <MonthSwitch
           value={month}
-          max={monthOf(today)}
+          max={monthOf(query.data?.today ?? today)}
           onChange={(next) => setAddress({ month: next }, { replace: true })}
         />
       </PageHeader>
@@ -52,12 +53,7 @@ export function MonthPage(): ReactElement {
               },
               {
                 header: 'Times',
-                cell: (day) =>
-                  day.events.length > 0 ? (
-                    describeTimes(day)
-                  ) : (
-                    <span className="muted">{day.schedule.isWorkday ? describeTimes(day) : 'Not a workday'}</span>
-                  ),
+                cell: (day) => <span className={isPresent(day) ? undefined : 'muted'}>{describeTimes(day)}</span>,
               },
               { header: 'Hours', cell: describeHours },
               { header: 'Flags', cell: (day) => <Marks marks={dayMarks(day)} /> },

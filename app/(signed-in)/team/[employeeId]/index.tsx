@@ -28,7 +28,7 @@ export default function MemberMonthScreen(): ReactElement {
         query={query}
         header={
           <>
-            <MonthSwitch month={month} onChange={setMonth} />
+            <MonthSwitch month={month} max={monthOf(query.data?.today ?? today)} onChange={setMonth} />
             {query.data && <MonthTotals days={days} />}
             {zones ? (
               <Text size="secondary" muted>

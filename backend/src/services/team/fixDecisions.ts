@@ -8,9 +8,10 @@ import type { Context } from '../../context';
 import { conflict, found, invalid, notAllowed, Refusal } from '../../errors';
 import type { Actor } from '../auth/sessions';
 import { openDays, type Ledger } from '../clock/ledger';
-import { notify, retract } from '../notifications/notifications';
+import { notify } from '../notifications/notifications';
 import { planChange, stillToDo } from './changes';
 import { FIX_FIELDS } from './fixes';
+import { retractProposal } from './fixNotices';
 import { markUnanswered } from './gaps';
 import { requireUnchanged, reviewing, stampOf } from './reviewing';
 import { savePlan, surroundingsOf } from './surroundings';
@@ -39,7 +40,7 @@ async function settle({ employeeId, date }: DayRef, ledger: Ledger, fix: DayFix)
   await ledger.append(date, { type: 'fix', fix });
   // After a rejection Home stays quiet. Otherwise it asks again, should the day still lack hours.
   if (fix.status !== 'rejected') await markUnanswered(ledger.tx, employeeId, date);
-  await retract(ledger.tx, ledger.workplace.company.id, { type: 'fix_proposed', targetId: employeeId, date });
+  await retractProposal(ledger.tx, ledger.workplace.company.id, { employeeId, date });
   return { ...fix, employeeId, date };
 }
 

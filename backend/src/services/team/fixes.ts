@@ -1,18 +1,15 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { DayFix } from '@/domain/clock/attendance';
-import { formatDate } from '@/domain/common/format';
 import { toInstant, type IsoDate } from '@/domain/common/time';
-import { describeChange, MAX_FIXES_PER_DAY, MAX_OPEN_FIXES, openFix } from '@/domain/team/fixes';
+import { MAX_FIXES_PER_DAY, MAX_OPEN_FIXES, openFix } from '@/domain/team/fixes';
 import type { DayChange, DayPreview, FixRecord } from '@/domain/team/team';
 import type { Context } from '../../context';
-import type { Db } from '../../database/store';
 import { newId } from '../../database/values';
 import { conflict, invalid, Refusal } from '../../errors';
 import type { Actor } from '../auth/sessions';
 import { openDays, type Ledger } from '../clock/ledger';
-import { notify } from '../notifications/notifications';
-import { administratorsOf } from '../people/directory';
 import { planChange, type ChangeFields } from './changes';
+import { tellFixApprovers } from './fixNotices';
 import { markAnswered } from './gaps';
 import { stampOf } from './reviewing';
 import { draftLedger, surroundingsOf } from './surroundings';
@@ -30,17 +27,6 @@ async function tryOut(ledger: Ledger, actor: Actor, { date, ...change }: Proposa
 
 export async function previewFix(context: Context, actor: Actor, proposal: Proposal): Promise<DayPreview> {
   return tryOut(await draftLedger(context, actor, actor.id), actor, proposal);
-}
-
-/** The person's manager, if that is an active approver, and otherwise HR. */
-async function approversOf(tx: Db, { id, company }: Actor): Promise<string[]> {
-  const manager = await tx
-    .selectFrom('employees')
-    .innerJoin('employees as manager', 'manager.id', 'employees.managerId')
-    .select('manager.id')
-    .where((eb) => eb.and({ 'employees.id': id, 'manager.isApprover': 1, 'manager.status': 'active' }))
-    .executeTakeFirst();
-  return manager ? [manager.id] : (await administratorsOf(tx, company.id)).filter((adminId) => adminId !== id);
 }
 
 async function requireRoom(ledger: Ledger, date: IsoDate): Promise<void> {
@@ -81,7 +67,7 @@ export function askForFix(
     }
     ledger.requireOpen(date);
     await requireRoom(ledger, date);
-    const { before } = await tryOut(ledger, actor, asked);
+    await tryOut(ledger, actor, asked);
 
     const fix: DayFix = {
       ...{ id: newId(), status: 'pending', ...content, createdAt: toInstant(ledger.now) },
@@ -90,16 +76,7 @@ export function askForFix(
     await ledger.append(date, { type: 'fix', fix });
     await tx.insertInto('fixDays').values({ id: fix.id, clientId, employeeId, date }).execute();
     await markAnswered(tx, employeeId, [date]);
-    const body = `${actor.fullName}, ${formatDate(date, 'short')}: ${describeChange(fix, before).join('. ')}`;
-    for (const approverId of await approversOf(tx, actor)) {
-      await notify(tx, actor.company.id, approverId, {
-        type: 'fix_proposed',
-        title: 'Fix requested',
-        body,
-        targetId: employeeId,
-        date,
-      });
-    }
+    await tellFixApprovers(tx, actor.company.id, { employeeId, date });
     return { fix: { ...fix, employeeId, date }, isNew: true };
   });
 }

@@ -8,7 +8,7 @@ import { dateAt, scheduleFor } from '@/domain/schedule/schedule';
 import { RECENT_DAYS, type DayGap } from '@/domain/team/gaps';
 import { isWithin } from '@/domain/timesheet/employment';
 import type { Context } from '../../context';
-import { prepared } from '../../database/prepared';
+import { sharedRead } from '../../database/sharedRead';
 import type { Db } from '../../database/store';
 import { todayOf, type Actor } from '../auth/sessions';
 import { loadDay, type Span } from '../clock/days';
@@ -16,19 +16,21 @@ import { lockEmployee } from '../clock/ledger';
 import { calendarOf } from '../schedule/calendars';
 import { dueSpansOf } from '../timesheet/employment';
 
-const summariesIn = prepared<Span>()((db, { employeeId, from, to }) =>
+type Dates = Pick<Span, 'from' | 'to'>;
+
+const summariesIn = sharedRead<Dates>()('employeeId', (db, { keys, from, to }) =>
   db
     .selectFrom('daySummaries')
-    .select(['date', 'clockIn', 'open', 'incomplete', 'leaveDays'])
-    .where('employeeId', '=', employeeId)
+    .select(['employeeId', 'date', 'clockIn', 'open', 'incomplete', 'leaveDays'])
+    .where('employeeId', 'in', keys)
     .where((eb) => eb.between('date', from, to)),
 );
 
-const answeredIn = prepared<Span>()((db, { employeeId, from, to }) =>
+const answeredIn = sharedRead<Dates>()('employeeId', (db, { keys, from, to }) =>
   db
     .selectFrom('answeredGaps')
-    .select('date')
-    .where('employeeId', '=', employeeId)
+    .select(['employeeId', 'date'])
+    .where('employeeId', 'in', keys)
     .where((eb) => eb.between('date', from, to)),
 );
 
@@ -44,7 +46,7 @@ export async function recentGaps(context: Context, actor: Actor): Promise<DayGap
   const [db, now, { company }] = [context.store.read, context.now(), actor];
   const calendar = calendarOf(actor.workplace, actor.id);
   const today = dateAt(calendar, now);
-  const span = { employeeId: actor.id, from: shiftDate(today, -RECENT_DAYS), to: shiftDate(today, -1) };
+  const span = { keys: [actor.id], from: shiftDate(today, -RECENT_DAYS), to: shiftDate(today, -1) };
   const stored = new Map((await summariesIn(db, span)).map((row) => [row.date, row]));
   const suspects = datesFromTo(span.from, span.to).flatMap((date): DayGap | never[] => {
     const row = stored.get(date);

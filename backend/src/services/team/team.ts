@@ -73,12 +73,13 @@ export async function showMonth(
   const employee = await reviewableMember(db, actor, employeeId);
   const calendar = calendarOf(actor.workplace, employee.id);
   const days = await loadDays(db, actor.workplace, monthSpan(employee.id, month), now);
+  const today = dateAt(calendar, now);
   const emptyDays = datesOfMonth(month)
-    .filter((date) => date <= dateAt(calendar, now) && !days.some((day) => day.date === date))
+    .filter((date) => date <= today && !days.some((day) => day.date === date))
     .map((date) => dayOf([], scheduleFor(calendar, date), now));
   const due = await dueSpansOf(db, actor.company.id, employee.id);
   const mark = (day: AttendanceDay): ShownDay => markMissed(day, due, now);
-  return { employee, days: days.map(mark), emptyDays: emptyDays.map(mark) };
+  return { employee, today, days: days.map(mark), emptyDays: emptyDays.map(mark) };
 }
 
 export async function showDay(context: Context, actor: Actor, ref: DayRef): Promise<FlaggedDay> {
