@@ -8,7 +8,6 @@ import { clockOffset } from '@/services/serverClock';
 import { onSignOut } from '@/services/session';
 import { useTodayAttendance } from './useAttendance';
 
-export const TIME_OFF_KEY = 'time-off';
 const SETTING_KEY = ['reminders-on'];
 
 interface ReminderSetting {
