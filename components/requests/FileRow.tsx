@@ -1,8 +1,8 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
+import { Picture } from '@/components/ui/Picture';
 import { Text } from '@/components/ui/Text';
 import { colors, radii } from '@/constants/theme';
 import { formatFileSize } from '@/domain/requests/requestText';
@@ -13,7 +13,7 @@ function Preview({ file }: { file: FormFile }): ReactElement {
   if (!file.mime.startsWith('image/')) return <Icon name="document-text-outline" size={24} />;
   const image = { accessibilityLabel: `Preview of ${file.name}`, style: StyleSheet.absoluteFill };
   return 'uri' in file ? (
-    <Image accessible source={{ uri: file.uri }} cachePolicy="none" {...image} />
+    <Picture source={{ uri: file.uri }} {...image} />
   ) : (
     <PrivateImage path={`/attachments/${file.id}`} {...image} />
   );

@@ -1,9 +1,10 @@
-import { Image, type ImageProps } from 'expo-image';
 import { useMemo, type ReactElement } from 'react';
+import { Picture } from '@/components/ui/Picture';
+import type { PictureProps } from '@/components/ui/Picture.types';
 import { http } from '@/services/api';
 
 /** A picture of the API, fetched under the session and kept off the phone's disk. `path` is below `/api`. */
-export function PrivateImage({ path, ...image }: { path: string } & Omit<ImageProps, 'source'>): ReactElement {
+export function PrivateImage({ path, ...image }: { path: string } & Omit<PictureProps, 'source'>): ReactElement {
   const source = useMemo(
     () => ({
       uri: http.getUri({ url: path }),
@@ -11,5 +12,5 @@ export function PrivateImage({ path, ...image }: { path: string } & Omit<ImagePr
     }),
     [path],
   );
-  return <Image accessible source={source} cachePolicy="memory" {...image} />;
+  return <Picture source={source} {...image} />;
 }

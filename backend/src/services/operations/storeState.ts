@@ -1,6 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { RateLimiterMemory } from 'rate-limiter-flexible';
 import type { Context } from '../../context';
 import type { Store } from '../../database/store';
 import { Refusal } from '../../errors';
@@ -10,6 +11,7 @@ import { unfinishedName } from '../common/files';
 
 /** About what a tap adds to SQLite's log. A smaller write can still fit where a tap no longer does. */
 const TAP_BYTES = 64 * 1024;
+const MAX_TRIES_PER_SECOND = 10;
 
 /** Names the store the first time that it is opened. A backup leaves the id out, so a restored store has a new one. */
 export function identifyStore(store: Store): Promise<string> {
@@ -38,8 +40,14 @@ async function tryWriting({ store, settings }: Context): Promise<void> {
     .catch(unwritable('uploads folder'));
 }
 
-/** Writes to the database and the uploads folder. Anyone may ask, so callers who overlap share one try. */
+/** Writes to the database and the uploads folder. Anyone may ask, so those who overlap or flood share the last try. */
 export function storageCheck(context: Context): () => Promise<void> {
-  let underWay: Promise<void> | null = null;
-  return () => (underWay ??= tryWriting(context).finally(() => (underWay = null)));
+  const tries = new RateLimiterMemory({ points: MAX_TRIES_PER_SECOND, duration: 1 });
+  let [latest, isUnderWay] = [Promise.resolve(), false];
+  function tryAgain(): Promise<void> {
+    if (!isUnderWay) latest = tryWriting(context).finally(() => (isUnderWay = false));
+    isUnderWay = true;
+    return latest;
+  }
+  return () => tries.consume('').then(tryAgain, () => latest);
 }
