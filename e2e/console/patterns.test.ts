@@ -28,6 +28,7 @@ test('HR makes a week of nights, and repairs a filtered list’s days with it', 
   await page.getByRole('searchbox').fill('Sample Employee');
   await page.getByText('1 employee', { exact: true }).waitFor();
   await press(page, 'Assign pattern');
+  await page.getByRole('dialog').getByLabel('Work pattern', { exact: true }).selectOption('Nights');
   await fill(page, { From: '2027-01-04' });
   await screenshot(page, 'console-assign');
   await press(page, 'Assign');
@@ -51,13 +52,13 @@ test('HR makes a week of nights, and repairs a filtered list’s days with it', 
 test('a week becomes a rotation in another zone, which the calendar shows before it is saved', async () => {
   const shift = { start: '07:00', end: '19:00' };
   const { id } = await at.follow(week(shift), { name: 'Plant' });
-  const page = await openConsole(at.server, at.admin, `/patterns/${id}`, { locale: 'en-US' });
+  const page = await openConsole(at.server, at.admin, `/patterns/${id}`);
   await press(page, 'Not every week? Make it a rotation');
   await fill(page, { 'Days in the cycle': '8' });
   await page.getByRole('switch', { name: 'Day 5' }).uncheck();
   await page.getByLabel('Time zone').selectOption('Asia/Jayapura');
   const cells = await page.getByRole('table', { name: 'Calendar' }).getByRole('cell').allTextContents();
-  expect(cells.slice(3, 9)).toEqual(['707:00 – 19:00', '8Off', '9Off', '10Off', '11Off', '1207:00 – 19:00']);
+  expect(cells.slice(3, 9)).toEqual(['707:00\n19:00', '8Off', '9Off', '10Off', '11Off', '1207:00\n19:00']);
   await screenshot(page, 'console-rotation');
   await page.setViewportSize({ width: 320, height: 1900 });
   await screenshot(page, 'console-rotation-narrow');

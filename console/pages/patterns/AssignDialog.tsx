@@ -5,7 +5,7 @@ import { api } from '../../api/client';
 import { useMe, useToday } from '../../hooks/useMe';
 import { FormDialog, SelectField, TextField } from '../../ui';
 import { CycleLines } from './CycleLines';
-import { COMPANY_HOURS, patternOptions, toPatternId } from './usePatterns';
+import { patternOptions, toPatternId } from './usePatterns';
 import { PATIENTLY, usePreviewedForm } from './usePreviewedForm';
 
 /** Keeps each write short. Assigning twice changes nothing, so a list that failed part-way can be sent again. */
@@ -21,9 +21,9 @@ interface Props {
 
 export function AssignDialog({ whom, patterns, loadIds, onClose }: Props): ReactElement {
   const { closedThrough } = useMe().company;
-  const options = patternOptions(patterns);
+  const options = [{ value: '', label: 'Choose…' }, ...patternOptions(patterns)];
   const { form, question } = usePreviewedForm({
-    initial: { patternId: options[0]?.value ?? COMPANY_HOURS.value, from: useToday() },
+    initial: { patternId: '', from: useToday() },
     async save({ patternId, from }, preview) {
       const ids = await loadIds();
       let changedDays = 0;
@@ -46,6 +46,7 @@ export function AssignDialog({ whom, patterns, loadIds, onClose }: Props): React
     <FormDialog title={`Work pattern for ${whom}`} form={form} submitLabel="Assign" onClose={onClose}>
       <SelectField
         label="Work pattern"
+        required
         options={options}
         hint={chosen && <CycleLines pattern={chosen} />}
         {...form.field('patternId')}

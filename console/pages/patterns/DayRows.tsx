@@ -26,7 +26,10 @@ export function DayRows({ labels, errors, value: days, onChange }: Props): React
   }
 
   return (
-    <div className="day-rows">
+    <>
+      <p className="remark day-hint">
+        Either time may be left empty. An end at or before the start is on the next day.
+      </p>
       {days.slice(0, labels.length).map((day, index) => (
         <DayRow
           key={index}
@@ -38,7 +41,7 @@ export function DayRows({ labels, errors, value: days, onChange }: Props): React
           onCopy={() => onChange(days.map(({ works }) => ({ ...day, works })))}
         />
       ))}
-    </div>
+    </>
   );
 }
 
@@ -54,7 +57,7 @@ interface RowProps {
 function noteOn(day: DayDraft): string {
   const minutes = shiftMinutes(day);
   if (minutes === null) return day.start ? 'No fixed end' : 'Never late';
-  return `${formatDuration(minutes)}${endsNextDay(day) ? ', ends next day' : ''}`;
+  return `${formatDuration(minutes)}${endsNextDay(day) ? ' overnight' : ''}`;
 }
 
 function DayRow({ label, day, error, onTurn, onChange, onCopy }: RowProps): ReactElement {

@@ -3,13 +3,18 @@ import { formatDate, formatDuration, plural } from '@/domain/common/format';
 import { datesFromTo, mondayOf, shiftDate, type IsoDate } from '@/domain/common/time';
 import { holidayOn } from '@/domain/schedule/holidays';
 import { shiftMinutes } from '@/domain/schedule/patternRules';
-import type { Cycle } from '@/domain/schedule/patterns';
+import type { Cycle, PatternDay } from '@/domain/schedule/patterns';
 import { describeShift } from '@/domain/schedule/patternWording';
 import { shiftOn } from '@/domain/schedule/schedule';
 import { useMe, useToday } from '../../hooks/useMe';
 import { Button, Card } from '../../ui';
 
 const WEEKS = [0, 1, 2, 3];
+
+function inBrief(day: PatternDay): string {
+  if (!day) return 'Off';
+  return day.start && day.end ? `${day.start}\n${day.end}` : describeShift(day);
+}
 
 /** Weekly figures, which for a rotation are its average. */
 function describeLoad({ days }: Cycle): string {
@@ -33,7 +38,7 @@ export function PatternCalendar({ cycle, patternId }: { cycle: Cycle; patternId:
     return (
       <td key={date} className={day ? 'works' : undefined} aria-current={date === today ? 'date' : undefined}>
         <strong>{namesMonth ? formatDate(date, 'day') : Number(date.slice(8))}</strong>
-        {day ? describeShift(day).replace(' next day', '') : holiday ? 'Holiday' : 'Off'}
+        {holiday ? 'Holiday' : inBrief(day)}
       </td>
     );
   }

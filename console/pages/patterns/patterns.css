@@ -13,6 +13,9 @@
   }
 }
 
+.day-hint {
+  margin-bottom: 0.5rem;
+}
 .day-row {
   display: flex;
   flex-wrap: wrap;
@@ -24,14 +27,15 @@
     display: flex;
     align-items: center;
     gap: 0.5rem;
-    width: 6.25rem;
+    width: 6rem;
     min-height: var(--space-target);
     font-weight: 600;
     white-space: nowrap;
     cursor: pointer;
   }
   small {
-    flex: 1 1 4rem;
+    flex: 1 1 2.5rem;
+    min-width: 0;
     font-size: var(--font-smallest);
     line-height: 1.25;
   }
@@ -59,11 +63,13 @@
 }
 .day-times {
   display: flex;
+  min-width: 0;
   align-items: center;
   gap: 0.25rem;
   input[type='time'] {
     width: auto;
-    padding-inline: 0.5rem;
+    min-width: 0;
+    padding-inline: 0.4rem 0.25rem;
   }
 }
 
@@ -76,11 +82,12 @@
   line-height: 1.2;
   text-align: center;
   td {
-    height: 4.75rem;
+    height: 4rem;
     padding: 0.3rem 0;
     border-radius: var(--radius-chip);
     background: var(--page);
     vertical-align: top;
+    white-space: pre-line;
   }
   strong {
     display: block;

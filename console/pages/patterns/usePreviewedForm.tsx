@@ -47,8 +47,8 @@ export function usePreviewedForm<Values extends object, Result extends { changed
       onClose={() => setAsking(undefined)}
     >
       <p>
-        Their hours, lateness, flags and “No record” marks are judged again. Clock events, corrections and reviews are
-        kept, and closed days never change.
+        That counts each person’s days. Their hours, lateness, flags and “No record” marks are judged again. Clock
+        events, corrections and reviews are kept, and closed days never change.
       </p>
     </ConfirmDialog>
   );

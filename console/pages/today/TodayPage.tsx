@@ -69,7 +69,7 @@ export function TodayPage(): ReactElement {
       ),
     },
     { header: 'Time', cell: (person) => today && describeToday(person, today.asOf, timezone) },
-    { header: 'Last clock event', cell: describeSite },
+    { header: 'Where', cell: describeSite },
   ];
 
   return (

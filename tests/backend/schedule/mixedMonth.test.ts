@@ -1,3 +1,4 @@
+import { attendance } from '../../support/commands';
 import { addCompany, ok, signIn } from '../../support/company';
 import { FIRST_DATE, HOLIDAY, KINDS, playMonth, seededRandom } from '../../support/mixedMonth';
 import { addPattern, assign, timesheetDays } from '../../support/patterns';
@@ -26,6 +27,7 @@ test('over a month of a mixed company, across changes of the clocks, no day is w
     // HR gets to one person of each kind only when the month is over.
     for (const assignedLate of [false, true]) {
       const person = await company.addPerson({
+        joinDate: FIRST_DATE,
         fullName: `Sample ${kind.name}${assignedLate ? ', assigned late' : ''}`,
       });
       if (!assignedLate) await assign(company, [person], pattern, { from: '2027-03-01' });
@@ -43,7 +45,8 @@ test('over a month of a mixed company, across changes of the clocks, no day is w
 
   await server.setTime('2027-04-09T15:00Z');
   company.admin = await signIn(server, company.admin.email);
-  for (const { person, pattern, assignedLate, leave: dates, truth } of staff) {
+  const timesheet: Record<string, object> = {};
+  for (const { person, pattern, assignedLate, leave: dates } of staff) {
     if (assignedLate) await assign(company, [person], pattern, { from: '2027-03-01' });
     for (const date of dates) await ok(decide(company.admin, await ask(person, leave(annual, date))));
 
@@ -54,6 +57,10 @@ test('over a month of a mixed company, across changes of the clocks, no day is w
     const told = Object.values(rows)
       .filter(({ date }) => date <= '2027-04-07')
       .map(({ date, status, workedMinutes, flags }) => [date, { status, workedMinutes, flags: flags.sort() }]);
-    expect({ [person.fullName]: Object.fromEntries(told) }).toEqual({ [person.fullName]: truth });
+    timesheet[person.fullName] = Object.fromEntries(told);
   }
+  expect(timesheet).toEqual(Object.fromEntries(staff.map(({ person, truth }) => [person.fullName, truth])));
+  for (const word of ['late', 'left_early', 'missing', 'leave'])
+    expect(JSON.stringify(timesheet)).toContain(`"${word}"`);
+  expect(await attendance(server.env, 'check')).toMatchObject({ code: 0 });
 });

@@ -58,6 +58,15 @@ test('an edit leaves past days and a day with an event as they were, and holds f
   expect((await at.employee.day('2027-01-07')).lateness).toBe('late');
 });
 
+test('a pattern that is put right before anyone has it is right for past dates too', async () => {
+  await at.work(at.employee, ['01-04 13:55', '01-04 22:00']);
+  await at.time('01-06 08:00');
+  const pattern = await addPattern(at.company, week({ start: '04:00', end: '22:00' }));
+  await ok(edit(pattern, { days: EVENINGS }));
+  await assign(at.company, [at.employee], pattern);
+  expect((await at.employee.day('2027-01-04')).lateness).toBeNull();
+});
+
 test('an edit in the middle of the night leaves that shift whole', async () => {
   const pattern = await at.follow(NIGHTS);
   await at.work(at.employee, ['01-11 21:55', '01-12 02:00']);

@@ -9,6 +9,7 @@ import { inBatches } from '../../database/values';
 import type { Actor } from '../auth/sessions';
 import type { Workplace } from '../company/companies';
 import { EMPLOYMENT_COLUMNS, employmentOf } from '../people/columns';
+import { byName } from '../people/everyone';
 import { inTeam } from '../team/team';
 
 export interface RosterFilter {
@@ -70,8 +71,7 @@ async function loadRoster(db: Db, team: ReturnType<typeof inTeam>): Promise<Rost
       if (person.active && department) departments.add(department);
     }
   });
-  const byName = [...people.values()].sort((a, b) => (a.searchText < b.searchText ? -1 : 1));
-  return { people: byName, departments: [...departments].sort(), locationIds };
+  return { people: [...people.values()].sort(byName), departments: [...departments].sort(), locationIds };
 }
 
 /** By viewer. Each change to the staff makes a new workplace, so a list is never out of date. */
