@@ -234,6 +234,7 @@ code {
 @media print {
   #root:has(~ dialog[open]),
   .side,
+  .skip,
   .button,
   .toast,
   ::backdrop {

@@ -70,6 +70,7 @@ textarea {
   border-radius: var(--radius-input);
   background: var(--card);
   outline-offset: -1px;
+  scroll-margin-block: 4rem;
   &[aria-invalid='true'] {
     border-color: var(--bad-text);
     outline-color: var(--bad-text);

@@ -16,7 +16,7 @@ type Props = Labelled & FieldBinding<PersonRef | null> & { includeInactive?: boo
 
 /** A combobox that searches on the server, so a company's size does not matter. */
 export function EmployeePicker(props: Props): ReactElement {
-  const { label, name, value, onChange, includeInactive, excludeId } = props;
+  const { label, name, value, onChange, error, includeInactive, excludeId } = props;
   const listId = useId();
   /** Null while the field shows the person who is chosen. */
   const [typed, setTyped] = useState<string | null>(null);
@@ -97,6 +97,12 @@ export function EmployeePicker(props: Props): ReactElement {
           {value && <Button variant="plain" icon="close" aria-label={`Clear ${label}`} onClick={() => choose(null)} />}
           {/* Pressing in the list must not take the focus, which would close it. */}
           <div className="picker-list" hidden={!open} onMouseDown={(event) => event.preventDefault()}>
+            {/* The list covers the field's own remark. */}
+            {error && (
+              <small className="remark error" aria-hidden>
+                {error}
+              </small>
+            )}
             <ul id={listId} role="listbox" aria-label="Matching employees">
               {matches.map((person, index) => (
                 <li

@@ -22,6 +22,13 @@ export const employeeFields = ({ z, line, name, emailOrNull, phone, id, date }: 
     locationIds: z.array(id).max(1000),
   });
 
+const gaps = ({ z, date }: Fields) =>
+  z
+    .array(
+      z.object({ from: date, to: date }).refine(({ from, to }) => from <= to, 'A gap cannot end before it starts.'),
+    )
+    .max(500);
+
 export const peopleFilter = ({ z, search, id }: Fields) =>
   z
     .object({
@@ -92,7 +99,10 @@ export const people = {
     method: 'PATCH',
     path: '/admin/employees/:id',
     access: 'admin',
-    input: (fields) => employeeFields(fields).partial().extend({ id: fields.ref, returnDate: fields.date.optional() }),
+    input: (fields) =>
+      employeeFields(fields)
+        .partial()
+        .extend({ id: fields.ref, returnDate: fields.date.optional(), gaps: gaps(fields).optional() }),
     output: json<EmployeeRecord>(),
   }),
   issueCode: route({

@@ -3,6 +3,7 @@ import type { Calendar } from '../schedule/schedule';
 import type { LeaveBalance, LeaveType } from '../requests/leaveTypes';
 import type { Instant, IsoDate } from '../common/time';
 import type { ZoneTable } from '../common/zones';
+import type { Employment } from '../timesheet/employment';
 
 export type EmployeeStatus = 'active' | 'inactive';
 
@@ -63,6 +64,7 @@ export interface EmployeeRecord extends Employee {
   hasLocation: boolean;
   hasPassword: boolean;
   mail: MailState | null;
+  gaps: Employment['gaps'];
 }
 
 /** `GET /me` */
@@ -79,6 +81,8 @@ export interface Me extends Calendar {
   zones?: ZoneTable;
   /** Changes when the server is restored from a backup. */
   storeId: string;
+  /** Whether the server has a mail server. */
+  canMail: boolean;
 }
 
 /** `POST /auth/reset-code` answers the same for every email. */
@@ -107,5 +111,4 @@ export interface Onboarding {
   /** The same, or with `onlyNew` those of them who hold no slip or invitation. */
   chosen: number;
   chosenWithEmail: number;
-  canMail: boolean;
 }

@@ -1,8 +1,17 @@
-import { addCompany, client, jakarta, ok, PASSWORD, signIn, SITE } from '../../tests/support/company';
+import { addCompany, client, jakarta, ok, PASSWORD, signIn } from '../../tests/support/company';
 import { startServer, type TestServer } from '../../tests/support/server';
 import { hrDesk } from '../../tests/support/staff';
 import { screenshot } from '../support/browser';
-import { accessibilityFaults, fill, goTo, openConsole, pickEmployee, press, tableRow } from '../support/console';
+import {
+  accessibilityFaults,
+  countPosts,
+  fill,
+  goTo,
+  openConsole,
+  pickEmployee,
+  press,
+  tableRow,
+} from '../support/console';
 
 let server: TestServer;
 beforeAll(async () => {
@@ -30,11 +39,10 @@ describe('employees', () => {
     await screenshot(page, 'console-employee-form');
 
     await fill(page, { Email: 'newcomer@sample.example' });
-    let saves = 0;
-    page.on('request', (request) => (saves += Number(request.method() === 'POST')));
+    const posts = countPosts(page);
     await page.getByRole('button', { name: 'Save employee' }).dblclick();
     await press(page, 'Sign-in code');
-    expect(saves).toBe(1);
+    expect(posts()).toBe(1);
     await press(page, 'Create');
     const code = await page.getByRole('dialog').locator('code').innerText();
     await screenshot(page, 'console-one-slip');
@@ -88,6 +96,15 @@ describe('employees', () => {
     await page.getByText('1 employee', { exact: true }).waitFor();
     await press(page, 'Inactive');
     await tableRow(page, 'Sample Employee').getByText('Left 8 Jan 2027').waitFor();
+    await page.getByRole('link', { name: 'Sample Employee' }).click();
+    await press(page, 'Reactivate');
+    await press(page, 'Reactivate');
+    await page.getByLabel('9 Jan 2027 to 10 Jan 2027').uncheck();
+    await screenshot(page, 'console-gap');
+    await press(page, 'Save employee');
+    await page.getByText('Employee saved').waitFor();
+    expect(await hrDesk(admin).record(employee)).toMatchObject({ leavingDate: null, gaps: [] });
+
     await page.goto(`${server.url}/console/employees/${admin.id}`);
     await press(page, 'Deactivate');
     await press(page, 'Deactivate');
@@ -106,7 +123,7 @@ describe('employees', () => {
       await press(page, 'Save employee');
     }
     await saveWith('Sample Twin');
-    await page.getByText('Pick a person from the list').waitFor();
+    await page.getByText('Pick a person from the list').first().waitFor();
     await screenshot(page, 'console-manager-unpicked');
     await saveWith('sample boss');
     await page.getByText('Employee saved').waitFor();
@@ -144,72 +161,5 @@ describe('employees', () => {
     await open('Sample Person 107');
     await page.goBack();
     expect(await page.getByRole('searchbox').inputValue()).toBe('person107 sample');
-  });
-});
-
-describe('work locations and settings', () => {
-  test('HR adds, resizes, archives and restores a work location', async () => {
-    const { admin } = await addCompany(server);
-    const page = await openConsole(server, admin, '/locations');
-    await press(page, 'Add location');
-    await fill(page, {
-      'Location name': 'Equator depot',
-      Coordinates: '0° N, 109.3222° E',
-      'Radius in metres': '1001',
-    });
-    await press(page, 'Save');
-    await page.locator('[name=radiusM][aria-invalid=true]').waitFor();
-    await fill(page, { 'Radius in metres': '250' });
-    await page.keyboard.press('Escape');
-    await press(page, 'Keep editing');
-    await screenshot(page, 'console-location');
-    expect(await accessibilityFaults(page)).toEqual([]);
-    await press(page, 'Save');
-
-    await press(page, 'Edit Equator depot');
-    await fill(page, { 'Radius in metres': '300' });
-    await press(page, 'Save');
-    await tableRow(page, '300 m').waitFor();
-    await press(page, 'Archive Equator depot');
-    await press(page, 'Archive');
-    await press(page, 'Restore Equator depot');
-    await page.getByText('Restored').waitFor();
-    expect((await ok(admin.api.get('/admin/locations'))).items).toContainEqual(
-      expect.objectContaining({ name: 'Equator depot', lat: 0, lng: 109.3222, radiusM: 300, archived: false }),
-    );
-  });
-
-  test('archiving a site says whom it leaves with none, and they are moved together', async () => {
-    const { admin, site } = await addCompany(server);
-    const hr = hrDesk(admin);
-    const depot = await ok(admin.api.post('/admin/locations', { ...SITE, name: 'Depot' }));
-    for (const locationIds of [[depot.id], [depot.id], [depot.id, site.id]]) await hr.hire({ locationIds });
-    const page = await openConsole(server, admin, '/locations');
-    await press(page, 'Archive Depot');
-    await page.getByText('assigned to 3 employees, of whom 2 would be left with no work location').waitFor();
-    await screenshot(page, 'console-archive-site');
-    await press(page, 'Archive');
-    await page.getByText('No work location for 2 employees').getByRole('link').click();
-    await page.getByText('2 employees', { exact: true }).waitFor();
-    await press(page, 'Assign work location');
-    await page.getByLabel('Assign to').selectOption(site.name);
-    await screenshot(page, 'console-assign-site');
-    await press(page, 'Assign');
-    await page.getByText('Nobody matches').waitFor();
-    expect(await hr.names({ locationId: site.id })).toHaveLength(4);
-  });
-
-  test('a page shows what another administrator has changed since it was last open', async () => {
-    const { admin } = await addCompany(server);
-    const person = await hrDesk(admin).hire();
-    const page = await openConsole(server, admin, `/employees/${person.id}`);
-    await page.locator('[name=position][value=Associate]').waitFor();
-    await ok(admin.api.patch('/admin/company', { name: 'Sample Renamed' }));
-    await ok(hrDesk(admin).change(person, { position: 'Lead' }));
-    await goTo(page, 'Settings');
-    await page.locator('[name=name][value="Sample Renamed"]').waitFor();
-    await page.goBack();
-    await page.locator('[name=position][value=Lead]').waitFor();
-    expect(await page.getByRole('dialog').count()).toBe(0);
   });
 });

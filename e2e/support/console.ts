@@ -49,3 +49,10 @@ export async function accessibilityFaults(page: Page) {
   const { violations }: any = await page.evaluate(`axe.run({ runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'] })`);
   return violations.map((rule: any) => `${rule.id}: ${rule.nodes.map((node: any) => node.html).join(' ')}`);
 }
+
+/** Gives a function that tells how many POSTs the page has sent from now on. */
+export function countPosts(page: Page) {
+  let posts = 0;
+  page.on('request', (request) => (posts += Number(request.method() === 'POST')));
+  return () => posts;
+}

@@ -26,7 +26,7 @@ export const peopleRoutes = (context: Context): Handlers<'people'> => ({
   departments: async ({ actor }) => wholeList(await listDepartments(context.store.read, actor.company.id)),
   add: ({ actor, input }) => addEmployee(context, actor, { ...DEFAULTS, ...input }),
   get: ({ actor, input }) => employeeRecord(context.store.read, actor.company.id, input.id),
-  update: ({ actor, input: { id, ...changes } }) => updateEmployee(context, actor, id, changes),
+  update: ({ actor, input }) => updateEmployee(context, actor, input),
   issueCode: ({ actor, input }) => issueCode(context, actor, input.id),
   issueFirstCodes: async ({ actor, input }) => wholeList(await issueFirstCodes(context, actor, input)),
   invite: ({ actor, input }) => invite(context, actor, input),

@@ -3,7 +3,7 @@ import type { EmployeeRecord, SignInCode } from '@/domain/people/people';
 import { slipLink } from '@/domain/people/slipLink';
 import { api } from '../../api/client';
 import { useAction } from '../../hooks/useAction';
-import { useResource } from '../../hooks/useResource';
+import { useMe } from '../../hooks/useMe';
 import { Button, Card, ConfirmDialog, Dialog, Facts, Notice } from '../../ui';
 import { CopyButton } from '../../ui/CopyButton';
 import { MailNotice } from './MailNotices';
@@ -50,8 +50,8 @@ function SlipButton({ employee }: { employee: EmployeeRecord }): ReactElement {
 }
 
 export function AccountCard({ employee }: { employee: EmployeeRecord }): ReactElement {
-  const { id, signInName, email, hasPassword, mail, department } = employee;
-  const canMail = useResource(api.people.onboarding, { department }).data?.canMail;
+  const { id, signInName, email, hasPassword, mail } = employee;
+  const { canMail } = useMe();
   const invite = useAction(() => api.people.invite({ employeeId: id, origin: window.location.origin }));
   const actions = (
     <>

@@ -8,6 +8,7 @@ import { useForm } from '../../hooks/useForm';
 import { useToday } from '../../hooks/useMe';
 import { useResource } from '../../hooks/useResource';
 import { Card, Checkbox, CheckboxGroup, EmployeePicker, Form, TextField, UnsavedGuard } from '../../ui';
+import { GapsField } from './GapsField';
 
 interface Props {
   /** Undefined for a new one. */
@@ -29,6 +30,7 @@ export function EmployeeForm({ employee, locations, onSaved }: Props): ReactElem
       position: employee?.position ?? '',
       joinDate: employee?.joinDate ?? today,
       leavingDate: employee?.leavingDate ?? '',
+      gaps: employee?.gaps ?? [],
       offSite: employee?.offSite ?? false,
       managerId: employee?.manager ?? null,
       locationIds: employee?.locationIds ?? (offered.length === 1 ? offered.map(({ id }) => id) : []),
@@ -94,6 +96,7 @@ export function EmployeeForm({ employee, locations, onSaved }: Props): ReactElem
             {...form.field('managerId')}
           />
         </div>
+        <GapsField recorded={employee?.gaps ?? []} {...form.field('gaps')} />
         <CheckboxGroup
           label="Work locations"
           options={offered.map(({ id, name, archived }) => ({

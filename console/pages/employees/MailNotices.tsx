@@ -35,7 +35,7 @@ export function MailNotice({ mail: { invitation, requestedAt, state, failure } }
 
 export function FailedMailNotice(): ReactElement | null {
   const failed = { status: 'active', account: 'mail_failed', limit: 1 } as const;
-  const total = useResource(api.people.list, failed, { refetchInterval: MAIL_CHECK_MS }).data?.total;
+  const total = useResource(api.people.list, failed, { refetchInterval: useMe().canMail && MAIL_CHECK_MS }).data?.total;
   if (!total) return null;
   return (
     <Notice tone="warning">

@@ -6,6 +6,7 @@ import type { SignInCode } from '@/domain/people/people';
 import { api } from '../../api/client';
 import { useAction } from '../../hooks/useAction';
 import { useFilters } from '../../hooks/useFilters';
+import { useMe } from '../../hooks/useMe';
 import { useResource } from '../../hooks/useResource';
 import { Button, Card, Checkbox, ConfirmDialog, DepartmentFilter, Loaded, PageHeader, SiteFilter } from '../../ui';
 import { BACK_TO_EMPLOYEES } from './EmployeePage';
@@ -17,6 +18,7 @@ export function SlipsPage(): ReactElement {
   const [{ locationId, department, again }, filter] = useFilters({ locationId: '', department: '', again: '' });
   const who = { locationId: locationId || undefined, department: department || undefined, onlyNew: !again };
   const query = useResource(api.people.onboarding, who, { placeholderData: keepPreviousData });
+  const { canMail } = useMe();
   const [slips, setSlips] = useState<SignInCode[]>([]);
   const [inviting, setInviting] = useState(false);
   const make = useAction(async () => setSlips((await api.people.issueFirstCodes(who)).items));
@@ -44,7 +46,7 @@ export function SlipsPage(): ReactElement {
           onChange={(on) => filter({ again: on ? 'yes' : '' })}
         />
         <Loaded query={query}>
-          {({ notSignedIn, chosen, chosenWithEmail, canMail }) => (
+          {({ notSignedIn, chosen, chosenWithEmail }) => (
             <>
               <p role="status">
                 {notSignedIn === 0 ? (

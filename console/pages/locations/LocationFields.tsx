@@ -3,8 +3,9 @@ import { formatDistance } from '@/domain/common/format';
 import { isPoorAccuracy, type Point } from '@/domain/clock/geo';
 import { parseCoordinates } from '@/domain/company/coordinates';
 import { MAX_LENGTH, MAX_RADIUS_M, MIN_RADIUS_M } from '@/domain/common/limits';
+import type { locations } from '@/domain/contract/locations';
+import type { InputOf } from '@/domain/contract/route';
 import type { FieldBinding } from '../../hooks/useForm';
-import type { SetupInput } from '@/domain/company/setup';
 import { usePosition } from '../../hooks/usePosition';
 import { Button, Notice, TextField } from '../../ui';
 import { PlanMap } from '../../ui/PlanMap';
@@ -23,7 +24,7 @@ export function coordinatesError(text: string): string | undefined {
     : 'Enter latitude (-90 to 90), then longitude (-180 to 180), like -6.2, 106.8 or 6.2° S, 106.8° E.';
 }
 
-export function toLocation({ name, coordinates, radiusM }: TypedLocation): SetupInput['location'] {
+export function toLocation({ name, coordinates, radiusM }: TypedLocation): InputOf<typeof locations.add> {
   const point = parseCoordinates(coordinates);
   if (!point) throw new Error('The coordinates cannot be read.');
   return { name, ...point, radiusM: Number(radiusM) };

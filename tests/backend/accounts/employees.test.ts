@@ -50,13 +50,15 @@ test('a search finds words in any order, typed on a plain keyboard', async () =>
   expect(await hr.names({ search: 'soren smith' })).toEqual([]);
 });
 
-test('deactivating dates the leaving, today by default, and returning clears it', async () => {
+test('deactivating dates the leaving, today by default, and returning records a gap that can be taken back', async () => {
   const person = await hr.hire();
   const leavingAfter = async (change: object) => (await ok(hr.change(person, change))).leavingDate;
   expect(await leavingAfter({ status: 'inactive' })).toBe(TODAY);
   expect(await leavingAfter({ leavingDate: '2026-10-30' })).toBe('2026-10-30');
   expect(await leavingAfter({ leavingDate: null })).toBe('2026-10-30');
   expect(await leavingAfter({ status: 'active' })).toBeNull();
+  expect((await hr.record(person)).gaps).toEqual([{ from: '2026-10-31', to: '2027-01-10' }]);
+  expect((await ok(hr.change(person, { gaps: [] }))).gaps).toEqual([]);
 });
 
 test('a day is judged again when the dates of employment, or working off site, change', async () => {

@@ -11,6 +11,8 @@ export interface Claim {
   address: string;
   /** Recent attempts at the same account, this one included. */
   tries: number;
+  /** From a device that this account has been signed in on. */
+  trusted: boolean;
 }
 
 const waiting: { address?: string; rank: number; start(): void; refuse(error: Error): void }[] = [];
@@ -18,7 +20,7 @@ let running = 0;
 
 function turn(claim: Claim | undefined): Promise<void> {
   const crowd = waiting.filter(({ address }) => address === claim?.address).length;
-  const rank = claim ? (crowd + 1) * claim.tries : 0;
+  const rank = claim ? (claim.trusted ? 1 : crowd + 1) * claim.tries : 0;
   return new Promise((start, refuse) => {
     waiting.splice(waiting.findLastIndex((other) => other.rank <= rank) + 1, 0, { ...claim, rank, start, refuse });
     if (waiting.length <= MAX_WAITING) return;
@@ -27,7 +29,7 @@ function turn(claim: Claim | undefined): Promise<void> {
 }
 
 /**
- * Runs password work a few jobs at a time. Repeated guesses and crowded addresses wait longest, and are the first to
+ * Runs password work a few jobs at a time. Repeated guesses and new devices at a crowded address wait longest, and are the first to
  * be refused when the queue is full. A job with no claim goes first.
  */
 export async function inTurn<Result>(job: () => Promise<Result>, claim?: Claim): Promise<Result> {

@@ -13,7 +13,7 @@ export async function signIn(context: Context, name: string, password: string, s
   const checked = await accountNamed(store.read, name).executeTakeFirst();
   const attempt: Attempt = { ...source, kind: 'password', account: checked?.id ?? name };
   const { tries, refund } = await countAttempt(context, attempt);
-  const claim = { address: source.address, tries: Math.max(...Object.values(tries)) };
+  const claim = { address: source.address, tries: Math.max(...Object.values(tries)), trusted: !tries.address };
   const matches = await isPassword(password, checked?.passwordHash, claim).catch(async (error: unknown) => {
     await store.write(refund);
     throw error;

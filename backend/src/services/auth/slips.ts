@@ -131,6 +131,5 @@ export async function describeOnboarding(context: Context, admin: Actor, filter:
     notSignedIn: await countOf(among(false)),
     chosen: await countOf(among(filter.onlyNew)),
     chosenWithEmail: await countOf(among(filter.onlyNew).where('email', 'is not', null)),
-    canMail: context.settings.mail !== null,
   };
 }

@@ -7,6 +7,7 @@ import type { EmployeeRow, MailRow } from '../../database/tables/accounts';
 import { inBatches } from '../../database/values';
 import { found } from '../../errors';
 import { pageOf, type Paging } from '../common/paging';
+import { employmentOf } from './columns';
 import { countOf, type PeopleQuery } from './filters';
 
 export function toEmployee(row: EmployeeRow): Employee {
@@ -45,6 +46,7 @@ async function toRecords(db: Db, rows: EmployeeRow[]): Promise<EmployeeRecord[]>
         manager: null,
         locationIds: [],
         mail: null,
+        gaps: employmentOf(row).gaps,
         hasLocation: false,
         hasPassword: row.passwordHash !== null,
       });

@@ -1,4 +1,6 @@
 import type { IsoDate } from '@/domain/common/time';
+import type { people } from '@/domain/contract/people';
+import type { ParsedOf } from '@/domain/contract/route';
 import type { EmployeeDetails, EmployeeRecord } from '@/domain/people/people';
 import { managerLoops } from '@/domain/people/reporting';
 import { employeeProblems, numberKey } from '@/domain/people/rules';
@@ -93,8 +95,7 @@ export function addEmployee(context: Context, actor: Actor, fields: NewEmployee)
 export async function updateEmployee(
   context: Context,
   actor: Actor,
-  id: string,
-  { locationIds, ...changes }: Partial<NewEmployee> & { returnDate?: IsoDate },
+  { id, locationIds, ...changes }: ParsedOf<typeof people.update>,
 ): Promise<EmployeeRecord> {
   const [companyId, today] = [actor.company.id, todayOf(context, actor, id)];
   const record = await changeCompany(context, companyId, async (tx) => {

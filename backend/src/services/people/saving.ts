@@ -11,6 +11,7 @@ import { detailColumns, EMPLOYMENT_COLUMNS, employmentColumns, employmentOf, typ
 import { withSignInKeys } from '../auth/signInNames';
 import { queueJudging } from '../clock/judgingAgain';
 import { tellDeciders } from '../requests/notices';
+import { tellFixApprovers } from '../team/fixNotices';
 
 export type PersonToSave = EmployeeDetails & EmploymentChange & { id: string };
 
@@ -118,7 +119,10 @@ export async function savePeople(
     await updatePerson(tx, after);
   }
   await followAccessChanges(tx, companyId, changes, now);
-  if (changes.length > 0 || added.some(({ isAdmin }) => isAdmin)) await tellDeciders(tx, companyId);
+  if (changes.length > 0 || added.some(({ isAdmin }) => isAdmin)) {
+    await tellDeciders(tx, companyId);
+    await tellFixApprovers(tx, companyId);
+  }
   const employeeIds = changes.filter(changesDays).map(({ after }) => after.id);
   await queueJudging(tx, companyId, { employeeIds, mode: 'judge', reason: 'The dates of employment changed' });
 }

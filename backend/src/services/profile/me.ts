@@ -33,6 +33,7 @@ export async function describeMe(context: Context, actor: Actor): Promise<Me> {
     pastHours,
     zones: companyZones(context, actor.workplace),
     storeId: context.storeId,
+    canMail: context.settings.mail !== null,
     ...(await leaveOf(db, actor, todayOf(context, actor))),
   };
 }
