@@ -19,7 +19,7 @@ import { useMe } from './MeContext';
 import { useRequired } from './required';
 import type { Account } from './SessionContext';
 
-const ANSWER_AWAITED_MS = 1000;
+export const ANSWER_AWAITED_MS = 1000;
 
 interface Clocking {
   queue: ClockQueue;

@@ -59,6 +59,13 @@ export function ClockNotices(confirm: ClockConfirm): ReactElement {
   const refusal = status === 'saving' || status === 'saved' ? null : placement.refusal;
   return (
     <>
+      {status === 'saveFailed' && (
+        <Banner
+          tone="bad"
+          title="Not saved"
+          message="Your phone could not store this. Free some space, then submit again."
+        />
+      )}
       <LocationBanner access={position.access} />
       {status === 'verdictChanged' && (
         <Banner
@@ -80,17 +87,10 @@ export function ClockNotices(confirm: ClockConfirm): ReactElement {
         <Banner
           icon="moon-outline"
           title={`This records ${formatDuration(minutesSoFar(placement.day, placement.occurredAt))}`}
-          message={`It ends your shift of ${formatDate(placement.day.date, 'long')} now. If you left earlier, ask for a fix in History.`}
+          message={`For ${formatDate(placement.day.date, 'short')}. If you left earlier, ask for a fix in History.`}
         />
       )}
       {!online && <Banner icon="cloud-offline-outline" message={offlineMessage(confirm)} />}
-      {status === 'saveFailed' && (
-        <Banner
-          tone="bad"
-          title="Not saved"
-          message="Your phone could not store this. Free some space, then submit again."
-        />
-      )}
     </>
   );
 }

@@ -1,10 +1,10 @@
-import { useState, useSyncExternalStore, type ReactElement } from 'react';
+import { useEffect, useState, useSyncExternalStore, type ReactElement } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Dialog } from '@/components/ui/Dialog';
 import { TextField } from '@/components/ui/TextField';
-import { useClockQueue, useQueuedTaps } from '@/contexts/ClockQueueContext';
+import { ANSWER_AWAITED_MS, useClockQueue, useQueuedTaps } from '@/contexts/ClockQueueContext';
 import { useConfirm, useToast } from '@/contexts/FeedbackContext';
 import { useMe } from '@/contexts/MeContext';
 import { plural } from '@/domain/common/format';
@@ -15,10 +15,9 @@ import { useOnline } from '@/hooks/useOnline';
 
 /** The taps that have not reached the record: how many are waiting, and each one that failed, with its reason. */
 export function SyncNotices(): ReactElement {
-  const { queue, send } = useClockQueue();
+  const { queue } = useClockQueue();
   const damaged = useSyncExternalStore(queue.damaged.subscribe, queue.damaged.get);
   const taps = useQueuedTaps();
-  const online = useOnline();
   const pending = taps.filter((entry) => entry.state === 'pending').length;
   const failed = taps.filter((entry) => entry.state === 'failed');
   return (
@@ -31,19 +30,28 @@ export function SyncNotices(): ReactElement {
         />
       )}
       {failed.length > 0 && <FailedTaps failed={failed} />}
-      {pending > 0 && (
-        <Banner
-          icon="cloud-upload-outline"
-          title={`${plural(pending, 'clock event')} pending`}
-          message={
-            online
-              ? 'Saved on your phone, and on the way to the server.'
-              : 'Saved on your phone, and sent when you reconnect.'
-          }
-          actions={online ? [{ label: 'Send now', onPress: send }] : []}
-        />
-      )}
+      {pending > 0 && <PendingTaps count={pending} />}
     </>
+  );
+}
+
+function PendingTaps({ count }: { count: number }): ReactElement | null {
+  const { send } = useClockQueue();
+  const online = useOnline();
+  // Most taps are answered at once, and a notice that came and went would only shake the screen.
+  const [isSlow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), ANSWER_AWAITED_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  if (online && !isSlow) return null;
+  return (
+    <Banner
+      icon="cloud-upload-outline"
+      title={`${plural(count, 'clock event')} pending`}
+      message={`Saved on your phone, and ${online ? 'on the way to the server' : 'sent when you reconnect'}.`}
+      actions={online ? [{ label: 'Send now', onPress: send }] : []}
+    />
   );
 }
 

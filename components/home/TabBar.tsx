@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CountBadge } from '@/components/ui/CountBadge';
 import { Guard } from '@/components/ui/Guard';
@@ -16,24 +16,30 @@ const TABS = [
   { route: 'profile', label: 'Profile', icon: 'person' },
 ] as const;
 
-export function TabBar(props: BottomTabBarProps): ReactElement {
+interface Props {
+  current: string | undefined;
+  bottom: number;
+  navigation: BottomTabBarProps['navigation'];
+}
+
+export const TabBar = memo(function TabBar(props: Props): ReactElement {
   return (
     <Guard fallback={() => <Bar {...props} unread={0} />}>
       <BarWithCount {...props} />
     </Guard>
   );
-}
+});
 
-function BarWithCount(props: BottomTabBarProps): ReactElement {
+function BarWithCount(props: Props): ReactElement {
   return <Bar {...props} unread={useUnreadCount()} />;
 }
 
 /** Each tab takes the width that its label needs, so that "Announcements" is whole on the narrowest phone. */
-function Bar({ state, navigation, insets, unread }: BottomTabBarProps & { unread: number }): ReactElement {
+function Bar({ current, bottom, navigation, unread }: Props & { unread: number }): ReactElement {
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View role="tablist" style={[styles.bar, { paddingBottom: bottom }]}>
       {TABS.map(({ route, label, icon }) => {
-        const selected = state.routes[state.index]?.name === route;
+        const selected = current === route;
         const color = selected ? colors.onBrand : colors.onBrandMuted;
         const count = route === 'announcements' ? unread : 0;
         return (

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type LayoutRectangle } from 'react-native';
-import Svg, { Circle, Path, Text } from 'react-native-svg';
 import { fonts } from '@/constants/fonts';
 import { colors, fontSizes, tones } from '@/constants/theme';
 import type { MapScene } from '@/domain/map/mapLayout';
 import { drawPlan, type Shape } from '@/domain/map/mapPlan';
+import { Circle, Path, Svg, Text } from './svg';
 
 export interface MapProps extends MapScene {
   /** What the map shows, for screen readers. */

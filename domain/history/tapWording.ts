@@ -20,7 +20,7 @@ export function describeOutcome(entry: QueuedTap, me: Me): { message: string; to
   const time = formatTime(entry.state === 'synced' ? entry.event.occurredAt : entry.tappedAt, zoneOf(entry, me));
   return entry.state === 'synced'
     ? { message: `Clocked ${kind} at ${time}`, tone: 'good' }
-    : { message: `Clock-${kind} at ${time} is saved on your phone`, tone: 'info' };
+    : { message: `Clock-${kind} at ${time} is saved on your phone`, tone: 'good' };
 }
 
 interface Verdict {

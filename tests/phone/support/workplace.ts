@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 import { addCompany, jakarta, ok, PASSWORD, type Person, type TestCompany } from '../../support/company';
 import { startServer, type TestServer } from '../../support/server';
@@ -32,7 +33,11 @@ export const recorded = (person: Person, events: object[], date = MONDAY) =>
 
 type Workplace = ReturnType<typeof sampleWorkplace>;
 
-export const nothingPending = () => gone(/clock events? pending/);
+export async function nothingPending() {
+  const queues = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('clock-queue:'));
+  await waitFor(async () => expect((await AsyncStorage.multiGet(queues)).join()).not.toContain('"state":"pending"'));
+  await gone(/clock events? pending/);
+}
 
 export async function openAndGoOffline({ server, person }: Workplace) {
   await openApp(server, person);
