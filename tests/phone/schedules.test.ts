@@ -22,7 +22,7 @@ test('what the last release stored, with no zones and no periods, starts and clo
   const { zones, periods, ...released } = await ok(at.employee.api.get('/me'));
   network.setConnected(false);
   await openApp(at.server, at.employee);
-  await see('Not clocked in');
+  await see('Clock In');
   screen.unmount();
   await AsyncStorage.setItem('me', JSON.stringify(released));
   await launch();
