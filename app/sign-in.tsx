@@ -18,11 +18,11 @@ export default function SignInScreen(): ReactElement {
   }
   return (
     <AuthPage title="Attendance" lead="Sign in with your company account.">
+      <InstallNotice />
       <SignInForm />
       {ASKS_FOR_SERVER && (
         <IconRow icon="server-outline" label="Change server" value={url} onPress={() => setChanging(true)} />
       )}
-      <InstallNotice />
     </AuthPage>
   );
 }

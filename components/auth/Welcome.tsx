@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { InstallNotice } from '@/components/install/InstallNotice';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { IconRow } from '@/components/ui/IconRow';
@@ -43,7 +42,6 @@ export function SlipForm({ slip }: { slip: SlipLink }): ReactElement {
       />
       <Button label="Set password and sign in" busy={busy} onPress={() => send()} />
       <ToSignIn />
-      <InstallNotice />
     </AuthPage>
   );
 }
