@@ -1,6 +1,6 @@
 import { api } from '@/services/api';
 import { useSingleMutation } from './useSingleMutation';
-import type { Saving } from './useTeam';
+import { unhurried, type Saving } from './useTeam';
 
 const meta = { refreshes: [['attendance']] };
 
@@ -10,4 +10,4 @@ export const useCancelFix = (): Saving<typeof api.team.cancelFix> =>
   useSingleMutation({ mutationFn: api.team.cancelFix, meta });
 
 export const useDismissGaps = (): Saving<typeof api.team.dismissGaps> =>
-  useSingleMutation({ mutationFn: api.team.dismissGaps, meta });
+  useSingleMutation({ mutationFn: unhurried(api.team.dismissGaps), meta });

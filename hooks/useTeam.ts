@@ -1,6 +1,7 @@
 import {
   keepPreviousData,
   useInfiniteQuery,
+  useIsMutating,
   useQuery,
   useQueryClient,
   type QueryClient,
@@ -158,5 +159,22 @@ export const useCorrectDay = (day: FlaggedDay): DayDecision<typeof api.team.corr
 export const useAcceptDays = (): Saving<typeof api.team.acceptDays> =>
   useSingleMutation({ mutationFn: api.team.acceptDays, meta });
 
-export const useDecideFix = (): Saving<typeof api.team.decideFix> =>
-  useSingleMutation({ mutationFn: api.team.decideFix, meta });
+const DOUBLE_TAP_MS = 500;
+
+/** For a button whose place the next one takes when it is done: the call then outlasts a double tap. */
+export function unhurried<Input, Result>(call: Call<Input, Result>): (input: Input) => Promise<Result> {
+  return async (input) => (await Promise.all([call(input), new Promise((done) => setTimeout(done, DOUBLE_TAP_MS))]))[0];
+}
+
+const decideFix = unhurried(api.team.decideFix);
+
+/** `outcome` is told even if the fix's card has left the list by then. */
+export function useDecideFix(outcome?: {
+  onSuccess(): void;
+  onError(error: Error): void;
+}): Saving<typeof api.team.decideFix> {
+  return useSingleMutation({ mutationFn: decideFix, meta, ...outcome });
+}
+
+export const useIsDecidingFix = (): boolean =>
+  useIsMutating({ predicate: ({ options }) => options.mutationFn === decideFix }) > 0;

@@ -6,7 +6,6 @@ import { ReviewDialog } from '@/components/team/ReviewDialog';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { IconButton } from '@/components/ui/IconButton';
-import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/theme';
 import type { AttendanceDay } from '@/domain/clock/attendance';
@@ -32,7 +31,7 @@ export function FixSheet({ day, onClose }: { day: AttendanceDay; onClose(): void
 
   return (
     <ReviewDialog
-      frame={Sheet}
+      sheet
       title={`Fix ${formatDate(day.date, 'long')}`}
       verb="Send for approval"
       text="Reason"
@@ -71,8 +70,10 @@ export function FixSheet({ day, onClose }: { day: AttendanceDay; onClose(): void
         {(['in', 'out'] as const).map((kind) => (
           <Button
             key={kind}
-            label={`Add clock-${kind}`}
-            variant="secondary"
+            label={`Clock-${kind}`}
+            aria-label={`Add clock-${kind}`}
+            icon="add-circle-outline"
+            variant="plain"
             compact
             disabled={typed.length >= MAX_FIX_EVENTS}
             onPress={() => setTyped([...typed, blankEvent(kind)])}

@@ -10,7 +10,13 @@ export function FixSummary({ fix, day }: { fix: DayFix; day: AttendanceDay }): R
     <>
       <IconRow icon="create-outline" value={describeChange(fix, day).join('\n')} />
       <IconRow icon="chatbubble-outline" value={fix.reason} />
-      {decision ? <IconRow icon="person-outline" label={decision} value={fix.decisionNote ?? 'No note'} /> : null}
+      {decision ? (
+        <IconRow
+          icon="person-outline"
+          label={fix.decisionNote ? decision : undefined}
+          value={fix.decisionNote ?? decision}
+        />
+      ) : null}
     </>
   );
 }

@@ -73,7 +73,7 @@ export function AcceptDaysDialog({ days, onClose }: { days: FlaggedDay[]; onClos
     >
       <ChipRow chips={marks} />
       {excuse ? <CheckField label={excuse} value={excuseLate} onChange={setExcuseLate} /> : null}
-      {leftOut && <Banner title={leftOut.title} message={leftOut.lines.join('\n')} />}
+      {leftOut && <Banner {...leftOut} />}
     </ReviewDialog>
   );
 }

@@ -7,7 +7,7 @@ import { useToast } from '@/contexts/FeedbackContext';
 import type { DayFix } from '@/domain/clock/attendance';
 import { nameFix, openFix } from '@/domain/team/fixes';
 import type { FlaggedDay } from '@/domain/team/team';
-import { useDecideFix } from '@/hooks/useTeam';
+import { useDecideFix, useIsDecidingFix } from '@/hooks/useTeam';
 import { describeFailure } from '@/services/api';
 import type { DayDialogProps } from './AcceptDialogs';
 import { ReviewDialog } from './ReviewDialog';
@@ -34,16 +34,14 @@ interface Props {
 
 /** A day's open fix with the day before and after it, as rows for a card. */
 export function FixDecision({ day, setDialog }: Props): ReactElement | null {
-  const [toast, decision, fix] = [useToast(), useDecideFix(), openFix(day)];
+  const [toast, fix] = [useToast(), openFix(day)];
+  const decision = useDecideFix({
+    onSuccess: () => toast('Fix approved'),
+    onError: (error) => toast(describeFailure(error).message, { tone: 'bad' }),
+  });
+  const isDeciding = useIsDecidingFix();
   if (!fix) return null;
-  const approve = (): void =>
-    decision.mutate(
-      { id: fix.id, decision: 'approved', revision: day.revision },
-      {
-        onSuccess: () => toast('Fix approved'),
-        onError: (error) => toast(describeFailure(error).message, { tone: 'bad' }),
-      },
-    );
+  const approve = (): void => decision.mutate({ id: fix.id, decision: 'approved', revision: day.revision });
   return (
     <>
       <FixSummary fix={fix} day={day} />
@@ -61,7 +59,7 @@ export function FixDecision({ day, setDialog }: Props): ReactElement | null {
           aria-label={`Approve ${nameFix(day)}`}
           variant="good"
           compact
-          disabled={day.closedThrough !== null}
+          disabled={isDeciding || day.closedThrough !== null}
           // It stays busy until the day has been read again.
           busy={decision.isPending || decision.data?.id === fix.id}
           onPress={approve}

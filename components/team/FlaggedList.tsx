@@ -5,6 +5,7 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { QueryList } from '@/components/ui/QueryList';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { spacing } from '@/constants/theme';
+import { useMe } from '@/contexts/MeContext';
 import { plural } from '@/domain/common/format';
 import { routineDays } from '@/domain/team/accepting';
 import { groupByPerson, isFiltered, usableFilter, type PersonDays } from '@/domain/team/flaggedList';
@@ -18,6 +19,7 @@ export function FlaggedList({ header }: { header: ReactNode }): ReactElement {
   /** Null while the filter's fields are put away. */
   const [typed, setTyped] = useState<FlagFilter | null>(null);
   const [dialog, setDialog] = useState<ReactElement | null>(null);
+  const { isAdmin } = useMe().employee;
   const filter = usableFilter(typed ?? {});
   const query = useFlaggedDays(filter);
   const groups = groupByPerson(query.data?.items ?? []);
@@ -67,7 +69,7 @@ export function FlaggedList({ header }: { header: ReactNode }): ReactElement {
             : {
                 icon: 'checkmark-done-outline',
                 title: 'Nothing to review',
-                message: 'To correct a day that has no flag, look under People.',
+                message: `To correct a day that has no flag, look under People.${isAdmin ? ' The whole company is in the HR console.' : ''}`,
               }
         }
       />

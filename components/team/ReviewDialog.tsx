@@ -4,6 +4,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Dialog } from '@/components/ui/Dialog';
+import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
 import { useToast } from '@/contexts/FeedbackContext';
 import { MAX_LENGTH } from '@/domain/common/limits';
@@ -24,14 +25,15 @@ interface Props<Input, Result> {
   input(text: string): NoInfer<Input>;
   /** The toast. */
   done: string | ((result: Result) => string);
-  frame?: typeof Dialog;
+  /** Rises from the bottom, for a longer form. */
+  sheet?: boolean;
   onClose(): void;
   children?: ReactNode;
 }
 
 /** A change to a day, saved with a reason or a note. What was typed outlives a refusal. */
 export function ReviewDialog<Input, Result>(props: Props<Input, Result>): ReactElement {
-  const { title, verb, hint = SEEN_BY_EMPLOYEE, mutation, done, frame: Frame = Dialog, onClose } = props;
+  const { title, verb, hint = SEEN_BY_EMPLOYEE, mutation, done, sheet, onClose } = props;
   const toast = useToast();
   const [text, setText] = useState('');
   const [leaving, setLeaving] = useState(false);
@@ -45,8 +47,8 @@ export function ReviewDialog<Input, Result>(props: Props<Input, Result>): ReactE
       },
     });
 
-  return (
-    <Frame title={title} onClose={close}>
+  const fields = (
+    <>
       {props.children}
       <TextField
         label={props.text}
@@ -57,6 +59,10 @@ export function ReviewDialog<Input, Result>(props: Props<Input, Result>): ReactE
         value={text}
         onChangeText={setText}
       />
+    </>
+  );
+  const actions = (
+    <>
       {mutation.error && <Banner tone="bad" message={describeFailure(mutation.error).message} />}
       {/* The question is asked in place, since iOS shows no second dialog beside this one. */}
       {leaving ? (
@@ -70,7 +76,7 @@ export function ReviewDialog<Input, Result>(props: Props<Input, Result>): ReactE
         />
       ) : (
         <ButtonRow>
-          <Button label="Cancel" variant="secondary" compact onPress={close} />
+          {!sheet && <Button label="Cancel" variant="secondary" compact onPress={close} />}
           <Button
             label={verb}
             compact
@@ -80,6 +86,16 @@ export function ReviewDialog<Input, Result>(props: Props<Input, Result>): ReactE
           />
         </ButtonRow>
       )}
-    </Frame>
+    </>
+  );
+  return sheet ? (
+    <Sheet title={title} onClose={close} footer={actions}>
+      {fields}
+    </Sheet>
+  ) : (
+    <Dialog title={title} onClose={close}>
+      {fields}
+      {actions}
+    </Dialog>
   );
 }

@@ -10,10 +10,12 @@ interface Props {
   /** Called for the cross, Android's back button and the Escape key. */
   onClose(): void;
   children: ReactNode;
+  /** Stays in view while the rest scrolls. */
+  footer: ReactNode;
 }
 
 /** A form that rises from the bottom of the dimmed screen, shown for as long as it is rendered. */
-export function Sheet({ title, onClose, children }: Props): ReactElement {
+export function Sheet({ title, onClose, children, footer }: Props): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
@@ -25,12 +27,10 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
             </Text>
             <IconButton icon="close" label="Close" onPress={onClose} />
           </View>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.body, { paddingBottom: spacing.gutter + bottom }]}
-          >
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
             {children}
           </ScrollView>
+          <View style={[styles.body, styles.footer, { paddingBottom: spacing.gap + bottom }]}>{footer}</View>
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -56,5 +56,6 @@ const styles = StyleSheet.create({
     borderColor: colors.hairline,
   },
   title: { flex: 1 },
-  body: { paddingHorizontal: spacing.gutter, paddingTop: spacing.card, gap: spacing.gap },
+  body: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.gap, gap: spacing.gap },
+  footer: { borderTopWidth: 1, borderColor: colors.hairline },
 });

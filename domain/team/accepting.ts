@@ -43,6 +43,9 @@ export function acceptanceWarning({ closedThrough, incomplete }: FlaggedDay): st
     : null;
 }
 
+/** Of the days that are left out. All of them stay on the list. */
+const MAX_NAMED = 10;
+
 /** The dialog that accepts many days. */
 export interface BulkAcceptance {
   title: string;
@@ -51,7 +54,7 @@ export interface BulkAcceptance {
   days: (DayRef & { reviewKeys: string[] })[];
   /** The label of the offer to excuse, where there is anything to excuse. */
   excuse: string | null;
-  leftOut: { title: string; lines: string[] } | null;
+  leftOut: { title: string; message: string } | null;
 }
 
 export function bulkAcceptance(listed: FlaggedDay[]): BulkAcceptance {
@@ -62,8 +65,10 @@ export function bulkAcceptance(listed: FlaggedDay[]): BulkAcceptance {
     .filter((day) => !isRoutine(day))
     .map((day) => {
       const reasons = flagsNeedingALook(day).map((flag) => FLAGS[flag].label);
-      return `${day.employee.fullName}, ${formatDate(day.date, 'short')}: ${reasons.join(', ')}`;
+      return `• ${day.employee.fullName}, ${formatDate(day.date, 'short')}: ${reasons.join(', ')}`;
     });
+  const more = lines.length > MAX_NAMED ? [`and ${lines.length - MAX_NAMED} more`] : [];
+  const message = [...lines.slice(0, MAX_NAMED), ...more].join('\n');
   return {
     title: `Accept ${plural(routine.length, 'day')}`,
     marks: inFlagOrder(flags).map((flag) => ({
@@ -72,7 +77,7 @@ export function bulkAcceptance(listed: FlaggedDay[]): BulkAcceptance {
     })),
     days: routine.map((day) => ({ ...refOf(day), reviewKeys: day.reviewKeys })),
     excuse: onTime > 0 ? `Excuse ${plural(onTime, 'late day')} whose tap was on time` : null,
-    leftOut: lines.length > 0 ? { title: `Left out for a closer look: ${plural(lines.length, 'day')}`, lines } : null,
+    leftOut: lines.length > 0 ? { title: `Left out for a closer look: ${plural(lines.length, 'day')}`, message } : null,
   };
 }
 

@@ -120,7 +120,7 @@ test('HR is told that their own days are for someone else to review', async () =
 test('a person can be looked up by keyboard alone, and no page is wider than a small phone', async () => {
   const { admin, employee } = await addFlaggedWeek(server);
   const page = await openConsole(server, admin, '/days', { viewport: { width: 320, height: 640 } });
-  await page.getByRole('combobox').focus();
+  await page.getByRole('combobox', { name: "Open anyone's days" }).focus();
   await page.keyboard.press('ArrowDown');
   await page.getByRole('option', { name: 'Sample Employee', selected: true }).waitFor();
   await page.keyboard.press('ArrowDown');

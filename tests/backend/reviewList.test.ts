@@ -140,6 +140,14 @@ describe('after an outage', () => {
   });
 });
 
+test('someone who is marked as working off site leaves the list', async () => {
+  await at.work(at.employee, ['01-11 09:00', '01-11 17:00'], AWAY);
+  const [{ reviewKeys }] = (await at.flagged()).items;
+  await ok(at.admin.api.patch(`/admin/employees/${at.employee.id}`, { offSite: true }));
+  expect((await at.flagged()).total).toBe(0);
+  expect(await ok(at.accept('01-11', { reviewKeys }))).toMatchObject({ flags: ['outside_radius'], reviews: [] });
+});
+
 test('the only administrator is told that their own day waits for someone else', async () => {
   await at.tap('01-11 09:00', 'in', AWAY, at.admin);
   expect(await at.flagged({ scope: 'company' }, at.admin)).toMatchObject({ total: 0, ownDays: 1 });

@@ -6,6 +6,7 @@ import { scheduleFor } from '@/domain/schedule/schedule';
 import { groupByPerson, usableFilter } from '@/domain/team/flaggedList';
 import type { FlaggedDay } from '@/domain/team/team';
 import { missingKinds, placeEvents } from '@/domain/team/typedEvents';
+import { describeZones } from '@/domain/team/zone';
 
 /** The clocks go back in the night after it. */
 const DATE = '2026-10-24';
@@ -84,6 +85,16 @@ describe('a typed time', () => {
 test('a form opens on what the day lacks', () => {
   const days = [[], ['in 09:00'], ['out 17:00'], ['in 09:00', 'out 17:00']];
   expect(days.map((events) => missingKinds(dayWith(events)))).toEqual([['in', 'out'], ['out'], ['in'], []]);
+});
+
+test('a month is headed with the zones that its days were in, not with the present one', () => {
+  const viewer: any = { periods: [{ days: [{}], firstDate: DATE, timezone: 'Asia/Jakarta' }], holidays: [] };
+  const [before, after] = [dayWith([]), dayOf([], scheduleFor(viewer, '2026-10-25'), 0)];
+  expect([[before], [before, after], [after]].map((days) => describeZones(days, viewer, '2027-01-11'))).toEqual([
+    'Times are in Berlin time.',
+    'Times are in Berlin time, and from Sun 25 Oct in Jakarta time.',
+    null,
+  ]);
 });
 
 test('a flagged day that arrives on two pages is listed once', () => {

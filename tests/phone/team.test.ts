@@ -26,7 +26,7 @@ test('a manager excuses one day from Home and accepts the routine ones at once',
 
   await press('Back');
   await press('Accept 2 days');
-  await see('Sample Employee, Tue 5 Jan: Missing clock-out');
+  await see('• Sample Employee, Tue 5 Jan: Missing clock-out');
   await press('Accept all');
   await see('Flagged (1)');
   expect(await employee.day('2027-01-06')).toMatchObject({
@@ -79,7 +79,7 @@ test('a manager reaches an empty day, where a time that has not come is refused'
   await openApp(server, manager, { path: '/team' });
   await press('People', 'tab');
   await press(/Sample Employee/);
-  await press(/^8 Fri, .*No record/);
+  await press(/^8 Fri, No clock events/);
   await press('Add In or Out');
   await pickDateTime('Time', '21:00');
   await type('Reason', 'Phone was broken');

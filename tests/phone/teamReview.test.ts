@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ok } from '../support/company';
 import { week } from '../support/patterns';
 import { AWAY, event, on, reviewedTeam } from '../support/reviewing';
@@ -23,22 +23,25 @@ test('a manager whom HR got ahead of is told, and keeps their note', async () =>
   expect((await at.day('01-11')).reviews).toMatchObject([{ note: null }, { note: 'I sent them there' }]);
 });
 
-test('a fix shows the day before and after, and a double tap on Approve sends once', async () => {
-  await at.tap('01-11 09:00', 'in');
-  await at.time('01-12 09:00');
-  await ok(at.askFix('01-11', { add: [event('out', '01-11 17:00')] }));
-  const posts: unknown[] = [];
-  network.fate = ({ method, url }) => {
-    if (method === 'post' && url?.startsWith('/fixes')) posts.push(url);
-    return 'delivered';
-  };
+test('a fix shows the day before and after, and a double tap on Approve reaches no second fix', async () => {
+  for (const date of ['01-11', '01-12']) await at.tap(`${date} 09:00`, 'in');
+  await at.time('01-13 09:00');
+  for (const date of ['01-11', '01-12']) await ok(at.askFix(date, { add: [event('out', `${date} 17:00`)] }));
+  const held: (() => void)[] = [];
+  network.fate = ({ url }) =>
+    url?.startsWith('/fixes') ? new Promise((resolve) => held.push(() => resolve('delivered'))) : 'delivered';
   await openApp(at.server, at.manager, { path: '/team' });
   await see('09:00 – ? · Incomplete');
   await see('09:00 – 17:00 · 8h 00m');
-  const approve = screen.getByRole('button', { name: 'Approve the fix of Sample Employee for Mon 11 Jan' });
-  await act(async () => [1, 2].forEach(() => fireEvent.press(approve)));
-  await see('Nothing to review');
-  expect([posts.length, (await at.day('01-11')).workedMinutes]).toEqual([1, 480]);
+  const approve = (day: string) =>
+    screen.getByRole('button', { name: `Approve the fix of Sample Employee for ${day}` });
+  await act(async () => [1, 2].forEach(() => fireEvent.press(approve('Mon 11 Jan'))));
+  await waitFor(() => expect(approve('Tue 12 Jan')).toBeDisabled());
+  await waitFor(() => expect(held).toHaveLength(1));
+  held[0]!();
+  await see('Fix approved');
+  await see('Flagged (1)');
+  expect([held.length, (await at.day('01-11')).workedMinutes]).toEqual([1, 480]);
 });
 
 test('times are in the report’s zone, which is named, and an excuse for leaving early can be withdrawn', async () => {

@@ -65,7 +65,7 @@ export function AcceptDaysDialog({ days, onClose }: { days: FlaggedDay[]; onClos
       {leftOut && (
         <Notice>
           <strong>{leftOut.title}</strong>
-          <p className="prose">{leftOut.lines.join('\n')}</p>
+          <p className="prose">{leftOut.message}</p>
         </Notice>
       )}
       <ReviewText label="Note" {...form.field('note')} />

@@ -21,8 +21,8 @@ export function OutageDialog({ from = '', to = '', onClose }: FlagFilter & { onC
   return (
     <FormDialog title="Excuse on-time taps" form={form} submitLabel="Excuse" onClose={onClose}>
       <p>
-        After an outage, people are late whose phones could not reach the server. This excuses each whose tap was on
-        time. Their other flags stay on the list.
+        This excuses everyone whose tap was on time but reached the server late, as in an outage. Their other flags stay
+        on the list.
       </p>
       <div className="columns">
         <TextField label="First day" type="date" {...form.field('from')} />

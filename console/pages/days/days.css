@@ -27,7 +27,7 @@
 .flag-filters {
   align-items: end;
   .field {
-    flex: 0 1 12rem;
+    flex: 0 1 10.5rem;
   }
   .row.end {
     flex: 1 1 auto;

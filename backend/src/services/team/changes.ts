@@ -95,6 +95,11 @@ export function planChange(
   return { before: summariseDay(at.day, now), after: summariseDay(day, now), facts };
 }
 
+/** Refused taps bear on no figure, and an old day can hold megabytes of them. */
+export function previewOf({ before, after }: ChangePlan): DayPreview {
+  return { before: { ...before, refused: [] }, after: { ...after, refused: [] } };
+}
+
 /** What is left of a change on a day that may have had part of it done since. */
 export function stillToDo({ add, voidEventIds }: DayChange, day: DayRecord): DayChange {
   const kept = day.events.filter(({ id }) => !voidEventIds.includes(id));

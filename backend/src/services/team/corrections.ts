@@ -7,7 +7,7 @@ import type { Context } from '../../context';
 import type { Actor } from '../auth/sessions';
 import type { Ledger } from '../clock/ledger';
 import { notify } from '../notifications/notifications';
-import { planChange, type ChangeFields, type ChangePlan, type Signature } from './changes';
+import { planChange, previewOf, type ChangeFields, type ChangePlan, type Signature } from './changes';
 import { requireUnchanged, reviewing, stampOf, type SeenDay } from './reviewing';
 import { draftLedger, savePlan, surroundingsOf } from './surroundings';
 import { reviewableMember } from './team';
@@ -35,11 +35,7 @@ export async function previewCorrection(
 ): Promise<DayPreview> {
   const member = await reviewableMember(context.store.read, actor, ref.employeeId);
   const ledger = await draftLedger(context, actor, member.id);
-  const { before, after } = await planCorrection(ledger, ref.date, input, {
-    reason: '',
-    ...stampOf(actor, ledger.now),
-  });
-  return { before, after };
+  return previewOf(await planCorrection(ledger, ref.date, input, { reason: '', ...stampOf(actor, ledger.now) }));
 }
 
 export function correctDay(

@@ -8,7 +8,7 @@ import { newId } from '../../database/values';
 import { conflict, invalid, Refusal } from '../../errors';
 import type { Actor } from '../auth/sessions';
 import { openDays, type Ledger } from '../clock/ledger';
-import { planChange, type ChangeFields } from './changes';
+import { planChange, previewOf, type ChangeFields } from './changes';
 import { tellFixApprovers } from './fixNotices';
 import { markAnswered } from './gaps';
 import { stampOf } from './reviewing';
@@ -21,8 +21,7 @@ type Proposal = DayChange & { date: IsoDate };
 async function tryOut(ledger: Ledger, actor: Actor, { date, ...change }: Proposal): Promise<DayPreview> {
   const surroundings = await surroundingsOf(ledger, date);
   if (change.add.length + change.voidEventIds.length === 0) throw invalid({ add: 'Add or void at least one event.' });
-  const { before, after } = planChange(surroundings, change, FIX_FIELDS, { reason: '', ...stampOf(actor, ledger.now) });
-  return { before, after };
+  return previewOf(planChange(surroundings, change, FIX_FIELDS, { reason: '', ...stampOf(actor, ledger.now) }));
 }
 
 export async function previewFix(context: Context, actor: Actor, proposal: Proposal): Promise<DayPreview> {

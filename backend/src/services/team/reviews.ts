@@ -44,6 +44,12 @@ function isRepeat(day: AttendanceDay, actor: Actor, { revision, note }: SeenDay 
   return revision === revisionOf(day) - 1 && last?.author.id === actor.id && last.note === (note ?? null);
 }
 
+/** For a caller that sends keys and no revision: only others have decided on this day. */
+function wasOvertaken({ corrections, reviews }: AttendanceDay, actor: Actor, seen: SeenDay & Acceptance): boolean {
+  const authors = [...corrections, ...reviews].map(({ author }) => author.id);
+  return seen.revision === undefined && !!seen.reviewKeys?.length && authors.length > 0 && !authors.includes(actor.id);
+}
+
 export function acceptDay(
   context: Context,
   actor: Actor,
@@ -63,12 +69,9 @@ export function acceptDay(
       throw new Refusal('day_changed', 'This day has a new flag. Look at it again before you accept it.');
     }
     requireUnchanged(day, revision, actor);
-    if (!decides && revision === undefined) {
-      const settledByAnother = [...day.corrections, ...day.reviews].every(({ author }) => author.id !== actor.id);
-      if (reviewKeys?.length && settledByAnother) throw dayChanged(day, actor);
-    }
-    // A note is kept even where nothing is left to accept, but only once.
-    if (!decides && (!note || day.reviews.some((earlier) => earlier.note === note))) return asFlaggedDay(day, review);
+    if (!decides && wasOvertaken(day, actor, input)) throw dayChanged(day, actor);
+    // Someone who has seen that nothing is left to accept can still leave their note.
+    if (!decides && !(note && revision !== undefined)) return asFlaggedDay(day, review);
 
     const accepted = await ledger.append(date, reviewFact(actor, now, { covers, excuses, note }));
     if (covers.some((key) => key.startsWith('browser:'))) await trustBrowsersOf(ledger, accepted);
