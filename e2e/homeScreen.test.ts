@@ -1,5 +1,6 @@
-import { cpSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { cpSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
 import { devices, type Page } from 'playwright-core';
 import { announce } from '../tests/support/announcements';
 import { addCompany, jakarta, type Person, type TestCompany } from '../tests/support/company';
@@ -41,7 +42,7 @@ async function release(page: Page, title: string) {
   const edit = (name: string, from: RegExp, to: string) => {
     const file = join(pagesDir, 'app', name);
     writeFileSync(file, readFileSync(file, 'utf8').replace(from, to));
-    rmSync(`${file}.gz`, { force: true });
+    writeFileSync(`${file}.gz`, gzipSync(readFileSync(file)));
   };
   edit('index.html', /(?<=<title>)[^<]*/, title);
   edit('sw.js', /(?<="index.html",revision:")[^"]*/, title);

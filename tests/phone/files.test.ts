@@ -1,7 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { ok } from '../support/company';
-import { ask, attach, claim, PDF, PNG, requestsOf } from '../support/requests';
-import { openApp, press, see, type } from './support/app';
+import { PDF, PNG, requestsOf } from '../support/requests';
+import { openApp, press, restartApp, see, type } from './support/app';
 import { files } from './support/hardware/files';
 import { pickers, pickOption } from './support/hardware/pickers';
 import { sampleWorkplace } from './support/workplace';
@@ -64,9 +63,11 @@ test.each([
   ['Taxi [copy] a|b ^ 50% #2.pdf', 'Taxi (copy) a_b _ 50% #2.pdf'],
   [`Taxi ${'領'.repeat(90)}.pdf`, `${'領'.repeat(59)}.pdf`],
 ])('an attachment opens in the share sheet whatever its name, and only the last is kept: %#', async (name, shown) => {
-  const draft = await ask(at.person, claim());
-  await ok(attach(at.person, draft, PDF, name));
-  await openApp(at.server, at.person, { path: `/requests/${draft.id}` });
+  await fillClaim();
+  await pick('Documents', { name, bytes: PDF }, name);
+  await expectSubmitted([{ name }]);
+  files.clear();
+  await restartApp(`/requests/${(await requestsOf(at.person))[0].id}`);
   for (const times of [1, 2]) {
     await press(/Taxi /);
     await waitFor(() => expect(pickers.sharedNames).toEqual(Array(times).fill(shown)));
