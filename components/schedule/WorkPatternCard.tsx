@@ -10,7 +10,8 @@ import { periodOn, shiftOn, type Period } from '@/domain/schedule/schedule';
 import { zoneNote } from '@/domain/team/zone';
 import { useToday } from '@/hooks/useNow';
 
-const DAYS_AHEAD = 14;
+/** How far ahead a rotation is told. */
+const daysAhead = ({ days }: Period): number => Math.max(14, days.length);
 
 /** The person's own days and times, now and to come. Nothing for someone who keeps the company's hours. */
 export function WorkPatternCard(): ReactElement | null {
@@ -30,7 +31,7 @@ export function WorkPatternCard(): ReactElement | null {
 /** "Day 3" tells nobody when to come, so a rotation is told by its next dates. */
 function linesOf(period: Period, from: IsoDate, until: IsoDate | undefined): ReturnType<typeof describeRuns> {
   if (period.days.length === 7) return describeCycle(period);
-  const ahead = datesFromTo(from, shiftDate(from, Math.max(DAYS_AHEAD, period.days.length) - 1));
+  const ahead = datesFromTo(from, shiftDate(from, daysAhead(period) - 1));
   const dates = ahead.filter((date) => !until || date < until);
   return describeRuns(
     dates.map((date) => shiftOn(period, date)),
@@ -42,7 +43,7 @@ function PeriodCard({ period, today, until }: { period: Period; today: IsoDate; 
   const { from, pattern, days, timezone, daysVary } = period;
   const notes = [
     from > today ? `From ${formatDate(from, 'short')}` : 'Now',
-    days.length !== 7 && `${days.length}-day cycle`,
+    days.length !== 7 && `Next ${daysAhead(period)} days`,
     zoneNote(timezone, useMe().company.timezone),
     daysVary && 'Days vary',
   ];

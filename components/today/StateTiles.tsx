@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, radii, tones } from '@/constants/theme';
 import type { TeamToday, TodayFilter } from '@/domain/today/today';
 import { todayTiles } from '@/domain/today/todayWording';
+
+/** What the longest label needs at the normal text size. */
+const MIN_TILE_WIDTH = 62;
 
 interface Props {
   today: TeamToday;
@@ -14,6 +17,7 @@ interface Props {
 
 /** Counts that also filter. Pressing the chosen one shows everyone again. */
 export function StateTiles({ today, value, onChange }: Props): ReactElement {
+  const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
   return (
     <View style={styles.tiles}>
       {todayTiles(today).map(({ filter, label, tone, count }, index) => {
@@ -25,7 +29,7 @@ export function StateTiles({ today, value, onChange }: Props): ReactElement {
             role="checkbox"
             aria-checked={chosen}
             aria-label={`${label}, ${count}`}
-            style={[styles.tile, index < 3 && styles.wide, chosen && styles.chosen]}
+            style={[styles.tile, { flexBasis }, index < 3 && styles.wide, chosen && styles.chosen]}
             onPress={() => onChange(chosen ? undefined : filter)}
           >
             <View style={[styles.mark, { backgroundColor: tones[tone].mark }]} />
@@ -46,7 +50,6 @@ const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   tile: {
     flexGrow: 1,
-    minWidth: '22%',
     alignItems: 'center',
     paddingVertical: 8,
     paddingHorizontal: 2,
