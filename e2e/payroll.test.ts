@@ -61,7 +61,7 @@ test('HR picks a pay period, sees what is still open, closes it and reopens it w
   await press(page, 'Show');
   await page.getByLabel('Department').selectOption('Operations');
   await press(page, 'Weeks');
-  await page.getByRole('columnheader', { name: '4 Jan – 5 Jan' }).waitFor();
+  await page.getByRole('columnheader', { name: '4 – 5 Jan' }).waitFor();
 
   await press(page, 'Close period');
   await page.getByRole('table', { name: 'Still open' }).getByText('1 incomplete day').waitFor();

@@ -48,6 +48,12 @@ export function formatRange(range: DateRange): string {
     : `${formatDate(range.from, 'full')} – ${formatDate(range.to, 'full')}`;
 }
 
+/** "4 – 10 Jan", or "28 Dec – 3 Jan". */
+export function weekLabel({ from, to }: DateRange): string {
+  const first = monthOf(from) === monthOf(to) ? Number(from.slice(8)) : formatDate(from, 'day');
+  return from === to ? formatDate(to, 'day') : `${first} – ${formatDate(to, 'day')}`;
+}
+
 /** Without its extension. */
 export function timesheetFileName(range: DateRange): string {
   return `timesheet-${isMonth(range) ? monthOf(range.from) : `${range.from}-to-${range.to}`}`;

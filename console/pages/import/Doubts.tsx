@@ -27,7 +27,7 @@ export function Doubts({ doubts, confirmed, onChange }: DoubtsProps): ReactEleme
   const columns: Column<ImportChange>[] = [
     { header: 'Row', cell: ({ row }) => row },
     { header: 'Has the number now', cell: ({ before }) => before && <Identity {...before} /> },
-    { header: 'In the file', cell: ({ after }) => <Identity {...after} /> },
+    { header: 'Would become', cell: ({ after }) => <Identity {...after} /> },
     {
       header: 'Your answer',
       cell: ({ after: { employeeNo } }) => (

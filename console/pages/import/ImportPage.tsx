@@ -51,22 +51,6 @@ export function ImportPage(): ReactElement {
         description="Add or update many employees at once. Nothing is saved until you have seen the preview."
         back={{ to: '/employees', label: 'Employees' }}
       />
-      <div className="columns">
-        <Card title="Start from the template" icon="document-outline">
-          <p className="muted">
-            Required: {columnLabels(REQUIRED_COLUMNS)}. Optional: {columnLabels(OPTIONAL_COLUMNS)}. Give a manager by
-            number, email or name, write Yes or No under Approver, and put semicolons between locations.
-          </p>
-          <FileDownloads call={api.staffFile.template} input={{}} fileName="employee-template" label="Template as" />
-        </Card>
-        <Card title="Or from your employees" icon="people-outline">
-          <p className="muted">
-            Edit the export and import it again: a known employee number updates that person. An empty optional cell
-            clears its value, and a column that you leave out changes nothing. XLSX keeps leading zeros best.
-          </p>
-          <FileDownloads call={api.staffFile.export} input={{}} fileName="employees" label="Export as" />
-        </Card>
-      </div>
       <Card
         title={job.fileName ?? 'Import a file'}
         icon="cloud-upload-outline"
@@ -93,6 +77,22 @@ export function ImportPage(): ReactElement {
           <Outcome job={job} />
         </div>
       </Card>
+      <div className="columns">
+        <Card title="No file yet? Start from the template" icon="document-outline">
+          <p className="muted">
+            Required: {columnLabels(REQUIRED_COLUMNS)}. Optional: {columnLabels(OPTIONAL_COLUMNS)}. Give a manager by
+            number, email or name, write Yes or No under Approver, and put semicolons between locations.
+          </p>
+          <FileDownloads call={api.staffFile.template} input={{}} fileName="employee-template" label="Template as" />
+        </Card>
+        <Card title="Or from your employees" icon="people-outline">
+          <p className="muted">
+            Edit the export and import it again: a known employee number updates that person. An empty optional cell
+            clears its value, and a column that you leave out changes nothing. XLSX keeps leading zeros best.
+          </p>
+          <FileDownloads call={api.staffFile.export} input={{}} fileName="employees" label="Export as" />
+        </Card>
+      </div>
     </>
   );
 }

@@ -6,7 +6,7 @@ import { Doubts } from './Doubts';
 
 /** Dates are spelled out, so that a swapped day and month shows. */
 const shown = (column: FileColumn, text: string): string =>
-  text && DATE_COLUMNS.includes(column) ? formatDate(text, 'full') : text;
+  text && DATE_COLUMNS.includes(column) ? formatDate(text, 'full').replaceAll(' ', '\u00A0') : text;
 
 function Value({ change: { before, after }, column }: { change: ImportChange; column: FileColumn }): ReactElement {
   const text = shown(column, after[column]);
@@ -26,16 +26,17 @@ const STACKED_COLUMNS: Record<string, FileColumn[]> = {
   Employment: ['status', 'joinDate', 'leavingDate'],
   Manager: ['manager'],
   Approver: ['approver'],
-  'Locations and pattern': ['locations', 'workPattern'],
+  Work: ['locations', 'workPattern'],
 };
 
 const COLUMNS: Column<ImportChange>[] = [
   {
     header: 'Row',
     cell: ({ row, before }) => (
-      <span className="nowrap">
-        {row} <Chip tone={before ? 'info' : 'good'}>{before ? 'Changed' : 'New'}</Chip>
-      </span>
+      <>
+        <div>{row}</div>
+        <Chip tone={before ? 'info' : 'good'}>{before ? 'Changed' : 'New'}</Chip>
+      </>
     ),
   },
   ...Object.entries(STACKED_COLUMNS).map(([header, columns]) => ({

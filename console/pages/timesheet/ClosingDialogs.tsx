@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { formatDate } from '@/domain/common/format';
 import { MAX_LENGTH } from '@/domain/common/limits';
 import { shiftDate, type IsoDate } from '@/domain/common/time';
+import type { FieldErrors } from '@/domain/contract/api';
 import { firstOpenDate } from '@/domain/timesheet/closings';
 import type { DateRange } from '@/domain/timesheet/timesheet';
 import { api } from '../../api/client';
@@ -26,7 +27,10 @@ export function CloseDialog({ range, closedThrough, onClose }: ClosingDialogProp
   }
   const form = useForm({
     initial: { through: range.to < yesterday ? range.to : yesterday },
-    validate: ({ through }) => ({ through: problemWith(through) }),
+    validate: ({ through }): Partial<FieldErrors> => ({
+      through:
+        problemWith(through) ?? (preview.isPending ? 'Wait to see what is still open, then try again.' : undefined),
+    }),
     // Copying a large company's timesheet can outlast the usual wait.
     submit: ({ through }) => api.timesheet.close({ through, expected: closedThrough }, { timeout: 0 }),
     success: 'Period closed',
@@ -41,7 +45,7 @@ export function CloseDialog({ range, closedThrough, onClose }: ClosingDialogProp
         label="Close through"
         type="date"
         required
-        hint="The timesheet up to this date then never changes, and nobody can correct or review those days."
+        hint="The whole company’s timesheet up to this date then never changes, and nobody can correct or review those days."
         {...form.field('through')}
       />
       {!problemWith(through) && (

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { Link, useLocation } from 'react-router';
 import { FLAGS } from '@/domain/clock/flags';
 import { formatDate, formatDuration } from '@/domain/common/format';
-import { formatRange } from '@/domain/timesheet/ranges';
+import { formatRange, weekLabel } from '@/domain/timesheet/ranges';
 import { DAY_STATUSES, type DateRange, type PersonTimesheet, type TimesheetDay } from '@/domain/timesheet/timesheet';
 import { api } from '../../api/client';
 import { useMe } from '../../hooks/useMe';
 import { useResource } from '../../hooks/useResource';
 import { Card, Chip, Facts, Loaded, Notice, PageHeader, Table, type Column } from '../../ui';
-import { OpenItems, totalHours, weekLabel } from './totalColumns';
+import { OpenItems, totalHours, weekHours } from './totalColumns';
 
 function Hours({ day: { status, workedMinutes, awaitingReview } }: { day: TimesheetDay }): ReactElement {
   const known = workedMinutes === null ? null : formatDuration(workedMinutes);
@@ -84,7 +84,7 @@ function Totals({ totals, weeks }: PersonTimesheet): ReactElement {
         </div>
       </Card>
       <Card title="Hours by week">
-        <Facts facts={Object.fromEntries(weeks.map((week) => [weekLabel(week), totalHours(week)]))} />
+        <Facts facts={Object.fromEntries(weeks.map((week) => [weekLabel(week), weekHours(week)]))} />
       </Card>
     </>
   );

@@ -33,7 +33,7 @@ function Everyone({ range, periodSwitch }: { range: DateRange; periodSwitch: Rea
     <>
       <PageHeader
         title="Timesheet"
-        description={`Downloads hold every day of ${department || site ? 'the chosen department and location' : 'every employee'}, in each person’s own time zone.`}
+        description="Downloads follow the period, department and location. Times are each person’s own."
       >
         <FileDownloads call={api.timesheet.get} input={wanted} fileName={timesheetFileName(range)} label="Download" />
       </PageHeader>

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { Link, useLocation } from 'react-router';
-import { formatDate, formatDuration, plural } from '@/domain/common/format';
+import { formatDuration, plural } from '@/domain/common/format';
+import { weekLabel } from '@/domain/timesheet/ranges';
 import type { DateRange, PersonTimesheet, TimesheetTotals } from '@/domain/timesheet/timesheet';
 import { Chip, type Column } from '../../ui';
+import './timesheet.css';
 
 /** What stands between a total and payroll. */
 export function OpenItems({ totals }: { totals: TimesheetTotals }): ReactElement {
@@ -28,21 +30,20 @@ export function totalHours({ workedMinutes, incompleteDays, openDays }: Timeshee
   return workedMinutes > 0 ? `at least ${formatDuration(workedMinutes)}` : 'Not known yet';
 }
 
-export const weekLabel = ({ from, to }: DateRange): string =>
-  [...new Set([from, to])].map((date) => formatDate(date, 'day')).join(' – ');
+export const weekHours = (week: TimesheetTotals): string => (week.daysPresent > 0 ? totalHours(week) : '–');
 
 /** Keeps the rest of the address, so that the way back finds the same page of the list. */
 function EmployeeLink({ employee }: Pick<PersonTimesheet, 'employee'>): ReactElement {
   const address = new URLSearchParams(useLocation().search);
   address.set('employee', employee.id);
   return (
-    <>
+    <div className="timesheet-person">
       <Link to={`?${address}`}>{employee.fullName}</Link>
       <small>
         {employee.employeeNo} · {employee.department}
         {employee.status === 'inactive' && ' · Has left'}
       </small>
-    </>
+    </div>
   );
 }
 
@@ -76,7 +77,7 @@ export function weekColumns(weeks: DateRange[]): Column<PersonTimesheet>[] {
   const columns = weeks.map((week, index): Column<PersonTimesheet> => ({
     header: weekLabel(week),
     kind: 'number',
-    cell: (person) => person.weeks[index] && totalHours(person.weeks[index]),
+    cell: (person) => person.weeks[index] && weekHours(person.weeks[index]),
   }));
-  return [EMPLOYEE, ...columns, HOURS];
+  return [EMPLOYEE, HOURS, ...columns];
 }

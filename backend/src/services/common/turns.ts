@@ -1,4 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { inBatches } from '../../database/values';
 
 /** A few milliseconds of work. */
 const ITEMS_PER_TURN = 500;
@@ -8,6 +9,14 @@ export async function mapInTurns<Item, Result>(items: Iterable<Item>, map: (item
   const results: Result[] = [];
   for (const item of items) if (results.push(map(item)) % ITEMS_PER_TURN === 0) await nextTurn();
   return results;
+}
+
+/** Takes a long list some hundreds at a time, and lets other requests run in between. */
+export async function inTurns<Item>(items: Item[], job: (batch: Item[]) => Promise<unknown>): Promise<void> {
+  for (const batch of inBatches(items, ITEMS_PER_TURN)) {
+    await job(batch);
+    await nextTurn();
+  }
 }
 
 /** Reads a long list a page at a time, and lets other requests run in between. `read` goes on after the last row. */

@@ -1,7 +1,5 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Db } from '../../database/store';
-import { inBatches } from '../../database/values';
-import { mapInTurns } from '../common/turns';
+import { inTurns, mapInTurns } from '../common/turns';
 import { describePerson, LOST_ZEROS } from './identity';
 import type { Plan, Step } from './plan';
 import { quoted, type Problems } from './problems';
@@ -29,8 +27,7 @@ export async function checkEmailsFree(db: Db, companyId: string, plan: Plan, pro
     else if (earlier) problems.add(row, 'email', `${email} is also in row ${earlier}. Each person needs their own.`);
     else claimedIn.set(email, row);
   });
-  for (const emails of inBatches([...claimedIn.keys()])) {
-    await nextTurn();
+  await inTurns([...claimedIn.keys()], async (emails) => {
     const holders = await db
       .selectFrom('employees')
       .select(['email', 'companyId'])
@@ -39,7 +36,7 @@ export async function checkEmailsFree(db: Db, companyId: string, plan: Plan, pro
     for (const { email } of holders.filter((holder) => holder.companyId !== companyId)) {
       problems.add(claimedIn.get(email ?? '') ?? 0, 'email', `Another account on this server has the email ${email}.`);
     }
-  }
+  });
 }
 
 export function checkAdminRemains({ steps, staff }: Plan, problems: Problems): void {

@@ -1,7 +1,6 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { prepared } from '../../database/prepared';
 import type { Db } from '../../database/store';
-import { inBatches } from '../../database/values';
+import { inTurns } from '../common/turns';
 
 export const byName = (a: { searchText: string }, b: { searchText: string }): number =>
   a.searchText < b.searchText ? -1 : Number(a.searchText > b.searchText);
@@ -14,10 +13,7 @@ export async function readEveryone<Row>(
 ): Promise<Row[]> {
   const people = await db.selectFrom('employees').select('id').where('companyId', '=', companyId).execute();
   const rows: Row[] = [];
-  for (const batch of inBatches(people)) {
-    await nextTurn();
-    rows.push(...(await read(batch.map(({ id }) => id))));
-  }
+  await inTurns(people, async (batch) => rows.push(...(await read(batch.map(({ id }) => id)))));
   return rows;
 }
 

@@ -1,19 +1,19 @@
 import { dueSpans, type DateSpan } from '@/domain/timesheet/employment';
-import { prepared } from '../../database/prepared';
+import { sharedRead } from '../../database/sharedRead';
 import type { Db } from '../../database/store';
 import { EMPLOYMENT_COLUMNS, employmentOf } from '../people/columns';
 
-const employmentRows = prepared<{ companyId: string; employeeId: string }>()((db, { companyId, employeeId }) =>
+const employmentRows = sharedRead<{ companyId: string }>()('id', (db, { keys, companyId }) =>
   db
     .selectFrom('employees')
     .innerJoin('companies', 'companies.id', 'companyId')
-    .select([...EMPLOYMENT_COLUMNS, 'firstClockDate'])
-    .where('employees.id', '=', employeeId)
+    .select(['employees.id', ...EMPLOYMENT_COLUMNS, 'firstClockDate'])
+    .where('employees.id', 'in', keys)
     .where('companyId', '=', companyId),
 );
 
 /** The dates on which this person's empty workday is "No record". */
 export async function dueSpansOf(db: Db, companyId: string, employeeId: string): Promise<DateSpan[]> {
-  const [row] = await employmentRows(db, { companyId, employeeId });
+  const [row] = await employmentRows(db, { keys: [employeeId], companyId });
   return row ? dueSpans(employmentOf(row), row.firstClockDate) : [];
 }

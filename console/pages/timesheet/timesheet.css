@@ -1,0 +1,3 @@
+.timesheet-person {
+  min-width: 11em;
+}
