@@ -31,6 +31,6 @@ export async function leaveReturns(schema: SchemaBuilder): Promise<void> {
     references: { employeeId: 'employees' },
   });
   await schema.column('leaveBalances', 'granted', 'real');
-  await schema.index('requests', ['companyId', 'status', 'closedAt', 'id', 'kind']);
+  await schema.index('requests', ['status', 'companyId', 'closedAt', 'id', 'kind', 'employeeId']);
   await schema.index('requests', ['approverId', 'status', 'closedAt']);
 }
