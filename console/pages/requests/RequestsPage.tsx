@@ -123,7 +123,8 @@ export function RequestsPage(): ReactElement {
   const status = SUBMITTED_STATUSES.find((value) => value === chosen.status);
   const kind = REQUEST_KINDS.find((value) => value === chosen.kind);
   const filter = status && { status, kind, search, from: chosen.from || undefined, to: chosen.to || undefined };
-  const list = usePagedList(api.requests.listForHr, filter ?? { kind }, { refetchInterval: REFRESH_MS });
+  const refetchInterval = !status || status === 'pending' ? REFRESH_MS : undefined;
+  const list = usePagedList(api.requests.listForHr, filter ?? { kind }, { refetchInterval });
   const total = list.query.data?.total;
 
   return (

@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdir, rm } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { CompiledQuery, sql } from 'kysely';
 import { escapeId } from 'mysql2';
@@ -53,7 +53,10 @@ export async function restore(context: Context, dir: string): Promise<string[]> 
   const { settings, store } = context;
   if (!existsSync(sqliteFileIn(dir))) throw new Error(`There is no whole backup: ${sqliteFileIn(dir)} is missing.`);
   await requireEmpty(store.read);
-  const scratch = await mkdtemp(join(settings.dataDir, 'restoring-'));
+  const scratch = join(settings.dataDir, 'restore.unfinished');
+  // A restore that was killed leaves it behind.
+  await rm(scratch, { recursive: true, force: true });
+  await mkdir(scratch, { mode: 0o700 });
   try {
     const copy = sqliteFileIn(scratch);
     await copySqlite(sqliteFileIn(dir), copy).catch((error: Error) => {
