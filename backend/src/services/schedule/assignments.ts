@@ -1,4 +1,3 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { localDate, type IsoDate } from '@/domain/common/time';
 import { firstOpenFrom } from '@/domain/company/company';
 import type { ChangedDays } from '@/domain/contract/schedule';
@@ -13,6 +12,7 @@ import { invalid } from '../../errors';
 import { todayOf, type Actor } from '../auth/sessions';
 import type { Judging } from '../clock/judgingAgain';
 import { changeSchedules, noteScheduleChange } from '../clock/scheduleChanges';
+import { inTurns } from '../common/turns';
 import { loadWorkplace, type Workplace } from '../company/companies';
 import { findEmployee } from '../people/directory';
 import { calendarOf } from './calendars';
@@ -61,13 +61,12 @@ async function writeAssignments(tx: Db, workplace: Workplace, wanted: Wanted[], 
 }
 
 async function requireStaff(db: Db, companyId: string, employeeIds: string[]): Promise<void> {
-  for (const ids of inBatches(employeeIds)) {
+  await inTurns(employeeIds, async (ids) => {
     const rows = await db.selectFrom('employees').select(['id', 'companyId']).where('id', 'in', ids).execute();
     const known = new Set(rows.flatMap((row) => (row.companyId === companyId ? row.id : [])));
     const stranger = ids.find((id) => !known.has(id));
     if (stranger) throw invalid({ employeeIds: `No employee has the id ${stranger}.` });
-    await nextTurn();
-  }
+  });
 }
 
 export async function assignPattern(

@@ -1,12 +1,11 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
 import { foldedWords } from '@/domain/common/search';
 import type { TeamMember } from '@/domain/team/team';
 import { employedSpans, type DateSpan } from '@/domain/timesheet/employment';
 import { prepared } from '../../database/prepared';
 import type { Db } from '../../database/store';
-import { inBatches } from '../../database/values';
 import type { Actor } from '../auth/sessions';
+import { inTurns } from '../common/turns';
 import type { Workplace } from '../company/companies';
 import { EMPLOYMENT_COLUMNS, employmentOf } from '../people/columns';
 import { byName } from '../people/everyone';
@@ -43,14 +42,6 @@ const selectPeople = prepared<{ ids: string[] }>()((db, { ids }) =>
     .select('locationId')
     .where('id', 'in', ids),
 );
-
-/** Takes a list a few hundred at a time, and lets taps through in between. */
-export async function inTurns<Item>(items: Item[], job: (batch: Item[]) => Promise<void>): Promise<void> {
-  for (const batch of inBatches(items)) {
-    await job(batch);
-    await nextTurn();
-  }
-}
 
 async function loadRoster(db: Db, team: ReturnType<typeof inTeam>): Promise<Roster> {
   const people = new Map<string, Listed>();

@@ -7,9 +7,10 @@ import type { PersonToday, TodayState } from '@/domain/today/today';
 import { prepared } from '../../database/prepared';
 import type { Db } from '../../database/store';
 import { loadDaysOfPeople } from '../clock/days';
+import { inTurns } from '../common/turns';
 import type { Workplace } from '../company/companies';
 import { calendarOf } from '../schedule/calendars';
-import { inTurns, type Listed } from './roster';
+import type { Listed } from './roster';
 
 export type PersonState = Pick<PersonToday, 'employee' | 'date' | 'state' | 'late'>;
 

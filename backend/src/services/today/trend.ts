@@ -3,7 +3,8 @@ import { TREND_DAYS, type DayTally } from '@/domain/today/today';
 import type { Context } from '../../context';
 import { prepared } from '../../database/prepared';
 import type { Actor } from '../auth/sessions';
-import { inTurns, matching, rosterOf, type RosterFilter } from './roster';
+import { inTurns } from '../common/turns';
+import { matching, rosterOf, type RosterFilter } from './roster';
 
 const selectCounts = prepared<{ ids: string[]; from: string; to: string }>()((db, { ids, from, to }) =>
   db
