@@ -164,6 +164,7 @@ test('offline, the list still filters, and marking all read spares what is publi
   await tab(page, 'Pinned').click();
   await expectCards(page, ['Canteen']);
   await button(page, 'Mark all read').click();
+  await button(page, 'Mark them all').click();
   await badge(page, 0);
   await announce(company, 'Published meanwhile');
   await page.context().setOffline(false);
@@ -192,7 +193,9 @@ test('a policy waits on Home, shows its picture and is confirmed; its toast keep
   await see(page, 'Fire safety rules for 2027');
   await screenshot(page, 'home-to-confirm');
   await button(page, /Please confirm$/).click();
-  await page.waitForFunction(`document.querySelector('img[alt="Assembly point.png"]')?.naturalWidth > 0`);
+  await page.waitForFunction(() =>
+    [...document.images].some((image) => image.alt === 'Assembly point.png' && image.naturalWidth > 0),
+  );
   expect(await accessibilityFaults(page)).toEqual([]);
   await screenshot(page, 'announcement-to-confirm');
   await button(page, 'Confirm I have read this').click();

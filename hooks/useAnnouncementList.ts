@@ -53,7 +53,7 @@ function useFiltered(filter: AnnouncementFilter): List {
     isFetchingNextPage: isPending,
     fetchNextPage: () => cursor && fetchPage({ filter, cursor }),
   };
-  const query = { data, error, dataUpdatedAt, refetch: () => keeper.refresh(), ...paging };
+  const query = { data, error, dataUpdatedAt, refetch: () => keeper.reload(), ...paging };
   return { query, items, outOfReach: reachable ? 0 : (lacking ?? 0) };
 }
 

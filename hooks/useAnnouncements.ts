@@ -1,10 +1,4 @@
-import {
-  useMutation,
-  useQuery,
-  useQueryClient,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, useQueryClient, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router/react-navigation';
 import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useToast } from '@/contexts/FeedbackContext';
@@ -16,6 +10,7 @@ import { announcementKeys, CopyKeeper, dismissNotice } from '@/services/announce
 import { saveMark } from '@/services/announcements/readMarks';
 import { api, describeFailure } from '@/services/api';
 import { serverNow } from '@/services/serverClock';
+import { useSingleMutation } from './useSingleMutation';
 
 export type Status = Pick<UseQueryResult, 'data' | 'error' | 'dataUpdatedAt'> & { refetch(): Promise<unknown> };
 
@@ -37,7 +32,7 @@ export function useAnnouncements(): UseQueryResult<Copy> {
 export function useMark(): UseMutationResult<void, Error, ReadMark> {
   const keeper = useCopyKeeper();
   const toast = useToast();
-  return useMutation({
+  return useSingleMutation({
     async mutationFn(mark) {
       await saveMark(keeper.employeeId, { ...mark, at: toInstant(serverNow()) });
       await keeper.edit();

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import type { Announcement } from '@/domain/announcements/announcements';
 import { formatDateTime } from '@/domain/common/format';
 import { useMark } from '@/hooks/useAnnouncements';
+import { useOnline } from '@/hooks/useOnline';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
@@ -15,8 +16,11 @@ export function Confirmation({
 }): ReactElement {
   const { id, position, version, confirmedAt, truncated } = announcement;
   const mark = useMark();
-  if (confirmedAt)
-    return <Banner tone="good" message={`You confirmed this on ${formatDateTime(confirmedAt, timezone)}.`} />;
+  const online = useOnline();
+  if (confirmedAt) {
+    const unsent = mark.isSuccess && !online ? ' HR sees it once you reconnect.' : '';
+    return <Banner tone="good" message={`You confirmed this on ${formatDateTime(confirmedAt, timezone)}.${unsent}`} />;
+  }
   return (
     <>
       <Text size="secondary" muted centered>

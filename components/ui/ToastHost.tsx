@@ -77,7 +77,15 @@ const styles = StyleSheet.create({
     boxShadow: `0 6px 20px -4px ${colors.scrim}`,
     pointerEvents: 'box-none',
   },
-  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, padding: spacing.card },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    minHeight: 48,
+    paddingHorizontal: spacing.card,
+    paddingVertical: 10,
+  },
   inert: { pointerEvents: 'none' },
   message: { flex: 1 },
 });

@@ -61,6 +61,12 @@ export class CopyKeeper {
     return this.client.refetchQueries({ queryKey: announcementKeys.copy }, { cancelRefetch: false });
   }
 
+  /** Starts again from the latest. It mends whatever may be wrong with the copy, such as after a restored backup. */
+  async reload(): Promise<void> {
+    await this.edit((copy) => ({ ...copy, state: '' })).catch(() => undefined);
+    await this.client.refetchQueries({ queryKey: announcementKeys.copy });
+  }
+
   /** Calls the server only if the copy is behind and the news does not make up the difference. */
   async hear({ state, added }: AnnouncementNews): Promise<void> {
     if (this.client.isFetching({ queryKey: announcementKeys.copy })) await this.refresh();

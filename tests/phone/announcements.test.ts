@@ -151,7 +151,7 @@ test('what must be confirmed stays on Home until it is, also offline, and HR see
   await network.setConnected(false);
   await press(/^Safety rules.*Please confirm$/);
   await press('Confirm I have read this');
-  await see('You confirmed this on 11 Jan 2027, 09:52.');
+  await see('You confirmed this on 11 Jan 2027, 09:52. HR sees it once you reconnect.');
   await restartApp();
   await expectRows(['Notice 21', 'Notice 20']);
 

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { Link } from 'react-router';
-import { previewOf } from '@/domain/announcements/announcements';
 import type { TrackedAnnouncement } from '@/domain/announcements/managed';
 import { formatDateTime } from '@/domain/common/format';
 import { api } from '../../api/client';
@@ -9,12 +8,11 @@ import { useMe } from '../../hooks/useMe';
 import { usePagedList } from '../../hooks/usePagedList';
 import { Button, PagedTable, PageHeader, SearchBox, type Column } from '../../ui';
 import { AnnouncementForm } from './AnnouncementForm';
-import { useAudienceName } from './AudienceField';
+import { AudienceName } from './AudienceField';
 import { StatusChips } from './StatusChips';
 
 export function AnnouncementList(): ReactElement {
   const { timezone } = useMe().company;
-  const audienceName = useAudienceName();
   const [writing, setWriting] = useState(false);
   const { search, searchBox } = useSearch();
   const list = usePagedList(api.announcements.listManaged, { search, limit: 20 });
@@ -22,7 +20,7 @@ export function AnnouncementList(): ReactElement {
   const columns: Column<TrackedAnnouncement>[] = [
     { header: 'Title', cell: (row) => <Link to={`/announcements/${row.id}`}>{row.title}</Link> },
     { header: 'Status', cell: (row) => <StatusChips announcement={row} /> },
-    { header: 'For', cell: (row) => previewOf(audienceName(row.audience)) },
+    { header: 'For', cell: (row) => <AudienceName audience={row.audience} /> },
     {
       header: 'Publish time',
       cell: (row) => <span className="nowrap">{formatDateTime(row.publishedAt, timezone)}</span>,
@@ -32,12 +30,14 @@ export function AnnouncementList(): ReactElement {
       kind: 'number',
       cell: (row) => (row.released ? `${row.openedCount} of ${row.audienceCount}` : '–'),
     },
-    {
+  ];
+  if (list.query.data?.items.some((row) => row.mustConfirm)) {
+    columns.push({
       header: 'Confirmed',
       kind: 'number',
       cell: (row) => (row.released && row.mustConfirm ? row.confirmedCount : '–'),
-    },
-  ];
+    });
+  }
 
   return (
     <>

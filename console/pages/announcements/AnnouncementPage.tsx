@@ -8,7 +8,7 @@ import { useMe } from '../../hooks/useMe';
 import { useResource } from '../../hooks/useResource';
 import { Button, Card, ConfirmDialog, Loaded, PageHeader } from '../../ui';
 import { AnnouncementForm } from './AnnouncementForm';
-import { headcount, useAudienceName } from './AudienceField';
+import { AudienceName, headcount } from './AudienceField';
 import { FileList } from './Files';
 import { Readers } from './Readers';
 import { StatusChips } from './StatusChips';
@@ -28,7 +28,6 @@ export function AnnouncementPage(): ReactElement {
 function Details({ announcement }: { announcement: AnnouncementRecord }): ReactElement {
   const { id, title, body, pinned, archived, released, publishedAt, audience, audienceCount, earlierVersions } =
     announcement;
-  const audienceName = useAudienceName();
   const { timezone } = useMe().company;
   const [dialog, setDialog] = useState<'edit' | 'withdraw' | 'restore' | null>(null);
   const close = (): void => setDialog(null);
@@ -54,7 +53,7 @@ function Details({ announcement }: { announcement: AnnouncementRecord }): ReactE
         <div className="row">
           <StatusChips announcement={announcement} />
           <span className="muted">
-            {formatDateTime(publishedAt, timezone)} · {audienceName(audience)} ({headcount(audienceCount)})
+            {formatDateTime(publishedAt, timezone)} · <AudienceName audience={audience} /> ({headcount(audienceCount)})
             {earlierVersions.length > 0 && ` · Version ${announcement.version}`}
           </span>
         </div>

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { previewOf } from '@/domain/announcements/announcements';
 import type { Audience } from '@/domain/announcements/managed';
 import { api } from '../../api/client';
 import type { FieldBinding } from '../../hooks/useForm';
@@ -11,11 +12,14 @@ export const headcount = (people: number): string =>
 export const isEmptyChoice = (audience: Audience | null): boolean =>
   audience !== null && audience.locationIds.length + audience.departments.length === 0;
 
-export function useAudienceName(): (audience: Audience | null) => string {
+function ChosenNames({ locationIds, departments }: Audience): string {
   const locations = useResource(api.announcements.audienceChoices, undefined).data?.locations;
   const siteName = (id: string): string => locations?.find((site) => site.id === id)?.name ?? '…';
-  return (audience) =>
-    audience ? [...audience.locationIds.map(siteName), ...audience.departments].join(', ') : 'Everyone';
+  return previewOf([...locationIds.map(siteName), ...departments].join(', '));
+}
+
+export function AudienceName({ audience }: { audience: Audience | null }): ReactNode {
+  return audience ? <ChosenNames {...audience} /> : 'Everyone';
 }
 
 function Choices({ value, onChange, error }: FieldBinding<Audience>): ReactElement {

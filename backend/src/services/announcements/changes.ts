@@ -1,4 +1,6 @@
 import type { AnnouncementChanges, AnnouncementNews } from '@/domain/announcements/announcements';
+import { prepared } from '../../database/prepared';
+import { sharedRead } from '../../database/sharedRead';
 import type { Db } from '../../database/store';
 import { isAmong, visibleTo } from './audience';
 import { wholeOf, type Entry } from './board';
@@ -10,6 +12,22 @@ import { readState, visibleEntry, writeState, type Viewer, type ViewState } from
 /** Past this many, a phone is better served by starting again from the latest. */
 const MAX_CHANGED = 100;
 const MAX_ADDED_TO_FEED = 5;
+
+const findConfirmations = sharedRead()('employeeId', (db, { keys }) =>
+  db
+    .selectFrom('announcementReads')
+    .select(['employeeId', 'position'])
+    .where('employeeId', 'in', keys)
+    .where('confirmedAt', 'is not', null),
+);
+
+const findMarksAfter = prepared<{ employeeId: string; stamp: number }>()((db, { employeeId, stamp }) =>
+  db
+    .selectFrom('announcementReads')
+    .select(['announcementId as id', 'position', ...READING_COLUMNS])
+    .where('employeeId', '=', employeeId)
+    .where('stamp', '>', stamp),
+);
 
 /** What has changed for a person after a revision, or null where that cannot be told. */
 function changedSince(viewer: Viewer, revision: number): Entry[] | null {
@@ -28,12 +46,7 @@ function changedSince(viewer: Viewer, revision: number): Entry[] | null {
 /** The first page of each filter, and all that waits for the person's confirmation. */
 async function startingPieces(db: Db, viewer: Viewer): Promise<Pieces> {
   const lists = await listsOf(db, viewer);
-  const confirmations = await db
-    .selectFrom('announcementReads')
-    .select('position')
-    .where('employeeId', '=', viewer.id)
-    .where('confirmedAt', 'is not', null)
-    .execute();
+  const confirmations = await findConfirmations(db, { keys: [viewer.id] });
   const confirmed = new Set(confirmations.map((mark) => mark.position));
   const [all, unread, pinned] = [firstPageOf(lists.all), firstPageOf(lists.unread), firstPageOf(lists.pinned)];
   const unconfirmed = lists.all.filter((entry) => entry.brief.mustConfirm && !confirmed.has(entry.position));
@@ -46,12 +59,8 @@ async function startingPieces(db: Db, viewer: Viewer): Promise<Pieces> {
 
 async function changedPieces(db: Db, viewer: Viewer, since: ViewState, changed: Entry[]): Promise<Pieces> {
   const { totals } = await listsOf(db, viewer);
-  const marks = await db
-    .selectFrom('announcementReads')
-    .select(['announcementId as id', 'position', ...READING_COLUMNS])
-    .where('employeeId', '=', viewer.id)
-    .where('stamp', '>', since.stamp)
-    .execute();
+  const marks =
+    since.stamp < viewer.stamp ? await findMarksAfter(db, { employeeId: viewer.id, stamp: since.stamp }) : [];
   const readings = marks
     .filter(({ id, position }) => visibleEntry(viewer, id)?.position === position)
     .map((mark) => ({ id: mark.id, ...toReading(mark) }));

@@ -1,5 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import type { Reading, ShownAnnouncement } from '@/domain/announcements/announcements';
+import { prepared } from '../../database/prepared';
 import type { Db } from '../../database/store';
 import { wholeOf, type Entry } from './board';
 import { READING_COLUMNS, readingOf, UNREAD } from './readings';
@@ -20,6 +21,14 @@ const closingOf = (fields: object): string => `,${JSON.stringify(fields).slice(1
 const UNREAD_CLOSING = closingOf(UNREAD);
 const readingText = (reading: Reading): string => (reading === UNREAD ? UNREAD_CLOSING : closingOf(reading));
 
+const findMarks = prepared<{ employeeId: string; positions: number[] }>()((db, { employeeId, positions }) =>
+  db
+    .selectFrom('announcementReads')
+    .select(['position', ...READING_COLUMNS])
+    .where('employeeId', '=', employeeId)
+    .where('position', 'in', positions),
+);
+
 /** `{ items, ...rest }`, where the items are these entries as the viewer sees them. */
 export async function listPieces<Body>(
   db: Db,
@@ -27,13 +36,8 @@ export async function listPieces<Body>(
   { entries, isWhole }: { entries: Entry[]; isWhole(entry: Entry): boolean },
   rest: Omit<Body, 'items'>,
 ): Promise<Pieces> {
-  const marks = await db
-    .selectFrom('announcementReads')
-    .select(['position', ...READING_COLUMNS])
-    .where('employeeId', '=', viewer.id)
-    // No announcement has position 0, and MariaDB refuses an empty list.
-    .where('position', 'in', [0, ...entries.map((entry) => entry.position)])
-    .execute();
+  const positions = entries.map((entry) => entry.position);
+  const marks = await findMarks(db, { employeeId: viewer.id, positions });
   const byPosition = new Map(marks.map((mark) => [mark.position, mark]));
   const pieces = ['{"items":['];
   for (const entry of entries) {

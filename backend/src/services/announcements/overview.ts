@@ -77,6 +77,7 @@ export async function getRecord(context: Context, companyId: string, id: string)
   const db = context.store.read;
   await currentFeed(context, companyId);
   const managed = await getManaged(db, companyId, id);
+  await nextTurn();
   const versions = await db
     .selectFrom('announcementVersions')
     .selectAll()

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql, type NotNull, type Nullable, type SelectQueryBuilder } from 'kysely';
 import { stillToRemind, type Reader, type ReaderState } from '@/domain/announcements/managed';
 import { toInstant } from '@/domain/common/time';
@@ -81,6 +82,8 @@ export async function listReaders(
 ): Promise<CountedPage<Reader>> {
   const query = chosen(db, announcement, options);
   const readers = await describeAll(db, announcement, query.limit(options.limit).offset(options.cursor));
+  if (options.cursor === 0 && readers.length < options.limit) return pageOf(readers, options, readers.length);
+  await nextTurn();
   const { total } = await query.select(db.fn.countAll<number>().as('total')).executeTakeFirstOrThrow();
   return pageOf(readers, options, total);
 }

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { AnnouncementFilter, AnnouncementTotals, Reading } from '@/domain/announcements/announcements';
-import { prepared } from '../../database/prepared';
+import { sharedRead } from '../../database/sharedRead';
 import type { Db } from '../../database/store';
 import type { ReadRow } from '../../database/tables/announcements';
 import { visibleTo } from './audience';
@@ -27,11 +27,12 @@ export function readingOf(entry: Entry, viewer: Viewer, mark?: Pick<ReadRow, key
 }
 
 // One text costs the driver much less than a row for each read.
-const findReadPositions = prepared<{ employeeId: string }>()((db, { employeeId }) =>
+const findReadPositions = sharedRead()('employeeId', (db, { keys }) =>
   db
     .selectFrom('announcementReads')
-    .select(sql<string | null>`group_concat(position)`.as('positions'))
-    .where('employeeId', '=', employeeId),
+    .select(['employeeId', sql<string>`group_concat(position)`.as('positions')])
+    .where('employeeId', 'in', keys)
+    .groupBy('employeeId'),
 );
 
 /** A person's announcements under each filter, newest first. The totals count these very rows. */
@@ -39,7 +40,7 @@ export async function listsOf(
   db: Db,
   viewer: Viewer,
 ): Promise<Record<AnnouncementFilter, Entry[]> & { totals: AnnouncementTotals }> {
-  const [row] = await findReadPositions(db, { employeeId: viewer.id });
+  const [row] = await findReadPositions(db, { keys: [viewer.id] });
   const read = new Set(JSON.parse(`[${row?.positions ?? ''}]`) as number[]);
   const all = viewer.board.newestFirst.filter((entry) => visibleTo(entry, viewer));
   const unread = all.filter((entry) => startsUnread(entry, viewer) && !read.has(entry.position));

@@ -2,7 +2,7 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import { instantAt } from '@/domain/common/time';
 import { periodOn } from '@/domain/schedule/schedule';
 import type { Context } from '../../context';
-import { prepared } from '../../database/prepared';
+import { sharedRead } from '../../database/sharedRead';
 import type { Db, Schema } from '../../database/store';
 import type { EmployeeRow } from '../../database/tables/accounts';
 import type { FeedRow } from '../../database/tables/announcements';
@@ -76,21 +76,21 @@ function toViewer(actor: Actor, row: PersonRow, board: Board, feed: FeedRow): Vi
   return { id: actor.id, department, locationIds, joinedAt, board, feed, revision, stamp: row.stamp ?? 0, placing };
 }
 
-const findPerson = prepared<{ id: string }>()((db, { id }) =>
+const findPerson = sharedRead()('id', (db, { keys }) =>
   people(db)
     .innerJoin('feeds', 'feeds.companyId', 'employees.companyId')
-    .select(['feeds.position', 'feeds.revision', 'nextDueAt'])
-    .where('employees.id', '=', id),
+    .select(['employees.id', 'feeds.position', 'feeds.revision', 'nextDueAt'])
+    .where('employees.id', 'in', keys),
 );
 
 /** One query, unless something is due to go out or the board has changed. */
 export async function viewerOf(context: Context, actor: Actor): Promise<Viewer> {
   const db = context.store.read;
   const companyId = actor.company.id;
-  let [row] = await findPerson(db, { id: actor.id });
+  let [row] = await findPerson(db, { keys: [actor.id] });
   if (!row || isDue(row, context.now())) {
     await currentFeed(context, companyId);
-    row = found((await findPerson(db, { id: actor.id }))[0], 'Employee');
+    row = found((await findPerson(db, { keys: [actor.id] }))[0], 'Employee');
   }
   const feed = { companyId, position: row.position, revision: row.revision, nextDueAt: row.nextDueAt };
   return toViewer(actor, row, await boardOf(db, feed), feed);
