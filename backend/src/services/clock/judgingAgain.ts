@@ -10,6 +10,7 @@ import type { Context } from '../../context';
 import type { Db } from '../../database/store';
 import type { JudgingRow } from '../../database/tables/attendance';
 import { inBatches, newId } from '../../database/values';
+import { currentWorkplace } from '../company/companies';
 import { chargeLeaveAgain } from '../requests/leaveCharges';
 import { loadInto, openLedgers, saveLedgers, type Ledger } from './ledger';
 
@@ -88,18 +89,7 @@ export async function queueJudging(tx: Db, companyId: string, judging: Judging):
   }
 }
 
-/** Answers false once nothing is left. */
-async function takeStep(tx: Db, people: number, now: number): Promise<boolean> {
-  const rows = await tx
-    .selectFrom('pendingJudgings')
-    .selectAll()
-    .orderBy('changeId')
-    .orderBy('employeeId')
-    .limit(people)
-    .execute();
-  const [change] = rows;
-  if (!change) return false;
-  const ids = rows.filter(({ changeId }) => changeId === change.changeId).map(({ employeeId }) => employeeId);
+async function takeStep(tx: Db, change: JudgingRow, ids: string[], now: number): Promise<void> {
   const ledgers = await openLedgers(tx, ids, now);
   await chargeLeaveAgain(ledgers, { from: change.fromDate, to: change.toDate, reason: change.reason });
   if (change.mode !== 'keep') await loadInto(ledgers, change.fromDate, change.toDate);
@@ -110,7 +100,6 @@ async function takeStep(tx: Db, people: number, now: number): Promise<boolean> {
     .where('changeId', '=', change.changeId)
     .where('employeeId', 'in', ids)
     .execute();
-  return true;
 }
 
 /** Runs a step, given the number of people to take, until it answers false. Steps grow while they stay short. */
@@ -125,5 +114,20 @@ export async function inShortSteps(step: (people: number) => Promise<boolean>): 
 
 /** Carries out all that is queued. Doing a step twice changes nothing, so any number of callers may run at once. */
 export function finishJudging({ store, now, stopping }: Context): Promise<void> {
-  return inShortSteps(async (people) => !stopping.aborted && store.write((tx) => takeStep(tx, people, now())));
+  return inShortSteps(async (people) => {
+    if (stopping.aborted) return false;
+    const rows = await store.read
+      .selectFrom('pendingJudgings')
+      .selectAll()
+      .orderBy('changeId')
+      .orderBy('employeeId')
+      .limit(people)
+      .execute();
+    const [change] = rows;
+    if (!change) return false;
+    const ids = rows.filter(({ changeId }) => changeId === change.changeId).map(({ employeeId }) => employeeId);
+    await currentWorkplace(store.read, change.companyId);
+    await store.write((tx) => takeStep(tx, change, ids, now()));
+    return true;
+  });
 }

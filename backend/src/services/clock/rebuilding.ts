@@ -5,6 +5,7 @@ import type { Context } from '../../context';
 import { progressOf } from '../../database/progress';
 import type { Db } from '../../database/store';
 import type { SummaryRow } from '../../database/tables/attendance';
+import { currentWorkplace } from '../company/companies';
 import { LATEST_DATE } from './judgingAgain';
 import { loadInto, openDays } from './ledger';
 import { dropSummary, saveSummaries, SUMMARY_VERSION, summaryRow } from './summaries';
@@ -32,9 +33,15 @@ async function differencesOf(db: Db, employeeId: string): Promise<Difference[]> 
 }
 
 async function* everyone(db: Db, what: string): AsyncGenerator<{ id: string; employeeNo: string; fullName: string }> {
-  const people = await db.selectFrom('employees').select(['id', 'employeeNo', 'fullName']).orderBy('id').execute();
+  const people = await db
+    .selectFrom('employees')
+    .select(['id', 'employeeNo', 'fullName', 'companyId'])
+    .orderBy('companyId')
+    .orderBy('id')
+    .execute();
   const advance = progressOf(what, people.length);
   for (const person of people) {
+    await currentWorkplace(db, person.companyId);
     yield person;
     advance(1);
   }

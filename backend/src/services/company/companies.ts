@@ -117,6 +117,16 @@ export function workplaceOf(db: Db, companyId: string, revision: number): Promis
   return loading.workplace;
 }
 
+/** The same for work that no request has prepared. It spares each of its transactions the loading. */
+export async function currentWorkplace(db: Db, companyId: string): Promise<Workplace> {
+  const { revision } = await db
+    .selectFrom('companies')
+    .select('revision')
+    .where('id', '=', companyId)
+    .executeTakeFirstOrThrow();
+  return workplaceOf(db, companyId, revision);
+}
+
 /** The same inside a transaction, which may wait for no other and whose changes must not be kept before they commit. */
 export async function workplaceWithin(tx: Db, companyId: string, revision: number): Promise<Workplace> {
   const kept = workplaces.get(companyId);
