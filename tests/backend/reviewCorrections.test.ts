@@ -1,6 +1,6 @@
 import { ok } from '../support/company';
 import { NIGHTS, week } from '../support/patterns';
-import { AWAY, event, on, refusalOf, reviewedTeam } from '../support/reviewing';
+import { AWAY, event, refusalOf, reviewedTeam } from '../support/reviewing';
 
 const at = reviewedTeam();
 
@@ -146,7 +146,7 @@ describe('two reviewers', () => {
 test('an acceptance or an excuse whose reply was lost can be sent again', async () => {
   await at.tap('01-11 09:30', 'in', AWAY);
   const { revision, reviewKeys } = await at.day('01-11');
-  for (const _ of [1, 2]) await ok(at.accept('01-11', { revision, reviewKeys, note: 'Known' }));
-  for (const _ of [1, 2]) await ok(at.excuse('01-11', { revision: revision + 1, flag: 'late' }));
+  for (let sent = 0; sent < 2; sent++) await ok(at.accept('01-11', { revision, reviewKeys, note: 'Known' }));
+  for (let sent = 0; sent < 2; sent++) await ok(at.excuse('01-11', { revision: revision + 1, flag: 'late' }));
   expect((await at.day('01-11')).reviews).toHaveLength(2);
 });

@@ -30,7 +30,7 @@ test('an open In is asked about once it can no longer be clocked out of, until t
   expect(await gaps()).toEqual([]);
   await at.time('01-05 09:01');
   expect(await gaps()).toEqual(['01-04 incomplete']);
-  for (const _ of [1, 2])
+  for (let sent = 0; sent < 2; sent++)
     await ok(at.employee.api.post('/attendance/gaps/dismiss', { dates: ['2027-01-04', '2027-01-05'] }));
   await at.time('01-06 08:00');
   expect(await gaps()).toEqual(['01-05 no_record']);

@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import type { SelectQueryBuilder } from 'kysely';
+import type { ExpressionBuilder, ExpressionWrapper, SelectQueryBuilder, SqlBool } from 'kysely';
 import type { AttendanceDay } from '@/domain/clock/attendance';
 import type { IsoDate } from '@/domain/common/time';
 import type { DayRef, FlagFilter, FlaggedPage } from '@/domain/team/team';
@@ -17,10 +17,11 @@ import { asFlaggedDay, asListed } from './views';
 const PEOPLE_PER_READ = 100;
 
 type Filter = TeamFilter & FlagFilter;
-type FlaggedQuery = SelectQueryBuilder<Schema, 'daySummaries' | 'employees', object>;
+type Tables = 'daySummaries' | 'employees';
+type FlaggedQuery = SelectQueryBuilder<Schema, Tables, object>;
 
 /** Nothing can be done about a closed day's flags, so it is listed only for a tap that came after the closing. */
-function awaitingReview({ store, now }: Context, { company }: Actor): FlaggedQuery {
+function waitingDays({ store, now }: Context, { company }: Actor): FlaggedQuery {
   return store.read
     .selectFrom('daySummaries')
     .innerJoin('employees', 'employees.id', 'daySummaries.employeeId')
@@ -30,14 +31,18 @@ function awaitingReview({ store, now }: Context, { company }: Actor): FlaggedQue
     );
 }
 
+/** A summary takes an open In for a missing clock-out, which it is only once the day is over. */
+function isRunning(eb: ExpressionBuilder<Schema, Tables>, now: number): ExpressionWrapper<Schema, Tables, SqlBool> {
+  return eb.and([eb('open', '=', 1), eb('dayEnds', '>', now)]);
+}
+
 export function flagged(context: Context, actor: Actor, { flag, from, to, ...team }: Filter): FlaggedQuery {
-  let days = awaitingReview(context, actor).where(inTeam(actor, team));
+  let days = waitingDays(context, actor).where(inTeam(actor, team));
   if (from) days = days.where('date', '>=', from);
   if (to) days = days.where('date', '<=', to);
   // No flag's name is part of another's.
   if (flag) days = days.where('awaitingReview', 'like', `%${flag}%`);
-  // A summary takes an open In for a missing clock-out, which it is only once the day is over.
-  if (flag === 'missing_clock_out') days = days.where((eb) => eb('open', '=', 0).or('dayEnds', '<=', context.now()));
+  if (flag === 'missing_clock_out') days = days.where((eb) => eb.not(isRunning(eb, context.now())));
   return days;
 }
 
@@ -48,17 +53,21 @@ async function count(days: FlaggedQuery): Promise<number> {
 export const countFlagged = (context: Context, actor: Actor, filter: Filter): Promise<number> =>
   count(flagged(context, actor, filter));
 
-async function countByFlag(context: Context, actor: Actor, filter: Filter): Promise<FlaggedPage['byFlag']> {
+async function countByFlag(
+  context: Context,
+  actor: Actor,
+  filter: Filter,
+): Promise<Pick<FlaggedPage, 'total' | 'byFlag'>> {
   const groups = await flagged(context, actor, { ...filter, flag: undefined })
-    .select((eb) => ['awaitingReview', eb.fn.countAll<number>().as('days')])
-    .groupBy('awaitingReview')
+    .select((eb) => ['awaitingReview', isRunning(eb, context.now()).as('running'), eb.fn.countAll<number>().as('days')])
+    .groupBy(['awaitingReview', 'running'])
     .execute();
   const byFlag: FlaggedPage['byFlag'] = {};
-  for (const group of groups)
-    for (const flag of toFlags(group.awaitingReview)) byFlag[flag] = (byFlag[flag] ?? 0) + group.days;
-  byFlag.missing_clock_out &&=
-    (await countFlagged(context, actor, { ...filter, flag: 'missing_clock_out' })) || undefined;
-  return byFlag;
+  for (const { awaitingReview, running, days } of groups) {
+    const flags = toFlags(awaitingReview).filter((flag) => !running || flag !== 'missing_clock_out');
+    for (const flag of flags) byFlag[flag] = (byFlag[flag] ?? 0) + days;
+  }
+  return { byFlag, total: filter.flag ? (byFlag[filter.flag] ?? 0) : groups.reduce((sum, { days }) => sum + days, 0) };
 }
 
 /** Reads these days a date at a time, letting other calls in between, and keeps only what `pick` makes of each. */
@@ -94,10 +103,11 @@ export async function listFlagged(context: Context, actor: Actor, query: Paging 
   const items = await readDays(context, actor, rows, (day, { id, fullName, employeeNo, department }) =>
     asListed(asFlaggedDay(day, { actor, member: { id, fullName, employeeNo, department }, now: context.now() })),
   );
+  const { total, byFlag } = await countByFlag(context, actor, query);
   return {
-    ...pageOf(items, query, await countFlagged(context, actor, query)),
-    byFlag: await countByFlag(context, actor, query),
-    ownDays: await count(awaitingReview(context, actor).where('employeeId', '=', actor.id)),
+    ...pageOf(items, query, total),
+    byFlag,
+    ownDays: await count(waitingDays(context, actor).where('employeeId', '=', actor.id)),
   };
 }
 
