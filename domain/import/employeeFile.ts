@@ -22,6 +22,8 @@ export const FILE_COLUMNS = Object.keys(COLUMN_LABELS) as FileColumn[];
 export const REQUIRED_COLUMNS: FileColumn[] = ['employeeNo', 'fullName', 'department', 'position', 'joinDate'];
 export const OPTIONAL_COLUMNS = FILE_COLUMNS.filter((column) => !REQUIRED_COLUMNS.includes(column));
 export const DATE_COLUMNS: FileColumn[] = ['joinDate', 'leavingDate'];
+/** Text that a spreadsheet may have taken for a number. */
+export const NUMBER_COLUMNS: FileColumn[] = ['employeeNo', 'manager', 'phone'];
 /** Where a file lacks one of these, HR can give one value for all its new employees. */
 export const SHARED_COLUMNS: FileColumn[] = [
   'department',

@@ -80,6 +80,17 @@ test('a number cell keeps the zeros and prefix of its format, but not its decima
   expect((await hr.read(file)).map((person: any) => person.employeeNo)).toEqual(['00042', 'E-042', '42', '042']);
 });
 
+test('numbers that were written as decimals lose their point, unless the column has real ones', async () => {
+  const file = [hr.row('1001.0', { Manager: '1002.0' }), hr.row('1002.0')];
+  expect(await hr.read(file)).toMatchObject([{ employeeNo: '1001', manager: '1002' }, { employeeNo: '1002' }]);
+  expect(await hr.read([hr.row('4.0'), hr.row('4.1')])).toMatchObject([{ employeeNo: '4.0' }, { employeeNo: '4.1' }]);
+});
+
+test('a department in another spelling gets a warning', async () => {
+  const { warnings } = await ok(hr.send([hr.row('1'), hr.row('2', { Department: 'OPERATIONS.' })], { preview: true }));
+  expect(warnings).toContainEqual(expect.stringMatching(/^The department is spelled almost like another.*1 row \(3\)/));
+});
+
 test('row numbers are the ones a spreadsheet shows', async () => {
   const [header, ...lines] = csvOf([hr.row('1', { Position: 'Two\nlines' }), hr.row('2', { Email: 'nobody' })]).split(
     '\n',

@@ -39,9 +39,22 @@ export interface PlanInput {
 
 function blankPerson(): Person {
   return {
-    ...{ id: newId(), employeeNo: '', fullName: '', department: '', position: '', joinDate: '', status: 'active' },
-    ...{ email: null, phone: null, managerId: null, leavingDate: null, patternId: null, locationIds: [] },
-    ...{ isApprover: false, isAdmin: false, offSite: false },
+    id: newId(),
+    employeeNo: '',
+    fullName: '',
+    department: '',
+    position: '',
+    joinDate: '',
+    status: 'active',
+    email: null,
+    phone: null,
+    managerId: null,
+    leavingDate: null,
+    patternId: null,
+    locationIds: [],
+    isApprover: false,
+    isAdmin: false,
+    offSite: false,
   };
 }
 

@@ -12,7 +12,7 @@ import { movesSites, type Step } from './plan';
 import type { Person } from './staff';
 
 /** About ten milliseconds of writing, which is what a clock-in may have to wait. */
-const PEOPLE_PER_BATCH = 200;
+const PEOPLE_PER_BATCH = 100;
 
 type Write = Person & { isNew: boolean; movesSites: boolean; movesPattern: boolean };
 

@@ -1,6 +1,6 @@
 import * as fields from '@/domain/contract/fields';
 import { employeeFields } from '@/domain/contract/people';
-import type { FileColumn } from '@/domain/import/employeeFile';
+import { NUMBER_COLUMNS, type FileColumn } from '@/domain/import/employeeFile';
 import { quoted } from './problems';
 
 const FORM_RULES = employeeFields(fields).shape;
@@ -24,7 +24,7 @@ export const withoutLeadingZeros = (text: string): string => text.replace(/^\+?0
 function damageTo(text: string, column: FileColumn): string | undefined {
   if (SPREADSHEET_ERROR.test(text)) return `The cell holds the spreadsheet error ${text}.`;
   if (text.includes('\uFFFD')) return `${quoted(text)} has an unreadable letter. Retype it, or save as CSV UTF-8.`;
-  if (SCIENTIFIC.test(text) && ['employeeNo', 'manager', 'phone'].includes(column)) {
+  if (SCIENTIFIC.test(text) && NUMBER_COLUMNS.includes(column)) {
     return `The spreadsheet has shortened this number to ${text}. Format the column as text and type it again.`;
   }
   return undefined;

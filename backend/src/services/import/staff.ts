@@ -39,7 +39,10 @@ export async function loadStaff(db: Db, companyId: string, now: number): Promise
     return people.map(({ searchText, ...row }) => ({
       searchText,
       person: {
-        ...{ ...row, isApprover: !!row.isApprover, isAdmin: !!row.isAdmin, offSite: !!row.offSite },
+        ...row,
+        isApprover: !!row.isApprover,
+        isAdmin: !!row.isAdmin,
+        offSite: !!row.offSite,
         locationIds: siteIds.get(row.id)?.filter((id) => inUse.has(id)) ?? [],
         patternId: workplace.assignments.has(row.id) ? (patternOn(workplace, row.id, now)?.id ?? null) : null,
       },

@@ -3,6 +3,7 @@ import {
   columnLabels,
   FILE_COLUMNS,
   MAX_IMPORT_ROWS,
+  NUMBER_COLUMNS,
   REQUIRED_COLUMNS,
   type FileCells,
   type FileColumn,
@@ -24,6 +25,7 @@ import {
 import { badFile, firstFew, quoted, shortened } from './problems';
 
 const SAMPLES = 3;
+const EMPTY_DECIMALS = /[.,]00?$/;
 
 /** The part of a file that lists employees. */
 export interface Listing {
@@ -100,6 +102,13 @@ function positionsIn(header: Header, hints: Hints): [FileColumn, number[]][] {
   ]).filter(([, indexes]) => indexes.length > 0);
 }
 
+/** Programs that hold a column as decimals write 1001 as 1001.0. A column that also has 1001.5 means its points. */
+function dropEmptyDecimals(rows: TableRow[], column: FileColumn): void {
+  const decimals = rows.filter(({ cells }) => /^\d+[.,]\d+$/.test(cells[column] ?? ''));
+  if (!decimals.every(({ cells }) => EMPTY_DECIMALS.test(cells[column] ?? ''))) return;
+  for (const { cells } of decimals) cells[column] = cells[column]?.replace(EMPTY_DECIMALS, '');
+}
+
 export function toTable(listing: Listing, hints: Hints): EmployeeTable {
   const { header, encodingGuessed } = listing;
   const [below, positions] = [rowsBelow(listing), positionsIn(header, hints)];
@@ -117,6 +126,7 @@ export function toTable(listing: Listing, hints: Hints): EmployeeTable {
   }
   if (rows.length > MAX_IMPORT_ROWS) throw tooManyRows();
   if (rows.length === 0) throw badFile(`The file has no employees below its headings in row ${header.row}.`);
+  for (const column of NUMBER_COLUMNS) dropEmptyDecimals(rows, column);
   const ignoredHeadings = header.names.filter((name, index) => name && !used.includes(index));
   return { header: { row: header.row, signature: header.signature }, columns, ignoredHeadings, rows, encodingGuessed };
 }

@@ -18,4 +18,4 @@ export interface Part {
 }
 
 /** About ten milliseconds of work, which is what a clock-in may have to wait. */
-export const DAYS_PER_TURN = 1000;
+export const DAYS_PER_TURN = 500;
