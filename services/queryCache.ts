@@ -1,11 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {
-  MutationCache,
-  QueryCache as Queries,
-  QueryClient,
-  type DehydratedState,
-  type QueryKey,
-} from '@tanstack/react-query';
+import { MutationCache, QueryCache as Queries, QueryClient, type QueryKey } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSave,
@@ -14,9 +8,8 @@ import {
   type PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
 import { describeFailure } from './api';
+import { deserialize, serialize } from './cacheFormat';
 
-/** Android's store holds 6 MB in all and 2 MB a row, a character can take three bytes, and the queue needs room. */
-const MAX_CACHE_CHARACTERS = 600_000;
 /** Raise this when a cached reply changes shape: older caches are then dropped. */
 const CACHE_FORMAT = '2';
 const STALE_AFTER_MS = 30_000;
@@ -37,49 +30,10 @@ declare module '@tanstack/react-query' {
   }
 }
 
-type SavedQuery = DehydratedState['queries'][number];
-
 export interface QueryCache {
   client: QueryClient;
   /** Empties the cache, in memory and on the phone. */
   erase(): Promise<void>;
-}
-
-/** A query as its last data, due to be fetched again. Nothing else of its state is stored, or believed when read. */
-function atRest({ queryKey, queryHash, queryType, meta, state: { data, dataUpdatedAt } }: SavedQuery): SavedQuery {
-  const failures = { error: null, errorUpdateCount: 0, errorUpdatedAt: 0, fetchFailureCount: 0 };
-  const idle = { status: 'success', fetchStatus: 'idle', fetchFailureReason: null, fetchMeta: null } as const;
-  const updated = { dataUpdateCount: 1, dataUpdatedAt: new Date(Number(dataUpdatedAt)).getTime() || 0 };
-  return {
-    queryKey: [...queryKey],
-    queryHash: String(queryHash),
-    queryType,
-    dehydratedAt: updated.dataUpdatedAt,
-    meta: { essential: meta?.essential },
-    state: { data, ...failures, ...idle, ...updated, isInvalidated: true },
-  };
-}
-
-/** Keeps the essential queries, then the newest, as far as they fit. */
-function serialize(persisted: PersistedClient): string {
-  const rank = (query: SavedQuery): number => (query.meta?.essential ? Number.MAX_VALUE : query.state.dataUpdatedAt);
-  const queries: SavedQuery[] = [];
-  let room = MAX_CACHE_CHARACTERS;
-  for (const query of [...persisted.clientState.queries].sort((a, b) => rank(b) - rank(a))) {
-    const saved = atRest(query);
-    if (query.meta?.keep) saved.state.data = query.meta.keep(query.state.data as never);
-    const size = JSON.stringify(saved).length;
-    if (size > room) continue;
-    room -= size;
-    queries.push(saved);
-  }
-  return JSON.stringify({ ...persisted, clientState: { mutations: [], queries } });
-}
-
-function deserialize(stored: string | null): PersistedClient | undefined {
-  if (stored === null) return undefined;
-  const persisted = JSON.parse(stored) as PersistedClient;
-  return { ...persisted, clientState: { mutations: [], queries: persisted.clientState.queries.map(atRest) } };
 }
 
 /** Whose lists the phone holds. Signing out removes them. */

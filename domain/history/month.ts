@@ -1,11 +1,11 @@
 import type { AttendanceDay } from '../clock/attendance';
 import { emptyDay, leaveDaysOn } from '../clock/day';
 import { summariseDay } from '../clock/summary';
-import { formatDate } from '../common/format';
 import { datesOfMonth, mondayOf, monthOf, type IsoDate, type IsoMonth } from '../common/time';
 import type { Calendar } from '../schedule/schedule';
 import { isPresent } from '../team/presence';
 import { isWithin, type DateSpan } from '../timesheet/employment';
+import { monthRange, weekLabel, weeksOf } from '../timesheet/ranges';
 
 export interface ShownDay extends AttendanceDay {
   /** A workday that passed with no clock event. */
@@ -45,19 +45,13 @@ export interface WeekTotal {
   workedMinutes: number;
 }
 
-function weekLabel(date: IsoDate): string {
-  const dates = datesOfMonth(monthOf(date)).filter((other) => mondayOf(other) === mondayOf(date));
-  const [first = date, last = date] = [dates[0], dates.pop()];
-  return first === last ? formatDate(last, 'day') : `${Number(first.slice(8))} – ${formatDate(last, 'day')}`;
-}
-
 /** One month's days in the order given, each week led by its total. */
 export function withWeekTotals<Day extends AttendanceDay>(days: Day[]): (Day | WeekTotal)[] {
   return days.flatMap((day) => {
-    const monday = mondayOf(day.date);
-    const week = days.filter(({ date }) => mondayOf(date) === monday);
-    if (week[0] !== day) return [day];
-    const workedMinutes = week.reduce((sum, each) => sum + each.workedMinutes, 0);
-    return [{ monday, label: weekLabel(day.date), workedMinutes }, day];
+    const week = weeksOf(monthRange(monthOf(day.date))).find((range) => isWithin([range], day.date));
+    const daysOfWeek = days.filter(({ date }) => week && isWithin([week], date));
+    if (!week || daysOfWeek[0] !== day) return [day];
+    const workedMinutes = daysOfWeek.reduce((sum, each) => sum + each.workedMinutes, 0);
+    return [{ monday: mondayOf(day.date), label: weekLabel(week), workedMinutes }, day];
   });
 }

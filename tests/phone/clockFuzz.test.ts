@@ -84,7 +84,7 @@ test('whatever the phone has stored, it starts offline and its tap reaches the s
       const damaged = Object.assign({}, storage, damageLists(list), ...keys.map((key) => damage(key, list)));
       return startAndClock(damaged, () => network.setConnected(false));
     }),
-    { seed: 20270111, numRuns: Number(process.env.RUNS ?? 15), endOnFailure: true },
+    { seed: 20270111, numRuns: 15, endOnFailure: true },
   );
 });
 
@@ -99,6 +99,6 @@ test('whatever the replies hold, the app clocks and its tap reaches the server o
         };
       }),
     ),
-    { seed: 20270111, numRuns: Number(process.env.RUNS ?? 15), endOnFailure: true },
+    { seed: 20270111, numRuns: 15, endOnFailure: true },
   );
 });

@@ -24,6 +24,9 @@ async function restartWith(key: string, change: (value: string) => string) {
   await savedInCache(at.person, 'timeOff');
   screen.unmount();
   await new Promise((saved) => setTimeout(saved, 600));
+  // The app of the test before may have saved its lists once more.
+  const caches = (await AsyncStorage.getAllKeys()).filter((name) => name.startsWith('cache:'));
+  await AsyncStorage.multiRemove(caches.filter((name) => !name.endsWith(at.person.id)));
   await AsyncStorage.setItem(key, change(await stored(key)));
   await launch();
 }
@@ -52,7 +55,8 @@ test('a cache that holds such a page is dropped, and today’s state, clocking a
   const key = `cache:${at.person.id}`;
   await restartWith(key, (value) => {
     const cache = JSON.parse(value);
-    for (const { queryKey, state } of cache.clientState.queries) if (queryKey[0] !== 'attendance') state.data = PAGE;
+    for (const { queryKey, state } of cache.clientState.queries)
+      if (queryKey[0] !== 'attendance') state.data = { ...state.data, items: PAGE };
     return JSON.stringify(cache);
   });
   await see('Clocked in');
@@ -115,16 +119,17 @@ test('with no copy of today and no network, someone who is at work can still clo
   await recorded(at.person, [{ kind: 'in' }, { kind: 'out' }]);
 });
 
-test('a former manager’s copy of a report’s day goes at the first refusal, from the screen and the phone', async () => {
+test('a former manager’s copy of a report’s month goes at the first refusal, from the screen and the phone', async () => {
   const { manager, employee } = await at.company.addTeam();
   await ok(employee.clock('in', { note: 'By the side door' }));
-  const path = `/team/${employee.id}/${MONDAY}`;
+  const path = `/team/${employee.id}`;
   await openApp(at.server, manager, { path });
+  await see('08:54 – now');
   await savedInCache(manager, 'By the side door');
   await ok(at.company.admin.api.patch(`/admin/employees/${employee.id}`, { managerId: null }));
   screen.unmount();
   await launch(path);
   await see('This could not be loaded');
-  await gone('By the side door');
+  await gone('08:54 – now');
   await waitFor(async () => expect(await stored(`cache:${manager.id}`)).not.toContain('By the side door'));
 });
