@@ -3,7 +3,6 @@ import { MutationCache, QueryCache as Queries, QueryClient, type QueryKey } from
 import {
   persistQueryClientRestore,
   persistQueryClientSave,
-  type PersistedClient,
   type Persister,
   type PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';

@@ -15,13 +15,10 @@ interface Props {
 }
 
 /** A screen that is about to close is not worth redrawing, unless Submit is reading the position again. */
-function isOnlyLeaving({ confirm: before }: Props, { confirm: { status, position } }: Props): boolean {
+function isOnlyLeaving({ confirm: before }: Props, { confirm: { status, position, note } }: Props): boolean {
   const { reading, searchSeconds } = before.position;
-  return (
-    (status === 'saving' || status === 'saved') &&
-    position.reading === reading &&
-    position.searchSeconds === searchSeconds
-  );
+  const isSame = position.reading === reading && position.searchSeconds === searchSeconds && note === before.note;
+  return isSame && (status === 'saving' || status === 'saved');
 }
 
 export const ClockStage = memo(function ClockStage({ confirm }: Props): ReactElement {

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { colors, radii, spacing } from '@/constants/theme';
 import { useMe } from '@/contexts/MeContext';
-import { formatDate, formatZone } from '@/domain/common/format';
+import { formatDate } from '@/domain/common/format';
 import { localDate, localTime, type TimeOfDay } from '@/domain/common/time';
-import { offsetAt } from '@/domain/common/zones';
 import { scheduleFor } from '@/domain/schedule/schedule';
 import { useMinute, useToday } from '@/hooks/useNow';
+import { useOwnZoneNote } from '@/hooks/useOwnZoneNote';
 
 function greetingAt(time: TimeOfDay): string {
   if (time < '12:00') return 'Good morning,';
@@ -20,7 +20,7 @@ export function HomeHeader({ children }: { children: ReactNode }): ReactElement 
   const { timezone } = scheduleFor(me, useToday());
   const minute = useMinute();
   const time = localTime(minute, timezone);
-  const differsFromPhone = offsetAt(minute, timezone) !== -new Date(minute).getTimezoneOffset();
+  const zoneNote = useOwnZoneNote(timezone);
   return (
     <View style={styles.header}>
       <View style={[styles.circle, styles.upper]} />
@@ -41,9 +41,9 @@ export function HomeHeader({ children }: { children: ReactNode }): ReactElement 
           <Text weight="bold" color={colors.onBrand}>
             {time}
           </Text>
-          {(differsFromPhone || timezone !== me.company.timezone) && (
+          {zoneNote !== null && (
             <Text size="smallest" color={colors.onBrandMuted} style={styles.date}>
-              {formatZone(timezone)} time
+              {zoneNote}
             </Text>
           )}
         </View>

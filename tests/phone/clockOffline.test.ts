@@ -2,8 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { secretStore } from '@/services/tokenStore';
 import { jakarta, ok } from '../support/company';
-import { gone, moveClocks, openApp, press, restartApp, savedInCache, see, type } from './support/app';
-import { setPhoneTime } from './support/hardware/clock';
+import { gone, moveClocks, openApp, press, restartApp, savedInCache, see } from './support/app';
 import { network } from './support/hardware/network';
 import {
   clock,

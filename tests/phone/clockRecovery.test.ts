@@ -4,7 +4,7 @@ import releasedMe from '../fixtures/me-v1.json';
 import { ok } from '../support/company';
 import { gone, launch, openApp, press, savedInCache, see } from './support/app';
 import { network } from './support/hardware/network';
-import { clock, MONDAY, openAndGoOffline, recorded, sampleWorkplace, signOut } from './support/workplace';
+import { clock, openAndGoOffline, recorded, sampleWorkplace, signOut } from './support/workplace';
 
 const at = sampleWorkplace();
 const PAGE = '<html><body>Sign in to the Wi-Fi</body></html>';

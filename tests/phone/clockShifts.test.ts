@@ -110,7 +110,7 @@ test('a night worker stays clocked in past midnight, offline too, and a night wi
   expect(screen.queryByRole('button', { name: /^12 Tue/ })).toBeNull();
 });
 
-test('Home shows a pattern’s day off, and its time zone by name', async () => {
+test('offline, Home and History follow a pattern’s days and its time zone, which they name', async () => {
   await follow(week({ start: '09:00', end: '17:00' }, '-xxxxx-'), { timezone: 'Asia/Jayapura' });
   await openAndGoOffline(at);
   await restartApp();
@@ -120,4 +120,9 @@ test('Home shows a pattern’s day off, and its time zone by name', async () => 
   await moveClocks(at.server, jakarta(`${MONDAY} 22:00`));
   await see('Tuesday 12 January');
   await see('09:00 – 17:00');
+  await moveClocks(at.server, jakarta(`${TUESDAY} 07:30`));
+  await clock('Clock In');
+  await press('History');
+  await see('In Jayapura time');
+  await screen.findByRole('button', { name: '12 Tue, 09:30 – now, Pending sync, Late' });
 });

@@ -2,6 +2,7 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { DayFixes } from '@/components/fixes/DayFixes';
 import { DayView } from '@/components/history/DayView';
+import { OwnZoneNote } from '@/components/history/OwnZoneNote';
 import { LastUpdated, QueryStatus } from '@/components/ui/QueryStatus';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
 import { formatDate } from '@/domain/common/format';
@@ -21,6 +22,7 @@ function Day({ date }: { date: IsoDate }): ReactElement {
     <Screen title={formatDate(date, 'long')} back>
       <ScreenScroll onRefresh={query.refetch}>
         <LastUpdated query={query} />
+        {day && <OwnZoneNote timezone={day.schedule.timezone} />}
         {day && <DayView day={day}>{!lacksEvents && <DayFixes day={day} />}</DayView>}
         {lacksEvents && !query.data && <QueryStatus query={query} skeletons={2} />}
       </ScreenScroll>

@@ -4,6 +4,7 @@ import { SyncNotices } from '@/components/clock/SyncNotices';
 import { DayCard } from '@/components/history/DayCard';
 import { MonthSwitch } from '@/components/history/MonthSwitch';
 import { MonthTotals } from '@/components/history/MonthTotals';
+import { OwnZoneNote } from '@/components/history/OwnZoneNote';
 import { WeekHeading } from '@/components/history/WeekHeading';
 import { QueryList } from '@/components/ui/QueryList';
 import { Screen } from '@/components/ui/Screen';
@@ -35,6 +36,7 @@ export default function HistoryScreen(): ReactElement {
           <>
             <MonthSwitch month={month} onChange={setChosen} />
             {query.data && <MonthTotals days={days} />}
+            {days[0] && <OwnZoneNote timezone={days[0].schedule.timezone} />}
             <SyncNotices />
           </>
         }

@@ -1,6 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
-import { addCompany, jakarta, ok, PASSWORD, type Person, type TestCompany } from '../../support/company';
+import { addCompany, jakarta, metresAway, ok, PASSWORD, type Person, type TestCompany } from '../../support/company';
 import { startServer, type TestServer } from '../../support/server';
 import { gone, openApp, press, see, type } from './app';
 import { network } from './hardware/network';
@@ -63,4 +64,13 @@ export async function signOut() {
   await press('Profile', 'tab');
   await press('Sign out');
   await press('Yes, sign out');
+}
+
+/** An entry for the queue, as Submit would save it now. */
+export function tapNow(kind: 'in' | 'out', metres = 30) {
+  const deviceTime = new Date(Date.now()).toISOString();
+  return {
+    tap: { clientId: randomUUID(), kind, deviceTime, ...metresAway(metres), accuracyM: 10 },
+    tappedAt: deviceTime,
+  };
 }
