@@ -45,7 +45,9 @@ describe('employees', () => {
     expect(posts()).toBe(1);
     await press(page, 'Create');
     const code = await page.getByRole('dialog').locator('code').innerText();
+    await page.emulateMedia({ media: 'print' });
     await screenshot(page, 'console-one-slip');
+    expect([await page.getByRole('article').count(), await page.getByRole('heading').count()]).toEqual([1, 0]);
     await ok(client(server).post('/auth/reset', { email: 'newcomer@sample.example', code, password: PASSWORD }));
     const newcomer = await signIn(server, 'newcomer@sample.example');
     expect(await ok(newcomer.api.get('/me'))).toMatchObject({

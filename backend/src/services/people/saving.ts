@@ -54,8 +54,13 @@ function losesName({ before, after }: PersonChange): boolean {
   return isEmailKey(before.signInKey) ? before.email !== after.email : before.numberKey !== after.numberKey;
 }
 
-const changesDays = ({ before, after }: PersonChange): boolean =>
-  ([...EMPLOYMENT_COLUMNS, 'offSite'] as const).some((column) => before[column] !== after[column]);
+const changesAnyOf =
+  (...columns: (keyof SavedColumns)[]) =>
+  ({ before, after }: PersonChange): boolean =>
+    columns.some((column) => before[column] !== after[column]);
+
+const changesDays = changesAnyOf(...EMPLOYMENT_COLUMNS, 'offSite');
+const changesDeciders = changesAnyOf('managerId', 'isApprover', 'isAdmin', 'status');
 
 /** Frees the old emails and names first, since a unique key would stop two people from swapping theirs. */
 async function release(tx: Db, column: 'email' | 'signInKey', changes: PersonChange[]): Promise<void> {
@@ -119,7 +124,7 @@ export async function savePeople(
     await updatePerson(tx, after);
   }
   await followAccessChanges(tx, companyId, changes, now);
-  if (changes.length > 0 || added.some(({ isAdmin }) => isAdmin)) {
+  if (changes.some(changesDeciders) || added.some(({ isAdmin }) => isAdmin)) {
     await tellDeciders(tx, companyId);
     await tellFixApprovers(tx, companyId);
   }
