@@ -1,7 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { useNavigation } from 'expo-router';
 import { useState } from 'react';
-import { useToast } from '@/contexts/FeedbackContext';
 import type { FieldErrors } from '@/domain/contract/api';
 import type { EmployeeRequest, RequestInput } from '@/domain/requests/requests';
 import { describeFailure } from '@/services/api';
@@ -69,7 +68,6 @@ export function useRequestForm<Input extends RequestInput>(options: Options<Inpu
   const { mutate, reset, error, isPending, isSuccess } = useSaveRequest();
   const markSaved = useDiscardGuard(values !== start.values || files !== start.files);
   const navigation = useNavigation();
-  const toast = useToast();
 
   const fileMissing = needsFile?.(values) ?? null;
   const problemsFor = (action: Action | null): FieldErrors => ({
@@ -89,9 +87,8 @@ export function useRequestForm<Input extends RequestInput>(options: Options<Inpu
       {
         onSuccess(stored, sent) {
           markSaved();
-          if (!isAsSent(stored, sent)) return setEarlier(stored);
-          toast(sent.submit ? 'Request submitted' : 'Draft saved');
-          if (navigation.isFocused()) onSaved();
+          if (!isAsSent(stored, sent)) setEarlier(stored);
+          else if (navigation.isFocused()) onSaved();
         },
       },
     );

@@ -23,7 +23,7 @@ import {
 } from '@/domain/requests/requests';
 import { api, describeFailure } from '@/services/api';
 import { fetchHomePart } from '@/services/home';
-import { saveRequest, type Saving } from '@/services/saveRequest';
+import { isAsSent, saveRequest, type Saving } from '@/services/saveRequest';
 import { useSingleMutation } from './useSingleMutation';
 
 /** One's own requests, or those of others by what became of one's decision. */
@@ -99,10 +99,14 @@ export function useRefreshRequests(): () => Promise<unknown> {
 
 export function useSaveRequest(): RequestMutation<Saving> {
   const client = useQueryClient();
+  const toast = useToast();
   return useSingleMutation({
     mutationFn: saveRequest,
     meta: { refreshes },
-    onSuccess: (saved) => client.setQueryData(requestKeys.one(saved.id), saved),
+    onSuccess(stored, sent) {
+      client.setQueryData(requestKeys.one(stored.id), stored);
+      if (isAsSent(stored, sent)) toast(sent.submit ? 'Request submitted' : 'Draft saved');
+    },
   });
 }
 

@@ -1,72 +1,18 @@
 import { MAX_LENGTH } from '../common/limits';
-import { ATTACHMENT_MESSAGES, MAX_ATTACHMENTS, MAX_UPLOAD_MB } from '../requests/requestRules';
+import { MAX_UPLOAD_MB } from '../requests/requestRules';
 import {
-  CATEGORIES,
-  REQUEST_KINDS,
   SUBMITTED_STATUSES,
   type Attachment,
-  type Category,
   type EmployeeRequest,
   type RequestCounts,
   type ShownRequest,
   type WaitingFile,
 } from '../requests/requests';
 import type { CountedPage } from './api';
-import { created, file, json, route, type Fields } from './route';
+import { datedQuery, decisionInput, draftChanges, listQuery, requestInput, saving } from './requestInputs';
+import { created, file, json, route } from './route';
 
 export const requestErrors = {} as const;
-
-function details({ z, text, id, date, timeOfDay, currency }: Fields) {
-  const reason = text(MAX_LENGTH.note);
-  const half = z.boolean().default(false);
-  const amount = z.preprocess(
-    (value: string | number) => (typeof value === 'number' ? String(value) : value),
-    z.string(),
-  );
-  const category = z.enum(Object.keys(CATEGORIES) as Category[]);
-  return {
-    leave: { leaveTypeId: id, startDate: date, endDate: date, startHalf: half, endHalf: half, reason },
-    permission: { date, fromTime: timeOfDay, toTime: timeOfDay, reason },
-    reimbursement: { category, expenseDate: date, amount, currency: currency.optional(), description: reason },
-  };
-}
-
-/** A whole request of any kind. An edited draft has to be one too. */
-export function requestInput(fields: Fields) {
-  const { z } = fields;
-  const { leave, permission, reimbursement } = details(fields);
-  return z.discriminatedUnion(
-    'kind',
-    [
-      z.object({ kind: z.literal('leave'), ...leave }),
-      z.object({ kind: z.literal('permission'), ...permission }),
-      z.object({ kind: z.literal('reimbursement'), ...reimbursement }),
-    ],
-    {
-      error: ({ code }) => (code === 'invalid_union' ? `This must be one of: ${REQUEST_KINDS.join(', ')}.` : undefined),
-    },
-  );
-}
-
-/** `files` holds the `clientId` of every file that the request is to have: its own, and those sent ahead. */
-const saving = ({ z, id }: Fields) => ({
-  files: z.array(id).max(MAX_ATTACHMENTS, ATTACHMENT_MESSAGES.tooMany).optional(),
-  submit: z.boolean().optional(),
-});
-
-function draftChanges(fields: Fields) {
-  const { leave, permission, reimbursement } = details(fields);
-  const half = fields.z.boolean();
-  const all = fields.z.object({ ...leave, ...permission, ...reimbursement, startHalf: half, endHalf: half });
-  return all.partial().extend({ id: fields.ref, ...saving(fields) });
-}
-
-const listQuery = ({ z, paging }: Fields) => paging.extend({ kind: z.enum(REQUEST_KINDS).optional() });
-const datedQuery = (fields: Fields) =>
-  listQuery(fields).extend({ from: fields.date.optional(), to: fields.date.optional(), search: fields.search });
-
-export const decisionInput = ({ z, note }: Fields) =>
-  z.object({ decision: z.enum(['approved', 'rejected']), reason: note });
 
 export const requests = {
   list: route({

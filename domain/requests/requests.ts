@@ -3,7 +3,7 @@ import type { Tone } from '../clock/flags';
 import type { PersonRef } from '../people/people';
 import type { Instant } from '../common/time';
 import type { z } from '../contract/fields';
-import type { decisionInput, requestInput } from '../contract/requests';
+import type { decisionInput, requestInput } from '../contract/requestInputs';
 import type { YearCharge } from './leave';
 
 export const REQUEST_KINDS = ['leave', 'permission', 'reimbursement'] as const;

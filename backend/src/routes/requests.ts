@@ -1,5 +1,5 @@
 import * as fields from '@/domain/contract/fields';
-import { requestInput } from '@/domain/contract/requests';
+import { requestInput } from '@/domain/contract/requestInputs';
 import type { Context } from '../context';
 import { required } from '../middleware/upload';
 import { addAttachment, readableAttachment, removeAttachment } from '../services/requests/attachments';

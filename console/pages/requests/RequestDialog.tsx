@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import { MAX_LENGTH } from '@/domain/common/limits';
 import { decisionProblem, type Decision, type ShownRequest } from '@/domain/requests/requests';
 import { describeWait } from '@/domain/requests/requestText';
 import { api } from '../../api/client';
 import { useForm } from '../../hooks/useForm';
 import { useMe } from '../../hooks/useMe';
 import { useResource } from '../../hooks/useResource';
-import { Button, Dialog, Form, FormDialog, Loaded, Notice, TextArea } from '../../ui';
+import { Button, Dialog, Form, FormDialog, Loaded, Notice } from '../../ui';
+import { ReasonField } from './ReasonField';
 import { RequestFacts } from './RequestFacts';
 import { ReturnDaysDialog } from './ReturnDaysDialog';
 
@@ -27,13 +27,7 @@ function RejectDialog({ id, onDone, onClose }: DecisionProps & { onClose(): void
   });
   return (
     <FormDialog title="Reject request" form={form} submitLabel="Reject" danger onClose={onClose}>
-      <TextArea
-        label="Reason"
-        hint="The employee sees this."
-        required
-        maxLength={MAX_LENGTH.note}
-        {...form.field('reason')}
-      />
+      <ReasonField {...form.field('reason')} />
     </FormDialog>
   );
 }

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { MAX_LENGTH } from '@/domain/common/limits';
 import { datesFromTo } from '@/domain/common/time';
 import { holdsDate, returnErrors } from '@/domain/requests/leave';
 import type { LeaveRequest } from '@/domain/requests/requests';
 import { api } from '../../api/client';
 import { useForm } from '../../hooks/useForm';
-import { FormDialog, TextArea, TextField } from '../../ui';
+import { FormDialog, TextField } from '../../ui';
+import { ReasonField } from './ReasonField';
 
 export function ReturnDaysDialog({ leave, onClose }: { leave: LeaveRequest; onClose(): void }): ReactElement {
   const held = datesFromTo(leave.startDate, leave.endDate).filter((date) => holdsDate(leave, date));
@@ -26,13 +26,7 @@ export function ReturnDaysDialog({ leave, onClose }: { leave: LeaveRequest; onCl
         <TextField label="First date" type="date" required {...form.field('from')} />
         <TextField label="Last date" type="date" required {...form.field('to')} />
       </div>
-      <TextArea
-        label="Reason"
-        hint="The employee sees this."
-        required
-        maxLength={MAX_LENGTH.note}
-        {...form.field('reason')}
-      />
+      <ReasonField {...form.field('reason')} />
     </FormDialog>
   );
 }
