@@ -10,8 +10,8 @@ export function TeamFlagsTile(): ReactElement | null {
   if (!isApprover) return null;
   return (
     <HomeTile
-      icon="people-outline"
-      label="Team"
+      icon="flag-outline"
+      label="Team flags"
       badge={count}
       aria-label={`Team flags, ${count} to review`}
       onPress={() => router.navigate(count > 0 ? '/team' : '/team?view=today')}
