@@ -15,4 +15,14 @@ config.transformer.getTransformOptions = async (...args) => {
   return { ...options, transform: { ...options.transform, inlineRequires: true } };
 };
 
+config.transformer.babelTransformerPath = require.resolve('./scripts/metroTransformer');
+
+// In one file, which phones get anyway, axios is smaller and starts sooner than as sixty modules.
+config.resolver.resolveRequest = (context, name, platform) =>
+  context.resolveRequest(
+    context,
+    name === 'axios' && platform === 'web' ? 'axios/dist/browser/axios.cjs' : name,
+    platform,
+  );
+
 module.exports = config;

@@ -52,7 +52,7 @@ const targets: Record<string, Target> = {
     sources: [
       ...['app', 'components', 'hooks', 'contexts', 'services', 'assets', 'public'],
       ...['index.ts', 'app.config.ts', 'metro.config.js', 'babel.config.js'],
-      ...['scripts/splitBundle.ts', 'scripts/installable.ts'],
+      ...['scripts/splitBundle.ts', 'scripts/installable.ts', 'scripts/metroTransformer.js'],
     ],
     async build(outDir) {
       run(`npx expo export --platform web --output-dir ${outDir}`);
