@@ -1,26 +1,14 @@
 import type { Page } from 'playwright-core';
-import {
-  amend,
-  announce,
-  announceMany,
-  listOf,
-  readerOf,
-  titlesOf,
-  uploadFile,
-  withNewCompany,
-} from '../tests/support/announcements';
-import { jakarta, ok, type Person, type TestCompany } from '../tests/support/company';
+import { amend, announce, announceMany, listOf, readerOf, titlesOf, uploadFile } from '../tests/support/announcements';
+import { jakarta, ok } from '../tests/support/company';
+import { company, employee, server, withNewCompany } from '../tests/support/newCompany';
 import { PNG } from '../tests/support/requests';
-import { until, type TestServer } from '../tests/support/server';
+import { until } from '../tests/support/server';
 import { button, openApp, see } from './support/app';
 import { screenshot } from './support/browser';
 import { accessibilityFaults } from './support/console';
 
-let server: TestServer;
-let company: TestCompany;
-let employee: Person;
-
-withNewCompany('2027-01-11 08:10', (made) => ({ server, company, employee } = made));
+withNewCompany('2027-01-11 08:10');
 
 const tab = (page: Page, name: string | RegExp) => page.getByRole('tab', { name, exact: true });
 const badge = (page: Page, count: number) =>
@@ -173,7 +161,7 @@ test('offline, the list still filters, and marking all read spares what is publi
 });
 
 test('a policy waits on Home, shows its picture and is confirmed; its toast keeps clear of the header', async () => {
-  const page = await openListening('/requests');
+  const page = await openListening('/requests', { viewport: { width: 320, height: 800 } });
   const files = [await ok(uploadFile(company, PNG, 'Assembly point.png')), await ok(uploadFile(company))];
   const policy = await announce(company, 'Fire safety rules', {
     body: 'Keep the exits clear, and go to the assembly point when the alarm sounds.',
@@ -186,7 +174,7 @@ test('a policy waits on Home, shows its picture and is confirmed; its toast keep
   await announce(company, 'New parking permits');
   await see(page, 'New announcement: New parking permits');
   await screenshot(page, 'toasts');
-  for (let i = 0; i < 2; i++) await button(page, 'Dismiss message').first().click();
+  await button(page, 'Dismiss message').last().click();
 
   await amend(company, policy.id, { title: 'Fire safety rules for 2027' });
   await tab(page, 'Home').click();

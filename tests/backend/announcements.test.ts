@@ -1,13 +1,9 @@
 import fc from 'fast-check';
-import { amend, announce, everyPage, listOf, read, titlesOf, withNewCompany } from '../support/announcements';
-import { addCompany, jakarta, ok, type Person, type TestCompany } from '../support/company';
-import type { TestServer } from '../support/server';
+import { amend, announce, everyPage, listOf, read, titlesOf } from '../support/announcements';
+import { addCompany, jakarta, ok } from '../support/company';
+import { company, employee, server, withNewCompany } from '../support/newCompany';
 
-let server: TestServer;
-let company: TestCompany;
-let employee: Person;
-
-withNewCompany('2027-01-11 09:00', (made) => ({ server, company, employee } = made));
+withNewCompany('2027-01-11 09:00');
 
 describe('the list', () => {
   test('a fresh account has no announcements', async () => {

@@ -15,16 +15,11 @@ import {
   startWaiting,
   titlesOf,
   uploadFile,
-  withNewCompany,
 } from '../support/announcements';
-import { addCompany, jakarta, ok, type Person, type TestCompany } from '../support/company';
-import type { TestServer } from '../support/server';
+import { addCompany, jakarta, ok } from '../support/company';
+import { company, employee, server, withNewCompany } from '../support/newCompany';
 
-let server: TestServer;
-let company: TestCompany;
-let employee: Person;
-
-withNewCompany('2027-01-11 09:00', (made) => ({ server, company, employee } = made));
+withNewCompany('2027-01-11 09:00');
 
 test('an audience is whoever is in any of its locations or departments, and HR sees how many beforehand', async () => {
   const shop = await addShop(company);

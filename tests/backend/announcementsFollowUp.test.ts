@@ -11,16 +11,11 @@ import {
   readersOf,
   recordOf,
   startWaiting,
-  withNewCompany,
 } from '../support/announcements';
-import { jakarta, ok, type Person, type TestCompany } from '../support/company';
-import type { TestServer } from '../support/server';
+import { jakarta, ok } from '../support/company';
+import { company, employee, server, withNewCompany } from '../support/newCompany';
 
-let server: TestServer;
-let company: TestCompany;
-let employee: Person;
-
-withNewCompany('2027-01-11 09:00', (made) => ({ server, company, employee } = made));
+withNewCompany('2027-01-11 09:00');
 
 const at = (time: string) => jakarta(`2027-01-11 ${time}`);
 const remind = (id: string) => company.admin.api.post(`/admin/announcements/${id}/remind`);

@@ -13,16 +13,11 @@ import {
   readAll,
   readersOf,
   uploadFile,
-  withNewCompany,
 } from '../support/announcements';
-import { jakarta, ok, type Person, type TestCompany } from '../support/company';
-import type { TestServer } from '../support/server';
+import { jakarta, ok, type Person } from '../support/company';
+import { company, employee, server, withNewCompany } from '../support/newCompany';
 
-let server: TestServer;
-let company: TestCompany;
-let employee: Person;
-
-withNewCompany('2027-01-11 09:00', (made) => ({ server, company, employee } = made));
+withNewCompany('2027-01-11 09:00');
 
 const DAY_MS = 86_400_000;
 const DEPARTMENTS = ['Operations', 'Sales', 'Kitchen'];

@@ -1,25 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_LENGTH } from '@/domain/common/limits';
-import {
-  amend,
-  announce,
-  feedOf,
-  listOf,
-  read,
-  recordOf,
-  titlesOf,
-  uploadFile,
-  withNewCompany,
-} from '../support/announcements';
-import { addCompany, jakarta, ok, type Person, type TestCompany } from '../support/company';
+import { amend, announce, feedOf, listOf, read, recordOf, titlesOf, uploadFile } from '../support/announcements';
+import { addCompany, jakarta, ok } from '../support/company';
+import { company, employee, server, withNewCompany } from '../support/newCompany';
 import { EXECUTABLE, PDF, PNG, storedFiles } from '../support/requests';
-import type { TestServer } from '../support/server';
 
-let server: TestServer;
-let company: TestCompany;
-let employee: Person;
-
-withNewCompany('2027-01-11 09:00', (made) => ({ server, company, employee } = made));
+withNewCompany('2027-01-11 09:00');
 
 test('an edit shows at once and leaves it read', async () => {
   const { id } = await announce(company, 'Closed on Fryday', { pinned: true });

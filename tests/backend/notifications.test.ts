@@ -1,24 +1,11 @@
 import { openStore } from '@/backend/src/database/open';
 import { readSettings } from '@/backend/src/settings';
-import {
-  amend,
-  announce,
-  changesOf,
-  feedOf,
-  listOf,
-  startWaiting,
-  titlesOf,
-  withNewCompany,
-} from '../support/announcements';
-import { addCompany, jakarta, ok, type Person, type TestCompany } from '../support/company';
+import { amend, announce, changesOf, feedOf, listOf, startWaiting, titlesOf } from '../support/announcements';
+import { addCompany, jakarta, ok } from '../support/company';
+import { company, employee, server, withNewCompany } from '../support/newCompany';
 import { ask, decide, permission } from '../support/requests';
-import type { TestServer } from '../support/server';
 
-let server: TestServer;
-let company: TestCompany;
-let employee: Person;
-
-withNewCompany('2027-01-11 09:00', (made) => ({ server, company, employee } = made));
+withNewCompany('2027-01-11 09:00');
 
 test('a first call gives only a cursor, and each later item comes once', async () => {
   await announce(company, 'Before');

@@ -1,26 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import {
-  amend,
-  announce,
-  announceMany,
-  listOf,
-  read,
-  readAll,
-  readerOf,
-  withNewCompany,
-} from '../support/announcements';
-import { jakarta, type Person, type TestCompany } from '../support/company';
-import type { TestServer } from '../support/server';
+import { amend, announce, announceMany, listOf, read, readAll, readerOf } from '../support/announcements';
+import { jakarta } from '../support/company';
+import { company, employee, server, withNewCompany } from '../support/newCompany';
 import { moveClocks, press, restartApp, savedInCache, see, type } from './support/app';
 import { network } from './support/hardware/network';
 import { setAppState } from './support/hardware/screen';
 import { expectBadge, openListening, watchCalls } from './support/news';
 
-let server: TestServer;
-let company: TestCompany;
-let employee: Person;
-
-withNewCompany('2027-01-11 09:00', (made) => ({ server, company, employee } = made));
+withNewCompany('2027-01-11 09:00');
 
 const openList = () => openListening(server, employee, '/announcements');
 const shownTitles = () =>

@@ -1,21 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { amend, announce, feedOf, listOf, withNewCompany } from '../support/announcements';
-import { ok, type Person, type TestCompany } from '../support/company';
+import { amend, announce, feedOf, listOf } from '../support/announcements';
+import { ok } from '../support/company';
+import { company, employee, server, withNewCompany } from '../support/newCompany';
 import { ask, decide, permission } from '../support/requests';
-import type { TestServer } from '../support/server';
 import { launch, press, restartApp, savedInCache, see } from './support/app';
 import { network } from './support/hardware/network';
 import { notifications, runBackgroundTasks, tapNotification } from './support/hardware/notifications';
 import { setAppState } from './support/hardware/screen';
 import { expectBadge, openListening } from './support/news';
 
-let server: TestServer;
-let company: TestCompany;
-let employee: Person;
-
-withNewCompany('2027-01-11 08:00', (made) => ({ server, company, employee } = made));
+withNewCompany('2027-01-11 08:00');
 
 const raisedTitles = () => notifications.raised.map((posted) => posted.content.title);
 const expectRaised = (titles: string[]) => waitFor(() => expect(raisedTitles()).toEqual(titles));
@@ -45,16 +41,14 @@ test('a tap opens the announcement and marks it read', async () => {
 
 test('a decision is raised to the requester and to no colleague, and a tap opens the request', async () => {
   const team = await company.addTeam();
-  const colleague = employee;
-  employee = team.employee;
-  const request = await ask(employee, permission());
-  await openAndListen();
+  const request = await ask(team.employee, permission());
+  await openListening(server, team.employee);
   await ok(decide(team.manager, request));
   await waitFor(() => expect(notifications.raised).toHaveLength(1));
   await tapNotification(notifications.raised[0]!);
   await see('Dentist');
   await see('Approved');
-  expect((await feedOf(colleague, { after: 0 })).items).toEqual([]);
+  expect((await feedOf(employee, { after: 0 })).items).toEqual([]);
 });
 
 test('a closed app hears at the background check, and a tap starts it on the announcement', async () => {

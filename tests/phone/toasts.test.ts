@@ -1,18 +1,14 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import { announce, withNewCompany } from '../support/announcements';
-import { ok, type Person, type TestCompany } from '../support/company';
+import { screen } from '@testing-library/react-native';
+import { announce } from '../support/announcements';
+import { ok } from '../support/company';
+import { company, employee, server, withNewCompany } from '../support/newCompany';
 import { ask, permission } from '../support/requests';
-import type { TestServer } from '../support/server';
 import { press, see, type } from './support/app';
 import { notifications } from './support/hardware/notifications';
 import { setAppState } from './support/hardware/screen';
 import { expectBadge, openListening } from './support/news';
 
-let server: TestServer;
-let company: TestCompany;
-let employee: Person;
-
-withNewCompany('2027-01-11 08:00', (made) => ({ server, company, employee } = made));
+withNewCompany('2027-01-11 08:00');
 
 test('the summary of two permission requests opens those two', async () => {
   const team = await company.addTeam();

@@ -1,23 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { addCompany, jakarta, ok, SITE, type Person, type TestCompany } from './company';
+import { ok, SITE, type Person, type TestCompany } from './company';
 import { formWith, PDF } from './requests';
-import { startServer, type TestServer } from './server';
-
-/** A server for the file, and for each test a new company with one employee, at this time in Jakarta. */
-export function withNewCompany(
-  time: string,
-  take: (made: { server: TestServer; company: TestCompany; employee: Person }) => unknown,
-) {
-  let server: TestServer;
-  beforeAll(async () => {
-    server = await startServer();
-  });
-  beforeEach(async () => {
-    await server.setTime(jakarta(time));
-    const company = await addCompany(server);
-    take({ server, company, employee: await company.addPerson() });
-  });
-}
 
 /** Publishes as the company's administrator. `fields` are those of `POST /admin/announcements`. */
 export const announce = (company: TestCompany, title: string, fields: object = {}) =>
