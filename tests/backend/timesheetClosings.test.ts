@@ -58,10 +58,12 @@ test('HR sees what is still open beforehand, a night shift under way included', 
   }
   await at.work(at.employee, ['01-05 22:00']);
   await at.time('01-06 01:00');
+  const fix = { reason: 'Forgot', add: [{ kind: 'out', at: jakarta('2027-01-05 17:00') }] };
+  await ok(at.manager.api.post('/attendance/2027-01-05/fixes', fix));
 
   expect(await preview('2027-01-05')).toMatchObject({
     totals: { incompleteDays: 1, daysAwaitingReview: 2, openDays: 1, missingDays: 3 },
-    ...{ pendingRequests: 1, peopleMidDay: 1, peopleToCheck: 3 },
+    ...{ pendingFixes: 1, pendingRequests: 1, peopleMidDay: 1, peopleToCheck: 3 },
   });
   await ok(at.close('2027-01-04'));
   expect((await preview('2027-01-05')).totals).toMatchObject({ daysAwaitingReview: 1, missingDays: 1 });

@@ -19,13 +19,12 @@ export async function staffRevision(db: Db, { lock = false } = {}): Promise<numb
   return companies.reduce((sum, { revision }) => sum + revision + 1, 0);
 }
 
-const decidedBatches = (db: Db) =>
-  db.selectFrom('decidedImports').innerJoin('importBatches', 'importBatches.importId', 'decidedImports.id');
-
 /** Keeps an edit away from the people, numbers and emails that an import has yet to store. */
 export async function refuseIfImporting(tx: Db, values: (string | null)[]): Promise<void> {
   const mentions = values.filter(Boolean).map((value) => sql<boolean>`instr(batch, ${JSON.stringify(value)}) > 0`);
-  const waiting = await decidedBatches(tx)
+  const waiting = await tx
+    .selectFrom('decidedImports')
+    .innerJoin('importBatches', 'importBatches.importId', 'decidedImports.id')
     .select('id')
     .where((eb) => eb.or(mentions))
     .limit(1)

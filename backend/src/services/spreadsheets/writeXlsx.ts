@@ -6,6 +6,8 @@ import type { Cell, Destination, Sheet, SheetColumn } from './sheet';
 
 /** Further downloads wait their turn. */
 const writers = new Semaphore(4);
+/** A download that nobody reads any more gives up its place. */
+const MAX_STALL_MS = 120_000;
 
 export type WriterStep = { name: string; columns: SheetColumn[] } | { rows: Cell[][] } | 'end';
 
@@ -26,9 +28,11 @@ async function runWriter({ stream, signal }: Destination, sheets: Record<string,
   writer.on('error', (error) => gone.abort(error));
   writer.once('exit', (code) => code !== 0 && gone.abort(new Error('The process that writes a workbook failed.')));
   const whileAlive = { signal: AbortSignal.any([signal, gone.signal]) };
+  const stalled = setTimeout(() => gone.abort(new Error('The download stalled.')), MAX_STALL_MS);
   try {
     // A file that breaks off must not end like a whole one.
     writer.stdout?.pipe(stream, { end: false });
+    writer.stdout?.on('data', () => stalled.refresh());
     const steps = stepsOf(sheets);
     for (let step = await steps.next(); !step.done;) {
       writer.send(step.value);
@@ -38,6 +42,7 @@ async function runWriter({ stream, signal }: Destination, sheets: Record<string,
     await once(writer, 'close', whileAlive);
     stream.end();
   } finally {
+    clearTimeout(stalled);
     writer.stdout?.destroy();
     writer.kill();
   }
