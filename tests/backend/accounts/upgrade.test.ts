@@ -36,7 +36,8 @@ test('accounts and codes of the released schema open, also when the migration ru
       .insertInto('signInCodes')
       .values([code('1', 'leaver'), code('2', 'hr', 5), code('3', 'hr')])
       .execute();
-    await signInNames(new SchemaBuilder(tx, onMariaDb ? 'mysql' : 'sqlite'));
+    // As after a kill. SQLite would have rolled all of it back.
+    if (onMariaDb) await signInNames(new SchemaBuilder(tx, 'mysql'));
   });
   await store.close();
 
