@@ -9,6 +9,14 @@ import { useSingleMutation } from '../../hooks/useSingleMutation';
 import { FrontPage } from '../../shell/FrontPage';
 import { Button, Form, Notice, TextField } from '../../ui';
 
+const EMAIL_FIELD = {
+  label: 'Email',
+  inputMode: 'email',
+  autoComplete: 'username',
+  required: true,
+  autoFocus: true,
+} as const;
+
 export function SignInPage(): ReactElement {
   const [resetting, setResetting] = useState(false);
   const { account } = useSession();
@@ -19,14 +27,7 @@ export function SignInPage(): ReactElement {
     <FrontPage title="Sign in" description="The HR console of your company's attendance app.">
       {account && <Notice>Your session has ended. Sign in again to carry on.</Notice>}
       <Form form={form} submitLabel="Sign in">
-        <TextField
-          label="Email"
-          inputMode="email"
-          autoComplete="username"
-          required
-          autoFocus
-          {...form.field('email')}
-        />
+        <TextField {...EMAIL_FIELD} {...form.field('email')} />
         <TextField
           label="Password"
           type="password"
@@ -67,11 +68,7 @@ function PasswordReset({ email, onBack }: { email: string; onBack(): void }): Re
     <FrontPage title="Set your password" description="Enter the code that HR gave you, or have one sent to your email.">
       <Form form={form} submitLabel="Set password and sign in">
         <TextField
-          label="Email"
-          inputMode="email"
-          autoComplete="username"
-          required
-          autoFocus
+          {...EMAIL_FIELD}
           {...emailField}
           error={emailField.error ?? refusal?.fields?.email ?? refusal?.message}
         />
