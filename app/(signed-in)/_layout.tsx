@@ -5,6 +5,7 @@ import { NotificationHost } from '@/components/announcements/NotificationHost';
 import { TapShield } from '@/components/clock/TapShield';
 import { guardScreen } from '@/components/ui/guardScreen';
 import { Guard } from '@/components/ui/Guard';
+import { Later } from '@/components/ui/Later';
 import { ClockQueueProvider } from '@/contexts/ClockQueueContext';
 import { MeProvider } from '@/contexts/MeContext';
 import { useSession } from '@/contexts/SessionContext';
@@ -23,7 +24,9 @@ export default memo(function SignedInLayout(): ReactElement | null {
           <Stack screenOptions={{ headerShown: false }} screenLayout={guardScreen} />
           <TapShield />
           <Guard>
-            <NotificationHost />
+            <Later>
+              <NotificationHost />
+            </Later>
           </Guard>
         </ClockQueueProvider>
       </MeProvider>

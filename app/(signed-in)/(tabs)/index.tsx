@@ -13,6 +13,7 @@ import { RequestTiles } from '@/components/requests/RequestTiles';
 import { TeamFlagsTile } from '@/components/team/TeamFlagsTile';
 import { Guard, sectionFallback } from '@/components/ui/Guard';
 import { HomeTile } from '@/components/ui/HomeTile';
+import { Later } from '@/components/ui/Later';
 import { colors, radii, spacing } from '@/constants/theme';
 import { useClockQueue } from '@/contexts/ClockQueueContext';
 import { useLocationAccess } from '@/hooks/useLocationAccess';
@@ -55,7 +56,9 @@ export default memo(function HomeScreen(): ReactElement {
             </Guard>
           </View>
           <Guard fallback={sectionFallback}>
-            <LatestAnnouncements />
+            <Later>
+              <LatestAnnouncements />
+            </Later>
           </Guard>
         </View>
       </ScrollView>
