@@ -55,7 +55,7 @@ test('a day with no tap reaches the manager from Home, who clears a week of a te
   await screenshot(phone, 'fix-pending-narrow');
 
   const page = await openApp(at.server, at.manager);
-  await page.evaluate(`window.taps = 0; addEventListener('pointerdown', () => window.taps++, true)`);
+  await page.evaluate(`window.taps = 0; document.addEventListener('pointerdown', () => window.taps++, true)`);
   await button(page, 'Team flags, 24 to review').click();
   await button(page, 'Accept 19 days').waitFor();
   await screenshot(page, 'week-list');
@@ -89,7 +89,7 @@ test('a day with no tap reaches the manager from Home, who clears a week of a te
   await button(page, 'Accept').click();
   await see(page, 'Accepted');
 
-  expect(await page.evaluate('window.taps')).toBeLessThanOrEqual(15);
+  expect(await page.evaluate('window.taps')).toBe(15);
   expect((await at.flagged()).total).toBe(0);
   await see(phone, 'Fix approved');
   await see(phone, '8h 00m');

@@ -33,7 +33,8 @@ export function eventsToReview(day: AttendanceDay): AttendanceEvent[] {
 
 /** "In 08:50: 570 m from Head office · ±35 m" */
 export function describeCause(event: AttendanceEvent, day: AttendanceDay): string {
-  const what = `${event.kind === 'in' ? 'In' : 'Out'} ${timeOnDay(event.occurredAt, day)}`;
+  const refused = event.syncState === 'failed' ? ', refused' : '';
+  const what = `${event.kind === 'in' ? 'In' : 'Out'} ${timeOnDay(event.occurredAt, day)}${refused}`;
   const where = event.correctionId ? 'added by a reviewer' : describePlace(event);
   return [`${what}: ${where}`, ...describeTiming(event, day)].join('. ');
 }
