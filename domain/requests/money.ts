@@ -1,7 +1,7 @@
 /** Reads "12.50" or "12,50" as whole cents, so that no amount ever passes through a fraction. */
 export function parseAmount(
   text: string,
-  most = Infinity,
+  most = Number.MAX_SAFE_INTEGER,
 ): { cents: number; problem?: never } | { cents?: never; problem: string } {
   const [, sign, whole = '', decimals = ''] = /^(-?)(\d*)(?:[.,](\d*))?$/.exec(text.trim()) ?? [];
   if (!whole && !decimals) return { problem: 'Enter an amount like 12.50, with no thousands separator.' };

@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { chargesByYear, leaveDateErrors, leaveDays, totalDays } from '@/domain/requests/leave';
-import { parseAmount, toAmount } from '@/domain/requests/money';
+import { formatMoney, parseAmount, toAmount } from '@/domain/requests/money';
 import { formatDateRange } from '@/domain/requests/requestText';
 import { shiftDate } from '@/domain/common/time';
+import { periodsOf } from '@/domain/schedule/periods';
 
 const SEEDED = { seed: 5, numRuns: 300 };
 
@@ -27,6 +28,12 @@ test.each(['', '.', '-5', '0.00', '1e3', '1,000', '1,000.50', '1 000', '12.505',
   (text) => expect(parseAmount(text)).toEqual({ problem: expect.any(String) }),
 );
 
+test.each([
+  ['999.50', 'IDR 999.50'],
+  ['1000.00', 'IDR 1,000.00'],
+  ['1250000.05', 'IDR 1,250,000.05'],
+])('%s is shown as %s', (amount, text) => expect(formatMoney({ currency: 'IDR', amount })).toBe(text));
+
 test('leave counts the workdays less a half for each half-day end, and the years add up to it', () => {
   const calendars = fc.uniqueArray(fc.nat(6), { minLength: 1 });
   const type: any = { id: 'annual', annualDays: 10 };
@@ -38,7 +45,9 @@ test('leave counts the workdays less a half for each half-day end, and the years
       fc.boolean(),
       fc.boolean(),
       (workdays, offset, span, startHalf, endHalf) => {
-        const calendar: any = { company: { workdays }, holidays: [{ date: '2027-01-01' }] };
+        const company: any = { workdays, workStart: '09:00', timezone: 'UTC' };
+        const periods = periodsOf({ company, pastHours: [], patterns: [] }, []);
+        const calendar: any = { periods, holidays: [{ date: '2027-01-01' }] };
         const startDate = shiftDate('2026-12-01', offset);
         const dates = { startDate, endDate: shiftDate(startDate, span), startHalf, endHalf };
         fc.pre(Object.keys(leaveDateErrors(dates, calendar)).length === 0);

@@ -14,7 +14,7 @@ testOnLinux('with storage and the log file both full, writes and /health get 503
   const logFile = join(scratchDir(), 'errors.log');
   const server = await startServer({ time, logFile });
   const { admin } = await addCompany(server);
-  const [tap, draft] = [admin.tap('in'), await ask(admin, claim())];
+  const [tap, draft] = [admin.tap('in'), await ask(admin, claim({ expenseDate: '2027-01-11' }))];
   const limitFilesTo = (bytes: number | string) =>
     execFileSync('prlimit', [`--pid=${server.pid}`, `--fsize=${bytes}:`]);
   const clockAndCheck = async () => [

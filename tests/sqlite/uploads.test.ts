@@ -86,11 +86,13 @@ test.each([
   ['50% off+tax.pdf', '50% off+tax.pdf'],
   ['100%E0.pdf', '100%E0.pdf'],
 ])('a file sent as %s is called %s', async (sent, name) => {
-  expect(await ok(attach(company.admin, await ask(company.admin, claim()), PDF, sent))).toMatchObject({ name });
+  expect(
+    await ok(attach(company.admin, await ask(company.admin, claim({ expenseDate: '2027-01-06' })), PDF, sent)),
+  ).toMatchObject({ name });
 });
 
 test('a PDF may start with blank lines or a byte order mark, and with nothing else', async () => {
-  const draft = await ask(company.admin, claim());
+  const draft = await ask(company.admin, claim({ expenseDate: '2027-01-06' }));
   const send = (lead: string, bytes = PDF) => attach(company.admin, draft, Buffer.concat([Buffer.from(lead), bytes]));
   for (const lead of ['\n', '\r\n  \r\n', '\uFEFF'])
     expect(await ok(send(lead))).toMatchObject({ mime: 'application/pdf' });
