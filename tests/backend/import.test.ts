@@ -1,17 +1,12 @@
 import { client, ok, PASSWORD, signIn } from '../support/company';
-import { importingCompany, type ImportingCompany } from '../support/importing';
-import { startServer, type TestServer } from '../support/server';
+import { beforeEachImport, importingCompany, type ImportingCompany } from '../support/importing';
+import type { TestServer } from '../support/server';
 import { csvRows, fetchFile, openXlsx, xlsxRows } from '../support/spreadsheets';
 
 let server: TestServer;
 let hr: ImportingCompany;
 
-beforeAll(async () => {
-  server = await startServer({ time: '2027-01-11T02:00Z' });
-});
-beforeEach(async () => {
-  hr = await importingCompany(server);
-});
+beforeEachImport((made) => ({ server, hr } = made));
 
 test('a preview shows what would change and stores nothing; the import then does just that', async () => {
   await ok(hr.send([hr.row('001'), hr.row('002')]));

@@ -1,16 +1,11 @@
 import { ok } from '../support/company';
-import { importingCompany, type ImportingCompany } from '../support/importing';
-import { startServer, type TestServer } from '../support/server';
+import { beforeEachImport, importingCompany, type ImportingCompany } from '../support/importing';
+import type { TestServer } from '../support/server';
 
 let server: TestServer;
 let hr: ImportingCompany;
 
-beforeAll(async () => {
-  server = await startServer({ time: '2027-01-11T02:00Z' });
-});
-beforeEach(async () => {
-  hr = await importingCompany(server);
-});
+beforeEachImport((made) => ({ server, hr } = made));
 
 const INDONESIAN = 'NIP;Nama Lengkap;Divisi;Jabatan;Tanggal Masuk';
 const MATCHES = {

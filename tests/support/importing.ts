@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addCompany, ok } from './company';
-import type { TestServer } from './server';
+import { startServer, type TestServer } from './server';
 import { csvOf, csvRows, fetchFile, importFile } from './spreadsheets';
 
 /** A new company, with what a test needs to import files into it and to see what they did. */
@@ -44,3 +44,12 @@ export async function importingCompany(server: TestServer) {
 }
 
 export type ImportingCompany = Awaited<ReturnType<typeof importingCompany>>;
+
+/** One server for a test file, and a fresh company for each test. */
+export function beforeEachImport(take: (made: { server: TestServer; hr: ImportingCompany }) => unknown) {
+  let server: TestServer;
+  beforeAll(async () => {
+    server = await startServer({ time: '2027-01-11T02:00Z' });
+  });
+  beforeEach(async () => take({ server, hr: await importingCompany(server) }));
+}
