@@ -24,7 +24,12 @@ function withoutOldSynced(taps: QueuedTap[]): QueuedTap[] {
 function pendingAgain(entry: QueuedTap): QueuedTap {
   const { tap, tappedAt, resent } = entry;
   return entry.state === 'synced'
-    ? { tap, tappedAt: entry.event.occurredAt, resent: true, state: 'pending' }
+    ? {
+        tap: { ...tap, receipt: entry.event.receipt },
+        tappedAt: entry.event.occurredAt,
+        resent: true,
+        state: 'pending',
+      }
     : { tap, tappedAt, resent, state: 'pending' };
 }
 

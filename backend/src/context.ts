@@ -1,6 +1,8 @@
+import type { KeyObject } from 'node:crypto';
 import { mkdirSync } from 'node:fs';
 import { openStore } from './database/open';
 import type { Store } from './database/store';
+import { loadReceiptKey } from './services/clock/receipts';
 import { identifyStore } from './services/operations/storeState';
 import type { Settings } from './settings';
 
@@ -10,6 +12,7 @@ export interface Context {
   store: Store;
   /** Differs after each restore, by which phones know to send their taps again. */
   storeId: string;
+  receiptKey: KeyObject;
   /** The server's clock in epoch milliseconds. */
   now(): number;
   /** Fires when the server starts to shut down: held requests answer and timers stop. */
@@ -24,5 +27,12 @@ export async function openContext(
 ): Promise<Context> {
   mkdirSync(settings.uploadsDir, { recursive: true, mode: 0o700 });
   const store = await openStore(settings.database);
-  return { settings, store, storeId: await identifyStore(store), now, stopping };
+  return {
+    settings,
+    store,
+    storeId: await identifyStore(store),
+    receiptKey: await loadReceiptKey(store),
+    now,
+    stopping,
+  };
 }

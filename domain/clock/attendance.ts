@@ -31,6 +31,8 @@ export interface ClockTap {
   device?: string;
   /** The `clientId` of the last tap that this phone knows to be stored. */
   follows?: string;
+  /** From the answer, when the tap is sent again after a restore. */
+  receipt?: string;
 }
 
 export interface AttendanceEvent {
@@ -70,6 +72,9 @@ export interface AttendanceEvent {
   /** Set, within a day, on an event that a reviewer voided. It stays on record and counts for nothing. */
   voided?: true;
 }
+
+/** The answer to a tap. Its `receipt` proves when it arrived. */
+export type StoredTap = AttendanceEvent & { receipt: string };
 
 export type Verdict = Pick<AttendanceEvent, 'flags' | 'waived' | 'sharedWith'>;
 

@@ -18,7 +18,7 @@ export type QueuedTap = {
   | { state: 'pending' }
   | { state: 'failed'; reason: string; needsNote: boolean }
   /** Kept for a list that does not have the event yet, and for a server that is restored. */
-  | { state: 'synced'; event: AttendanceEvent }
+  | { state: 'synced'; event: AttendanceEvent & { receipt?: string } }
 );
 
 export type FailedTap = Extract<QueuedTap, { state: 'failed' }>;

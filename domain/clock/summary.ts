@@ -52,7 +52,7 @@ export function summariseDay(day: DayRecord, now: number): AttendanceDay {
   for (const fix of day.fixes) if (fix.status === 'pending') raise('fix_requested', fix);
 
   return {
-    ...day,
+    date: day.date,
     clockIn: firstIn?.occurredAt ?? null,
     clockOut: open ? null : (lastOut?.occurredAt ?? null),
     workedMinutes: Math.round(workedMs / MINUTE_MS),
@@ -62,5 +62,13 @@ export function summariseDay(day: DayRecord, now: number): AttendanceDay {
     flags: inFlagOrder(flags),
     awaitingReview: inFlagOrder(awaitingReview),
     reviewKeys,
+    schedule: day.schedule,
+    events: day.events,
+    refused: day.refused,
+    corrections: day.corrections,
+    reviews: day.reviews,
+    absences: day.absences,
+    fixes: day.fixes,
+    exempt: day.exempt,
   };
 }

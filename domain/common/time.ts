@@ -13,8 +13,27 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+const MAX_REMEMBERED_DATES = 2000;
+const dateTexts = new Map<number, IsoDate>();
+
+/** `toISOString` costs as much as reading a row, and everyone asks about the same few dates. */
+function dateOfDay(daysSince1970: number): IsoDate {
+  let date = dateTexts.get(daysSince1970);
+  if (date === undefined) {
+    if (dateTexts.size >= MAX_REMEMBERED_DATES) dateTexts.clear();
+    date = new Date(daysSince1970 * DAY_MS).toISOString().slice(0, -'T00:00:00.000Z'.length);
+    dateTexts.set(daysSince1970, date);
+  }
+  return date;
+}
+
+const digits = (value: number, count: number): string => String(Math.floor(value)).padStart(count, '0');
+
 export function toInstant(ms: number): Instant {
-  return new Date(ms).toISOString();
+  const day = Math.floor(ms / DAY_MS);
+  const rest = ms - day * DAY_MS;
+  const time = `${digits(rest / HOUR_MS, 2)}:${digits((rest / MINUTE_MS) % 60, 2)}:${digits((rest / 1000) % 60, 2)}`;
+  return `${dateOfDay(day)}T${time}.${digits(rest % 1000, 3)}Z`;
 }
 
 function wallClock(ms: number, timezone: string): string {
@@ -46,7 +65,7 @@ export function minutesOfDay(time: TimeOfDay): number {
 }
 
 export function shiftDate(date: IsoDate, days: number): IsoDate {
-  return toInstant(Date.parse(date) + days * DAY_MS).slice(0, 10);
+  return dateOfDay(Date.parse(date) / DAY_MS + days);
 }
 
 export function daysBetween(from: IsoDate, to: IsoDate): number {

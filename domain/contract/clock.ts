@@ -1,4 +1,4 @@
-import type { AttendanceDay, AttendanceEvent, AttendanceToday } from '../clock/attendance';
+import type { AttendanceDay, AttendanceToday, StoredTap } from '../clock/attendance';
 import type { AttendanceMonth } from '../clock/briefs';
 import { MAX_LENGTH } from '../common/limits';
 import type { Me } from '../people/people';
@@ -30,6 +30,7 @@ const tap = ({ z, id, instant, lat, lng, note, line }: Fields) =>
       deviceId: id.optional(),
       device: line(MAX_LENGTH.name).optional(),
       follows: id.optional(),
+      receipt: z.string().max(200).optional(),
     })
     .check(({ value, issues }) => {
       const missing = (['lat', 'lng', 'accuracyM'] as const).filter((field) => value[field] === null);
@@ -45,7 +46,7 @@ export const clock = {
     path: '/attendance-events',
     access: 'employee',
     input: tap,
-    output: created<AttendanceEvent>(),
+    output: created<StoredTap>(),
   }),
   home: route({
     summary: 'All that Home shows but announcements: /me, /attendance/today and /requests/counts in one call',

@@ -147,6 +147,13 @@ test('a tap is held back while the one that it follows is missing', async () => 
   await ok(person.clock('out', { follows: first.clientId }));
 });
 
+test('a receipt dates only the tap that it was given for', async () => {
+  const colleague = await company.addPerson();
+  const { receipt, deviceTime } = await ok(colleague.clock('in'));
+  await at(`${MONDAY} 11:00`);
+  expect((await ok(person.clock('in', { receipt, deviceTime }))).flags).toEqual(['late', 'delayed']);
+});
+
 test('1,000 taps out of order leave a small day that can be accepted, and others clock meanwhile', async () => {
   const flood = Array.from({ length: 20 }, async () => {
     const statuses = [];

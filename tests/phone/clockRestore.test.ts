@@ -51,7 +51,7 @@ async function workMondayMorning() {
 test.each([
   ['a backup is restored days later', backUp, `${FRIDAY} 08:00`],
   ['the database is copied back by hand that day', copyByHand, `${MONDAY} 15:00`],
-])('when %s, opening the app brings the lost taps back with their hours', async (_, copy, when) => {
+])('when %s, opening the app brings the lost taps back with their hours, and on time', async (_, copy, when) => {
   const putBack = await copy();
   const events = await workMondayMorning();
   await putBack();
@@ -61,7 +61,7 @@ test.each([
   await network.setConnected(true);
   await recorded(at.person, events);
   await nothingPending();
-  expect(await at.person.day(MONDAY)).toMatchObject({ workedMinutes: 180, refused: [] });
+  expect(await at.person.day(MONDAY)).toMatchObject({ workedMinutes: 180, refused: [], flags: [] });
 });
 
 test('a new tap waits for the lost ones, which it would otherwise put out of order', async () => {

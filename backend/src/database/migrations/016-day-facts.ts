@@ -38,6 +38,7 @@ export async function dayFacts(schema: SchemaBuilder): Promise<void> {
     ...ofEmployee,
   });
   await schema.index('daySummaries', ['reviewFrom'], { onlyWith: 'reviewFrom' });
+  await schema.table('receiptKeys', { columns: { slot: 'small', secret: 'hash' }, key: ['slot'] });
   await schema.table('summaryVersion', { columns: { version: 'small' }, key: ['version'] });
   await schema.table('pendingJudgings', {
     columns: {

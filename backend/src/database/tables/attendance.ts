@@ -72,6 +72,7 @@ export interface AttendanceTables {
   clockEvents: EventRow;
   dayFacts: FactKey & { fact: string };
   clockDevices: { deviceId: string; employeeId: string; trusted: Bit };
+  receiptKeys: { slot: 1; secret: string };
   /** A cache of the record, made by the rules of `summaryVersion`. */
   daySummaries: SummaryRow;
   summaryVersion: { version: number };

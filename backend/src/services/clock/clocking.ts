@@ -1,4 +1,4 @@
-import type { AttendanceEvent, ClockTap } from '@/domain/clock/attendance';
+import type { AttendanceEvent, ClockTap, StoredTap } from '@/domain/clock/attendance';
 import { judgeTap, occurredAtOf } from '@/domain/clock/judging';
 import { DAYS_BEFORE, placeTap, daysAround } from '@/domain/clock/order';
 import { MAX_REFUSED_PER_DAY, MAX_TAPS_PER_DAY } from '@/domain/common/limits';
@@ -13,6 +13,7 @@ import { found, invalid, Refusal } from '../../errors';
 import type { Actor } from '../auth/sessions';
 import { usersOfDevices, withSharing, type DeviceUser } from './devices';
 import { loadInto, openDays, openLedgers, saveLedgers, type Ledger } from './ledger';
+import { asFirstArrived, receiptFor } from './receipts';
 
 export interface Recorded {
   event: AttendanceEvent;
@@ -24,6 +25,8 @@ export interface Arrival {
   actor: Pick<Actor, 'id' | 'fullName'>;
   tap: ClockTap;
   serverTime: number;
+  /** The server had taken it before it was restored. */
+  wasStored?: true;
 }
 
 /** What a batch of taps has read and added so far. */
@@ -111,7 +114,7 @@ async function enter(arrival: Arrival, ledger: Ledger, batch: Batch): Promise<Re
       ledger.add(day.date, { type: 'refused', tap: event });
     throw new Refusal('out_of_order', placement.refusal);
   }
-  if (missingNote) throw invalid({ note: missingNote });
+  if (missingNote && !arrival.wasStored) throw invalid({ note: missingNote });
   if (day.events.length >= MAX_TAPS_PER_DAY)
     throw new Refusal('day_full', `A day holds at most ${MAX_TAPS_PER_DAY} clock events.`);
 
@@ -162,7 +165,11 @@ export async function storeTaps(tx: Db, arrivals: Arrival[], now: number): Promi
 }
 
 /** Gives the function that stores a tap exactly once. One that is out of order is kept apart, and answered with 409. */
-export function tapRecorder({ store, now }: Context): (actor: Actor, tap: ClockTap) => Promise<Recorded> {
+export function tapRecorder({
+  store,
+  now,
+  receiptKey,
+}: Context): (actor: Actor, tap: ClockTap) => Promise<Recorded & { event: StoredTap }> {
   const storeTap = batched(
     (arrivals: Arrival[]) => store.write((tx) => storeTaps(tx, arrivals, now())),
     BATCHES_AT_ONCE,
@@ -171,8 +178,8 @@ export function tapRecorder({ store, now }: Context): (actor: Actor, tap: ClockT
     const serverTime = now();
     if (occurredAtOf(tap, serverTime) < 0)
       throw invalid({ deviceTime: 'deviceTime and sentAt put this event before 1970.' });
-    const outcome = await storeTap({ actor, tap, serverTime });
+    const outcome = await storeTap(asFirstArrived(receiptKey, { actor, tap, serverTime }));
     if (outcome instanceof Refusal) throw outcome;
-    return outcome;
+    return { ...outcome, event: { ...outcome.event, receipt: receiptFor(receiptKey, outcome.event) } };
   };
 }

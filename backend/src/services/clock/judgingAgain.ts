@@ -20,7 +20,7 @@ const STEP_MS = 20;
 const MAX_PEOPLE_PER_STEP = 256;
 
 export interface Judging {
-  /** Everyone in the company, if left out. */
+  /** People of the company; everyone, if left out. */
   employeeIds?: string[];
   from?: IsoDate;
   to?: IsoDate;
@@ -73,13 +73,10 @@ export async function queueJudging(tx: Db, companyId: string, judging: Judging):
   const values = [newId(), fromDate, toDate, mode, judging.reason.slice(0, 250)].map((value, i) =>
     sql`${value}`.as(`value${i}`),
   );
-  const staff = tx
-    .selectFrom('employees')
-    .select(['id', 'companyId', ...values])
-    .where('companyId', '=', companyId);
+  const staff = tx.selectFrom('employees').select(['id', 'companyId', ...values]);
   const groups = judging.employeeIds
     ? [...inBatches(judging.employeeIds)].map((ids) => staff.where('id', 'in', ids))
-    : [staff];
+    : [staff.where('companyId', '=', companyId)];
   for (const people of groups) {
     await tx
       .insertInto('pendingJudgings')

@@ -27,6 +27,7 @@ const DECISIONS: Partial<Record<DayFact['type'], string>> = {
 /** What a closed day still takes, since none of it changes its figures. */
 function leavesFiguresAlone(fact: DayFact): boolean {
   if (fact.type === 'event') return fact.event.flags.includes('after_close');
+  if (fact.type === 'schedule') return fact.schedule !== null;
   if (fact.type === 'fix') return fact.fix.status === 'rejected' || fact.fix.status === 'cancelled';
   if (fact.type !== 'review') return false;
   const { covers, excuses = [], withdraws = [] } = fact.review;

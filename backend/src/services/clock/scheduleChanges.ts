@@ -4,73 +4,20 @@ import { isBlank } from '@/domain/clock/day';
 import { recordOf } from '@/domain/clock/facts';
 import { summariseDay } from '@/domain/clock/summary';
 import { datesFromTo, latestOf, shiftDate, type IsoDate } from '@/domain/common/time';
-import { dateAt, scheduleFor, type Schedule } from '@/domain/schedule/schedule';
+import { dateAt, scheduleFor } from '@/domain/schedule/schedule';
 import type { Context } from '../../context';
-import { insertFacts } from '../../database/factRows';
 import type { Db } from '../../database/store';
 import { inBatches } from '../../database/values';
-import { changeCompany, loadWorkplace, type Workplace } from '../company/companies';
+import { changeCompany, currentWorkplace, loadWorkplace, type Workplace } from '../company/companies';
 import { calendarOf } from '../schedule/calendars';
 import { finishJudging, inShortSteps, judgeAgain, queueJudging, scopeOf, type Judging } from './judgingAgain';
+import { datesToKeep, keepSchedules, type ScheduleChange } from './keptSchedules';
 import { Ledger, loadInto, STANDING_COLUMNS, standingOf } from './ledger';
-
-interface Change {
-  before: Workplace;
-  after: Workplace;
-  judging: Judging;
-}
 
 /** Thrown to take back a change that was only tried. */
 class Previewed extends Error {
-  constructor(readonly changes: Change[]) {
+  constructor(readonly changes: ScheduleChange[]) {
     super();
-  }
-}
-
-/** Lets the days with an event on these dates keep the schedule that they had, where the change would give another. */
-async function keepSchedules(tx: Db, { before, after, judging }: Change, dates: IsoDate[]): Promise<void> {
-  for (const date of dates) {
-    const everyone = tx
-      .selectFrom('employees')
-      .innerJoin('daySummaries', 'employeeId', 'id')
-      .select(['employeeId', 'factCount'])
-      .select((eb) =>
-        eb
-          .selectFrom('dayFacts as own')
-          .select('fact')
-          .whereRef('own.employeeId', '=', 'id')
-          .where('own.date', '=', date)
-          .where('fact', 'like', '{"type":"schedule"%')
-          .orderBy('position', 'desc')
-          .limit(1)
-          .as('lastKept'),
-      )
-      .where('companyId', '=', before.company.id)
-      .where('date', '=', date)
-      .where((eb) => eb.or([eb('clockIn', 'is not', null), eb('clockOut', 'is not', null)]))
-      .forUpdate();
-    const groups = judging.employeeIds
-      ? [...inBatches(judging.employeeIds)].map((ids) => everyone.where('id', 'in', ids))
-      : [everyone];
-    const clocked = [];
-    for (const group of groups) clocked.push(await group.execute());
-    const kept = clocked.flat().flatMap(({ employeeId, factCount: position, lastKept }) => {
-      if (lastKept && (JSON.parse(lastKept) as { schedule: Schedule | null }).schedule) return [];
-      const [schedule, next] = [before, after].map((workplace) =>
-        scheduleFor(calendarOf(workplace, employeeId), date),
-      ) as [Schedule, Schedule];
-      const same = (Object.keys(schedule) as (keyof Schedule)[]).every((name) => schedule[name] === next[name]);
-      return same ? [] : { employeeId, date, position, fact: { type: 'schedule', schedule } as const };
-    });
-    await insertFacts(tx, kept);
-    for (const batch of inBatches(kept.map(({ employeeId }) => employeeId))) {
-      await tx
-        .updateTable('daySummaries')
-        .set((eb) => ({ factCount: eb('factCount', '+', 1), plain: 0 }))
-        .where('date', '=', date)
-        .where('employeeId', 'in', batch)
-        .execute();
-    }
   }
 }
 
@@ -82,7 +29,7 @@ function figuresOf(record: DayRecord, now: number): string {
   return [isWorkday, clockIn, clockOut, workedMinutes, lateness, leftEarly, flags].join();
 }
 
-function changedDaysOf(ledger: Ledger, { before, judging }: Change): number {
+function changedDaysOf(ledger: Ledger, { before, judging }: ScheduleChange): number {
   const { employeeId, standing, calendar, now } = ledger;
   const [scope, stored, earlier] = [scopeOf(judging), new Map(ledger.facts), calendarOf(before, employeeId)];
   judgeAgain(ledger, scope);
@@ -97,17 +44,24 @@ function changedDaysOf(ledger: Ledger, { before, judging }: Change): number {
   ).length;
 }
 
+async function peopleReached(db: Db, { after, judging }: ScheduleChange): Promise<string[]> {
+  if (judging.employeeIds) return judging.employeeIds;
+  return (await db.selectFrom('employees').select('id').where('companyId', '=', after.company.id).execute()).map(
+    ({ id }) => id,
+  );
+}
+
 /** Tries the change on ledgers that are neither locked nor saved. */
-async function countChangedDays({ store, now }: Context, change: Change): Promise<number> {
+async function countChangedDays({ store, now }: Context, change: ScheduleChange): Promise<number> {
   const { after, judging } = change;
   if (judging.mode === 'keep') return 0;
   const { fromDate, toDate } = scopeOf(judging);
-  const staff = store.read.selectFrom('employees').where('companyId', '=', after.company.id);
-  const ids = [...(judging.employeeIds ?? (await staff.select('id').execute()).map(({ id }) => id))];
+  const ids = [...(await peopleReached(store.read, change))];
   let changed = 0;
   await inShortSteps(async (people) => {
     if (ids.length === 0) return false;
-    const rows = await staff
+    const rows = await store.read
+      .selectFrom('employees')
       .select(['id', ...STANDING_COLUMNS])
       .where('id', 'in', ids.splice(0, people))
       .execute();
@@ -117,6 +71,15 @@ async function countChangedDays({ store, now }: Context, change: Change): Promis
     return nextTurn(true);
   });
   return changed;
+}
+
+/** Keeping a schedule changes nothing yet, so it is done in short steps, and leaves the change itself little to do. */
+async function keepSchedulesAhead({ store }: Context, change: ScheduleChange): Promise<void> {
+  if (datesToKeep(change).length === 0) return;
+  for (const ids of inBatches(await peopleReached(store.read, change), 128)) {
+    await currentWorkplace(store.read, change.before.company.id);
+    await store.write((tx) => keepSchedules(tx, change, ids));
+  }
 }
 
 /**
@@ -129,28 +92,29 @@ export async function changeSchedules(
   { preview = false }: { preview?: boolean },
   job: (tx: Db, before: Workplace) => Promise<Judging[]>,
 ): Promise<{ changedDays: number }> {
-  const changes = await changeCompany(context, companyId, async (tx) => {
-    const before = await loadWorkplace(tx, companyId);
-    const judgings = await job(tx, before);
-    const after = await loadWorkplace(tx, companyId);
-    const made = judgings.map((judging) => ({ before, after, judging }));
-    if (preview) throw new Previewed(made);
-    for (const change of made) await noteScheduleChange(tx, change);
-    return made;
-  }).catch((error: unknown) => (error instanceof Previewed ? error.changes : Promise.reject(error)));
+  const attempt = (forReal: boolean): Promise<ScheduleChange[]> =>
+    changeCompany(context, companyId, async (tx) => {
+      const before = await loadWorkplace(tx, companyId);
+      const judgings = await job(tx, before);
+      const after = await loadWorkplace(tx, companyId);
+      const made = judgings.map((judging) => ({ before, after, judging }));
+      if (!forReal) throw new Previewed(made);
+      for (const change of made) await noteScheduleChange(tx, change);
+      return made;
+    }).catch((error: unknown) => (error instanceof Previewed ? error.changes : Promise.reject(error)));
+
+  const changes = await attempt(false);
   let changedDays = 0;
   for (const change of changes) changedDays += await countChangedDays(context, change);
-  if (!preview) await finishJudging(context);
+  if (preview) return { changedDays };
+  for (const change of changes) await keepSchedulesAhead(context, change);
+  await attempt(true);
+  await finishJudging(context);
   return { changedDays };
 }
 
 /** The part of `changeSchedules` that runs in the change's transaction. Call `finishJudging` after it. */
-export async function noteScheduleChange(tx: Db, change: Change): Promise<void> {
-  const { id, closedThrough } = change.before.company;
-  const { mode, from } = change.judging;
-  // Another start moves the end of the day before, and somewhere it may already be the day after.
-  const recent = mode === 'keep' && from ? datesFromTo(shiftDate(from, -1), shiftDate(from, 2)) : [];
-  const lastClosed = closedThrough && from && shiftDate(from, -1) <= closedThrough ? [closedThrough] : [];
-  await keepSchedules(tx, change, [...new Set([...recent, ...lastClosed])]);
-  await queueJudging(tx, id, change.judging);
+export async function noteScheduleChange(tx: Db, change: ScheduleChange): Promise<void> {
+  for (const ids of inBatches(await peopleReached(tx, change), 512)) await keepSchedules(tx, change, ids);
+  await queueJudging(tx, change.before.company.id, change.judging);
 }
