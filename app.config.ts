@@ -5,7 +5,8 @@ import { colors } from './constants/theme';
 import { SLIP_PATH } from './domain/people/slipPath';
 import { withReleaseKey } from './scripts/androidSigning';
 
-const { SERVER_URL, GOOGLE_MAPS_API_KEY, APPLE_TEAM_ID, ANDROID_KEYSTORE } = process.env;
+const SERVER_URL = process.env.SERVER_URL;
+const GOOGLE_MAPS_API_KEY = process.env.GOOGLE_MAPS_API_KEY;
 const APP_ID = process.env.APP_ID || 'org.example.attendance';
 const BUILD_NUMBER = process.env.BUILD_NUMBER || '1';
 if (!/^[1-9]\d{0,8}$/.test(BUILD_NUMBER)) throw new Error('BUILD_NUMBER must be a whole number from 1 to 999999999.');
@@ -25,7 +26,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     buildNumber: BUILD_NUMBER,
-    appleTeamId: APPLE_TEAM_ID,
+    appleTeamId: process.env.APPLE_TEAM_ID,
     associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
     config: { usesNonExemptEncryption: false },
   },
@@ -92,4 +93,4 @@ const config: ExpoConfig = {
   extra: { serverUrl: SERVER_URL, hasGoogleMapsKey: Boolean(GOOGLE_MAPS_API_KEY) },
 };
 
-export default withReleaseKey(config, ANDROID_KEYSTORE);
+export default withReleaseKey(config, process.env.ANDROID_KEYSTORE);

@@ -21,7 +21,7 @@ export async function eventually<Result>(attempt: () => Promise<Result>): Promis
 }
 
 /** WebKitGTK's own browser on a screen of its own, driven over WebDriver on loopback. */
-export async function withWebKit(use: (page: ReturnType<typeof pageOf>) => Promise<void>) {
+export async function withWebKit(drive: (page: ReturnType<typeof pageOf>) => Promise<void>) {
   const [port, home] = [await freePort(), scratchDir()];
   const command = ['WebKitWebDriver', '--host=127.0.0.1', `--port=${port}`];
   const driver = spawn('xvfb-run', ['--auto-servernum', '--server-args=-screen 0 600x1000x24', ...command], {
@@ -39,7 +39,7 @@ export async function withWebKit(use: (page: ReturnType<typeof pageOf>) => Promi
   try {
     await eventually(() => call('/status'));
     const { sessionId } = await call('/session', { capabilities: {} });
-    await use(pageOf((path, data) => call(`/session/${sessionId}${path}`, data)));
+    await drive(pageOf((path, data) => call(`/session/${sessionId}${path}`, data)));
   } finally {
     // The screen, the driver and the browser are all in this one process group.
     process.kill(-driver.pid!);
