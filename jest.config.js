@@ -27,7 +27,7 @@ module.exports = {
     phoneProject('ios'),
     phoneProject('android'),
     node('hermes', ['<rootDir>/tests/hermes/*.test.ts']),
-    node('browser', ['<rootDir>/e2e/**/*.test.ts', '!<rootDir>/e2e/webkit/**']),
+    node('browser', ['<rootDir>/e2e/**/*.test.ts'], { testPathIgnorePatterns: ['/e2e/webkit/'] }),
     node('webkit', ['<rootDir>/e2e/webkit/*.test.ts']),
   ],
 };

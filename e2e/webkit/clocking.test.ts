@@ -2,6 +2,9 @@ import { addCompany, jakarta, metresAway, PASSWORD } from '../../tests/support/c
 import { startServer } from '../../tests/support/server';
 import { eventually, withWebKit } from './driver';
 
+// WebKit draws in software here, which is slow on a busy machine.
+jest.setTimeout(420_000);
+
 const MONDAY = '2027-01-11';
 
 /** WebDriver cannot give WebKit a position. */
