@@ -2,7 +2,7 @@ import type { AttendanceDay } from '../clock/attendance';
 import { emptyDay, leaveDaysOn } from '../clock/day';
 import { summariseDay } from '../clock/summary';
 import { datesOfMonth, mondayOf, monthOf, type IsoDate, type IsoMonth } from '../common/time';
-import type { Calendar } from '../schedule/schedule';
+import { expectsWork, type Calendar } from '../schedule/schedule';
 import { isPresent } from '../team/presence';
 import { isWithin, type DateSpan } from '../timesheet/employment';
 import { monthRange, weekLabel, weeksOf } from '../timesheet/ranges';
@@ -14,9 +14,8 @@ export interface ShownDay extends AttendanceDay {
 
 /** A permission, or half a day of leave, leaves the rest of the day to be worked. */
 export function isMissed(day: AttendanceDay, due: DateSpan[], now: number): boolean {
-  const { isWorkday, daysVary, dayEnds } = day.schedule;
-  const wasDue = isWorkday && !daysVary && isWithin(due, day.date) && leaveDaysOn(day) < 1;
-  return wasDue && !isPresent(day) && now >= Date.parse(dayEnds);
+  const wasDue = expectsWork(day.schedule) && isWithin(due, day.date) && leaveDaysOn(day) < 1;
+  return wasDue && !isPresent(day) && now >= Date.parse(day.schedule.dayEnds);
 }
 
 export function markMissed<Day extends AttendanceDay>(day: Day, due: DateSpan[], now: number): Day & ShownDay {

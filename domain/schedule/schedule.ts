@@ -58,6 +58,9 @@ const AFTER_END_MS = 4 * HOUR_MS;
 const BEFORE_START_MS = 2 * HOUR_MS;
 const MAX_REMEMBERED_DATES = 400;
 
+/** Whether a day that passes without an event is a gap in the record. */
+export const expectsWork = ({ isWorkday, daysVary }: Schedule): boolean => isWorkday && !daysVary;
+
 export function periodOn({ periods }: Calendar, date: IsoDate): Period {
   return periods.reduce((current, period) => (period.from <= date ? period : current));
 }

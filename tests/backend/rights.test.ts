@@ -209,8 +209,8 @@ describe.each(ROUTES.map(([route, statuses, body]) => ({ route, statuses, body }
     if (url!.startsWith('/admin')) expect(statuses.slice(0, 4)).toEqual([401, 403, 403, 401]);
 
     const bodies = answers.map(({ data }) => JSON.stringify(data));
-    // Accepting many days lists the ones that it skipped, by the ids that it was given.
-    const id = url === '/team/accept' ? records.event : owner.id;
+    // These two name what they passed over by the id that they were given.
+    const id = ['/team/accept', '/admin/pattern-assignments'].includes(url!) ? records.event : owner.id;
     for (const secret of [id, owner.email, records.pendingRequest]) expect(bodies.join()).not.toContain(secret);
     for (const name of ['company', 'location', 'leaveType', 'holiday', 'pattern', 'announcement']) {
       expect(bodies.at(-1)).not.toContain(records[name]);

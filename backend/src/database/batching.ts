@@ -22,8 +22,7 @@ export function batched<Input, Output>(
 
   async function drain(): Promise<void> {
     running++;
-    await nextTurn();
-    while (waiting.length > 0) {
+    for (await nextTurn(); waiting.length > 0; await nextTurn()) {
       const batch = waiting.splice(0, MAX_BATCH);
       await runAll(batch.map(({ input }) => input)).then(
         (outputs) => batch.forEach(({ resolve }, i) => resolve(outputs[i] as Output)),

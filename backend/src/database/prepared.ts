@@ -1,4 +1,4 @@
-import { sql, type Compilable, type CompiledQuery, type RawBuilder } from 'kysely';
+import { sql, SqliteAdapter, type Compilable, type CompiledQuery, type RawBuilder } from 'kysely';
 import type { Db, Schema } from './store';
 import { inBatches } from './values';
 
@@ -75,7 +75,8 @@ export function preparedInsert<Table extends keyof Schema>(
   const compiled = compiledOnce();
   let columns: (keyof Schema[Table])[] | undefined;
   return async (tx, rows) => {
-    for (const batch of inBatches(rows, ROWS_PER_INSERT)) {
+    // SQLite has no round trips to save, and would journal every page that a statement of many rows changes.
+    for (const batch of inBatches(rows, tx.getExecutor().adapter instanceof SqliteAdapter ? 1 : ROWS_PER_INSERT)) {
       const names = (columns ??= Object.keys(batch[0] ?? {}) as (keyof Schema[Table])[]);
       const query = compiled(tx, batch.length, () => {
         const blank = Object.fromEntries(names.map((name) => [name, 0]));

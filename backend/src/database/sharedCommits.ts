@@ -11,6 +11,13 @@ interface Job {
   reject(error: unknown): void;
 }
 
+type Answer = () => void;
+
+async function workOn(job: Job): Promise<Answer> {
+  const result = await job.work();
+  return () => job.resolve(result);
+}
+
 /**
  * Runs the jobs that arrive together in one SQLite transaction, so that they share one flush to disk. Each has a
  * savepoint of its own, and none hears its outcome before the commit.
@@ -58,28 +65,29 @@ export class SharedCommits {
     this.draining = null;
   }
 
-  private async commit(jobs: Job[]): Promise<(() => void)[]> {
+  private async commit(jobs: Job[]): Promise<Answer[]> {
     await this.begin();
     try {
-      const answers: (() => void)[] = [];
-      for (const job of jobs) {
-        this.sql.mark.run();
-        try {
-          const result = await job.work();
-          answers.push(() => job.resolve(result));
-        } catch (error) {
-          // A full or failing disk ends the whole transaction, and with it the jobs before this one.
-          if (!this.database.inTransaction) throw error;
-          this.sql.undo.run();
-          answers.push(() => job.reject(error));
-        }
-        this.sql.keep.run();
-      }
+      const answers: Answer[] = [];
+      // A savepoint copies every page that its job changes, and a job that is alone can undo the whole transaction.
+      for (const job of jobs) answers.push(await (jobs.length === 1 ? workOn(job) : this.inSavepoint(job)));
       this.sql.commit.run();
       return answers;
     } finally {
       if (this.database.inTransaction) this.sql.rollback.run();
     }
+  }
+
+  private async inSavepoint(job: Job): Promise<Answer> {
+    this.sql.mark.run();
+    const answer = await workOn(job).catch((error: unknown) => {
+      // A full or failing disk ends the whole transaction, and with it the jobs before this one.
+      if (!this.database.inTransaction) throw error;
+      this.sql.undo.run();
+      return () => job.reject(error);
+    });
+    this.sql.keep.run();
+    return answer;
   }
 
   private async begin(): Promise<void> {

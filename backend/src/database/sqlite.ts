@@ -14,6 +14,7 @@ import {
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { SharedCommits } from './sharedCommits';
+import { allowSharedReads } from './sharedRead';
 import type { Db, Store } from './store';
 
 /** Enough for the indexes that every request touches; the system's file cache serves the rest. */
@@ -95,9 +96,11 @@ export function openSqlite(file: string): Store {
 
   const tx = kyselyOn(onWriter);
   const commits = new SharedCommits(writer);
+  // Each commit empties the cache of every other connection, so reads use the writer's unless it is in a transaction.
+  const read = kyselyOn((sql) => (writer.inTransaction ? onReader : onWriter)(sql));
+  allowSharedReads(read);
   return {
-    // Each commit empties the cache of every other connection, so reads use the writer's unless it is in a transaction.
-    read: kyselyOn((sql) => (writer.inTransaction ? onReader : onWriter)(sql)),
+    read,
     write: (job) => commits.run(() => job(tx)),
     async close() {
       await commits.idle();

@@ -3,7 +3,7 @@ import type { Page } from '@/domain/contract/api';
 import type { Context } from '../context';
 import { codeOf } from '../database/failures';
 import { notFound } from '../errors';
-import { sendJson } from '../middleware/json';
+import { sendJson, type JsonPieces } from '../middleware/json';
 import type { Destination } from '../services/spreadsheets/sheet';
 
 /** What a handler returns when the answer is not simply its value with the route's own status. */
@@ -17,7 +17,7 @@ export class Reply<Body = never> {
 export const wholeList = <Item>(items: Item[]): Page<Item> => ({ items, nextCursor: null });
 
 /** JSON that is already text. */
-export const jsonText = (text: string): Reply => new Reply((response) => sendJson(response, text));
+export const jsonText = (text: string | JsonPieces): Reply => new Reply((response) => sendJson(response, text));
 
 /** 201 for a new record, and 200 for one that its `clientId` had already stored. */
 export function createdOnce<Body>(body: Body, isNew: boolean): Reply<Body> {

@@ -15,7 +15,7 @@ export async function dayFacts(schema: SchemaBuilder): Promise<void> {
     },
     key: ['employeeId', 'date', 'position'],
     unique: [['clientId']],
-    ...ofEmployee,
+    references: ofEmployee.references,
   });
   await schema.table('dayFacts', {
     columns: { ...FACT_KEY, fact: 'text' },

@@ -71,14 +71,14 @@ async function changedPieces(db: Db, viewer: Viewer, since: ViewState, changed: 
 }
 
 /** `AnnouncementChanges` as JSON: what brings a copy in the state `known` up to date. */
-export async function changesSince(db: Db, viewer: Viewer, known: string | undefined): Promise<string> {
+export async function changesSince(db: Db, viewer: Viewer, known: string | undefined): Promise<{ pieces: Pieces }> {
   const state = writeState(viewer);
-  if (known === state) return JSON.stringify({ state } satisfies AnnouncementChanges);
+  if (known === state) return { pieces: [JSON.stringify({ state } satisfies AnnouncementChanges)] };
   const since = readState(known);
   const changed =
     since?.placing === viewer.placing && since.stamp <= viewer.stamp && changedSince(viewer, since.revision);
   if (!changed) return keptText(viewer, 'start', () => startingPieces(db, viewer));
-  return (await changedPieces(db, viewer, since, changed)).join('');
+  return { pieces: await changedPieces(db, viewer, since, changed) };
 }
 
 /** For someone who last heard of `revision`. New announcements come along, or every app would call at once. */

@@ -51,10 +51,10 @@ export async function listPieces<Body>(
 const kept = new LRUCache<string, { state: string; pieces: Pieces }>({ max: 10_000 });
 
 /** An answer that a person asks for again and again. It is made anew only when their state has changed. */
-export async function keptText(viewer: Viewer, name: string, make: () => Promise<Pieces>): Promise<string> {
+export async function keptText(viewer: Viewer, name: string, make: () => Promise<Pieces>): Promise<{ pieces: Pieces }> {
   const key = `${viewer.id} ${name}`;
   const state = writeState(viewer);
   let answer = kept.get(key);
   if (answer?.state !== state) kept.set(key, (answer = { state, pieces: await make() }));
-  return answer.pieces.join('');
+  return answer;
 }

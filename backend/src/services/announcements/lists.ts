@@ -42,9 +42,9 @@ async function pagePieces(db: Db, viewer: Viewer, { filter, search, cursor, brie
 }
 
 /** An `AnnouncementPage` as JSON. */
-export async function listAnnouncements(db: Db, viewer: Viewer, options: ListOptions): Promise<string> {
+export async function listAnnouncements(db: Db, viewer: Viewer, options: ListOptions): Promise<{ pieces: Pieces }> {
   const { filter, search, cursor, brief } = options;
-  if (search || cursor) return (await pagePieces(db, viewer, options)).join('');
+  if (search || cursor) return { pieces: await pagePieces(db, viewer, options) };
   return keptText(viewer, `${filter} ${brief}`, () => pagePieces(db, viewer, options));
 }
 

@@ -4,7 +4,7 @@ import { isBlank } from '@/domain/clock/day';
 import { recordOf } from '@/domain/clock/facts';
 import { summariseDay } from '@/domain/clock/summary';
 import { datesFromTo, latestOf, shiftDate, type IsoDate } from '@/domain/common/time';
-import { dateAt, scheduleFor } from '@/domain/schedule/schedule';
+import { dateAt, expectsWork, scheduleFor } from '@/domain/schedule/schedule';
 import type { Context } from '../../context';
 import type { Db } from '../../database/store';
 import { inBatches } from '../../database/values';
@@ -23,8 +23,8 @@ class Previewed extends Error {
 
 /** What HR would see change: the figures of a day with a record, and whether an empty one is missed. */
 function figuresOf(record: DayRecord, now: number): string {
-  const { isWorkday, daysVary } = record.schedule;
-  if (isBlank(record)) return String(isWorkday && !daysVary);
+  const { isWorkday } = record.schedule;
+  if (isBlank(record)) return String(expectsWork(record.schedule));
   const { clockIn, clockOut, workedMinutes, lateness, leftEarly, flags } = summariseDay(record, now);
   return [isWorkday, clockIn, clockOut, workedMinutes, lateness, leftEarly, flags].join();
 }

@@ -12,15 +12,19 @@ import { loadDays } from './days';
 export async function describeToday(context: Context, actor: Actor): Promise<AttendanceToday> {
   const [now, today] = [context.now(), todayOf(context, actor)];
   const span = { employeeId: actor.id, from: shiftDate(today, -DAYS_BEFORE), to: shiftDate(today, REMINDER_DAYS) };
+  const [recorded, gaps] = await Promise.all([
+    loadDays(context.store.read, actor.workplace, span, now),
+    recentGaps(context, actor),
+  ]);
   const yesterday = shiftDate(today, -1);
   // After a shift of 24 hours, the day that can still be closed may be the one before yesterday.
-  const days = (await loadDays(context.store.read, actor.workplace, span, now)).filter(
+  const days = recorded.filter(
     (day) => day.date >= yesterday || standingEvents(day).some((event) => now <= lateOutUntil(event, day.schedule)),
   );
   return {
     now: toInstant(now),
     days: days.filter(({ date }) => date <= today),
-    gaps: await recentGaps(context, actor),
+    gaps,
     timeOff: Object.fromEntries(
       days.filter(({ absences }) => absences.length > 0).map((day) => [day.date, day.absences]),
     ),

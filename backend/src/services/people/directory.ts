@@ -14,8 +14,18 @@ export function toEmployee(row: EmployeeRow): Employee {
   const { id, companyId, employeeNo, fullName, email, phone, department, position, managerId } = row;
   const { joinDate, leavingDate, status } = row;
   return {
-    ...{ id, companyId, employeeNo, fullName, email, phone, department, position, managerId },
-    ...{ joinDate, leavingDate, status },
+    id,
+    companyId,
+    employeeNo,
+    fullName,
+    email,
+    phone,
+    department,
+    position,
+    managerId,
+    joinDate,
+    leavingDate,
+    status,
     authSubject: id,
     signInName: signInNameOf(row),
     photoUrl: row.photoFile && `/api/photos/${row.photoFile}`,

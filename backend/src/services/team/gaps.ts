@@ -1,10 +1,8 @@
 import { openIn } from '@/domain/clock/day';
-import { dayOf } from '@/domain/clock/facts';
 import { DAYS_BEFORE, lateOutUntil } from '@/domain/clock/order';
 import { datesFromTo, shiftDate, type IsoDate } from '@/domain/common/time';
 import { isClosed } from '@/domain/company/company';
-import { isMissed } from '@/domain/history/month';
-import { dateAt, scheduleFor } from '@/domain/schedule/schedule';
+import { dateAt, expectsWork, scheduleFor } from '@/domain/schedule/schedule';
 import { RECENT_DAYS, type DayGap } from '@/domain/team/gaps';
 import { isWithin } from '@/domain/timesheet/employment';
 import type { Context } from '../../context';
@@ -54,8 +52,7 @@ export async function recentGaps(context: Context, actor: Actor): Promise<DayGap
     if (row?.incomplete) return { date, kind: 'incomplete' };
     if (row && (row.clockIn !== null || row.leaveDays >= 1)) return [];
     // Whether the person was employed then costs a query, so it is asked further down.
-    const empty = dayOf([], scheduleFor(calendar, date), now);
-    return isMissed(empty, [{ from: date, to: date }], now) ? { date, kind: 'no_record' } : [];
+    return expectsWork(scheduleFor(calendar, date)) ? { date, kind: 'no_record' } : [];
   });
   if (suspects.length === 0) return [];
 
