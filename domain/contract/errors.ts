@@ -2,7 +2,6 @@ import { announcementErrors } from './announcements';
 import { authErrors } from './auth';
 import { clockErrors } from './clock';
 import { importErrors } from './import';
-import { requestErrors } from './requests';
 import { scheduleErrors } from './schedule';
 import { teamErrors } from './team';
 
@@ -23,7 +22,6 @@ export const ERROR_STATUS = {
   ...authErrors,
   ...clockErrors,
   ...importErrors,
-  ...requestErrors,
   ...scheduleErrors,
   ...teamErrors,
 } as const;

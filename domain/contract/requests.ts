@@ -12,8 +12,6 @@ import type { CountedPage } from './api';
 import { datedQuery, decisionInput, draftChanges, listQuery, requestInput, saving } from './requestInputs';
 import { created, file, json, route } from './route';
 
-export const requestErrors = {} as const;
-
 export const requests = {
   list: route({
     summary: 'One’s own requests, newest first',

@@ -30,44 +30,48 @@ beforeAll(async () => {
   server = await startServer({ time: jakarta('2027-01-11 09:00') });
 });
 
-afterAll(async () => expect(await attendance(server.env, 'check')).toMatchObject({ code: 0 }));
-
-test.each(routes)('$method $path answers any input with no 5xx and no stall', async (route) => {
-  if (world?.feature !== route.feature) world = { ...(await companyWithRecords(server)), feature: route.feature };
-  const { company, owner, manager, records } = world;
-  await server.setTime(jakarta('2027-01-13 09:00'));
-  const caller = route.access !== 'employee' ? company.admin : route.path.endsWith('/decide') ? manager : owner;
-  const anyId = (name: string) => {
-    const about = (name === 'id' ? route.path : name).toLowerCase().replace(/-/g, '');
-    const fitting = Object.entries(records).filter(([kind]) =>
-      about.includes(kind.toLowerCase().replace(/^(draft|pending|approved)/, '')),
-    );
-    return fitting.length > 0 ? fc.constantFrom(...fitting.map(([, id]) => id)) : fc.uuid();
-  };
-  const schema = fields.z.toJSONSchema(route.input!(fields), { io: 'input', unrepresentable: 'any' });
-
-  await fc.assert(
-    fc.asyncProperty(
-      anyInput(schema, '', anyId),
-      anyFile,
-      fc.option(anyFieldNames, { freq: 2 }),
-      async ({ wait, ...input }, file, odd) => {
-        const url = route.path.replace(
-          /:(\w+)/g,
-          (_, name) =>
-            encodeURIComponent(Buffer.from(JSON.stringify(input[name]).replace(/^"|"$|\./g, '')).toString()) || '-',
-        );
-        const texts = [...Object.entries(input), ...(odd ?? []).map((name) => [name, '1'])].map(([name, value]) => [
-          name,
-          typeof value === 'string' ? value : JSON.stringify(value),
-        ]);
-        const sent = route.upload ? formWith(route.upload.field, file, 'sample', Object.fromEntries(texts)) : input;
-        const request = hasBody(route) ? { url, data: sent } : { url: `${url}?${new URLSearchParams(texts)}` };
-        const { status, data } = await caller.api.request({ method: route.method, timeout: STALL_MS, ...request });
-        expect(status).toBeLessThan(500);
-        if (status >= 400) expect(ERROR_STATUS[data.code as keyof typeof ERROR_STATUS]).toBe(status);
-      },
-    ),
-    { seed: Number(process.env.FUZZ_SEED ?? 20270111), numRuns: route.upload ? 8 : 30, endOnFailure: true },
+describe('whatever is sent', () => {
+  afterAll(async () =>
+    expect(await attendance(server.env, 'check')).toMatchObject({ stdout: 'Every day agrees with its facts.\n' }),
   );
+
+  test.each(routes)('$method $path answers with no 5xx and no stall', async (route) => {
+    if (world?.feature !== route.feature) world = { ...(await companyWithRecords(server)), feature: route.feature };
+    const { company, owner, manager, records } = world;
+    await server.setTime(jakarta('2027-01-13 09:00'));
+    const caller = route.access !== 'employee' ? company.admin : route.path.endsWith('/decide') ? manager : owner;
+    const anyId = (name: string) => {
+      const about = (name === 'id' ? route.path : name).toLowerCase().replace(/-/g, '');
+      const fitting = Object.entries(records).filter(([kind]) =>
+        about.includes(kind.toLowerCase().replace(/^(draft|pending|approved)/, '')),
+      );
+      return fitting.length > 0 ? fc.constantFrom(...fitting.map(([, id]) => id)) : fc.uuid();
+    };
+    const schema = fields.z.toJSONSchema(route.input!(fields), { io: 'input', unrepresentable: 'any' });
+
+    await fc.assert(
+      fc.asyncProperty(
+        anyInput(schema, '', anyId),
+        anyFile,
+        fc.option(anyFieldNames, { freq: 2 }),
+        async ({ wait, ...input }, file, odd) => {
+          const url = route.path.replace(
+            /:(\w+)/g,
+            (_, name) =>
+              encodeURIComponent(Buffer.from(JSON.stringify(input[name]).replace(/^"|"$|\./g, '')).toString()) || '-',
+          );
+          const texts = [...Object.entries(input), ...(odd ?? []).map((name) => [name, '1'])].map(([name, value]) => [
+            name,
+            typeof value === 'string' ? value : JSON.stringify(value),
+          ]);
+          const sent = route.upload ? formWith(route.upload.field, file, 'sample', Object.fromEntries(texts)) : input;
+          const request = hasBody(route) ? { url, data: sent } : { url: `${url}?${new URLSearchParams(texts)}` };
+          const { status, data } = await caller.api.request({ method: route.method, timeout: STALL_MS, ...request });
+          expect(status).toBeLessThan(500);
+          if (status >= 400) expect(ERROR_STATUS[data.code as keyof typeof ERROR_STATUS]).toBe(status);
+        },
+      ),
+      { seed: Number(process.env.FUZZ_SEED ?? 20270111), numRuns: route.upload ? 8 : 30, endOnFailure: true },
+    );
+  });
 });

@@ -1,4 +1,5 @@
 import { feedOf, listOf, titlesOf } from '../support/announcements';
+import { attendance } from '../support/commands';
 import { jakarta, ok, signIn, type Person } from '../support/company';
 import { storeFromFixture } from '../support/fixtures';
 import { balanceOf, decide, PDF, requestsOf } from '../support/requests';
@@ -21,7 +22,7 @@ async function open(fixture: string) {
   employee = await signIn(server, 'employee@sample.example');
 }
 
-describe.each(['schema-v1.sql', 'schema-v2.sql'])('the database of %s', (fixture) => {
+describe.each(['schema-v1.sql', 'schema-v2.sql', 'schema-v3.sql'])('the database of %s', (fixture) => {
   beforeAll(() => open(fixture));
 
   test('keeps the company, the site and the manager', async () => {
@@ -87,6 +88,8 @@ describe.each(['schema-v1.sql', 'schema-v2.sql'])('the database of %s', (fixture
 
 test('the database of schema-v2.sql keeps a brief day, and the Saturday that was free at the time', async () => {
   await open('schema-v2.sql');
+  // No day is missing before the company's first clock event.
+  await ok(employee.clock('in', { deviceTime: jakarta('2027-01-07 09:00') }));
   const days = (await timesheetDaysOf('S-1')).filter((day: any) => day.date >= '2027-01-08');
   expect(days).toMatchObject([
     { date: '2027-01-08' },
@@ -94,4 +97,16 @@ test('the database of schema-v2.sql keeps a brief day, and the Saturday that was
     { date: '2027-01-12' },
     { date: '2027-01-13', status: 'worked', workedMinutes: 330, lateness: 'late', flags: ['late'] },
   ]);
+});
+
+test('the database of schema-v3.sql keeps a night that a pattern joined, its fix, and a closed period', async () => {
+  await open('schema-v3.sql');
+  const manager = await signIn(server, 'manager@sample.example');
+  expect(await manager.day('2027-01-13')).toMatchObject({
+    schedule: { workStart: '22:00' },
+    events: [{}, {}, { occurredAt: jakarta('2027-01-14 02:00') }],
+    fixes: [{ status: 'pending' }],
+  });
+  expect((await ok(manager.api.get('/me'))).company.closedThrough).toBe('2027-01-11');
+  expect(await attendance(server.env, 'check')).toMatchObject({ code: 0 });
 });

@@ -83,6 +83,6 @@ test('a setting changed on one judges the next tap on the other', async () => {
 
 test('a receipt uploaded on one opens on the other', async () => {
   const { admin } = company;
-  const { id } = await ok(attach(admin, await ask(admin, claim())));
+  const { id } = await ok(attach(admin, await ask(admin, claim({ expenseDate: MONDAY }))));
   expect(await ok(onBoth(admin)[1]!.api.get(`/attachments/${id}`, { responseType: 'arraybuffer' }))).toEqual(PDF);
 });
