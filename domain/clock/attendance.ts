@@ -74,7 +74,9 @@ export interface AttendanceEvent {
 }
 
 /** The answer to a tap. Its `receipt` proves when it arrived. */
-export type StoredTap = AttendanceEvent & { receipt: string };
+export interface StoredTap extends AttendanceEvent {
+  receipt: string;
+}
 
 export type Verdict = Pick<AttendanceEvent, 'flags' | 'waived' | 'sharedWith'>;
 

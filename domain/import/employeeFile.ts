@@ -38,7 +38,7 @@ export const columnLabels = (columns: FileColumn[]): string =>
   columns.map((column) => COLUMN_LABELS[column]).join(', ');
 
 export const MAX_IMPORT_MB = 5;
-export const MAX_IMPORT_ROWS = 20_000;
+export const MAX_IMPORT_ROWS = 30_000;
 /** Given, middle and family name. */
 export const MAX_NAME_PARTS = 3;
 

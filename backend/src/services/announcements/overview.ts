@@ -1,4 +1,3 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import type {
   AnnouncementRecord,
   ManagedAnnouncement,
@@ -10,6 +9,7 @@ import type { CountedPage } from '@/domain/contract/api';
 import type { Context } from '../../context';
 import type { Db } from '../../database/store';
 import type { AnnouncementRow } from '../../database/tables/announcements';
+import { giveWay } from '../../giveWay';
 import { pageOf, type Paging } from '../common/paging';
 import { amongSql, countAudience, parseAudience, staffOf } from './audience';
 import { currentFeed } from './release';
@@ -63,7 +63,7 @@ export async function listManaged(
     sizes.set(row.audience, audienceCount);
     items.push({ ...item, audienceCount });
     // Each count may pass over the whole staff, and SQLite holds the thread meanwhile.
-    await nextTurn();
+    await giveWay();
   }
   const { total } = await query.select(db.fn.countAll<number>().as('total')).executeTakeFirstOrThrow();
   return pageOf(items, options, total);
@@ -77,7 +77,7 @@ export async function getRecord(context: Context, companyId: string, id: string)
   const db = context.store.read;
   await currentFeed(context, companyId);
   const managed = await getManaged(db, companyId, id);
-  await nextTurn();
+  await giveWay();
   const versions = await db
     .selectFrom('announcementVersions')
     .selectAll()

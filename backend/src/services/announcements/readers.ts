@@ -1,4 +1,3 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql, type NotNull, type Nullable, type SelectQueryBuilder } from 'kysely';
 import { stillToRemind, type Reader, type ReaderState } from '@/domain/announcements/managed';
 import { toInstant } from '@/domain/common/time';
@@ -10,6 +9,7 @@ import type { Db, Schema } from '../../database/store';
 import type { AnnouncementRow, ReadRow } from '../../database/tables/announcements';
 import { contains, inBatches } from '../../database/values';
 import { conflict } from '../../errors';
+import { giveWay } from '../../giveWay';
 import { pageOf } from '../common/paging';
 import { amongSql, parseAudience } from './audience';
 import { getRecord } from './overview';
@@ -83,7 +83,7 @@ export async function listReaders(
   const query = chosen(db, announcement, options);
   const readers = await describeAll(db, announcement, query.limit(options.limit).offset(options.cursor));
   if (options.cursor === 0 && readers.length < options.limit) return pageOf(readers, options, readers.length);
-  await nextTurn();
+  await giveWay();
   const { total } = await query.select(db.fn.countAll<number>().as('total')).executeTakeFirstOrThrow();
   return pageOf(readers, options, total);
 }

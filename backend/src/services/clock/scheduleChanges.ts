@@ -1,4 +1,3 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { DayRecord } from '@/domain/clock/attendance';
 import { isBlank } from '@/domain/clock/day';
 import { recordOf } from '@/domain/clock/facts';
@@ -8,6 +7,7 @@ import { dateAt, expectsWork, scheduleFor } from '@/domain/schedule/schedule';
 import type { Context } from '../../context';
 import type { Db } from '../../database/store';
 import { inBatches } from '../../database/values';
+import { giveWay } from '../../giveWay';
 import { changeCompany, currentWorkplace, loadWorkplace, type Workplace } from '../company/companies';
 import { calendarOf } from '../schedule/calendars';
 import { finishJudging, inShortSteps, judgeAgain, queueJudging, scopeOf, type Judging } from './judgingAgain';
@@ -68,7 +68,8 @@ async function countChangedDays({ store, now }: Context, change: ScheduleChange)
     const ledgers = rows.map((row) => new Ledger(store.read, after, row.id, standingOf(row), now()));
     await loadInto(ledgers, fromDate, toDate);
     for (const ledger of ledgers) changed += changedDaysOf(ledger, change);
-    return nextTurn(true);
+    await giveWay();
+    return true;
   });
   return changed;
 }

@@ -1,5 +1,5 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { inBatches } from '../../database/values';
+import { giveWay } from '../../giveWay';
 
 /** A few milliseconds of work. */
 const ITEMS_PER_TURN = 500;
@@ -7,7 +7,7 @@ const ITEMS_PER_TURN = 500;
 /** Maps a long list, and lets other requests run in between. */
 export async function mapInTurns<Item, Result>(items: Iterable<Item>, map: (item: Item) => Result): Promise<Result[]> {
   const results: Result[] = [];
-  for (const item of items) if (results.push(map(item)) % ITEMS_PER_TURN === 0) await nextTurn();
+  for (const item of items) if (results.push(map(item)) % ITEMS_PER_TURN === 0) await giveWay();
   return results;
 }
 
@@ -15,7 +15,7 @@ export async function mapInTurns<Item, Result>(items: Iterable<Item>, map: (item
 export async function inTurns<Item>(items: Item[], job: (batch: Item[]) => Promise<unknown>): Promise<void> {
   for (const batch of inBatches(items, ITEMS_PER_TURN)) {
     await job(batch);
-    await nextTurn();
+    await giveWay();
   }
 }
 
@@ -26,6 +26,6 @@ export async function readInTurns<Row>(read: (last: Row | undefined, limit: numb
     const page = await read(rows.at(-1), ITEMS_PER_TURN);
     rows.push(...page);
     if (page.length < ITEMS_PER_TURN) return rows;
-    await nextTurn();
+    await giveWay();
   }
 }

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import type { Writable } from 'node:stream';
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { giveWay } from '../../giveWay';
 
 export type Cell = string | number | null;
 
@@ -27,6 +27,6 @@ export interface Destination {
 /** Lets other requests run, waits for a slow reader, and throws once the reader has gone. */
 export async function keepPace({ stream, signal }: Destination): Promise<void> {
   if (stream.writableNeedDrain) await once(stream, 'drain', { signal });
-  await nextTurn();
+  await giveWay();
   signal.throwIfAborted();
 }

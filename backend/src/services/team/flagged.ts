@@ -1,4 +1,3 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { ExpressionBuilder, ExpressionWrapper, SelectQueryBuilder, SqlBool } from 'kysely';
 import type { AttendanceDay } from '@/domain/clock/attendance';
 import type { IsoDate } from '@/domain/common/time';
@@ -7,6 +6,7 @@ import type { Context } from '../../context';
 import { toFlags } from '../../database/factRows';
 import type { Schema } from '../../database/store';
 import { inBatches } from '../../database/values';
+import { giveWay } from '../../giveWay';
 import type { Actor } from '../auth/sessions';
 import { loadDaysOfPeople } from '../clock/days';
 import { pageOf, type Paging } from '../common/paging';
@@ -86,7 +86,7 @@ export async function readDays<Row extends DayRef, Item>(
       const span = { employeeIds: batch.map(({ employeeId }) => employeeId), from: date, to: date };
       const people = await loadDaysOfPeople(context.store.read, actor.workplace, span, context.now());
       for (const row of batch) for (const day of people.get(row.employeeId) ?? []) items.set(row, pick(day, row));
-      await nextTurn();
+      await giveWay();
     }
   }
   return rows.flatMap((row) => items.get(row) ?? []);

@@ -1,4 +1,3 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { latestOf } from '@/domain/common/time';
 import { clipSpans, employedSpans, type Employment } from '@/domain/timesheet/employment';
 import { monthsOf } from '@/domain/timesheet/ranges';
@@ -6,6 +5,7 @@ import type { DateRange, TimesheetDay } from '@/domain/timesheet/timesheet';
 import type { PeopleSpan } from '../../database/factRows';
 import { prepared } from '../../database/prepared';
 import { inBatches } from '../../database/values';
+import { giveWay } from '../../giveWay';
 import { EMPLOYMENT_COLUMNS, employmentOf } from '../people/columns';
 import { readEveryone, siteIdsOf } from '../people/everyone';
 import { rowReader, type RowReader, type Source } from './openRows';
@@ -110,8 +110,9 @@ export async function* everyonesRows(
       readers.set(month.from, read);
       const rows = await read(employments);
       for (const { person, days } of batch) days.push(...(rows.get(person.id) ?? []));
-      await nextTurn();
+      await giveWay();
     }
-    yield nextTurn(batch);
+    yield batch;
+    await giveWay();
   }
 }

@@ -1,4 +1,3 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { foldedWords } from '@/domain/common/search';
 import { daysBetween, latestOf } from '@/domain/common/time';
 import type { Page } from '@/domain/contract/api';
@@ -8,6 +7,7 @@ import type { DateRange, PersonTimesheet, TimesheetDay, TimesheetSummary } from 
 import { totalsOf } from '@/domain/timesheet/totals';
 import type { Context } from '../../context';
 import { inBatches } from '../../database/values';
+import { giveWay } from '../../giveWay';
 import { pageOf, type Paging } from '../common/paging';
 import { mapInTurns } from '../common/turns';
 import type { Workplace } from '../company/companies';
@@ -76,7 +76,7 @@ function sheetOf(
 export async function* sheetsOf({ range, parts, people }: Timesheet): AsyncGenerator<PersonTimesheet[]> {
   const weeks = weeksOf(range);
   for (const batch of inBatches(people, Math.ceil(DAYS_PER_TURN / (daysBetween(range.from, range.to) + 7)))) {
-    await nextTurn();
+    await giveWay();
     const rows = await Promise.all(parts.map((part) => part.daysOf(batch.map(({ id }) => id))));
     const daysOf = (id: string): TimesheetDay[] =>
       ([] as TimesheetDay[]).concat(...rows.map((part) => part.get(id) ?? []));

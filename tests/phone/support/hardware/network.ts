@@ -29,9 +29,14 @@ export const network = {
   },
 };
 
+/** A reply to an app that an earlier test has closed must not reach the next one's storage. */
+let testsEnded = 0;
+afterEach(() => void testsEnded++);
+
 const overTheWire = axios.getAdapter('http');
 http.defaults.proxy = false;
 http.defaults.adapter = async (call) => {
+  const sentIn = testsEnded;
   const lost = () => new AxiosError('Network Error', AxiosError.ERR_NETWORK, call);
   const fate = mockRadio.connected ? await network.fate(call) : 'request lost';
   if (fate === 'request lost') throw lost();
@@ -42,7 +47,7 @@ http.defaults.adapter = async (call) => {
   }
   const reply = overTheWire(call);
   await reply.catch(() => undefined);
-  if (fate === 'reply lost' || !mockRadio.connected) throw lost();
+  if (fate === 'reply lost' || !mockRadio.connected || sentIn !== testsEnded) throw lost();
   return reply;
 };
 
