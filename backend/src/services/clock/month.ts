@@ -7,6 +7,8 @@ import { todayOf, type Actor } from '../auth/sessions';
 import { dueSpansOf } from '../timesheet/employment';
 import { loadDays, monthSpan, type Span } from './days';
 
+const FEW_DAYS = 4;
+
 const summariesIn = prepared<Span>()((db, { employeeId, from, to }) =>
   db
     .selectFrom('daySummaries')
@@ -32,7 +34,7 @@ export async function describeMonth(
   { month, brief }: { month: IsoMonth; brief: boolean },
 ): Promise<AttendanceMonth> {
   const [db, span, today] = [context.store.read, monthSpan(actor.id, month), todayOf(context, actor)];
-  const due = await dueSpansOf(db, actor.company.id, actor.id);
+  const due = await dueSpansOf(db, actor.id);
   if (!brief) return { days: await loadDays(db, actor.workplace, span, context.now()), briefs: [], due };
 
   const briefs: DayBrief[] = [];
@@ -55,7 +57,8 @@ export async function describeMonth(
       awaitingReview,
     });
   }
-  const [from, to] = [others[0], others.at(-1)];
-  const days = from && to ? await loadDays(db, actor.workplace, { ...span, from, to }, context.now()) : [];
-  return { days: days.filter(({ date }) => others.includes(date)), briefs, due };
+  // A few days far apart are cheaper to read one by one than with all that lies between them.
+  const spans = others.length > FEW_DAYS ? [span] : others.map((date) => ({ ...span, from: date, to: date }));
+  const days = await Promise.all(spans.map((part) => loadDays(db, actor.workplace, part, context.now())));
+  return { days: days.flat().filter(({ date }) => others.includes(date)), briefs, due };
 }

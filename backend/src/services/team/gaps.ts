@@ -58,7 +58,7 @@ export async function recentGaps(context: Context, actor: Actor): Promise<DayGap
 
   const answered = new Set((await answeredIn(db, span)).map(({ date }) => date));
   const unanswered = suspects.filter(({ date }) => !answered.has(date));
-  const due = unanswered.some(({ kind }) => kind === 'no_record') ? await dueSpansOf(db, company.id, actor.id) : [];
+  const due = unanswered.some(({ kind }) => kind === 'no_record') ? await dueSpansOf(db, actor.id) : [];
   const gaps = unanswered.filter(({ kind, date }) => kind === 'incomplete' || isWithin(due, date)).reverse();
   const running = gaps.find(({ date }) => stored.get(date)?.open && date >= shiftDate(today, -DAYS_BEFORE));
   return running && (await canStillClockOut(context, actor, running.date))

@@ -77,7 +77,7 @@ export async function showMonth(
   const emptyDays = datesOfMonth(month)
     .filter((date) => date <= today && !days.some((day) => day.date === date))
     .map((date) => dayOf([], scheduleFor(calendar, date), now));
-  const due = await dueSpansOf(db, actor.company.id, employee.id);
+  const due = await dueSpansOf(db, employee.id);
   const mark = (day: AttendanceDay): ShownDay => markMissed(day, due, now);
   return { employee, today, days: days.map(mark), emptyDays: emptyDays.map(mark) };
 }
@@ -87,5 +87,5 @@ export async function showDay(context: Context, actor: Actor, ref: DayRef): Prom
   const member = await reviewableMember(db, actor, ref.employeeId);
   const now = context.now();
   const day = await loadDay(db, actor.workplace, ref, now);
-  return asFlaggedDay(markMissed(day, await dueSpansOf(db, actor.company.id, member.id), now), { actor, member, now });
+  return asFlaggedDay(markMissed(day, await dueSpansOf(db, member.id), now), { actor, member, now });
 }
