@@ -3,7 +3,7 @@ import { client, jakarta, ok, PASSWORD, SITE, signIn } from '../tests/support/co
 import { startServer, type TestServer } from '../tests/support/server';
 import { csvOf, csvRows, xlsxRows } from '../tests/support/spreadsheets';
 import { button, moveClocks, openApp, see, standingAt } from './support/app';
-import { download, fill, goTo, press, tableRow } from './support/console';
+import { download, fill, goTo, press } from './support/console';
 import { setUpCompany } from './support/setUp';
 
 const number = (n: number) => String(n).padStart(4, '0');
