@@ -1,19 +1,31 @@
+// Who goes first on the one thread: new connections, then requests under way, then long work such as an export.
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
-/** So that a flood of connections slows long work but cannot stop it. */
-const MAX_TURNS = 100;
+/** So that a flood slows those behind it but cannot stop them. */
+const MAX_WAIT_MS = 40;
 
-let accepted = 0;
+const counts = { connections: 0, activity: 0 };
 
-export const noteConnection = (): void => void accepted++;
+export const noteActivity = (): void => void counts.activity++;
 
-/**
- * Lets other requests run between two slices of long work. Node accepts only one connection in a turn of its event
- * loop, so after a single turn new arrivals would still queue. This waits until a turn has found none.
- */
-export async function giveWay(): Promise<void> {
-  for (let turns = 0, seen = -1; seen !== accepted && turns < MAX_TURNS; turns++) {
-    seen = accepted;
+export function noteConnection(): void {
+  counts.connections++;
+  counts.activity++;
+}
+
+async function turnWithout(what: keyof typeof counts): Promise<void> {
+  let [seen, deadline] = [-1, Infinity];
+  while (seen !== counts[what] && performance.now() < deadline) {
+    seen = counts[what];
     await nextTurn();
+    deadline = Math.min(deadline, performance.now() + MAX_WAIT_MS);
   }
 }
+
+/** Node accepts one connection in a turn of its event loop, so busy turns would leave new arrivals in the queue. */
+export const letArrivalsIn = (): Promise<void> => turnWithout('connections');
+
+let lastInLine = Promise.resolve();
+
+/** Call between two slices of long work. However many such jobs run, their slices go one at a time. */
+export const giveWay = (): Promise<void> => (lastInLine = lastInLine.then(() => turnWithout('activity')));

@@ -5,7 +5,7 @@ import { HOUR_MS } from '@/domain/common/time';
 import { createApp } from './app';
 import { messageClassesFor } from './bareApp';
 import { openContext, type Context } from './context';
-import { noteConnection } from './giveWay';
+import { noteActivity, noteConnection } from './giveWay';
 import { log } from './log';
 import { runMailer } from './services/auth/outbox';
 import { sweepExpired } from './services/auth/sessions';
@@ -68,7 +68,7 @@ export async function startServer(settings: Settings, now: () => number = Date.n
   app.locals.uploadsDir = settings.uploadsDir;
   const options = { ...messageClassesFor(app), keepAliveTimeout: KEEP_ALIVE_MS };
   const server = tls ? createTlsServer(tls, options, app) : createServer(options, app);
-  server.on('connection', noteConnection);
+  server.on('connection', noteConnection).on('request', noteActivity);
   await once(server.listen(port, host, CONNECTION_BACKLOG), 'listening');
   void runMailer(context);
   void keepUp(context);

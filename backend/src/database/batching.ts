@@ -1,4 +1,4 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { letArrivalsIn, noteActivity } from '../giveWay';
 
 /** About ten milliseconds of the dearest work that is batched. */
 const MAX_BATCH = 128;
@@ -22,7 +22,8 @@ export function batched<Input, Output>(
 
   async function drain(): Promise<void> {
     running++;
-    for (await nextTurn(); waiting.length > 0; await nextTurn()) {
+    for (await letArrivalsIn(); waiting.length > 0; await letArrivalsIn()) {
+      noteActivity();
       const batch = waiting.splice(0, MAX_BATCH);
       await runAll(batch.map(({ input }) => input)).then(
         (outputs) => batch.forEach(({ resolve }, i) => resolve(outputs[i] as Output)),

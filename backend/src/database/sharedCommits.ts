@@ -1,5 +1,6 @@
-import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Database, Statement } from 'better-sqlite3';
+import { letArrivalsIn } from '../giveWay';
 import { codeOf } from './failures';
 
 const LOCK_RETRY_MS = 20;
@@ -53,7 +54,7 @@ export class SharedCommits {
 
   private async drain(): Promise<void> {
     while (this.waiting.length > 0) {
-      await nextTurn();
+      await letArrivalsIn();
       const jobs = this.waiting;
       this.waiting = [];
       try {

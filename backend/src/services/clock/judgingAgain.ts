@@ -10,6 +10,7 @@ import type { Context } from '../../context';
 import type { Db } from '../../database/store';
 import type { JudgingRow } from '../../database/tables/attendance';
 import { inBatches, newId } from '../../database/values';
+import { giveWay } from '../../giveWay';
 import { currentWorkplace } from '../company/companies';
 import { chargeLeaveAgain } from '../requests/leaveCharges';
 import { loadInto, openLedgers, saveLedgers, type Ledger } from './ledger';
@@ -102,6 +103,7 @@ async function takeStep(tx: Db, change: JudgingRow, ids: string[], now: number):
 /** Runs a step, given the number of people to take, until it answers false. Steps grow while they stay short. */
 export async function inShortSteps(step: (people: number) => Promise<boolean>): Promise<void> {
   for (let people = 4, more = true; more;) {
+    await giveWay();
     const started = process.cpuUsage();
     more = await step(people);
     const isShort = process.cpuUsage(started).user < STEP_MS * 1000;

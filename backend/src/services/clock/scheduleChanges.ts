@@ -68,7 +68,6 @@ async function countChangedDays({ store, now }: Context, change: ScheduleChange)
     const ledgers = rows.map((row) => new Ledger(store.read, after, row.id, standingOf(row), now()));
     await loadInto(ledgers, fromDate, toDate);
     for (const ledger of ledgers) changed += changedDaysOf(ledger, change);
-    await giveWay();
     return true;
   });
   return changed;
@@ -78,6 +77,7 @@ async function countChangedDays({ store, now }: Context, change: ScheduleChange)
 async function keepSchedulesAhead({ store }: Context, change: ScheduleChange): Promise<void> {
   if (datesToKeep(change).length === 0) return;
   for (const ids of inBatches(await peopleReached(store.read, change), 128)) {
+    await giveWay();
     await currentWorkplace(store.read, change.before.company.id);
     await store.write((tx) => keepSchedules(tx, change, ids));
   }

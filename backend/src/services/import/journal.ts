@@ -5,6 +5,7 @@ import type { Context } from '../../context';
 import type { Db } from '../../database/store';
 import { newId } from '../../database/values';
 import { Refusal } from '../../errors';
+import { giveWay } from '../../giveWay';
 import { finishJudging } from '../clock/judgingAgain';
 import { changeCompany } from '../company/companies';
 import { changesCalendars, saveBatch, type Batch } from './save';
@@ -39,6 +40,7 @@ async function finishBatch(
   key: { importId: string; remaining: number },
 ): Promise<void> {
   const { store } = context;
+  await giveWay();
   const row = await store.read
     .selectFrom('importBatches')
     .select('batch')
@@ -82,6 +84,7 @@ interface Planned {
 export async function storeImport(context: Context, { companyId, batches, plannedAt }: Planned): Promise<boolean> {
   const [importId, [first, ...later]] = [newId(), batches];
   for (const [index, batch] of later.entries()) {
+    await giveWay();
     const row = { importId, plannedAt, remaining: later.length - 1 - index, batch: JSON.stringify(batch) };
     await context.store.write((tx) => tx.insertInto('importBatches').values(row).execute());
   }

@@ -4,6 +4,7 @@ import type { Context } from '../../context';
 import { prepared } from '../../database/prepared';
 import type { FeedRow, NotificationRow } from '../../database/tables/announcements';
 import { inBatches } from '../../database/values';
+import { letArrivalsIn } from '../../giveWay';
 import { log } from '../../log';
 import { currentFeed, isDue } from '../announcements/release';
 import { viewersOf, type Viewer } from '../announcements/viewer';
@@ -79,6 +80,7 @@ export class FeedWatcher {
     let unfinishedAt: number | null = null;
     while (this.waiting.size > 0) {
       await sleep(unfinishedAt ? BETWEEN_BATCHES_MS : LOOK_EVERY_MS, undefined, { ref: false });
+      await letArrivalsIn();
       const start = performance.now();
       try {
         unfinishedAt = (await this.look(unfinishedAt && start - unfinishedAt)) ? start : null;
