@@ -74,7 +74,15 @@ export async function queueJudging(tx: Db, companyId: string, judging: Judging):
   const values = [newId(), fromDate, toDate, mode, judging.reason.slice(0, 250)].map((value, i) =>
     sql`${value}`.as(`value${i}`),
   );
-  const staff = tx.selectFrom('employees').select(['id', 'companyId', ...values]);
+  // Where days keep their schedules, only approved leave can change.
+  const approved = tx
+    .selectFrom('requests')
+    .select('employeeId')
+    .where((eb) => eb.and({ status: 'approved', companyId }));
+  const staff = tx
+    .selectFrom('employees')
+    .select(['id', 'companyId', ...values])
+    .$if(mode === 'keep', (query) => query.where('id', 'in', approved));
   const groups = judging.employeeIds
     ? [...inBatches(judging.employeeIds)].map((ids) => staff.where('id', 'in', ids))
     : [staff.where('companyId', '=', companyId)];
