@@ -1,4 +1,3 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { Stack, type ErrorBoundaryProps } from 'expo-router';
@@ -19,7 +18,14 @@ import { createQueryClient } from '@/services/queryCache';
 
 void SplashScreen.preventAutoHideAsync();
 
+/** True once there is no more to wait for. A browser waits for no font. */
+function useAppFonts(): boolean {
+  const [loaded, error] = useFonts(FONT_FILES);
+  return loaded || error !== null || Platform.OS === 'web';
+}
+
 export default function RootLayout(): ReactElement {
+  const fontsReady = useAppFonts();
   useEffect(() => watchConnection(), []);
   // For the forms before sign-in. Each signed-in person has a client of their own.
   const [client] = useState(createQueryClient);
@@ -30,7 +36,7 @@ export default function RootLayout(): ReactElement {
           <QueryClientProvider client={client}>
             <FeedbackProvider>
               <SessionProvider>
-                <SessionGate />
+                <SessionGate fontsReady={fontsReady} />
               </SessionProvider>
               <ToastHost />
               <ConfirmHost />
@@ -42,10 +48,9 @@ export default function RootLayout(): ReactElement {
   );
 }
 
-function SessionGate(): ReactElement | null {
+function SessionGate({ fontsReady }: { fontsReady: boolean }): ReactElement | null {
   const { state, restore } = useSession();
-  const [fontsLoaded, fontError] = useFonts({ ...FONT_FILES, ...Ionicons.font });
-  const ready = state.status !== 'starting' && (fontsLoaded || fontError !== null || Platform.OS === 'web');
+  const ready = state.status !== 'starting' && fontsReady;
   useEffect(() => {
     if (ready) SplashScreen.hide();
   }, [ready]);
@@ -74,6 +79,7 @@ const Routes = memo(function Routes({ signedIn }: { signedIn: boolean }): ReactE
 });
 
 export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
+  useAppFonts();
   useEffect(() => SplashScreen.hide(), []);
   return <Trouble message="This screen could not be shown. Your clock events are safe." retry={retry} />;
 }

@@ -92,6 +92,8 @@ test('over plain HTTP every screen says that HTTPS is needed', async () => {
     const contentType = reply.headers.get('content-type')!;
     await route.fulfill({ contentType, body: Buffer.from(await reply.arrayBuffer()) });
   });
+  // A font that fails to arrive is no error.
+  await page.route('**/*.ttf', (route) => route.abort());
   for (const path of ['/', '/clock', '/welcome#name=007&code=12345678']) {
     await page.goto(`http://attendance.invalid${path}`);
     await see(page, 'This app needs HTTPS');
