@@ -20,6 +20,7 @@ const BACKEND_TESTS = '<rootDir>/tests/backend/**/*.test.ts';
 module.exports = {
   // The first phone test of a fresh clone waits for React Native to be compiled.
   testTimeout: 180_000,
+  globalSetup: '<rootDir>/tests/support/bundle.ts',
   projects: [
     node('domain', ['<rootDir>/tests/domain/**/*.test.ts']),
     node('sqlite', [BACKEND_TESTS, '<rootDir>/tests/sqlite/**/*.test.ts']),

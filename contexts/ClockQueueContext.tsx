@@ -38,7 +38,9 @@ export function ClockQueueProvider({ account, children }: { account: Account; ch
   const current = useRef<ClockSender>(null);
 
   useEffect(() => {
-    const refresh = (): void => void client.invalidateQueries({ queryKey: ['attendance'] });
+    // Days that were fetched a moment ago lack only the new event, which the queue has.
+    const refresh = (asForeseen: boolean): void =>
+      void client.invalidateQueries({ queryKey: ['attendance'], stale: asForeseen || undefined });
     const sender = new ClockSender(queue, token, refresh);
     current.current = sender;
     const send = (): void => void sender.send();

@@ -6,6 +6,7 @@ import { useClockQueue } from '@/contexts/ClockQueueContext';
 import { useToast } from '@/contexts/FeedbackContext';
 import { useMe } from '@/contexts/MeContext';
 import type { ClientPlatform, ClockKind } from '@/domain/clock/attendance';
+import { tapIdFrom } from '@/domain/clock/tapId';
 import { toInstant } from '@/domain/common/time';
 import { describeOutcome } from '@/domain/history/tapWording';
 import type { Reading } from '@/services/gps.types';
@@ -24,7 +25,7 @@ export function useSaveTap(kind: ClockKind, onSaved: () => void): (submitted: Su
   const me = useMe();
   const toast = useToast();
   const { queue, deliver } = useClockQueue();
-  const [clientId] = useState(randomUUID);
+  const [clientId] = useState(() => tapIdFrom(randomUUID(), Date.now()));
 
   return async ({ deviceTime, tappedAt, reading, note }) => {
     const { fix = NO_FIX, mocked = false } = reading ?? {};

@@ -5,7 +5,7 @@ import { createHash } from 'node:crypto';
 import { chmodSync, existsSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
-import { buildSync } from 'esbuild';
+import { bundleServer } from './bundleServer';
 import { splitBundle } from './splitBundle';
 
 interface Target {
@@ -33,18 +33,9 @@ function compress(outDir: string): void {
 
 const targets: Record<string, Target> = {
   server: {
-    sources: ['backend'],
+    sources: ['backend', 'scripts/bundleServer.ts'],
     build(outDir) {
-      buildSync({
-        entryPoints: ['backend/src/cli.ts', 'backend/src/services/**/*Main.ts'],
-        entryNames: '[name]',
-        outdir: outDir,
-        bundle: true,
-        packages: 'external',
-        platform: 'node',
-        target: 'node20',
-        supported: { 'dynamic-import': false },
-      });
+      bundleServer(outDir);
       chmodSync(join(outDir, 'cli.js'), 0o755);
     },
   },

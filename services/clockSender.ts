@@ -30,8 +30,8 @@ export class ClockSender {
   constructor(
     private readonly queue: ClockQueue,
     private readonly token: string,
-    /** Called after a round in which the server took or refused a tap. */
-    private readonly onAnswered: () => void,
+    /** Called after a round in which the server answered. `asForeseen` if it took every tap, and none had waited. */
+    private readonly onAnswered: (asForeseen: boolean) => void,
   ) {}
 
   /** Resolves when nothing is pending or the server can't take it now. Never rejects. */
@@ -66,17 +66,19 @@ export class ClockSender {
 
   private async sendPending(): Promise<void> {
     await this.queue.load();
-    let [answered, startedOver] = [false, false];
+    let [answered, startedOver, asForeseen] = [false, false, true];
     try {
       for (let entry = this.next(); entry; entry = this.next()) {
         const follows = startedOver ? undefined : this.syncedBefore(entry)?.tap.clientId;
-        const answer = await this.answerTo(entry, { follows, waited: entry.resent ?? hasWaited(entry.tap.clientId) });
+        const waited = entry.resent ?? hasWaited(entry.tap.clientId);
+        const answer = await this.answerTo(entry, { follows, waited });
         startedOver ||= answer === 'earlier tap missing';
         await (answer === 'earlier tap missing' ? this.queue.resendAll() : this.queue.settle(answer));
         answered = true;
+        asForeseen &&= !waited && answer !== 'earlier tap missing' && answer.state === 'synced';
       }
     } finally {
-      if (answered && !this.stopped) this.onAnswered();
+      if (answered && !this.stopped) this.onAnswered(asForeseen);
     }
   }
 

@@ -5,6 +5,8 @@ const ALONE: { [Part in keyof Home]: () => Promise<Home[Part]> } = {
   me: () => api.profile.get(),
   today: () => api.clock.today(),
   counts: () => api.requests.counts(),
+  // No copy is in this state, so the changes are fetched straight away.
+  announcementState: async () => 'unknown',
 };
 
 let gathering: { parts: Set<keyof Home>; together: Promise<Home | null> } | null = null;

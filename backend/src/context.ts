@@ -3,6 +3,7 @@ import { mkdirSync } from 'node:fs';
 import { openStore } from './database/open';
 import type { Store } from './database/store';
 import { loadReceiptKey } from './services/clock/receipts';
+import type { TapThread } from './services/clock/tapThread';
 import { identifyStore } from './services/operations/storeState';
 import type { Settings } from './settings';
 
@@ -17,6 +18,11 @@ export interface Context {
   now(): number;
   /** Fires when the server starts to shut down: held requests answer and timers stop. */
   stopping: AbortSignal;
+}
+
+/** A process that serves also stores taps. */
+export interface ServerContext extends Context {
+  taps: TapThread;
 }
 
 /** Opens and migrates the database. */

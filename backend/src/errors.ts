@@ -1,4 +1,4 @@
-import { MESSAGES, type FieldErrors } from '@/domain/contract/api';
+import { MESSAGES, type ErrorBody, type FieldErrors } from '@/domain/contract/api';
 import { ERROR_STATUS, type ErrorCode } from '@/domain/contract/errors';
 
 /** A request that is turned down for a reason the caller can act on. */
@@ -13,6 +13,10 @@ export class Refusal extends Error {
 
   get status(): number {
     return ERROR_STATUS[this.code];
+  }
+
+  get body(): ErrorBody {
+    return { code: this.code, message: this.message, fields: this.fields };
   }
 }
 

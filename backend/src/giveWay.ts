@@ -1,10 +1,13 @@
-// Who goes first on the one thread: new connections, then requests under way, then long work such as an export.
+// Who goes first on the main thread: taps, then new connections, then requests under way, then long work such as an export.
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
 /** So that a flood slows those behind it but cannot stop them. */
-const MAX_WAIT_MS = 40;
+const MAX_WAIT_MS = { connections: 40, activity: 250 };
 
 const counts = { connections: 0, activity: 0 };
+
+/** After all that can run without waiting for the network. */
+export const endOfTick = (): Promise<void> => new Promise((resolve) => process.nextTick(resolve));
 
 export const noteActivity = (): void => void counts.activity++;
 
@@ -18,12 +21,15 @@ async function turnWithout(what: keyof typeof counts): Promise<void> {
   while (seen !== counts[what] && performance.now() < deadline) {
     seen = counts[what];
     await nextTurn();
-    deadline = Math.min(deadline, performance.now() + MAX_WAIT_MS);
+    deadline = Math.min(deadline, performance.now() + MAX_WAIT_MS[what]);
   }
 }
 
+let arrivalsIn: Promise<void> | undefined;
+
 /** Node accepts one connection in a turn of its event loop, so busy turns would leave new arrivals in the queue. */
-export const letArrivalsIn = (): Promise<void> => turnWithout('connections');
+export const letArrivalsIn = (): Promise<void> =>
+  (arrivalsIn ??= turnWithout('connections').then(() => (arrivalsIn = undefined)));
 
 let lastInLine = Promise.resolve();
 

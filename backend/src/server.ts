@@ -12,6 +12,7 @@ import { sweepExpired } from './services/auth/sessions';
 import { sweepUnfinished } from './services/common/files';
 import { finishJudging } from './services/clock/judgingAgain';
 import { ensureSummaries } from './services/clock/rebuilding';
+import { startTapThread } from './services/clock/tapThread';
 import { issueSetupToken } from './services/company/setup';
 import { finishImports } from './services/import/journal';
 import { sweepWaitingFiles } from './services/requests/waitingFiles';
@@ -64,7 +65,8 @@ export async function startServer(settings: Settings, now: () => number = Date.n
   await ensureSummaries(context);
   await keepUp(context, [finishImports, finishClosings]);
   const setupToken = await issueSetupToken(context);
-  const app = createApp(context);
+  const taps = await startTapThread(context);
+  const app = createApp({ ...context, taps });
   app.locals.uploadsDir = settings.uploadsDir;
   const options = { ...messageClassesFor(app), keepAliveTimeout: KEEP_ALIVE_MS };
   const server = tls ? createTlsServer(tls, options, app) : createServer(options, app);
@@ -85,6 +87,7 @@ export async function startServer(settings: Settings, now: () => number = Date.n
       clearInterval(upkeep);
       stopping.abort();
       await drain(server);
+      await taps.stop();
       await context.store.close();
     },
   };

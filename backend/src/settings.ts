@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { z } from 'zod';
+import { isMysql } from './database/store';
 
 export interface TlsFiles {
   certFile: string;
@@ -61,11 +62,9 @@ const environment = z
   .refine((env) => !env.TLS_CERT || env.TLS_KEY, { path: ['TLS_KEY'], error: 'is needed with TLS_CERT' })
   .refine((env) => !env.TLS_KEY || env.TLS_CERT, { path: ['TLS_CERT'], error: 'is needed with TLS_KEY' });
 
-export const isMysql = ({ database }: Settings): boolean => database.startsWith('mysql://');
-
 /** For commands that would otherwise create an empty database in the wrong folder, and report on that one. */
 export function requireDatabase(settings: Settings): void {
-  if (isMysql(settings) || existsSync(settings.database)) return;
+  if (isMysql(settings.database) || existsSync(settings.database)) return;
   throw new Error(`There is no database in ${settings.dataDir}. Set DATA_DIR.`);
 }
 

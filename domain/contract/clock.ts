@@ -11,6 +11,8 @@ export interface Home {
   me: Me;
   today: AttendanceToday;
   counts: RequestCounts;
+  /** The `state` that `GET /announcements/changes` would give. A copy in this state needs no call. */
+  announcementState: string;
 }
 
 const tap = ({ z, id, instant, lat, lng, note, line }: Fields) =>
@@ -45,11 +47,12 @@ export const clock = {
     method: 'POST',
     path: '/attendance-events',
     access: 'employee',
+    urgent: true,
     input: tap,
     output: created<StoredTap>(),
   }),
   home: route({
-    summary: 'All that Home shows but announcements: /me, /attendance/today and /requests/counts in one call',
+    summary: '/me, /attendance/today, /requests/counts and the state of the announcements in one call',
     method: 'GET',
     path: '/home',
     access: 'employee',

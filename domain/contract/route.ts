@@ -31,6 +31,8 @@ export interface Route<Input extends Schema = Schema, Body = unknown> {
   /** Under `/api`. A `:name` is filled from the input's field of that name. */
   path: string;
   access: Access;
+  /** On a busy server it goes ahead of all other calls. */
+  urgent?: true;
   /** The path's fields, and the query's or the body's. Only the server calls this. */
   input?: (fields: Fields) => Input;
   upload?: UploadRule;

@@ -3,6 +3,7 @@ import type { AnnouncementChanges, AnnouncementNews } from '@/domain/announcemen
 import { forStorage, withAdded, withChanges, withMark, type Copy } from '@/domain/announcements/copy';
 import { noticeKey } from '@/domain/notifications/notifications';
 import { api } from '../api';
+import { fetchHomePart } from '../home';
 import { tray } from '../notifications/tray';
 import { sendMarks, unsentMarks } from './readMarks';
 
@@ -74,7 +75,14 @@ export class CopyKeeper {
     if (this.copy?.state !== state) await this.refresh();
   }
 
+  private async isCurrent(): Promise<boolean> {
+    if (!this.copy?.state) return false;
+    const [state, marks] = await Promise.all([fetchHomePart('announcementState'), unsentMarks(this.employeeId)]);
+    return state === this.copy?.state && marks.length === 0;
+  }
+
   private async synchronise(signal: AbortSignal): Promise<Copy> {
+    if ((await this.isCurrent()) && this.copy) return this.copy;
     const [sending] = await Promise.allSettled([sendMarks(this.employeeId)]);
     const changes = await api.announcements.changes({ since: this.copy?.state }, { signal });
     const marks = await unsentMarks(this.employeeId);

@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
+import { COMMAND } from '../support/bundleDir';
 import { addCompany, client, ok } from '../support/company';
 import { mailbox } from '../support/mailbox';
 import { startServer } from '../support/server';
@@ -17,7 +18,7 @@ test('a mail server that hangs does not hold the process after SIGTERM, and the 
   const SMTP_URL = `smtp://127.0.0.1:${(hung.address() as AddressInfo).port}?socketTimeout=3600000`;
 
   // The command itself, since the tests' own server ends by force.
-  const command = spawn(process.execPath, ['--import', 'tsx', 'backend/src/cli.ts', 'serve'], {
+  const command = spawn(process.execPath, [COMMAND, 'serve'], {
     env: { ...process.env, ...server.env, SMTP_URL, PORT: new URL(server.url).port },
   });
   try {

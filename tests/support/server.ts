@@ -6,6 +6,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
 import { createConnection } from 'mysql2/promise';
+import { BUNDLE_DIR } from './bundleDir';
 
 export const onMariaDb = (globalThis as any).ON_MARIADB === true;
 
@@ -76,8 +77,8 @@ export class TestServer {
 
   async start() {
     const port = this.url ? new URL(this.url).port : '0';
-    this.child = fork(join(__dirname, 'serverMain.ts'), {
-      execArgv: ['--import', 'tsx'],
+    this.child = fork(join(BUNDLE_DIR, 'serverMain.js'), {
+      execArgv: [],
       env: { ...process.env, TZ: 'Pacific/Auckland', PORT: port, ...this.env, TEST_CLOCK: JSON.stringify(this.clock) },
       stdio: ['pipe', 'pipe', this.logFile ? openSync(this.logFile, 'a') : 'pipe', 'ipc'],
     });

@@ -1,7 +1,12 @@
 import { letArrivalsIn, noteActivity } from '../giveWay';
 
-/** About ten milliseconds of the dearest work that is batched. */
-const MAX_BATCH = 128;
+export interface Pace {
+  /** Batches that may run at once. Calls that arrive meanwhile gather for the next. */
+  lanes?: number;
+  size?: number;
+  /** What a batch waits for, so that others can join it. */
+  gather?(): Promise<unknown>;
+}
 
 interface Waiting<Input, Output> {
   input: Input;
@@ -9,22 +14,19 @@ interface Waiting<Input, Output> {
   reject(error: unknown): void;
 }
 
-/**
- * Turns a function of many inputs into a function of one. Calls that arrive together share its queries, and those that
- * arrive while `lanes` batches are running gather for the next. A call that arrives alone waits for nothing.
- */
+/** Turns a function of many inputs into a function of one. Calls that arrive together share its queries. */
 export function batched<Input, Output>(
   runAll: (inputs: Input[]) => Promise<Output[]>,
-  lanes: number,
+  { lanes = 2, size = 128, gather = letArrivalsIn }: Pace = {},
 ): (input: Input) => Promise<Output> {
   const waiting: Waiting<Input, Output>[] = [];
   let running = 0;
 
   async function drain(): Promise<void> {
     running++;
-    for (await letArrivalsIn(); waiting.length > 0; await letArrivalsIn()) {
+    for (await gather(); waiting.length > 0; await gather()) {
       noteActivity();
-      const batch = waiting.splice(0, MAX_BATCH);
+      const batch = waiting.splice(0, size);
       await runAll(batch.map(({ input }) => input)).then(
         (outputs) => batch.forEach(({ resolve }, i) => resolve(outputs[i] as Output)),
         (error: unknown) => batch.forEach(({ reject }) => reject(error)),

@@ -3,10 +3,11 @@ import type { AttendanceEvent } from '@/domain/clock/attendance';
 import type { DayFact } from '@/domain/clock/facts';
 import type { Flag } from '@/domain/clock/flags';
 import { toInstant, type IsoDate } from '@/domain/common/time';
-import { preparedInsert } from './prepared';
-import { sharedRead } from './sharedRead';
+import { prepared, preparedInsert } from './prepared';
+import { sharing } from './sharedRead';
 import type { Db } from './store';
 import type { EventRow, FactKey } from './tables/attendance';
+import { together } from './together';
 import { bit } from './values';
 
 export const toFlags = (list: string): Flag[] => (list === '' ? [] : (list.split(',') as Flag[]));
@@ -109,20 +110,32 @@ export interface PeopleSpan {
   to: IsoDate;
 }
 
-const eventsIn = sharedRead<Omit<PeopleSpan, 'employeeIds'>>()('employeeId', (db, { keys, from, to }) =>
+type Keys = Omit<PeopleSpan, 'employeeIds'> & { keys: string[] };
+
+const eventsIn = prepared<Keys>()((db, { keys, from, to }) =>
   db
     .selectFrom('clockEvents')
     .selectAll()
     .where('employeeId', 'in', keys)
     .where((eb) => eb.between('date', from, to)),
 );
-const othersIn = sharedRead<Omit<PeopleSpan, 'employeeIds'>>()('employeeId', (db, { keys, from, to }) =>
+const othersIn = prepared<Keys>()((db, { keys, from, to }) =>
   db
     .selectFrom('dayFacts')
     .selectAll()
     .where('employeeId', 'in', keys)
     .where((eb) => eb.between('date', from, to)),
 );
+
+const rowsIn = sharing('employeeId', async (db, span: Keys) => {
+  // Other facts speak of events. With the events read last, a write between the two readings leaves none dangling.
+  const [others, events] = await together(
+    db,
+    () => othersIn(db, span),
+    () => eventsIn(db, span),
+  );
+  return [...others, ...events];
+});
 
 export type FactsByDate = Map<IsoDate, DayFact[]>;
 
@@ -131,7 +144,6 @@ export async function loadFacts(
   db: Db,
   { employeeIds: keys, from, to }: PeopleSpan,
 ): Promise<Map<string, FactsByDate>> {
-  const span = { keys, from, to };
   const people = new Map(keys.map((id): [string, FactsByDate] => [id, new Map()]));
   const put = ({ employeeId, date, position }: FactKey, fact: DayFact): void => {
     const days = people.get(employeeId);
@@ -139,9 +151,8 @@ export async function loadFacts(
     facts[position] = fact;
     days?.set(date, facts);
   };
-  // Other facts speak of events, so these are read second: a write between the two readings then leaves none dangling.
-  for (const row of await othersIn(db, span)) put(row, JSON.parse(row.fact) as DayFact);
-  for (const row of await eventsIn(db, span)) put(row, { type: 'event', event: toEvent(row) });
+  for (const row of await rowsIn(db, { keys, from, to }))
+    put(row, 'fact' in row ? (JSON.parse(row.fact) as DayFact) : { type: 'event', event: toEvent(row) });
   // Such a write can leave a gap in the positions.
   for (const days of people.values()) for (const [date, facts] of days) days.set(date, facts.filter(Boolean));
   return people;

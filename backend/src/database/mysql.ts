@@ -30,7 +30,6 @@ function dropSilentLinks(pool: Pool): void {
   pool.on('release', (connection) => socketOf(connection).setTimeout(0));
 }
 
-/** `patient` waits for any statement, as a migration must. */
 export function openMysql(url: string, { patient = false } = {}): Store {
   const pool = createPool({
     uri: url,
@@ -38,6 +37,7 @@ export function openMysql(url: string, { patient = false } = {}): Store {
     connectionLimit: 20,
     connectTimeout: 3000,
     decimalNumbers: true,
+    multipleStatements: true,
     keepAliveInitialDelay: 10_000,
   });
   if (!patient) dropSilentLinks(pool);
@@ -61,6 +61,7 @@ export function openMysql(url: string, { patient = false } = {}): Store {
         }
       }
     },
+    writeElsewhere: (job) => job(),
     close: () => db.destroy(),
   };
 }

@@ -1,5 +1,5 @@
 import { Migrator } from 'kysely';
-import '../zoneRules';
+import { connectStore } from './connect';
 import { accounts } from './migrations/001-accounts';
 import { attendance } from './migrations/002-attendance';
 import { announcements } from './migrations/003-announcements';
@@ -19,7 +19,7 @@ import { dayFacts } from './migrations/016-day-facts';
 import { factsFromSummaries } from './migrations/017-facts-from-summaries';
 import { dropOldDays } from './migrations/018-drop-old-days';
 import { SchemaBuilder } from './schemaBuilder';
-import type { Db, Dialect, Store } from './store';
+import { isMysql, type Db, type Dialect, type Store } from './store';
 
 /** A released migration never changes: add the next one. */
 const MIGRATIONS = {
@@ -55,14 +55,12 @@ async function migrate(db: Db, dialect: Dialect, upTo?: string): Promise<void> {
 
 /** Opens a `mysql://` URL or a SQLite file and brings its schema up to date. Processes may do so at the same time. */
 export async function openStore(database: string, { upTo }: { upTo?: string } = {}): Promise<Store> {
-  if (database.startsWith('mysql://')) {
-    const { openMysql } = await import('./mysql');
+  const store = await connectStore(database, { patient: true });
+  if (isMysql(database)) {
     // Kysely takes a named lock, and schema changes cannot be part of a transaction.
-    const migrating = openMysql(database, { patient: true });
-    await migrate(migrating.read, 'mysql', upTo).finally(() => migrating.close());
-    return openMysql(database);
+    await migrate(store.read, 'mysql', upTo).finally(() => store.close());
+    return connectStore(database);
   }
-  const store = (await import('./sqlite')).openSqlite(database);
   await store.write((tx) => migrate(tx, 'sqlite', upTo));
   return store;
 }

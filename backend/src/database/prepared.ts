@@ -1,5 +1,6 @@
-import { sql, SqliteAdapter, type Compilable, type CompiledQuery, type RawBuilder } from 'kysely';
+import { sql, type Compilable, type CompiledQuery, type RawBuilder } from 'kysely';
 import type { Db, Schema } from './store';
+import { isSqlite, runShort } from './together';
 import { inBatches } from './values';
 
 class Placeholder {
@@ -35,10 +36,8 @@ function compiledOnce<Row>(): (db: Db, size: number, build: () => Compilable<Row
   };
 }
 
-async function run<Row>(db: Db, query: CompiledQuery<Row>, parameters: unknown[]): Promise<Row[]> {
-  const bound = { ...query, parameters };
-  return (await db.getExecutor().provideConnection((connection) => connection.executeQuery<Row>(bound))).rows;
-}
+const run = <Row>(db: Db, query: CompiledQuery<Row>, parameters: unknown[]): Promise<Row[]> =>
+  runShort(db, { ...query, parameters });
 
 /**
  * A query that is built once and run many times, for the paths that everyone takes at 09:00: building it costs more
@@ -65,7 +64,7 @@ export function prepared<Values extends object>() {
   };
 }
 
-const ROWS_PER_INSERT = 32;
+const ROWS_PER_INSERT = 64;
 
 /** The same for adding rows, which all have the same columns. With `replace`, a row takes the place of one with its key. */
 export function preparedInsert<Table extends keyof Schema>(
@@ -76,7 +75,7 @@ export function preparedInsert<Table extends keyof Schema>(
   let columns: (keyof Schema[Table])[] | undefined;
   return async (tx, rows) => {
     // SQLite has no round trips to save, and would journal every page that a statement of many rows changes.
-    for (const batch of inBatches(rows, tx.getExecutor().adapter instanceof SqliteAdapter ? 1 : ROWS_PER_INSERT)) {
+    for (const batch of inBatches(rows, isSqlite(tx) ? 1 : ROWS_PER_INSERT)) {
       const names = (columns ??= Object.keys(batch[0] ?? {}) as (keyof Schema[Table])[]);
       const query = compiled(tx, batch.length, () => {
         const blank = Object.fromEntries(names.map((name) => [name, 0]));

@@ -1,10 +1,13 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { Semaphore } from 'async-mutex';
 import type { Database, Statement } from 'better-sqlite3';
 import { letArrivalsIn } from '../giveWay';
 import { codeOf } from './failures';
 
 const LOCK_RETRY_MS = 20;
 const LOCK_RETRIES = 150;
+/** The jobs that another thread may have in hand. A commit here waits until it has none. */
+const PLACES = 64;
 
 interface Job {
   work(): Promise<unknown>;
@@ -26,6 +29,7 @@ async function workOn(job: Job): Promise<Answer> {
 export class SharedCommits {
   private waiting: Job[] = [];
   private draining: Promise<void> | null = null;
+  private readonly turns = new Semaphore(PLACES);
   private readonly sql: Record<'begin' | 'commit' | 'rollback' | 'mark' | 'keep' | 'undo', Statement>;
 
   constructor(private readonly database: Database) {
@@ -48,6 +52,11 @@ export class SharedCommits {
     });
   }
 
+  /** SQLite has no queue for its lock, so a thread that writes without a pause would keep this one out. */
+  runElsewhere<Result>(work: () => Promise<Result>): Promise<Result> {
+    return this.turns.runExclusive(work);
+  }
+
   async idle(): Promise<void> {
     await this.draining;
   }
@@ -55,6 +64,7 @@ export class SharedCommits {
   private async drain(): Promise<void> {
     while (this.waiting.length > 0) {
       await letArrivalsIn();
+      const [, endTurn] = await this.turns.acquire(PLACES);
       const jobs = this.waiting;
       this.waiting = [];
       try {
@@ -62,6 +72,7 @@ export class SharedCommits {
       } catch (error) {
         for (const job of jobs) job.reject(error);
       }
+      endTurn();
     }
     this.draining = null;
   }

@@ -1,9 +1,8 @@
 import type { Compilable } from 'kysely';
-import { batched } from './batching';
+import { batched, type Pace } from './batching';
 import { prepared, type Placeholders } from './prepared';
 import type { Db } from './store';
 
-const READS_AT_ONCE = 2;
 const readers = new WeakSet<Db>();
 
 /** Marks a connection that is in no transaction, so that different requests may share a query on it. */
@@ -22,21 +21,32 @@ function groupedBy<Item>(items: Item[], nameOf: (item: Item) => string): Map<str
   return groups;
 }
 
-function sharing<Values extends Keyed, Row>(
+/**
+ * A prepared query for what everyone asks of themselves at 09:00: the rows whose `column` is among `keys`. Requests that
+ * ask together, and agree in the other values, share one query and each get their own rows.
+ */
+export function sharedRead<Others extends object = object>(pace?: Pace) {
+  return <Column extends string, Row extends Record<Column, unknown>>(
+    column: Column,
+    build: (db: Db, values: Placeholders<Keyed & Others>) => Compilable<Row>,
+  ) => sharing<Keyed & Others, Row>(column, prepared<Keyed & Others>()(build), pace);
+}
+
+/** The same for any reading of rows by key. */
+export function sharing<Values extends Keyed, Row>(
   column: keyof Row,
   query: (db: Db, values: Values) => Promise<Row[]>,
+  pace?: Pace,
 ): (db: Db, values: Values) => Promise<Row[]> {
   async function readAll(db: Db, calls: Values[]): Promise<Row[][]> {
     const answers = new Map<Values, Row[]>();
-    for (const alike of groupedBy(calls, ({ keys, ...others }) => Object.values(others).join()).values()) {
-      const values = { ...alike[0], keys: alike.flatMap(({ keys }) => keys) } as Values;
+    async function answer(alike: Values[]): Promise<void> {
+      const values = { ...alike[0], keys: alike.map(({ keys }) => keys[0]) } as Values;
       const rows = groupedBy(await query(db, values), (row) => String(row[column]));
-      for (const call of alike)
-        answers.set(
-          call,
-          call.keys.flatMap((key) => rows.get(key) ?? []),
-        );
+      for (const call of alike) answers.set(call, rows.get(call.keys[0] ?? '') ?? []);
     }
+    const kinds = groupedBy(calls, (call) => Object.values({ ...call, keys: '' }).join());
+    await Promise.all([...kinds.values()].map(answer));
     return calls.map((call) => answers.get(call) ?? []);
   }
 
@@ -44,18 +54,7 @@ function sharing<Values extends Keyed, Row>(
   return (db, values) => {
     if (!readers.has(db) || values.keys.length !== 1) return query(db, values);
     let read = byReader.get(db);
-    if (!read) byReader.set(db, (read = batched((calls: Values[]) => readAll(db, calls), READS_AT_ONCE)));
+    if (!read) byReader.set(db, (read = batched((calls: Values[]) => readAll(db, calls), pace)));
     return read(values);
   };
-}
-
-/**
- * A prepared query for what everyone asks of themselves at 09:00: the rows whose `column` is among `keys`. Requests that
- * ask together, and agree in the other values, share one query and each get their own rows.
- */
-export function sharedRead<Others extends object = object>() {
-  return <Column extends string, Row extends Record<Column, unknown>>(
-    column: Column,
-    build: (db: Db, values: Placeholders<Keyed & Others>) => Compilable<Row>,
-  ) => sharing<Keyed & Others, Row>(column, prepared<Keyed & Others>()(build));
 }

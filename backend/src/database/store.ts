@@ -19,6 +19,11 @@ export type Schema = AccountTables &
 export type Db = Kysely<Schema>;
 export type Dialect = 'sqlite' | 'mysql';
 
+/** The SQLite database that lives and dies with one connection. */
+export const IN_MEMORY = ':memory:';
+
+export const isMysql = (database: string): boolean => database.startsWith('mysql://');
+
 export interface Store {
   /** For queries outside a transaction. It sees only what is committed. */
   read: Db;
@@ -27,5 +32,7 @@ export interface Store {
    * SQLite has one writer, and on MySQL a job that loses a race runs again. `forUpdate()` works on both.
    */
   write<Result>(job: (tx: Db) => Promise<Result>): Promise<Result>;
+  /** Waits for writes that another thread of this process makes. On SQLite they take turns with this store's own. */
+  writeElsewhere<Result>(job: () => Promise<Result>): Promise<Result>;
   close(): Promise<void>;
 }

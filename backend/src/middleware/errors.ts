@@ -1,5 +1,4 @@
 import type { ErrorRequestHandler } from 'express';
-import type { ErrorBody } from '@/domain/contract/api';
 import { isUnavailable } from '../database/failures';
 import { Refusal, TooOften } from '../errors';
 import { log } from '../log';
@@ -24,7 +23,7 @@ function toRefusal(error: HttpError): Refusal {
 
 export const answerError: ErrorRequestHandler = (error: HttpError, request, response, _next) => {
   const refusal = toRefusal(error);
-  const { status, code, message, fields } = refusal;
+  const { status } = refusal;
   if (status >= 500) {
     const route = (request.route as { path?: string } | undefined)?.path;
     log.error({ err: error, method: request.method, route, status }, 'A request failed');
@@ -33,8 +32,5 @@ export const answerError: ErrorRequestHandler = (error: HttpError, request, resp
   if (response.headersSent) return void response.destroy();
   if (refusal instanceof TooOften) response.set('Retry-After', String(Math.ceil(refusal.retryAfterMs / 1000)));
   response.removeHeader('Content-Disposition');
-  response
-    .status(status)
-    .type('json')
-    .json({ code, message, fields } satisfies ErrorBody);
+  response.status(status).type('json').json(refusal.body);
 };

@@ -1,27 +1,27 @@
-import type { Context } from '../context';
-import { tapRecorder } from '../services/clock/clocking';
+import type { ServerContext } from '../context';
+import { viewerOf, writeState } from '../services/announcements/viewer';
 import { loadDay } from '../services/clock/days';
 import { describeMonth } from '../services/clock/month';
 import { describeToday } from '../services/clock/today';
 import { describeMe } from '../services/profile/me';
 import { countRequests } from '../services/requests/lists';
-import { createdOnce } from './replies';
+import { createdOnceAsText } from './replies';
 import type { Handlers } from './serve';
 
-export function clockRoutes(context: Context): Handlers<'clock'> {
-  const recordTap = tapRecorder(context);
+export function clockRoutes(context: ServerContext): Handlers<'clock'> {
   return {
     async tap({ actor, input }) {
-      const { event, created } = await recordTap(actor, input);
-      return createdOnce(event, created);
+      const { json, created } = await context.taps.record(actor, input);
+      return createdOnceAsText(json, created);
     },
     async home({ actor }) {
-      const [me, today, counts] = await Promise.all([
+      const [me, today, counts, viewer] = await Promise.all([
         describeMe(context, actor),
         describeToday(context, actor),
         countRequests(context.store.read, actor),
+        viewerOf(context, actor),
       ]);
-      return { me, today, counts };
+      return { me, today, counts, announcementState: writeState(viewer) };
     },
     today: ({ actor }) => describeToday(context, actor),
     month: ({ actor, input }) => describeMonth(context, actor, input),

@@ -1,11 +1,10 @@
 import { Router, type RequestHandler } from 'express';
 import { contract, type Contract } from '@/domain/contract';
 import { hasBody, type Route } from '@/domain/contract/route';
-import type { Context } from '../context';
+import type { ServerContext } from '../context';
 import { notFound } from '../errors';
 import { apiHeaders } from '../middleware/headers';
 import { readJson } from '../middleware/json';
-import { limitByAddress } from '../middleware/rateLimit';
 import { accessGuards } from '../middleware/session';
 import { announcementRoutes } from './announcements';
 import { authRoutes } from './auth';
@@ -26,7 +25,7 @@ import { teamRoutes } from './team';
 import { timesheetRoutes } from './timesheet';
 import { todayRoutes } from './today';
 
-const HANDLERS: { [Feature in keyof Contract]: (context: Context) => Handlers<Feature> } = {
+const HANDLERS: { [Feature in keyof Contract]: (context: ServerContext) => Handlers<Feature> } = {
   announcements: announcementRoutes,
   auth: authRoutes,
   clock: clockRoutes,
@@ -46,7 +45,7 @@ const HANDLERS: { [Feature in keyof Contract]: (context: Context) => Handlers<Fe
   today: todayRoutes,
 };
 
-function routesWithHandlers(context: Context): [Route, Handler][] {
+function routesWithHandlers(context: ServerContext): [Route, Handler][] {
   return (Object.keys(contract) as (keyof Contract)[]).flatMap((feature) => {
     const handlers: Record<string, unknown> = HANDLERS[feature](context);
     return Object.entries<Route>(contract[feature]).map(([name, route]): [Route, Handler] => [
@@ -57,16 +56,16 @@ function routesWithHandlers(context: Context): [Route, Handler][] {
 }
 
 /** Serves every route of the contract, behind the guard that its `access` names. */
-export function apiRoutes(context: Context): Router {
+export function apiRoutes(context: ServerContext): Router {
   const api = Router().use(apiHeaders);
-  const guards = { ...accessGuards(context), anyone: limitByAddress() };
+  const guardOf = accessGuards(context);
   // `/requests/counts` must be tried before `/requests/:id`.
   const hasParameter = ([{ path }]: [Route, Handler]): number => Number(path.includes(':'));
   for (const [route, handler] of routesWithHandlers(context).sort((a, b) => hasParameter(a) - hasParameter(b))) {
-    const steps: RequestHandler[] = [guards[route.access], ...(hasBody(route) ? [readJson] : [])];
+    const steps: RequestHandler[] = [guardOf(route), ...(hasBody(route) ? [readJson] : [])];
     api[route.method.toLowerCase() as Lowercase<Route['method']>](route.path, ...steps, serve(route, handler));
   }
-  return api.use(guards.employee, () => {
+  return api.use(guardOf({ access: 'employee' }), () => {
     throw notFound('Route');
   });
 }

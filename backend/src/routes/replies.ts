@@ -21,7 +21,11 @@ export const jsonText = (text: string | JsonPieces): Reply => new Reply((respons
 
 /** 201 for a new record, and 200 for one that its `clientId` had already stored. */
 export function createdOnce<Body>(body: Body, isNew: boolean): Reply<Body> {
-  return new Reply((response) => sendJson(response, JSON.stringify(body), isNew ? 201 : 200));
+  return createdOnceAsText(JSON.stringify(body), isNew);
+}
+
+export function createdOnceAsText(json: string, isNew: boolean): Reply {
+  return new Reply((response) => sendJson(response, json, isNew ? 201 : 200));
 }
 
 /** Runs a long job with a signal that fires when the caller goes away. Stopping for that reason is no failure. */

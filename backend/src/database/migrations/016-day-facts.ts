@@ -38,6 +38,8 @@ export async function dayFacts(schema: SchemaBuilder): Promise<void> {
     ...ofEmployee,
   });
   await schema.index('daySummaries', ['reviewFrom'], { onlyWith: 'reviewFrom' });
+  // All that Today reads. With `clockIn` in it, a morning's entries go on the same few pages.
+  await schema.index('daySummaries', ['date', 'open', 'clockOut', 'clockIn', 'lateness', 'leaveDays']);
   await schema.table('receiptKeys', { columns: { slot: 'small', secret: 'hash' }, key: ['slot'] });
   await schema.table('summaryVersion', { columns: { version: 'small' }, key: ['version'] });
   await schema.table('pendingJudgings', {

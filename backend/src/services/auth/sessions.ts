@@ -1,9 +1,11 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { MESSAGES } from '@/domain/contract/api';
 import type { Company } from '@/domain/company/company';
 import { dateAt } from '@/domain/schedule/schedule';
 import { DAY_MS, type IsoDate } from '@/domain/common/time';
 import type { Context } from '../../context';
-import { sharedRead } from '../../database/sharedRead';
+import { prepared } from '../../database/prepared';
+import { sharing } from '../../database/sharedRead';
 import type { Db } from '../../database/store';
 import { Refusal } from '../../errors';
 import { log } from '../../log';
@@ -19,6 +21,7 @@ const RENEW_AFTER_MS = 7 * DAY_MS;
 export interface Actor {
   workplace: Workplace;
   company: Company;
+  companyRevision: number;
   id: string;
   fullName: string;
   isApprover: boolean;
@@ -41,7 +44,7 @@ export async function startSession(tx: Db, employeeId: string, now: number): Pro
   return token;
 }
 
-const findSession = sharedRead()('tokenHash', (db, { keys }) =>
+const selectSessions = prepared<{ keys: string[] }>()((db, { keys }) =>
   db
     .selectFrom('sessions')
     .innerJoin('employees', 'employees.id', 'sessions.employeeId')
@@ -51,10 +54,14 @@ const findSession = sharedRead()('tokenHash', (db, { keys }) =>
     .where('tokenHash', 'in', keys),
 );
 
+// This is where calls queue on a busy server. A turn of the event loop admits a few, so a tap never waits behind many.
+const findInLine = sharing('tokenHash', selectSessions, { size: 25 });
+const findAtOnce = sharing('tokenHash', selectSessions, { gather: nextTurn });
+
 /** Checked in the database on every request, so that signing out or deactivating takes effect at once. */
-export async function authenticate({ store, now }: Context, token: string): Promise<Actor> {
+export async function authenticate({ store, now }: Context, token: string, urgent = false): Promise<Actor> {
   const tokenHash = digest(token);
-  const [session] = await findSession(store.read, { keys: [tokenHash] });
+  const [session] = await (urgent ? findAtOnce : findInLine)(store.read, { keys: [tokenHash] });
   if (!session || session.expiresAt <= now()) throw new Refusal('signed_out', 'Your session has ended. Sign in again.');
   if (session.status !== 'active') throw new Refusal('deactivated', MESSAGES.inactive);
   const expiresAt = now() + SESSION_MS;
@@ -73,6 +80,7 @@ export async function authenticate({ store, now }: Context, token: string): Prom
     tokenHash,
     workplace,
     company: workplace.company,
+    companyRevision: session.revision,
   };
 }
 

@@ -1,19 +1,17 @@
-import type { AttendanceEvent, ClockTap, StoredTap } from '@/domain/clock/attendance';
+import type { AttendanceEvent, ClockTap } from '@/domain/clock/attendance';
 import { judgeTap, occurredAtOf } from '@/domain/clock/judging';
-import { DAYS_BEFORE, placeTap, daysAround } from '@/domain/clock/order';
+import { DAYS_BEFORE, placeTap } from '@/domain/clock/order';
 import { MAX_REFUSED_PER_DAY, MAX_TAPS_PER_DAY } from '@/domain/common/limits';
 import { shiftDate, type IsoDate } from '@/domain/common/time';
-import { dateAt } from '@/domain/schedule/schedule';
-import type { Context } from '../../context';
-import { batched } from '../../database/batching';
 import { prepared, preparedInsert } from '../../database/prepared';
 import type { Db } from '../../database/store';
+import { together } from '../../database/together';
 import { newId } from '../../database/values';
 import { found, invalid, Refusal } from '../../errors';
 import type { Actor } from '../auth/sessions';
 import { usersOfDevices, withSharing, type DeviceUser } from './devices';
-import { loadInto, openDays, openLedgers, saveLedgers, type Ledger } from './ledger';
-import { asFirstArrived, receiptFor } from './receipts';
+import { openDays, openLedgers, saveLedgers, type Ledger } from './ledger';
+import { loadTapDays, tapDaysOf } from './tapDays';
 
 export interface Recorded {
   event: AttendanceEvent;
@@ -37,9 +35,6 @@ interface Batch {
   assigned: { employeeId: string; locationId: string }[];
   deviceUsers: DeviceUser[];
 }
-
-/** So that a batch that waits for one person's lock does not hold up everyone else. */
-const BATCHES_AT_ONCE = 4;
 
 const byClientIds = prepared<{ clientIds: string[] }>()((db, { clientIds }) =>
   db.selectFrom('clockEvents').select(['clientId', 'employeeId', 'date']).where('clientId', 'in', clientIds),
@@ -83,7 +78,7 @@ async function noteDevice(
 
 async function enter(arrival: Arrival, ledger: Ledger, batch: Batch): Promise<Recorded> {
   const { tap, serverTime } = arrival;
-  const { employeeId, workplace, calendar } = ledger;
+  const { employeeId, workplace } = ledger;
   const repeated = await storedBefore(ledger, tap.clientId, batch);
   if (repeated) return repeated;
   // The store has been put back to an earlier time. Taken now, this tap would stand in the way of the earlier ones.
@@ -92,7 +87,7 @@ async function enter(arrival: Arrival, ledger: Ledger, batch: Batch): Promise<Re
   }
 
   const at = occurredAtOf(tap, serverTime);
-  const days = daysAround(at, calendar, (date) => ledger.record(date));
+  const days = tapDaysOf(ledger, at);
   const placement = placeTap(tap.kind, at, days);
   const { day } = placement;
   const trusted = batch.deviceUsers.filter((user) => user.id === employeeId && user.trusted);
@@ -132,21 +127,26 @@ async function enter(arrival: Arrival, ledger: Ledger, batch: Batch): Promise<Re
 export async function storeTaps(tx: Db, arrivals: Arrival[], now: number): Promise<(Recorded | Refusal)[]> {
   const ids = [...new Set(arrivals.map(({ actor }) => actor.id))];
   const clientIds = arrivals.flatMap(({ tap }) => (tap.follows ? [tap.clientId, tap.follows] : tap.clientId));
+  const [ledgers, stored, assigned, deviceUsers] = await together(
+    tx,
+    () => openLedgers(tx, ids, now),
+    () => byClientIds(tx, { clientIds }),
+    () => sitesOfPeople(tx, { ids }),
+    () => usersOfDevices(tx, { deviceIds: arrivals.flatMap(({ tap }) => tap.deviceId ?? []) }),
+  );
   const batch: Batch = {
-    ledgers: new Map((await openLedgers(tx, ids, now)).map((ledger) => [ledger.employeeId, ledger])),
-    stored: new Map((await byClientIds(tx, { clientIds })).map((row) => [row.clientId, row])),
-    assigned: await sitesOfPeople(tx, { ids }),
-    deviceUsers: await usersOfDevices(tx, { deviceIds: arrivals.flatMap(({ tap }) => tap.deviceId ?? []) }),
+    ledgers: new Map(ledgers.map((ledger) => [ledger.employeeId, ledger])),
+    stored: new Map(stored.map((row) => [row.clientId, row])),
+    assigned,
+    deviceUsers,
   };
   const knownDevices = batch.deviceUsers.length;
   const ledgerOf = ({ actor }: Arrival): Ledger => found(batch.ledgers.get(actor.id), 'Employee');
 
-  const dates = arrivals.map((arrival) =>
-    dateAt(ledgerOf(arrival).calendar, occurredAtOf(arrival.tap, arrival.serverTime)),
+  await loadTapDays(
+    tx,
+    arrivals.map((arrival) => ({ ledger: ledgerOf(arrival), at: occurredAtOf(arrival.tap, arrival.serverTime) })),
   );
-  for (const date of new Set(dates)) {
-    await loadInto(arrivals.filter((_, i) => dates[i] === date).map(ledgerOf), shiftDate(date, -DAYS_BEFORE), date);
-  }
   const outcomes: (Recorded | Refusal)[] = [];
   for (const arrival of arrivals) {
     try {
@@ -162,24 +162,4 @@ export async function storeTaps(tx: Db, arrivals: Arrival[], now: number): Promi
     batch.deviceUsers.slice(knownDevices).map(({ deviceId, id }) => ({ deviceId, employeeId: id, trusted: 0 })),
   );
   return outcomes;
-}
-
-/** Gives the function that stores a tap exactly once. One that is out of order is kept apart, and answered with 409. */
-export function tapRecorder({
-  store,
-  now,
-  receiptKey,
-}: Context): (actor: Actor, tap: ClockTap) => Promise<Recorded & { event: StoredTap }> {
-  const storeTap = batched(
-    (arrivals: Arrival[]) => store.write((tx) => storeTaps(tx, arrivals, now())),
-    BATCHES_AT_ONCE,
-  );
-  return async (actor, tap) => {
-    const serverTime = now();
-    if (occurredAtOf(tap, serverTime) < 0)
-      throw invalid({ deviceTime: 'deviceTime and sentAt put this event before 1970.' });
-    const outcome = await storeTap(asFirstArrived(receiptKey, { actor, tap, serverTime }));
-    if (outcome instanceof Refusal) throw outcome;
-    return { ...outcome, event: { ...outcome.event, receipt: receiptFor(receiptKey, outcome.event) } };
-  };
 }

@@ -12,6 +12,7 @@ import { prepared } from '../../database/prepared';
 import type { Db } from '../../database/store';
 import type { EmployeeRow } from '../../database/tables/accounts';
 import type { FactKey, SummaryRow } from '../../database/tables/attendance';
+import { together } from '../../database/together';
 import { found, Refusal } from '../../errors';
 import { requireOpen, workplaceWithin, type Workplace } from '../company/companies';
 import { EMPLOYMENT_COLUMNS, employmentOf } from '../people/columns';
@@ -187,9 +188,10 @@ export async function saveLedgers(ledgers: Ledger[]): Promise<void> {
     }
     ledger.outdated.clear();
   }
-  await insertFacts(
+  const facts = ledgers.flatMap(({ unsaved }) => unsaved.splice(0));
+  await together(
     tx,
-    ledgers.flatMap(({ unsaved }) => unsaved.splice(0)),
+    () => insertFacts(tx, facts),
+    () => saveSummaries(tx, summaries),
   );
-  await saveSummaries(tx, summaries);
 }

@@ -2,29 +2,21 @@ import type { AttendanceMonth, DayBrief } from '@/domain/clock/briefs';
 import { toInstant, type IsoMonth } from '@/domain/common/time';
 import type { Context } from '../../context';
 import { toFlags } from '../../database/factRows';
-import { prepared } from '../../database/prepared';
+import { sharedRead } from '../../database/sharedRead';
 import { todayOf, type Actor } from '../auth/sessions';
 import { dueSpansOf } from '../timesheet/employment';
-import { loadDays, monthSpan, type Span } from './days';
+import { boundsOf, loadDays, monthSpan, type Span } from './days';
 
 const FEW_DAYS = 4;
 
-const summariesIn = prepared<Span>()((db, { employeeId, from, to }) =>
+const summariesIn = sharedRead<Pick<Span, 'from' | 'to'>>()('employeeId', (db, { keys, from, to }) =>
   db
     .selectFrom('daySummaries')
-    .select([
-      'date',
-      'plain',
-      'clockIn',
-      'clockOut',
-      'workedMinutes',
-      'lateness',
-      'leftEarly',
-      'flags',
-      'awaitingReview',
-    ])
-    .where('employeeId', '=', employeeId)
+    .select(['employeeId', 'date', 'plain', 'clockIn', 'clockOut', 'workedMinutes'])
+    .select(['lateness', 'leftEarly', 'flags', 'awaitingReview'])
+    .where('employeeId', 'in', keys)
     .where((eb) => eb.between('date', from, to))
+    .orderBy('employeeId')
     .orderBy('date'),
 );
 
@@ -34,12 +26,15 @@ export async function describeMonth(
   { month, brief }: { month: IsoMonth; brief: boolean },
 ): Promise<AttendanceMonth> {
   const [db, span, today] = [context.store.read, monthSpan(actor.id, month), todayOf(context, actor)];
-  const due = await dueSpansOf(db, actor.id);
+  const [due, summaries] = await Promise.all([
+    dueSpansOf(db, actor.id),
+    brief ? summariesIn(db, { keys: [actor.id], ...boundsOf(month) }) : [],
+  ]);
   if (!brief) return { days: await loadDays(db, actor.workplace, span, context.now()), briefs: [], due };
 
   const briefs: DayBrief[] = [];
   const others: string[] = [];
-  for (const row of await summariesIn(db, span)) {
+  for (const row of summaries) {
     const { date, plain, clockIn, clockOut, workedMinutes, lateness, leftEarly } = row;
     if (!plain || clockIn === null || clockOut === null || date >= today) {
       others.push(date);

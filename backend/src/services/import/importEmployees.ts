@@ -3,13 +3,14 @@ import type { Encoding, FileLayout, ImportChange, ImportOptions, ImportResult } 
 import type { Context } from '../../context';
 import { Refusal } from '../../errors';
 import { todayOf, type Actor } from '../auth/sessions';
+import { finishJudging } from '../clock/judgingAgain';
 import { mapInTurns } from '../common/turns';
 import { tidy } from './cells';
 import { checkAdminRemains, checkEmailsFree } from './checks';
 import { rememberChoice, rememberedChoices } from './choices';
 import { settleDates } from './dates';
 import { doubtfulSteps, requireConfirmed } from './identity';
-import { finishImports, staffRevision, storeImport } from './journal';
+import { finishImports, staffRevision, decideImport } from './journal';
 import { linkManagers } from './managers';
 import { changesAnything, planImport, type PlanInput, type Step } from './plan';
 import { Problems, quoted } from './problems';
@@ -84,12 +85,7 @@ async function check(
 /** Imports that planned side by side would only outdate each other's plans. */
 const oneAtATime = new Mutex();
 
-/** Stores every row of a file or, if any is faulty, none. */
-export async function importEmployees(
-  context: Context,
-  actor: Actor,
-  job: StaffFile & ImportOptions,
-): Promise<ImportResult> {
+async function decide(context: Context, actor: Actor, job: StaffFile & ImportOptions): Promise<ImportResult> {
   const { path, encoding, columns, dateOrder, samePeople = [], preview = false, signal } = job;
   const [{ store }, companyId, today] = [context, actor.company.id, todayOf(context, actor)];
   const values = Object.fromEntries(Object.entries(job.values ?? {}).map(([column, text]) => [column, tidy(text)]));
@@ -98,8 +94,8 @@ export async function importEmployees(
   await settleDates(table.rows, dateOrder, today);
 
   return oneAtATime.runExclusive(async () => {
-    await finishImports(context);
     for (let tries = 0; tries < MAX_TRIES; tries++) {
+      await finishImports(context);
       signal.throwIfAborted();
       const plannedAt = await staffRevision(store.read);
       const { result, steps, doubts } = await check(context, companyId, table, { values, today });
@@ -108,11 +104,25 @@ export async function importEmployees(
       if (columns)
         await store.write((tx) => rememberChoice(tx, companyId, table.header.signature, { columns, values }));
       const batches = await batchesOf(steps, { now: context.now(), today });
-      if (await storeImport(context, { companyId, batches, plannedAt })) return { preview, ...result };
+      if (await decideImport(context, { companyId, batches, plannedAt })) return { preview, ...result };
     }
     throw new Refusal(
       'busy',
       'Others kept changing the staff while the file was checked, so nothing was imported. Try again.',
     );
   });
+}
+
+/** Stores every row of a file or, if any is faulty, none. */
+export async function importEmployees(
+  context: Context,
+  actor: Actor,
+  job: StaffFile & ImportOptions,
+): Promise<ImportResult> {
+  // The file and its plan take much memory, and the long part needs neither.
+  const result = await decide(context, actor, job);
+  if (result.preview) return result;
+  await oneAtATime.runExclusive(() => finishImports(context));
+  await finishJudging(context);
+  return result;
 }

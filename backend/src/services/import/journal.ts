@@ -6,7 +6,6 @@ import type { Db } from '../../database/store';
 import { newId } from '../../database/values';
 import { Refusal } from '../../errors';
 import { giveWay } from '../../giveWay';
-import { finishJudging } from '../clock/judgingAgain';
 import { changeCompany } from '../company/companies';
 import { changesCalendars, saveBatch, type Batch } from './save';
 
@@ -80,22 +79,19 @@ interface Planned {
   plannedAt: number;
 }
 
-/** Stores every batch or, giving false, none, since the staff has changed under the plan. */
-export async function storeImport(context: Context, { companyId, batches, plannedAt }: Planned): Promise<boolean> {
+/** Makes every batch count, for `finishImports` to store. False, and none does, if the staff has changed under the plan. */
+export async function decideImport(context: Context, { companyId, batches, plannedAt }: Planned): Promise<boolean> {
   const [importId, [first, ...later]] = [newId(), batches];
   for (const [index, batch] of later.entries()) {
     await giveWay();
     const row = { importId, plannedAt, remaining: later.length - 1 - index, batch: JSON.stringify(batch) };
     await context.store.write((tx) => tx.insertInto('importBatches').values(row).execute());
   }
-  const decided = await changeCompany(context, companyId, async (tx) => {
+  return changeCompany(context, companyId, async (tx) => {
     if ((await staffRevision(tx, { lock: true })) !== plannedAt + 1) return false;
     if (await tx.selectFrom('decidedImports').select('id').executeTakeFirst()) return false;
     if (later.length > 0) await tx.insertInto('decidedImports').values({ id: importId, companyId }).execute();
     if (first) await saveBatch(tx, companyId, first);
     return true;
   });
-  await finishImports(context);
-  await finishJudging(context);
-  return decided;
 }

@@ -1,7 +1,7 @@
 // A file is read in a process of its own, one file at a time. The parsers work without a pause and a small workbook can
 // ask for any amount of memory, so in the server's process one upload could hold up or end everyone's clocking.
 import { fork } from 'node:child_process';
-import { extname, join } from 'node:path';
+import { join } from 'node:path';
 import { Mutex } from 'async-mutex';
 import type { ErrorBody } from '@/domain/contract/api';
 import type { Encoding, FileLayout } from '@/domain/import/employeeFile';
@@ -30,7 +30,7 @@ export type ReaderMessage = { batch: TableRow[] } | { reading: Readings[keyof Re
 function runReader(job: ReaderJob, signal: AbortSignal): Promise<Readings[keyof Readings]> {
   signal.throwIfAborted();
   return new Promise((resolve, reject) => {
-    const reader = fork(join(__dirname, `readerMain${extname(__filename)}`), {
+    const reader = fork(join(__dirname, 'readerMain.js'), {
       execArgv: [...process.execArgv, `--max-old-space-size=${MAX_HEAP_MB}`, '--max-semi-space-size=4'],
       serialization: 'advanced',
       stdio: ['ignore', 'ignore', 'ignore', 'ipc'],

@@ -59,7 +59,7 @@ export async function batchesOf(steps: Step[], time: Omit<Batch, 'people'>): Pro
     if (place > reach && people.length >= PEOPLE_PER_BATCH) batches.push({ ...time, people: (people = []) });
     const { before, after } = step;
     const movesPattern = after.patternId !== (before?.patternId ?? null);
-    people.push({ ...after, isNew: !before, movesSites: movesSites(step), movesPattern });
+    people.push({ isNew: !before, movesSites: movesSites(step), movesPattern, ...after });
     reach = Math.max(reach, ...needs(step).map((need) => places.get(need) ?? 0));
   });
   return batches;

@@ -4,7 +4,7 @@ import type { EmployeeDetails } from '@/domain/people/people';
 import { prepared } from '../../database/prepared';
 import type { Db } from '../../database/store';
 import { mapInTurns } from '../common/turns';
-import { listLocations, workplaceOf, type Workplace } from '../company/companies';
+import { currentWorkplace, listLocations, type Workplace } from '../company/companies';
 import { byName, readEveryone, siteIdsOf } from '../people/everyone';
 import { patternOn } from '../schedule/assignments';
 
@@ -27,24 +27,20 @@ const peopleWith = prepared<{ ids: string[] }>()((db, { ids }) =>
 );
 
 export async function loadStaff(db: Db, companyId: string, now: number): Promise<Staff> {
-  const { revision } = await db
-    .selectFrom('companies')
-    .select('revision')
-    .where('id', '=', companyId)
-    .executeTakeFirstOrThrow();
-  const workplace = await workplaceOf(db, companyId, revision);
+  const workplace = await currentWorkplace(db, companyId);
   const inUse = new Set(workplace.sites.map((site) => site.id));
   const rows = await readEveryone(db, companyId, async (ids) => {
     const [people, siteIds] = [await peopleWith(db, { ids }), await siteIdsOf(db, ids)];
     return people.map(({ searchText, ...row }) => ({
       searchText,
       person: {
+        locationIds: siteIds.get(row.id)?.filter((id) => inUse.has(id)) ?? [],
+        patternId: workplace.assignments.has(row.id) ? (patternOn(workplace, row.id, now)?.id ?? null) : null,
+        // Not first: Node 20 would give each of these objects a shape of its own, which doubles their size.
         ...row,
         isApprover: !!row.isApprover,
         isAdmin: !!row.isAdmin,
         offSite: !!row.offSite,
-        locationIds: siteIds.get(row.id)?.filter((id) => inUse.has(id)) ?? [],
-        patternId: workplace.assignments.has(row.id) ? (patternOn(workplace, row.id, now)?.id ?? null) : null,
       },
     }));
   });

@@ -6,7 +6,7 @@ const SPREAD_OVER_MS = { news: 3000, edit: 8000 };
 /** Fewer than this are answered at the same rate, and so sooner. */
 const SMALL_CROWD = 3000;
 const FIRST_BATCH = 30;
-const LARGEST_BATCH = 250;
+const LARGEST_BATCH = 80;
 
 /** How many to answer now. It follows the time that has passed, so a busy server still gets through them all in time. */
 export function batchSize(

@@ -5,8 +5,8 @@ import { CompiledQuery, sql } from 'kysely';
 import { escapeId } from 'mysql2';
 import type { Context } from '../../context';
 import { openStore } from '../../database/open';
-import type { Db } from '../../database/store';
-import { isMysql, sqliteFileIn, uploadsIn } from '../../settings';
+import { isMysql, type Db } from '../../database/store';
+import { sqliteFileIn, uploadsIn } from '../../settings';
 import { copyUploads } from './backup';
 import { copySqlite, tablesOf, uploadsNamedIn, withSnapshot, type Snapshot, type Table } from './snapshot';
 
@@ -43,7 +43,9 @@ function copyRecords({ store, settings }: Context, snapshot: Snapshot): Promise<
   return store.write(async (tx) => {
     await requireEmpty(tx);
     // A person's row may come before their manager's.
-    await (isMysql(settings) ? sql`set foreign_key_checks = 0` : sql`pragma defer_foreign_keys = on`).execute(tx);
+    await (isMysql(settings.database) ? sql`set foreign_key_checks = 0` : sql`pragma defer_foreign_keys = on`).execute(
+      tx,
+    );
     for (const table of tablesOf(snapshot)) await copyTable(snapshot, table, tx);
   });
 }

@@ -1,7 +1,8 @@
 import Database from 'better-sqlite3';
 import { createConnection, escapeId } from 'mysql2';
 import { openStore } from '../../database/open';
-import { isMysql, type Settings } from '../../settings';
+import { isMysql } from '../../database/store';
+import type { Settings } from '../../settings';
 
 /** A whole database at one instant, as a SQLite file. */
 export type Snapshot = Database.Database;
@@ -95,5 +96,5 @@ async function copyMysql(uri: string, target: string): Promise<void> {
 }
 
 export function takeSnapshot(settings: Settings, target: string): Promise<void> {
-  return (isMysql(settings) ? copyMysql : copySqlite)(settings.database, target);
+  return (isMysql(settings.database) ? copyMysql : copySqlite)(settings.database, target);
 }

@@ -3,10 +3,9 @@ import { rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import type { Context } from '../../context';
-import type { Store } from '../../database/store';
+import { isMysql, type Store } from '../../database/store';
 import { Refusal } from '../../errors';
 import { log } from '../../log';
-import { isMysql } from '../../settings';
 import { unfinishedName } from '../common/files';
 
 /** About what a tap adds to SQLite's log. A smaller write can still fit where a tap no longer does. */
@@ -32,7 +31,7 @@ function unwritable(what: string): (error: unknown) => never {
 }
 
 async function tryWriting({ store, settings }: Context): Promise<void> {
-  const probe = randomBytes(isMysql(settings) ? 8 : TAP_BYTES / 2).toString('hex');
+  const probe = randomBytes(isMysql(settings.database) ? 8 : TAP_BYTES / 2).toString('hex');
   await store.write((tx) => tx.updateTable('storeState').set({ probe }).execute()).catch(unwritable('database'));
   const path = join(settings.uploadsDir, unfinishedName());
   await writeFile(path, probe)

@@ -5,6 +5,7 @@ import { isEmailKey } from '@/domain/people/signInName';
 import { prepared } from '../../database/prepared';
 import type { Db } from '../../database/store';
 import type { EmployeeRow } from '../../database/tables/accounts';
+import { together } from '../../database/together';
 import { inBatches } from '../../database/values';
 import { followAccessChanges } from './access';
 import { detailColumns, EMPLOYMENT_COLUMNS, employmentColumns, employmentOf, type DetailColumns } from './columns';
@@ -119,10 +120,12 @@ export async function savePeople(
     renamed.map(({ after }) => after),
   );
   const newKeys = new Map(named.map(({ id, signInKey }) => [id, signInKey]));
-  for (const { after } of changes) {
-    after.signInKey = newKeys.get(after.id) ?? after.signInKey;
-    await updatePerson(tx, after);
-  }
+  for (const { after } of changes) after.signInKey = newKeys.get(after.id) ?? after.signInKey;
+  const update =
+    ({ after }: PersonChange) =>
+    () =>
+      updatePerson(tx, after);
+  for (const batch of inBatches(changes)) await together(tx, ...batch.map(update));
   await followAccessChanges(tx, companyId, changes, now);
   if (changes.some(changesDeciders) || added.some(({ isAdmin }) => isAdmin)) {
     await tellDeciders(tx, companyId);

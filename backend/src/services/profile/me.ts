@@ -21,7 +21,10 @@ const withManagerAndSites = sharedRead()('id', (db, { keys }) =>
 export async function describeMe(context: Context, actor: Actor): Promise<Me> {
   const { company, pastHours, sites } = actor.workplace;
   const db = context.store.read;
-  const rows = await withManagerAndSites(db, { keys: [actor.id] });
+  const [rows, leave] = await Promise.all([
+    withManagerAndSites(db, { keys: [actor.id] }),
+    leaveOf(db, actor, todayOf(context, actor)),
+  ]);
   const row = found(rows[0], 'Employee');
   const assigned = new Set(rows.map(({ locationId }) => locationId));
   return {
@@ -34,6 +37,6 @@ export async function describeMe(context: Context, actor: Actor): Promise<Me> {
     zones: companyZones(context, actor.workplace),
     storeId: context.storeId,
     canMail: context.settings.mail !== null,
-    ...(await leaveOf(db, actor, todayOf(context, actor))),
+    ...leave,
   };
 }

@@ -77,10 +77,11 @@ function byKind(tally: Tally): Record<RequestKind, number> {
 
 /** Everyone asks at each start of the app. */
 export async function countRequests(db: Db, actor: Actor): Promise<RequestCounts> {
-  return {
-    pending: byKind(await pendingOf(db, { keys: [actor.id], companyId: actor.company.id })),
-    approvals: byKind(await tallyApprovals(db, actor)),
-  };
+  const [own, others] = await Promise.all([
+    pendingOf(db, { keys: [actor.id], companyId: actor.company.id }),
+    tallyApprovals(db, actor),
+  ]);
+  return { pending: byKind(own), approvals: byKind(others) };
 }
 
 export async function showRequest(db: Db, actor: Actor, id: string): Promise<ShownRequest> {

@@ -1,6 +1,6 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
-import { extname, join } from 'node:path';
+import { join } from 'node:path';
 import { Semaphore } from 'async-mutex';
 import type { Cell, Destination, Sheet, SheetColumn } from './sheet';
 
@@ -20,7 +20,7 @@ async function* stepsOf(sheets: Record<string, Sheet>): AsyncGenerator<WriterSte
 
 async function runWriter({ stream, signal }: Destination, sheets: Record<string, Sheet>): Promise<void> {
   signal.throwIfAborted();
-  const writer = fork(join(__dirname, `writerMain${extname(__filename)}`), {
+  const writer = fork(join(__dirname, 'writerMain.js'), {
     execArgv: [...process.execArgv, '--max-semi-space-size=4'],
     stdio: ['ignore', 'pipe', 'ignore', 'ipc'],
   });

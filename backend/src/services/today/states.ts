@@ -4,8 +4,8 @@ import { dateAt, scheduleFor, type Calendar } from '@/domain/schedule/schedule';
 import { isWithin } from '@/domain/timesheet/employment';
 import { runsOn, unclockedState } from '@/domain/today/states';
 import type { PersonToday, TodayState } from '@/domain/today/today';
-import { prepared } from '../../database/prepared';
 import type { Db } from '../../database/store';
+import { giveWay } from '../../giveWay';
 import { loadDaysOfPeople } from '../clock/days';
 import { inTurns } from '../common/turns';
 import type { Workplace } from '../company/companies';
@@ -14,17 +14,28 @@ import type { Listed } from './roster';
 
 export type PersonState = Pick<PersonToday, 'employee' | 'date' | 'state' | 'late'>;
 
-const selectSummaries = prepared<{ ids: string[]; yesterday: string; today: string }>()(
-  (db, { ids, yesterday, today }) =>
-    db
-      .selectFrom('daySummaries')
+/** Up to this many are looked up one by one. For more, it is quicker to read everyone's from the index by date. */
+const FEW_PEOPLE = 500;
+
+interface Figures {
+  employeeId: string;
+  /** Null where only the day's facts can tell. */
+  state: 'in' | 'out' | 'leave' | null;
+  lateness: string | null;
+}
+
+/** The summaries of this date, and those of the day before that are still open. They may include other people's. */
+async function figuresOn(db: Db, ids: string[], today: IsoDate): Promise<Figures[]> {
+  const summaries = db
+    .selectFrom('daySummaries')
+    .$if(ids.length <= FEW_PEOPLE, (all) => all.where('employeeId', 'in', ids));
+  const [own, stillOpen] = await Promise.all([
+    summaries
       .select(({ eb }) => [
         'employeeId',
         // Handing a row over costs more than finding it, and by the column.
         eb
           .case()
-          .when('date', '=', yesterday)
-          .then(null)
           .when('open', '=', 1)
           .then('in' as const)
           .when('clockOut', 'is not', null)
@@ -35,10 +46,12 @@ const selectSummaries = prepared<{ ids: string[]; yesterday: string; today: stri
           .as('state'),
         'lateness',
       ])
-      .where('employeeId', 'in', ids)
-      .where((eb) => eb.between('date', yesterday, today))
-      .where((eb) => eb('date', '=', today).or('open', '=', 1)),
-);
+      .where('date', '=', today)
+      .execute(),
+    summaries.select('employeeId').where('date', '=', shiftDate(today, -1)).where('open', '=', 1).execute(),
+  ]);
+  return [...own, ...stillOpen.map(({ employeeId }) => ({ employeeId, state: null, lateness: null }))];
+}
 
 const hasClocked = ({ state }: PersonState): boolean => state === 'in' || state === 'out';
 
@@ -52,25 +65,24 @@ async function readRecords(
 ): Promise<void> {
   const yesterday = shiftDate(today, -1);
   const unclear = new Set<string>();
-  for (const { employeeId, state, lateness } of await selectSummaries(db, {
-    ids: [...people.keys()],
-    yesterday,
-    today,
-  })) {
+  for (const { employeeId, state, lateness } of await figuresOn(db, [...people.keys()], today)) {
     const person = people.get(employeeId);
     if (person && state) [person.state, person.late] = [state, lateness === 'late'];
-    else unclear.add(employeeId);
+    else if (person) unclear.add(employeeId);
   }
   // A summary tells neither when a permission ends, nor whether yesterday's shift can still be closed.
-  const span = { employeeIds: [...unclear], from: yesterday, to: today };
-  for (const [employeeId, days] of await loadDaysOfPeople(db, workplace, span, now)) {
-    const person = people.get(employeeId);
-    for (const day of days) {
-      if (!person || hasClocked(person)) break;
-      if (day.date === today) person.state = unclockedState(day, now);
-      else if (runsOn(day, now)) Object.assign(person, { date: yesterday, state: 'in', late: day.lateness === 'late' });
+  await inTurns([...unclear], async (employeeIds) => {
+    const span = { employeeIds, from: yesterday, to: today };
+    for (const [employeeId, days] of await loadDaysOfPeople(db, workplace, span, now)) {
+      const person = people.get(employeeId);
+      for (const day of days) {
+        if (!person || hasClocked(person)) break;
+        if (day.date === today) person.state = unclockedState(day, now);
+        else if (runsOn(day, now))
+          Object.assign(person, { date: yesterday, state: 'in', late: day.lateness === 'late' });
+      }
     }
-  }
+  });
 }
 
 /** How each person stands, in the order given. Whoever is not employed today is left out, unless they have clocked. */
@@ -86,16 +98,13 @@ export async function statesOf(db: Db, workplace: Workplace, people: Listed[], n
     return { employee, date: day.date, state: day.state, late: false };
   }
 
-  const all: PersonState[] = [];
-  await inTurns(people, async (batch) => {
-    const states = batch.map(withEmptyDay);
-    const byDate = new Map<IsoDate, Map<string, PersonState>>();
-    for (const person of states)
-      byDate.set(person.date, (byDate.get(person.date) ?? new Map()).set(person.employee.id, person));
-    for (const [date, group] of byDate) await readRecords(db, workplace, group, date, now);
-    all.push(
-      ...states.filter((person, index) => hasClocked(person) || isWithin(batch[index]?.employed ?? [], person.date)),
-    );
-  });
-  return all;
+  const byDate = new Map<IsoDate, Map<string, PersonState>>();
+  const states = people.map(withEmptyDay);
+  for (const person of states)
+    byDate.set(person.date, (byDate.get(person.date) ?? new Map()).set(person.employee.id, person));
+  for (const [date, group] of byDate) {
+    await giveWay();
+    await readRecords(db, workplace, group, date, now);
+  }
+  return states.filter((person, index) => hasClocked(person) || isWithin(people[index]?.employed ?? [], person.date));
 }
