@@ -4,6 +4,12 @@ import { gps } from '@/services/gps';
 import type { LocationAccess } from '@/services/gps.types';
 import { checkLocationAccess, locationAccess } from '@/services/position';
 
+/** Null while nothing is amiss, so that the usual answer redraws no screen. */
+function hindrance(): LocationAccess | null {
+  const access = locationAccess.get();
+  return access === 'granted' || access === 'unasked' ? null : access;
+}
+
 /** Checked again on each return to the app, since the person may have come from the system's settings. */
 export function useLocationAccess(): LocationAccess | null {
   useEffect(() => {
@@ -12,5 +18,5 @@ export function useLocationAccess(): LocationAccess | null {
     const subscriptions = [onForeground(check), gps.onAccessChange?.(check)];
     return () => subscriptions.forEach((unsubscribe) => unsubscribe?.());
   }, []);
-  return useSyncExternalStore(locationAccess.subscribe, locationAccess.get);
+  return useSyncExternalStore(locationAccess.subscribe, hindrance);
 }

@@ -1,35 +1,23 @@
-import { memo, useCallback, useState, type ReactElement } from 'react';
-import { AnnouncementCard } from '@/components/announcements/AnnouncementCard';
-import { EMPTY_LISTS } from '@/components/announcements/emptyLists';
-import { Banner } from '@/components/ui/Banner';
-import { QueryList } from '@/components/ui/QueryList';
+import { useQuery } from '@tanstack/react-query';
+import { memo, useState, type ReactElement } from 'react';
+import { AnnouncementList } from '@/components/announcements/AnnouncementList';
 import { Screen } from '@/components/ui/Screen';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useConfirm, useToast } from '@/contexts/FeedbackContext';
-import type { Announcement, AnnouncementFilter } from '@/domain/announcements/announcements';
+import type { AnnouncementFilter } from '@/domain/announcements/announcements';
 import { plural } from '@/domain/common/format';
-import { useAnnouncementList } from '@/hooks/useAnnouncementList';
-import { useAnnouncements, useMark } from '@/hooks/useAnnouncements';
-import { useToday } from '@/hooks/useNow';
+import { useCopyKeeper, useMark } from '@/hooks/useAnnouncements';
 import { useUnreadCount } from '@/hooks/useUnreadCount';
-
-const keyOf = (item: Announcement): string => item.id;
 
 export default memo(function AnnouncementsScreen(): ReactElement {
   const [filter, setFilter] = useState<AnnouncementFilter>('all');
   const [search, setSearch] = useState('');
-  const { query, items, outOfReach } = useAnnouncementList(filter, search);
   const unread = useUnreadCount();
-  const upTo = useAnnouncements().data?.latestPosition ?? 0;
+  const upTo = useQuery({ ...useCopyKeeper().query, select: (copy) => copy.latestPosition }).data ?? 0;
   const mark = useMark();
   const confirm = useConfirm();
   const toast = useToast();
-  const today = useToday();
-  const renderItem = useCallback(
-    (item: Announcement) => <AnnouncementCard announcement={item} today={today} />,
-    [today],
-  );
 
   async function markAllRead(): Promise<void> {
     const narrowed = search.trim() !== '' || filter === 'pinned';
@@ -52,25 +40,10 @@ export default memo(function AnnouncementsScreen(): ReactElement {
       title="Announcements"
       action={{ icon: 'checkmark-done', label: 'Mark all read', disabled: unread === 0, onPress: markAllRead }}
     >
-      <QueryList
-        query={query}
-        items={items}
-        keyOf={keyOf}
-        renderItem={renderItem}
-        empty={EMPTY_LISTS[search.trim() ? 'search' : filter]}
-        header={
-          <>
-            <SearchBox label="Search announcements" value={search} onChangeText={setSearch} />
-            <SegmentedControl<AnnouncementFilter> options={filters} value={filter} onChange={setFilter} />
-            {outOfReach > 0 && (
-              <Banner
-                icon="cloud-offline-outline"
-                message={`${outOfReach} more ${outOfReach === 1 ? 'needs' : 'need'} a connection`}
-              />
-            )}
-          </>
-        }
-      />
+      <AnnouncementList filter={filter} search={search}>
+        <SearchBox label="Search announcements" value={search} onChangeText={setSearch} />
+        <SegmentedControl<AnnouncementFilter> options={filters} value={filter} onChange={setFilter} />
+      </AnnouncementList>
     </Screen>
   );
 });
