@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createReadStream } from 'node:fs';
-import { chmod, open, opendir, rename, rm, stat } from 'node:fs/promises';
+import { chmod, open, opendir, readdir, rename, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { HOUR_MS } from '@/domain/common/time';
@@ -37,6 +37,11 @@ export interface StoredFile {
 
 /** A name in the uploads folder for a file that no row names. */
 export const unfinishedName = (): string => `${randomUUID()}${UNFINISHED}`;
+
+export async function finishedFilesIn(folder: string): Promise<string[]> {
+  const entries = await readdir(folder, { withFileTypes: true });
+  return entries.flatMap((entry) => (entry.isFile() && !entry.name.endsWith(UNFINISHED) ? entry.name : []));
+}
 
 export async function flushFile(path: string, flags = 'r+'): Promise<void> {
   const file = await open(path, flags);

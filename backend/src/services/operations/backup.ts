@@ -1,8 +1,9 @@
+import { existsSync } from 'node:fs';
 import { chmod, copyFile, mkdir, readdir, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { codeOf } from '../../database/failures';
 import { requireDatabase, sqliteFileIn, uploadsIn, type Settings } from '../../settings';
-import { flushFile, flushFolder } from '../common/files';
+import { finishedFilesIn, flushFile, flushFolder } from '../common/files';
 import { takeSnapshot, uploadsNamedIn, withSnapshot } from './snapshot';
 
 const MAX_SNAPSHOTS = 20;
@@ -24,6 +25,13 @@ export async function copyUploads(names: Iterable<string>, from: string, to: str
   return missing;
 }
 
+/** A snapshot can take minutes, and a file that it names may be gone by its end. */
+async function copyAhead(from: string, to: string): Promise<void> {
+  const [present, copied] = [existsSync(from) ? await finishedFilesIn(from) : [], new Set(await readdir(to))];
+  const lacking = present.filter((name) => !copied.has(name));
+  await copyUploads(lacking, from, to);
+}
+
 /**
  * The server removes a file only after the last row that names it. So one that vanishes calls for a newer snapshot,
  * and one that the newer snapshot still names was lost some other way. Lists the lost ones.
@@ -32,9 +40,10 @@ async function copyMatching(settings: Settings, snapshot: string, uploads: strin
   let missingBefore = new Set<string>();
   for (let tries = 0; tries < MAX_SNAPSHOTS; tries++) {
     await rm(snapshot, { force: true });
+    await copyAhead(settings.uploadsDir, uploads);
     await takeSnapshot(settings, snapshot);
     const wanted = await withSnapshot(snapshot, uploadsNamedIn);
-    // An upload never changes under its name, so what an earlier try copied can stay.
+    // An upload never changes under its name, so what is already copied can stay.
     for (const copied of await readdir(uploads)) if (!wanted.delete(copied)) await rm(join(uploads, copied));
     const missing = await copyUploads(wanted, settings.uploadsDir, uploads);
     if (missing.every((name) => missingBefore.has(name))) return missing;
