@@ -103,7 +103,7 @@ test('scrolling loads older announcements and keeps its place while the app is l
   await see(page, 'Notice 130');
   await page.mouse.move(200, 500);
   while (!(await button(page, /Notice 1,/).isVisible())) await page.mouse.wheel(0, 600);
-  const refreshed = page.waitForResponse('**/announcements/changes*');
+  const refreshed = page.waitForResponse('**/api/home');
   for (const value of ['hidden', 'visible']) {
     await page.evaluate(`Object.defineProperty(document, 'visibilityState', { value: '${value}', configurable: true });
       document.dispatchEvent(new Event('visibilitychange'))`);

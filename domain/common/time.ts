@@ -27,13 +27,15 @@ function dateOfDay(daysSince1970: number): IsoDate {
   return date;
 }
 
-const digits = (value: number, count: number): string => String(Math.floor(value)).padStart(count, '0');
+const TWO_DIGITS = Array.from({ length: 100 }, (_, value) => String(value).padStart(2, '0'));
 
 export function toInstant(ms: number): Instant {
   const day = Math.floor(ms / DAY_MS);
-  const rest = ms - day * DAY_MS;
-  const time = `${digits(rest / HOUR_MS, 2)}:${digits((rest / MINUTE_MS) % 60, 2)}:${digits((rest / 1000) % 60, 2)}`;
-  return `${dateOfDay(day)}T${time}.${digits(rest % 1000, 3)}Z`;
+  const rest = Math.floor(ms - day * DAY_MS);
+  const count = (unit: number, below: number): string | undefined => TWO_DIGITS[Math.floor(rest / unit) % below];
+  const minute = `T${count(HOUR_MS, 24)}:${count(MINUTE_MS, 60)}:`;
+  const second = `${count(1000, 60)}.${count(10, 100)}${rest % 10}Z`;
+  return dateOfDay(day) + minute + second;
 }
 
 function wallClock(ms: number, timezone: string): string {

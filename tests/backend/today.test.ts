@@ -2,6 +2,7 @@ import { addBusyMorning } from '../support/busyMorning';
 import { jakarta, ok, type Person } from '../support/company';
 import { NIGHTS, scheduledCompany, week } from '../support/patterns';
 import { addLeaveType, ask, decide, leave, permission } from '../support/requests';
+import { csvOf, importFile } from '../support/spreadsheets';
 
 const at = scheduledCompany();
 const todayOf = (viewer: Person, params: object = {}) => ok(viewer.api.get('/team/today', { params }));
@@ -50,6 +51,22 @@ test('everyone is judged by their own schedule, and those who need attention com
   expect((await manager.api.get('/team/today?scope=company')).status).toBe(403);
   expect((await manager.api.get('/team/today/trend?scope=company')).status).toBe(403);
   expect((await punctual.api.get('/team/today')).status).toBe(403);
+});
+
+test('a company of many hundreds is read another way, and gives the same answers beside another company', async () => {
+  const [{ admin }] = [await addBusyMorning(at.server), await addBusyMorning(at.server)];
+  const few = await todayOf(admin, { scope: 'company', search: 'sample' });
+  const row = (i: number) => ({
+    'Employee No': `X${i}`,
+    'Full Name': `Extra ${i}`,
+    Department: 'Extras',
+    Position: 'Extra',
+    'Join Date': '2026-01-05',
+  });
+  await ok(importFile(admin, csvOf(Array.from({ length: 500 }, (_, i) => row(i)))));
+  const { items, counts, lateCount } = few;
+  expect(await todayOf(admin, { scope: 'company', search: 'sample' })).toMatchObject({ items, counts, lateCount });
+  expect((await todayOf(admin, { scope: 'company' })).counts).toEqual({ ...counts, absent: counts.absent + 500 });
 });
 
 test('the last 30 days count who was on time, late and on leave', async () => {

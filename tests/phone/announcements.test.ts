@@ -71,7 +71,7 @@ test('a search reaches words deep in an old text, and offline finds that one aga
   await expectRows(['New Year’s party']);
 });
 
-test('opening the app makes one call, a new announcement none, and opening one two, however many are loaded', async () => {
+test('catching up takes one call, a new announcement none, and opening one two, however many are loaded', async () => {
   await announceMany(company, 45);
   const calls = watchCalls();
   await openList();
@@ -83,9 +83,12 @@ test('opening the app makes one call, a new announcement none, and opening one t
   await savedInCache(employee, '"Notice 1"');
   calls.length = 0;
   await setAppState('background');
+  // On another device.
+  await employee.api.post(`/announcements/${(await listOf(employee)).items[0].id}/read`, {});
   await setAppState('active');
+  await expectBadge(44);
   await announce(company, 'Fire drill');
-  await expectBadge(46);
+  await expectBadge(45);
   expect(calls.splice(0)).toEqual(['/announcements/changes']);
   expect(screen.queryByText('Show more')).toBeNull();
   await announce(company, 'Canteen');

@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import { ok } from '../support/company';
 import { launch, openApp, press, savedInCache, see, type } from './support/app';
 import { network } from './support/hardware/network';
+import { setAppState } from './support/hardware/screen';
 import { clock, MONDAY, nothingPending, recorded, sampleWorkplace } from './support/workplace';
 
 const at = sampleWorkplace();
@@ -37,6 +38,8 @@ async function usedPhone() {
   await clock('Clock Out');
   await recorded(at.person, [{ kind: 'in' }, { kind: 'out' }]);
   await nothingPending();
+  await setAppState('background');
+  await setAppState('active');
   await savedInCache(at.person, '"kind":"out"');
   await savedInCache(at.person, 'Sample news');
   return Object.fromEntries(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())) as Record<string, string>;

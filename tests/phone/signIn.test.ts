@@ -58,6 +58,8 @@ test('a deactivated employee is signed out on the next refresh, and their lists 
   await openApp(at.server, at.person);
   await clock('Clock In');
   await recorded(at.person, [{ kind: 'in' }]);
+  await setAppState('background');
+  await setAppState('active');
   await savedInCache(at.person, 'occurredAt');
   await setAppState('background');
   await deactivate();

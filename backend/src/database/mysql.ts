@@ -3,7 +3,7 @@ import { CompiledQuery, Kysely, MysqlDialect, type MysqlPool } from 'kysely';
 import { createPool, type Pool, type PoolConnection } from 'mysql2';
 import { codeOf } from './failures';
 import { allowSharedReads } from './sharedRead';
-import type { Schema, Store } from './store';
+import type { Db, Schema, Store } from './store';
 
 /** A job can lose a race: a deadlock, or a key that was free when it looked. Run again, it sees the winner. */
 const LOST_RACE = ['ER_LOCK_DEADLOCK', 'ER_DUP_ENTRY'];
@@ -30,38 +30,55 @@ function dropSilentLinks(pool: Pool): void {
   pool.on('release', (connection) => socketOf(connection).setTimeout(0));
 }
 
-export function openMysql(url: string, { patient = false } = {}): Store {
+function pooled(url: string, patient: boolean, settings: string[]): Db {
   const pool = createPool({
     uri: url,
     charset: 'utf8mb4',
-    connectionLimit: 20,
+    connectionLimit: 12,
     connectTimeout: 3000,
     decimalNumbers: true,
     multipleStatements: true,
     keepAliveInitialDelay: 10_000,
   });
   if (!patient) dropSilentLinks(pool);
-  const db = new Kysely<Schema>({
+  return new Kysely<Schema>({
     dialect: new MysqlDialect({
       pool: pool as MysqlPool,
       async onCreateConnection(connection) {
-        for (const sql of SESSION_SETTINGS) await connection.executeQuery(CompiledQuery.raw(sql));
+        for (const sql of settings) await connection.executeQuery(CompiledQuery.raw(sql));
       },
     }),
   });
-  allowSharedReads(db);
+}
+
+async function committing<Result>(tx: Db, job: (tx: Db) => Promise<Result>): Promise<Result> {
+  try {
+    const result = await job(tx);
+    await tx.executeQuery(CompiledQuery.raw('commit'));
+    return result;
+  } catch (error) {
+    await tx.executeQuery(CompiledQuery.raw('rollback'));
+    throw error;
+  }
+}
+
+export function openMysql(url: string, { patient = false } = {}): Store {
+  const read = pooled(url, patient, SESSION_SETTINGS);
+  // On these a transaction begins with its first statement, which saves a trip. Those that wait for a lock hold up no reading.
+  const writers = pooled(url, patient, [...SESSION_SETTINGS, 'set autocommit = 0']);
+  allowSharedReads(read);
   return {
-    read: db,
+    read,
     async write(job) {
       for (let tries = 1; ; tries++) {
         try {
-          return await db.transaction().execute(job);
+          return await writers.connection().execute((tx) => committing(tx, job));
         } catch (error) {
           if (!LOST_RACE.includes(codeOf(error)) || tries === MAX_TRIES) throw error;
         }
       }
     },
     writeElsewhere: (job) => job(),
-    close: () => db.destroy(),
+    close: async () => void (await Promise.all([read.destroy(), writers.destroy()])),
   };
 }

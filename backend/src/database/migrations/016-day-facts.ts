@@ -37,9 +37,10 @@ export async function dayFacts(schema: SchemaBuilder): Promise<void> {
     key: ['employeeId', 'date'],
     ...ofEmployee,
   });
-  await schema.index('daySummaries', ['reviewFrom'], { onlyWith: 'reviewFrom' });
+  await schema.index('daySummaries', ['reviewFrom', 'awaitingReview', 'open', 'dayEnds'], { onlyWith: 'reviewFrom' });
   // All that Today reads. With `clockIn` in it, a morning's entries go on the same few pages.
-  await schema.index('daySummaries', ['date', 'open', 'clockOut', 'clockIn', 'lateness', 'leaveDays']);
+  // With `date` first, SQLite would take it for every range of dates, and read all people's days for one person's.
+  await schema.index('daySummaries', ['open', 'date', 'clockOut', 'clockIn', 'lateness', 'leaveDays']);
   await schema.table('receiptKeys', { columns: { slot: 'small', secret: 'hash' }, key: ['slot'] });
   await schema.table('summaryVersion', { columns: { version: 'small' }, key: ['version'] });
   await schema.table('pendingJudgings', {

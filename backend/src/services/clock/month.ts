@@ -40,17 +40,12 @@ export async function describeMonth(
       others.push(date);
       continue;
     }
-    const [flags, awaitingReview] = [toFlags(row.flags), toFlags(row.awaitingReview)];
-    briefs.push({
-      date,
-      clockIn: toInstant(clockIn),
-      clockOut: toInstant(clockOut),
-      workedMinutes,
-      lateness,
-      leftEarly,
-      flags,
-      awaitingReview,
-    });
+    const day: DayBrief = { date, clockIn: toInstant(clockIn), clockOut: toInstant(clockOut), workedMinutes };
+    if (lateness) day.lateness = lateness;
+    if (leftEarly) day.leftEarly = leftEarly;
+    if (row.flags) day.flags = toFlags(row.flags);
+    if (row.awaitingReview) day.awaitingReview = toFlags(row.awaitingReview);
+    briefs.push(day);
   }
   // A few days far apart are cheaper to read one by one than with all that lies between them.
   const spans = others.length > FEW_DAYS ? [span] : others.map((date) => ({ ...span, from: date, to: date }));

@@ -93,23 +93,25 @@ export async function changeSchedules(
   { preview = false }: { preview?: boolean },
   job: (tx: Db, before: Workplace) => Promise<Judging[]>,
 ): Promise<{ changedDays: number }> {
-  const attempt = (forReal: boolean): Promise<ScheduleChange[]> =>
+  /** Gives null once the change is made. One that `holdsBack` is undone, and given. */
+  const attempt = (holdsBack: (changes: ScheduleChange[]) => boolean): Promise<ScheduleChange[] | null> =>
     changeCompany(context, companyId, async (tx) => {
       const before = await loadWorkplace(tx, companyId);
       const judgings = await job(tx, before);
-      const after = await loadWorkplace(tx, companyId);
+      const after = judgings.length > 0 ? await loadWorkplace(tx, companyId) : before;
       const made = judgings.map((judging) => ({ before, after, judging }));
-      if (!forReal) throw new Previewed(made);
+      if (holdsBack(made)) throw new Previewed(made);
       for (const change of made) await noteScheduleChange(tx, change);
-      return made;
+      return null;
     }).catch((error: unknown) => (error instanceof Previewed ? error.changes : Promise.reject(error)));
 
-  const changes = await attempt(false);
+  // One that reaches any day is only tried at first, so that the long work is done outside its transaction.
+  const changes = await attempt((made) => preview || made.length > 0);
   let changedDays = 0;
-  for (const change of changes) changedDays += await countChangedDays(context, change);
-  if (preview) return { changedDays };
+  for (const change of changes ?? []) changedDays += await countChangedDays(context, change);
+  if (preview || !changes) return { changedDays };
   for (const change of changes) await keepSchedulesAhead(context, change);
-  await attempt(true);
+  await attempt(() => false);
   await finishJudging(context);
   return { changedDays };
 }

@@ -5,6 +5,7 @@ import { dateAt } from '@/domain/schedule/schedule';
 import type { PeopleSpan } from '../../database/factRows';
 import { prepared } from '../../database/prepared';
 import type { Db } from '../../database/store';
+import { together } from '../../database/together';
 import { loadInto, type Ledger } from './ledger';
 
 const withUnsettledDays = prepared<PeopleSpan & { at: number }>()((db, { employeeIds, from, to, at }) =>
@@ -23,23 +24,16 @@ export async function loadTapDays(tx: Db, taps: { ledger: Ledger; at: number }[]
     const group = taps.filter((_, i) => dates[i] === date);
     const ledgers = group.map(({ ledger }) => ledger);
     const from = shiftDate(date, -DAYS_BEFORE);
-    const rows = await withUnsettledDays(tx, {
-      employeeIds: ledgers.map(({ employeeId }) => employeeId),
-      from,
-      to: shiftDate(date, -1),
-      at: Math.min(...group.map(({ at }) => at)),
-    });
-    const unsettled = new Set(rows.map(({ employeeId }) => employeeId));
-    await loadInto(
-      ledgers.filter(({ employeeId }) => unsettled.has(employeeId)),
-      from,
-      date,
+    const employeeIds = ledgers.map(({ employeeId }) => employeeId);
+    const earlier = { employeeIds, from, to: shiftDate(date, -1), at: Math.min(...group.map(({ at }) => at)) };
+    const [rows] = await together(
+      tx,
+      () => withUnsettledDays(tx, earlier),
+      () => loadInto(ledgers, date, date),
     );
-    await loadInto(
-      ledgers.filter(({ employeeId }) => !unsettled.has(employeeId)),
-      date,
-      date,
-    );
+    const ids = new Set(rows.map(({ employeeId }) => employeeId));
+    const unsettled = ledgers.filter(({ employeeId }) => ids.has(employeeId));
+    await loadInto(unsettled, from, date);
   }
 }
 

@@ -10,6 +10,7 @@ import { batched } from '../../database/batching';
 import { IN_MEMORY } from '../../database/store';
 import { invalid, Refusal } from '../../errors';
 import { endOfTick } from '../../giveWay';
+import { log } from '../../log';
 import type { Actor } from '../auth/sessions';
 import { tapWriter, type TapAnswer, type TapCall, type TapWriter } from './tapWriter';
 
@@ -24,23 +25,33 @@ export interface TapThread {
   stop(): Promise<void>;
 }
 
+function onThread({ settings: { database }, store, receiptKey }: Context): {
+  writeAll: TapWriter;
+  stop(): Promise<void>;
+} {
+  const thread = new Piscina<TapCall[], TapAnswer[]>({
+    filename: join(__dirname, 'tapsMain.js'),
+    workerData: { database, receiptKey } satisfies TapThreadData,
+    minThreads: 1,
+    maxThreads: 1,
+    concurrentTasksPerWorker: Infinity,
+    atomics: 'disabled',
+    recordTiming: false,
+    resourceLimits: { maxYoungGenerationSizeMb: 12 },
+  }).on('error', (error) => log.error({ err: error }, 'The thread that stores taps failed, and is started again'));
+  return {
+    writeAll: (calls) => store.writeElsewhere(() => thread.run(calls, { name: 'write' })),
+    async stop() {
+      await thread.run([], { name: 'close' }).finally(() => thread.destroy());
+    },
+  };
+}
+
 export async function startTapThread(context: Context): Promise<TapThread> {
-  const { settings, store, receiptKey, now } = context;
-  const thread =
-    settings.database === IN_MEMORY
-      ? null
-      : new Piscina<TapCall[], TapAnswer[]>({
-          filename: join(__dirname, 'tapsMain.js'),
-          name: 'write',
-          workerData: { database: settings.database, receiptKey } satisfies TapThreadData,
-          minThreads: 1,
-          maxThreads: 1,
-          concurrentTasksPerWorker: Infinity,
-          atomics: 'disabled',
-          recordTiming: false,
-          resourceLimits: { maxYoungGenerationSizeMb: 12 },
-        });
-  const writeAll: TapWriter = thread ? (calls) => store.writeElsewhere(() => thread.run(calls)) : tapWriter(context);
+  const { settings, now } = context;
+  // No other thread can open a database that is in this one's memory.
+  const { writeAll, stop } =
+    settings.database === IN_MEMORY ? { writeAll: tapWriter(context), stop: async () => undefined } : onThread(context);
   // So that the first tap does not wait for the thread to start.
   await writeAll([]);
   const write = batched(writeAll, { lanes: Infinity, gather: endOfTick });
@@ -53,6 +64,6 @@ export async function startTapThread(context: Context): Promise<TapThread> {
       if ('json' in answer) return answer;
       throw new Refusal(answer.code, answer.message, answer.fields);
     },
-    stop: async () => thread?.close(),
+    stop,
   };
 }

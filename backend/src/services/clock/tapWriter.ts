@@ -9,7 +9,7 @@ import { storeTaps, type Recorded } from './clocking';
 import { asFirstArrived, receiptFor } from './receipts';
 
 /** So that a batch that waits for one person's lock does not hold up everyone else. */
-const BATCHES_AT_ONCE = 2;
+const BATCHES_AT_ONCE = 4;
 
 /** This and its answer are plain data, since they pass between threads. */
 export interface TapCall {

@@ -21,10 +21,13 @@ type Tables = 'daySummaries' | 'employees';
 type FlaggedQuery = SelectQueryBuilder<Schema, Tables, object>;
 
 /** Nothing can be done about a closed day's flags, so it is listed only for a tap that came after the closing. */
-function waitingDays({ store, now }: Context, { company }: Actor): FlaggedQuery {
-  return store.read
-    .selectFrom('daySummaries')
-    .innerJoin('employees', 'employees.id', 'daySummaries.employeeId')
+function waitingDays({ store, now }: Context, { company }: Actor, scope?: 'company'): FlaggedQuery {
+  const summaries = store.read.selectFrom('daySummaries');
+  // A cross join makes SQLite start from the few flagged days, and not go through everyone's whole history.
+  const joined = scope
+    ? summaries.crossJoin('employees').whereRef('id', '=', 'employeeId')
+    : summaries.innerJoin('employees', 'id', 'employeeId');
+  return joined
     .where('reviewFrom', '<=', now())
     .$if(company.closedThrough !== null, (days) =>
       days.where((eb) => eb('date', '>', company.closedThrough).or('awaitingReview', 'like', '%after_close%')),
@@ -37,7 +40,7 @@ function isRunning(eb: ExpressionBuilder<Schema, Tables>, now: number): Expressi
 }
 
 export function flagged(context: Context, actor: Actor, { flag, from, to, ...team }: Filter): FlaggedQuery {
-  let days = waitingDays(context, actor).where(inTeam(actor, team));
+  let days = waitingDays(context, actor, team.employeeId ? undefined : team.scope).where(inTeam(actor, team));
   if (from) days = days.where('date', '>=', from);
   if (to) days = days.where('date', '<=', to);
   // No flag's name is part of another's.

@@ -1,5 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import { foldedWords } from '@/domain/common/search';
+import type { Calendar } from '@/domain/schedule/schedule';
 import type { TeamMember } from '@/domain/team/team';
 import { employedSpans, type DateSpan } from '@/domain/timesheet/employment';
 import { prepared } from '../../database/prepared';
@@ -9,6 +10,7 @@ import { inTurns } from '../common/turns';
 import type { Workplace } from '../company/companies';
 import { EMPLOYMENT_COLUMNS, employmentOf } from '../people/columns';
 import { byName } from '../people/everyone';
+import { calendarOf } from '../schedule/calendars';
 import { inTeam } from '../team/team';
 
 export interface RosterFilter {
@@ -20,15 +22,18 @@ export interface RosterFilter {
 
 export interface Listed {
   employee: TeamMember;
+  calendar: Calendar;
   searchText: string;
   active: boolean;
   employed: DateSpan[];
   locationIds: string[];
 }
 
-interface Roster {
+export interface Roster {
   /** By name. Those who have left are among them. */
   people: Listed[];
+  /** Where each is among `people`, by id. */
+  places: Map<string, number>;
   /** Of the active people. */
   departments: string[];
   locationIds: Set<string>;
@@ -43,7 +48,7 @@ const selectPeople = prepared<{ ids: string[] }>()((db, { ids }) =>
     .where('id', 'in', ids),
 );
 
-async function loadRoster(db: Db, team: ReturnType<typeof inTeam>): Promise<Roster> {
+async function loadRoster(db: Db, workplace: Workplace, team: ReturnType<typeof inTeam>): Promise<Roster> {
   const people = new Map<string, Listed>();
   const [departments, locationIds] = [new Set<string>(), new Set<string>()];
   await inTurns(await db.selectFrom('employees').select('id').where(team).execute(), async (batch) => {
@@ -51,39 +56,41 @@ async function loadRoster(db: Db, team: ReturnType<typeof inTeam>): Promise<Rost
       const { id, fullName, employeeNo, department, searchText, locationId } = row;
       const person = people.get(id) ?? {
         employee: { id, fullName, employeeNo, department },
+        calendar: calendarOf(workplace, id),
         searchText,
         active: row.status === 'active',
         employed: employedSpans(employmentOf(row)),
         locationIds: [],
       };
       people.set(id, person);
-      if (locationId) person.locationIds.push(locationId);
+      if (locationId) person.locationIds = person.locationIds.concat(locationId);
       if (person.active && locationId) locationIds.add(locationId);
       if (person.active && department) departments.add(department);
     }
   });
-  return { people: [...people.values()].sort(byName), departments: [...departments].sort(), locationIds };
+  const sorted = [...people.values()].sort(byName);
+  const places = new Map(sorted.map(({ employee }, place) => [employee.id, place]));
+  return { people: sorted, places, departments: [...departments].sort(), locationIds };
 }
 
 /** By viewer. Each change to the staff makes a new workplace, so a list is never out of date. */
-const companyRosters = new WeakMap<Workplace, LRUCache<string, Roster>>();
+const companyRosters = new WeakMap<Workplace, LRUCache<string, Promise<Roster>>>();
 
 /** The people whose days the actor reviews. HR asks for the whole company every few seconds, so that list is kept. */
 export async function rosterOf(db: Db, actor: Actor, { scope }: RosterFilter): Promise<Roster> {
   const team = inTeam(actor, { scope });
-  if (!scope) return loadRoster(db, team);
-  const kept = companyRosters.get(actor.workplace) ?? new LRUCache<string, Roster>({ max: 5 });
-  const roster = kept.get(actor.id) ?? (await loadRoster(db, team));
+  if (!scope) return loadRoster(db, actor.workplace, team);
+  const kept = companyRosters.get(actor.workplace) ?? new LRUCache<string, Promise<Roster>>({ max: 5 });
+  const roster = kept.get(actor.id) ?? loadRoster(db, actor.workplace, team);
+  roster.catch(() => kept.delete(actor.id));
   companyRosters.set(actor.workplace, kept.set(actor.id, roster));
   return roster;
 }
 
-export function matching({ people }: Roster, { locationId, department, search = '' }: RosterFilter): Listed[] {
+export function matcherOf({ locationId, department, search = '' }: RosterFilter): (person: Listed) => boolean {
   const words = foldedWords(search);
-  return people.filter(
-    (person) =>
-      (!locationId || person.locationIds.includes(locationId)) &&
-      (!department || person.employee.department === department) &&
-      words.every((word) => person.searchText.includes(word)),
-  );
+  return (person) =>
+    (!locationId || person.locationIds.includes(locationId)) &&
+    (!department || person.employee.department === department) &&
+    words.every((word) => person.searchText.includes(word));
 }

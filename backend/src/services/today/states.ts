@@ -8,9 +8,8 @@ import type { Db } from '../../database/store';
 import { giveWay } from '../../giveWay';
 import { loadDaysOfPeople } from '../clock/days';
 import { inTurns } from '../common/turns';
-import type { Workplace } from '../company/companies';
-import { calendarOf } from '../schedule/calendars';
-import type { Listed } from './roster';
+import type { Source } from '../timesheet/openRows';
+import type { Listed, Roster } from './roster';
 
 export type PersonState = Pick<PersonToday, 'employee' | 'date' | 'state' | 'late'>;
 
@@ -25,10 +24,14 @@ interface Figures {
 }
 
 /** The summaries of this date, and those of the day before that are still open. They may include other people's. */
-async function figuresOn(db: Db, ids: string[], today: IsoDate): Promise<Figures[]> {
-  const summaries = db
-    .selectFrom('daySummaries')
-    .$if(ids.length <= FEW_PEOPLE, (all) => all.where('employeeId', 'in', ids));
+async function figuresOn(db: Db, people: Listed[], today: IsoDate): Promise<Figures[]> {
+  const summaries = db.selectFrom('daySummaries').$if(people.length <= FEW_PEOPLE, (all) =>
+    all.where(
+      'employeeId',
+      'in',
+      people.map(({ employee }) => employee.id),
+    ),
+  );
   const [own, stillOpen] = await Promise.all([
     summaries
       .select(({ eb }) => [
@@ -46,6 +49,8 @@ async function figuresOn(db: Db, ids: string[], today: IsoDate): Promise<Figures
           .as('state'),
         'lateness',
       ])
+      // The index begins with it.
+      .where('open', 'in', [0, 1])
       .where('date', '=', today)
       .execute(),
     summaries.select('employeeId').where('date', '=', shiftDate(today, -1)).where('open', '=', 1).execute(),
@@ -57,16 +62,19 @@ const hasClocked = ({ state }: PersonState): boolean => state === 'in' || state 
 
 /** Brings people whose day is this date from how their empty day would stand to how it does. */
 async function readRecords(
-  db: Db,
-  workplace: Workplace,
-  people: Map<string, PersonState>,
+  { db, workplace, now }: Source,
+  roster: Roster,
+  states: PersonState[],
   today: IsoDate,
-  now: number,
 ): Promise<void> {
+  function personWith(id: string): PersonState | undefined {
+    const person = states[roster.places.get(id) ?? states.length];
+    return person?.date === today ? person : undefined;
+  }
   const yesterday = shiftDate(today, -1);
   const unclear = new Set<string>();
-  for (const { employeeId, state, lateness } of await figuresOn(db, [...people.keys()], today)) {
-    const person = people.get(employeeId);
+  for (const { employeeId, state, lateness } of await figuresOn(db, roster.people, today)) {
+    const person = personWith(employeeId);
     if (person && state) [person.state, person.late] = [state, lateness === 'late'];
     else if (person) unclear.add(employeeId);
   }
@@ -74,7 +82,7 @@ async function readRecords(
   await inTurns([...unclear], async (employeeIds) => {
     const span = { employeeIds, from: yesterday, to: today };
     for (const [employeeId, days] of await loadDaysOfPeople(db, workplace, span, now)) {
-      const person = people.get(employeeId);
+      const person = personWith(employeeId);
       for (const day of days) {
         if (!person || hasClocked(person)) break;
         if (day.date === today) person.state = unclockedState(day, now);
@@ -85,11 +93,15 @@ async function readRecords(
   });
 }
 
-/** How each person stands, in the order given. Whoever is not employed today is left out, unless they have clocked. */
-export async function statesOf(db: Db, workplace: Workplace, people: Listed[], now: number): Promise<PersonState[]> {
+/** How each wanted person stands, by name. Whoever is not employed today is left out, unless they have clocked. */
+export async function statesOf(
+  source: Source,
+  roster: Roster,
+  isWanted: (person: Listed) => boolean,
+): Promise<PersonState[]> {
+  const { now } = source;
   const emptyDays = new Map<Calendar, { date: IsoDate; state: TodayState }>();
-  function withEmptyDay({ employee }: Listed): PersonState {
-    const calendar = calendarOf(workplace, employee.id);
+  function withEmptyDay({ employee, calendar }: Listed): PersonState {
     let day = emptyDays.get(calendar);
     if (!day) {
       const date = dateAt(calendar, now);
@@ -98,13 +110,14 @@ export async function statesOf(db: Db, workplace: Workplace, people: Listed[], n
     return { employee, date: day.date, state: day.state, late: false };
   }
 
-  const byDate = new Map<IsoDate, Map<string, PersonState>>();
-  const states = people.map(withEmptyDay);
-  for (const person of states)
-    byDate.set(person.date, (byDate.get(person.date) ?? new Map()).set(person.employee.id, person));
-  for (const [date, group] of byDate) {
+  const states = roster.people.map(withEmptyDay);
+  // Oldest first, since a shift that runs on moves its person to the date before.
+  for (const date of new Set([...emptyDays.values()].map((day) => day.date).sort())) {
     await giveWay();
-    await readRecords(db, workplace, group, date, now);
+    await readRecords(source, roster, states, date);
   }
-  return states.filter((person, index) => hasClocked(person) || isWithin(people[index]?.employed ?? [], person.date));
+  return states.filter((state, place) => {
+    const person = roster.people[place];
+    return person?.active && isWanted(person) && (hasClocked(state) || isWithin(person.employed, state.date));
+  });
 }

@@ -12,20 +12,20 @@ import { loadDaysOfPeople } from '../clock/days';
 import { pageOf, type Paging } from '../common/paging';
 import type { Workplace } from '../company/companies';
 import { calendarOf } from '../schedule/calendars';
-import { matching, rosterOf, type RosterFilter } from './roster';
+import { matcherOf, rosterOf, type RosterFilter } from './roster';
 import { statesOf, type PersonState } from './states';
 
 function describe(person: PersonState, day: AttendanceDay): PersonToday {
   const { clockIn, clockOut, schedule } = day;
   const [due, last] = [expectedAt(day), standingEvents(day).pop()];
   return {
-    ...person,
     timezone: schedule.timezone,
     holiday: schedule.holiday,
     dueAt: due === null ? null : toInstant(due),
     clockIn,
     clockOut,
     site: last?.site ? { name: last.site.name, withinRadius: last.withinRadius } : null,
+    ...person,
   };
 }
 
@@ -49,12 +49,7 @@ export async function listToday(
 ): Promise<TeamToday> {
   const [db, now, { workplace }] = [context.store.read, context.now(), actor];
   const roster = await rosterOf(db, actor, query);
-  const everyone = await statesOf(
-    db,
-    workplace,
-    matching(roster, query).filter(({ active }) => active),
-    now,
-  );
+  const everyone = await statesOf({ db, workplace, now }, roster, matcherOf(query));
 
   const counts = { in: 0, out: 0, absent: 0, expected: 0, leave: 0, off: 0 };
   const groups = new Map<TodayFilter, PersonState[]>(TODAY_FILTERS.map((name) => [name, []]));
@@ -63,7 +58,7 @@ export async function listToday(
     const group = person.late ? 'late' : person.state;
     if (!query.state || query.state === group || query.state === person.state) groups.get(group)?.push(person);
   }
-  const chosen = [...groups.values()].flat();
+  const chosen = ([] as PersonState[]).concat(...groups.values());
   const items = await describeAll(db, workplace, chosen.slice(query.cursor, query.cursor + query.limit), now);
   return {
     ...pageOf(items, query, chosen.length),

@@ -4,7 +4,7 @@ import type { Context } from '../../context';
 import { prepared } from '../../database/prepared';
 import type { Actor } from '../auth/sessions';
 import { inTurns } from '../common/turns';
-import { matching, rosterOf, type RosterFilter } from './roster';
+import { matcherOf, rosterOf, type RosterFilter } from './roster';
 
 const selectCounts = prepared<{ ids: string[]; from: string; to: string }>()((db, { ids, from, to }) =>
   db
@@ -32,7 +32,8 @@ export async function tallyDays({ store, now }: Context, actor: Actor, filter: R
   const to = localDate(now(), actor.company.timezone);
   const from = shiftDate(to, 1 - TREND_DAYS);
   const days = datesFromTo(from, to).map((date) => ({ date, onTime: 0, late: 0, leave: 0 }));
-  await inTurns(matching(await rosterOf(store.read, actor, filter), filter), async (batch) => {
+  const { people } = await rosterOf(store.read, actor, filter);
+  await inTurns(people.filter(matcherOf(filter)), async (batch) => {
     const rows = await selectCounts(store.read, { ids: batch.map(({ employee }) => employee.id), from, to });
     for (const day of days) {
       const { present = 0, late = 0, leave = 0 } = rows.find(({ date }) => date === day.date) ?? {};
