@@ -7,7 +7,7 @@ import { kyselyOn, runnerOn } from './sqliteDriver';
 import { IN_MEMORY, type Store } from './store';
 
 /** Enough for the indexes that every request touches; the system's file cache serves the rest. */
-const CACHE_KB = 16_000;
+const CACHE_KB = 8000;
 const READER_CACHE_KB = 2000;
 
 export function openSqlite(file: string): Store {

@@ -2,6 +2,7 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import { instantAt } from '@/domain/common/time';
 import { periodOn } from '@/domain/schedule/schedule';
 import type { Context } from '../../context';
+import { prepared } from '../../database/prepared';
 import { sharedRead } from '../../database/sharedRead';
 import type { Db, Schema } from '../../database/store';
 import type { EmployeeRow } from '../../database/tables/accounts';
@@ -96,18 +97,17 @@ export async function viewerOf(context: Context, actor: Actor): Promise<Viewer> 
   return toViewer(actor, row, await boardOf(db, feed), feed);
 }
 
-/** Those of a company's actors who are still signed in and active, as they are placed now. */
-export async function viewersOf(db: Db, feed: FeedRow, actors: Actor[]): Promise<Map<Actor, Viewer>> {
-  const rows = await people(db)
+const findSignedIn = prepared<{ hashes: string[] }>()((db, { hashes }) =>
+  people(db)
     .innerJoin('sessions', 'sessions.employeeId', 'employees.id')
     .select('tokenHash')
-    .where(
-      'tokenHash',
-      'in',
-      actors.map((actor) => actor.tokenHash),
-    )
-    .where('status', '=', 'active')
-    .execute();
+    .where('tokenHash', 'in', hashes)
+    .where('status', '=', 'active'),
+);
+
+/** Those of a company's actors who are still signed in and active, as they are placed now. */
+export async function viewersOf(db: Db, feed: FeedRow, actors: Actor[]): Promise<Map<Actor, Viewer>> {
+  const rows = await findSignedIn(db, { hashes: actors.map((actor) => actor.tokenHash) });
   const bySession = new Map(rows.map((row) => [row.tokenHash, row]));
   const board = await boardOf(db, feed);
   const viewers = new Map<Actor, Viewer>();

@@ -5,6 +5,7 @@ import type { TeamMember } from '@/domain/team/team';
 import { employedSpans, type DateSpan } from '@/domain/timesheet/employment';
 import { prepared } from '../../database/prepared';
 import type { Db } from '../../database/store';
+import { notAllowed } from '../../errors';
 import type { Actor } from '../auth/sessions';
 import { inTurns } from '../common/turns';
 import type { Workplace } from '../company/companies';
@@ -73,23 +74,30 @@ async function loadRoster(db: Db, workplace: Workplace, team: ReturnType<typeof 
   return { people: sorted, places, departments: [...departments].sort(), locationIds };
 }
 
-/** By viewer. Each change to the staff makes a new workplace, so a list is never out of date. */
-const companyRosters = new WeakMap<Workplace, LRUCache<string, Promise<Roster>>>();
+/** By company. Each change to the staff makes a new workplace, so a list is never out of date. */
+const companyRosters = new LRUCache<string, { workplace: Workplace; roster: Promise<Roster> }>({ max: 100 });
 
-/** The people whose days the actor reviews. HR asks for the whole company every few seconds, so that list is kept. */
-export async function rosterOf(db: Db, actor: Actor, { scope }: RosterFilter): Promise<Roster> {
-  const team = inTeam(actor, { scope });
-  if (!scope) return loadRoster(db, actor.workplace, team);
-  const kept = companyRosters.get(actor.workplace) ?? new LRUCache<string, Promise<Roster>>({ max: 5 });
-  const roster = kept.get(actor.id) ?? loadRoster(db, actor.workplace, team);
-  roster.catch(() => kept.delete(actor.id));
-  companyRosters.set(actor.workplace, kept.set(actor.id, roster));
+/** The actor's team, or the whole company. HR asks for that every few seconds, so it is kept. */
+export function rosterOf(db: Db, actor: Actor, { scope }: RosterFilter): Promise<Roster> {
+  const { workplace, company } = actor;
+  if (!scope) return loadRoster(db, workplace, inTeam(actor, {}));
+  if (!actor.isAdmin) throw notAllowed();
+  const kept = companyRosters.get(company.id);
+  if (kept?.workplace === workplace) return kept.roster;
+  const roster = loadRoster(db, workplace, (eb) => eb('companyId', '=', company.id));
+  companyRosters.set(company.id, { workplace, roster });
+  roster.catch(() => companyRosters.delete(company.id));
   return roster;
 }
 
-export function matcherOf({ locationId, department, search = '' }: RosterFilter): (person: Listed) => boolean {
+/** Nobody reviews their own days. */
+export function matcherOf(
+  actor: Actor,
+  { locationId, department, search = '' }: RosterFilter,
+): (person: Listed) => boolean {
   const words = foldedWords(search);
   return (person) =>
+    person.employee.id !== actor.id &&
     (!locationId || person.locationIds.includes(locationId)) &&
     (!department || person.employee.department === department) &&
     words.every((word) => person.searchText.includes(word));

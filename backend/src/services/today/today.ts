@@ -49,7 +49,7 @@ export async function listToday(
 ): Promise<TeamToday> {
   const [db, now, { workplace }] = [context.store.read, context.now(), actor];
   const roster = await rosterOf(db, actor, query);
-  const everyone = await statesOf({ db, workplace, now }, roster, matcherOf(query));
+  const everyone = await statesOf({ db, workplace, now }, roster, matcherOf(actor, query));
 
   const counts = { in: 0, out: 0, absent: 0, expected: 0, leave: 0, off: 0 };
   const groups = new Map<TodayFilter, PersonState[]>(TODAY_FILTERS.map((name) => [name, []]));

@@ -33,7 +33,7 @@ export async function tallyDays({ store, now }: Context, actor: Actor, filter: R
   const from = shiftDate(to, 1 - TREND_DAYS);
   const days = datesFromTo(from, to).map((date) => ({ date, onTime: 0, late: 0, leave: 0 }));
   const { people } = await rosterOf(store.read, actor, filter);
-  await inTurns(people.filter(matcherOf(filter)), async (batch) => {
+  await inTurns(people.filter(matcherOf(actor, filter)), async (batch) => {
     const rows = await selectCounts(store.read, { ids: batch.map(({ employee }) => employee.id), from, to });
     for (const day of days) {
       const { present = 0, late = 0, leave = 0 } = rows.find(({ date }) => date === day.date) ?? {};
