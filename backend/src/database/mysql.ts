@@ -14,6 +14,8 @@ const SESSION_SETTINGS = [
   'set session transaction isolation level read committed',
   // The driver's escaping relies on backslashes, and text that is too long must fail rather than be cut.
   "set session sql_mode = 'STRICT_ALL_TABLES,NO_ENGINE_SUBSTITUTION', innodb_lock_wait_timeout = 10",
+  // Today gets all of a day's people as a few lists, which would otherwise be cut short in silence.
+  'set session group_concat_max_len = 16777216',
 ];
 
 /** Longer than the wait for a lock. */

@@ -1,3 +1,4 @@
+import { sql, type RawBuilder } from 'kysely';
 import { recordOf } from '@/domain/clock/facts';
 import { shiftDate, type IsoDate } from '@/domain/common/time';
 import { dateAt, scheduleFor, type Calendar } from '@/domain/schedule/schedule';
@@ -16,15 +17,20 @@ export type PersonState = Pick<PersonToday, 'employee' | 'date' | 'state' | 'lat
 /** Up to this many are looked up one by one. For more, it is quicker to read everyone's from the index by date. */
 const FEW_PEOPLE = 500;
 
-interface Figures {
-  employeeId: string;
-  /** Null where only the day's facts can tell. */
-  state: 'in' | 'out' | 'leave' | null;
-  lateness: string | null;
-}
+const STATE = sql`case when open = 1 then 'in' when clockOut is not null then 'out' when leaveDays >= 1 then 'leave' end`;
 
-/** The summaries of this date, and those of the day before that are still open. They may include other people's. */
-async function figuresOn(db: Db, people: Listed[], today: IsoDate): Promise<Figures[]> {
+/** Handing a row over costs more than finding it, so all who stand alike come as one text. */
+const idsWhere = (holds: RawBuilder<unknown>): RawBuilder<string | null> =>
+  sql`group_concat(case when ${holds} then employeeId end)`;
+
+const idsIn = (list: string | null): string[] => list?.split(',') ?? [];
+
+/** People by what the summaries say of this date. They may include other companies'. */
+async function listsOn(
+  db: Db,
+  people: Listed[],
+  today: IsoDate,
+): Promise<Record<'in' | 'out' | 'leave' | 'late' | 'unclear', string[]>> {
   const summaries = db.selectFrom('daySummaries').$if(people.length <= FEW_PEOPLE, (all) =>
     all.where(
       'employeeId',
@@ -32,30 +38,18 @@ async function figuresOn(db: Db, people: Listed[], today: IsoDate): Promise<Figu
       people.map(({ employee }) => employee.id),
     ),
   );
-  const [own, stillOpen] = await Promise.all([
+  const [own, before] = await Promise.all([
     summaries
-      .select(({ eb }) => [
-        'employeeId',
-        // Handing a row over costs more than finding it, and by the column.
-        eb
-          .case()
-          .when('open', '=', 1)
-          .then('in' as const)
-          .when('clockOut', 'is not', null)
-          .then('out' as const)
-          .when('leaveDays', '>=', 1)
-          .then('leave' as const)
-          .end()
-          .as('state'),
-        'lateness',
-      ])
+      .select((['in', 'out', 'leave'] as const).map((state) => idsWhere(sql`${STATE} = ${state}`).as(state)))
+      .select([idsWhere(sql`${STATE} is null`).as('unclear'), idsWhere(sql`lateness = 'late'`).as('late')])
       // The index begins with it.
       .where('open', 'in', [0, 1])
       .where('date', '=', today)
-      .execute(),
-    summaries.select('employeeId').where('date', '=', shiftDate(today, -1)).where('open', '=', 1).execute(),
+      .executeTakeFirstOrThrow(),
+    summaries.select('employeeId').where('open', '=', 1).where('date', '=', shiftDate(today, -1)).execute(),
   ]);
-  return [...own, ...stillOpen.map(({ employeeId }) => ({ employeeId, state: null, lateness: null }))];
+  const unclear = [...new Set([...idsIn(own.unclear), ...before.map(({ employeeId }) => employeeId)])];
+  return { in: idsIn(own.in), out: idsIn(own.out), leave: idsIn(own.leave), late: idsIn(own.late), unclear };
 }
 
 const hasClocked = ({ state }: PersonState): boolean => state === 'in' || state === 'out';
@@ -72,14 +66,13 @@ async function readRecords(
     return person?.date === today ? person : undefined;
   }
   const yesterday = shiftDate(today, -1);
-  const unclear = new Set<string>();
-  for (const { employeeId, state, lateness } of await figuresOn(db, roster.people, today)) {
-    const person = personWith(employeeId);
-    if (person && state) [person.state, person.late] = [state, lateness === 'late'];
-    else if (person) unclear.add(employeeId);
-  }
+  const lists = await listsOn(db, roster.people, today);
+  const peopleIn = (ids: string[]): PersonState[] => ids.map(personWith).filter((person) => person !== undefined);
+  for (const state of ['in', 'out', 'leave'] as const)
+    for (const person of peopleIn(lists[state])) person.state = state;
+  for (const person of peopleIn(lists.late)) person.late = hasClocked(person);
   // A summary tells neither when a permission ends, nor whether yesterday's shift can still be closed.
-  await inTurns([...unclear], async (employeeIds) => {
+  await inTurns(lists.unclear.filter(personWith), async (employeeIds) => {
     const span = { employeeIds, from: yesterday, to: today };
     for (const [employeeId, days] of await loadDaysOfPeople(db, workplace, span, now)) {
       const person = personWith(employeeId);
