@@ -1,4 +1,4 @@
-// Who goes first on the main thread: taps, then new connections, then requests under way, then long work such as an export.
+// Who goes first on the main thread: taps, new connections, requests under way, and last long work such as an export.
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
 /** So that a flood slows those behind it but cannot stop them. */

@@ -66,7 +66,7 @@ async function committing<Result>(tx: Db, job: (tx: Db) => Promise<Result>): Pro
 
 export function openMysql(url: string, { patient = false } = {}): Store {
   const read = pooled(url, patient, SESSION_SETTINGS);
-  // On these a transaction begins with its first statement, which saves a trip. Those that wait for a lock hold up no reading.
+  // On these a transaction begins with its first statement, which saves a trip.
   const writers = pooled(url, patient, [...SESSION_SETTINGS, 'set autocommit = 0']);
   allowSharedReads(read);
   return {
