@@ -25,11 +25,11 @@ function groupedBy<Item>(items: Item[], nameOf: (item: Item) => string): Map<str
  * A prepared query for what everyone asks of themselves at 09:00: the rows whose `column` is among `keys`. Requests that
  * ask together, and agree in the other values, share one query and each get their own rows.
  */
-export function sharedRead<Others extends object = object>(pace?: Pace) {
+export function sharedRead<Others extends object = object>() {
   return <Column extends string, Row extends Record<Column, unknown>>(
     column: Column,
     build: (db: Db, values: Placeholders<Keyed & Others>) => Compilable<Row>,
-  ) => sharing<Keyed & Others, Row>(column, prepared<Keyed & Others>()(build), pace);
+  ) => sharing<Keyed & Others, Row>(column, prepared<Keyed & Others>()(build));
 }
 
 /** The same for any reading of rows by key. */
