@@ -1,10 +1,10 @@
 import type { Page } from 'playwright-core';
 import { amend, announce, announceMany, listOf, readerOf, titlesOf, uploadFile } from '../tests/support/announcements';
 import { jakarta, ok } from '../tests/support/company';
+import { eventually } from '../tests/support/eventually';
 import { company, employee, server, withNewCompany } from '../tests/support/newCompany';
 import { PNG } from '../tests/support/requests';
-import { until } from '../tests/support/server';
-import { button, openApp, see } from './support/app';
+import { button, openListening, see } from './support/app';
 import { screenshot } from './support/browser';
 import { accessibilityFaults } from './support/console';
 
@@ -23,15 +23,13 @@ const expectCards = async (page: Page, titles: string[]) => {
   await cards(page).nth(titles.length).waitFor({ state: 'detached' });
   for (const [i, title] of titles.entries()) await cards(page).nth(i).getByText(title, { exact: true }).waitFor();
 };
+const expectUnreadOnServer = (titles: string[]) =>
+  eventually(async () => expect(titlesOf(await listOf(employee, { filter: 'unread' }))).toEqual(titles));
 
-async function openListening(path = '/', options = {}) {
-  const page = await openApp(server, employee, { path, ...options });
-  await page.waitForFunction((key) => localStorage.getItem(key) !== null, `feed-cursor:${employee.id}`);
-  return page;
-}
+const open = (path = '/', options = {}) => openListening(server, employee, { path, ...options });
 
 test('a fresh account sees the empty message; an announcement then arrives unread, and opening it marks it read', async () => {
-  const page = await openListening();
+  const page = await open();
   await see(page, 'No announcements yet');
   await announce(company, 'Warehouse closed on Friday');
   await see(page, 'New announcement: Warehouse closed on Friday');
@@ -50,7 +48,7 @@ test('a fresh account sees the empty message; an announcement then arrives unrea
   expect(await fontOf(page, 'Warehouse closed on Friday')).not.toMatch(/bold/i);
   await page.reload();
   await button(page, /^Warehouse closed on Friday,/).waitFor();
-  expect((await listOf(employee)).unreadCount).toBe(0);
+  await expectUnreadOnServer([]);
 });
 
 test('Home shows the latest two; the list filters, searches and marks all read', async () => {
@@ -73,7 +71,7 @@ test('Home shows the latest two; the list filters, searches and marks all read',
   await announce(company, 'Warehouse closed on Friday', {
     body: 'Stock-taking runs all day, so please use the side entrance.',
   });
-  const page = await openListening();
+  const page = await open();
   await expectCards(page, ['Warehouse closed on Friday', 'New parking permits']);
 
   await tab(page, 'Announcements, 2 unread').click();
@@ -96,7 +94,7 @@ test('Home shows the latest two; the list filters, searches and marks all read',
 
 test('scrolling loads older announcements and keeps its place while the app is left, and search reaches those that are not loaded', async () => {
   await amend(company, (await announceMany(company, 130))[0].id, { body: 'The oldest.' });
-  const page = await openListening('/announcements');
+  const page = await open('/announcements');
   await page.getByLabel('Search announcements').fill('oldest');
   await expectCards(page, ['Notice 1']);
   await button(page, 'Clear search').click();
@@ -119,7 +117,7 @@ test('markup shows as text and only web addresses become links, on a small phone
   const title = '<img src=x onerror=alert(1)> A title that is long enough to need several lines';
   const body = `<b>Bold?</b> javascript:alert(1)\n\nSee https://sample.example/${'rules'.repeat(12)}?a=1.`;
   await announce(company, title, { body, pinned: true });
-  const page = await openListening('/announcements', { viewport: { width: 320, height: 568 } });
+  const page = await open('/announcements', { viewport: { width: 320, height: 568 } });
   await see(page, title);
   await screenshot(page, 'announcements-small');
   await cards(page).click();
@@ -132,7 +130,7 @@ test('markup shows as text and only web addresses become links, on a small phone
 
 test('an edit and a withdrawal reach the open announcement', async () => {
   const { id } = await announce(company, 'Closed on Fryday');
-  const page = await openListening(`/announcements/${id}`);
+  const page = await open(`/announcements/${id}`);
   await see(page, 'Closed on Fryday');
   await amend(company, id, { title: 'Closed on Friday' });
   await see(page, 'Closed on Friday');
@@ -145,7 +143,7 @@ test('an edit and a withdrawal reach the open announcement', async () => {
 test('offline, the list still filters, and marking all read spares what is published meanwhile', async () => {
   await announce(company, 'Parking');
   await announce(company, 'Canteen', { pinned: true });
-  const page = await openListening('/announcements');
+  const page = await open('/announcements');
   await badge(page, 2);
   await page.context().setOffline(true);
   await see(page, /^Last updated 08:1\d$/);
@@ -157,11 +155,11 @@ test('offline, the list still filters, and marking all read spares what is publi
   await announce(company, 'Published meanwhile');
   await page.context().setOffline(false);
   await badge(page, 1);
-  expect(titlesOf(await listOf(employee, { filter: 'unread' }))).toEqual(['Published meanwhile']);
+  await expectUnreadOnServer(['Published meanwhile']);
 });
 
 test('a policy waits on Home, shows its picture and is confirmed; its toast keeps clear of the header', async () => {
-  const page = await openListening('/requests', { viewport: { width: 320, height: 800 } });
+  const page = await open('/requests', { viewport: { width: 320, height: 800 } });
   const files = [await ok(uploadFile(company, PNG, 'Assembly point.png')), await ok(uploadFile(company))];
   const policy = await announce(company, 'Fire safety rules', {
     body: 'Keep the exits clear, and go to the assembly point when the alarm sounds.',
@@ -188,5 +186,5 @@ test('a policy waits on Home, shows its picture and is confirmed; its toast keep
   await screenshot(page, 'announcement-to-confirm');
   await button(page, 'Confirm I have read this').click();
   await see(page, /^You confirmed this on/);
-  await until(async () => (await readerOf(company, policy.id, employee)).confirmedVersion === 2);
+  await eventually(async () => expect((await readerOf(company, policy.id, employee)).confirmedVersion).toBe(2));
 });

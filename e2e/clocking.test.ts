@@ -3,7 +3,7 @@ import { gzipSync } from 'node:zlib';
 import type { Page } from 'playwright-core';
 import { addCompany, jakarta, metresAway, ok, PASSWORD, type TestCompany } from '../tests/support/company';
 import { startServer, type TestServer } from '../tests/support/server';
-import { button, moveClocks, openApp, see, standingAt } from './support/app';
+import { button, moveClocks, openApp, see, standingAt, tapStored } from './support/app';
 import { screenshot } from './support/browser';
 import { accessibilityFaults } from './support/console';
 
@@ -17,11 +17,8 @@ beforeAll(async () => {
 });
 beforeEach(() => server.setTime(jakarta(`${MONDAY} 08:54`)));
 
-const stored = (page: Page) =>
-  page.waitForResponse((reply) => reply.url().endsWith('/attendance-events') && reply.ok());
-
 async function submit(page: Page) {
-  await Promise.all([stored(page), button(page, 'Submit').click()]);
+  await Promise.all([tapStored(page), button(page, 'Submit').click()]);
 }
 
 test('a fresh employee signs in, clocks in on site in two taps, clocks out, and finds the day after a restart', async () => {
@@ -114,7 +111,7 @@ test('a clock-out in airplane mode shows as pending, then syncs once', async () 
   await screenshot(page, 'home-pending');
   expect((await person.day(MONDAY)).events).toHaveLength(1);
 
-  await Promise.all([stored(page), page.context().setOffline(false)]);
+  await Promise.all([tapStored(page), page.context().setOffline(false)]);
   await page.getByText('1 clock event pending').waitFor({ state: 'detached' });
   await page.reload();
   await see(page, 'Clocked out');

@@ -5,7 +5,7 @@ import { devices, type Page } from 'playwright-core';
 import { announce } from '../tests/support/announcements';
 import { addCompany, jakarta, type Person, type TestCompany } from '../tests/support/company';
 import { scratchDir, startServer, type TestServer } from '../tests/support/server';
-import { button, openApp, see } from './support/app';
+import { button, openApp, see, tapStored } from './support/app';
 import { screenshot } from './support/browser';
 
 const MONDAY = '2027-01-11';
@@ -26,9 +26,6 @@ async function openInstalled(person: Person) {
     new Promise((resolve) => navigator.serviceWorker.addEventListener('controllerchange', () => resolve(1)))`);
   return page;
 }
-
-const tapStored = (page: Page) =>
-  page.waitForResponse((reply) => reply.url().endsWith('/attendance-events') && reply.ok());
 
 /** Goes to another app and comes back. */
 const leaveAndReturn = (page: Page) =>

@@ -15,7 +15,7 @@ import {
   submitClaim,
 } from '../tests/support/requests';
 import { startServer, type TestServer } from '../tests/support/server';
-import { button, openApp, see } from './support/app';
+import { button, openApp, openListening, see } from './support/app';
 import { screenshot } from './support/browser';
 import { accessibilityFaults, fill } from './support/console';
 
@@ -149,10 +149,7 @@ test('check 10: the manager approves leave, the balance is charged and the emplo
   const teammate = await company.addPerson({ fullName: 'Sample Teammate', managerId: manager.id });
   await ok(decide(manager, await ask(teammate, leave(annual, '2027-01-12'))));
   await ask(employee, leave(annual, '2027-01-11', '2027-01-13', { endHalf: true }));
-  const own = await openApp(server, employee, { path: '/profile' });
-  const listening = own.waitForRequest(/notifications\?.*after=/);
-  await own.reload();
-  await listening;
+  const own = await openListening(server, employee, { path: '/profile' });
 
   const page = await openApp(server, manager);
   await button(page, 'Approvals (1)').click();
@@ -218,7 +215,7 @@ test('a refused file keeps the form, and the one draft can be edited and deleted
 
 test('a manager who has been replaced is told "Not allowed", and sees the request no more', async () => {
   const { id } = await ask(employee, permission());
-  const page = await openApp(server, manager, { path: `/requests/${id}` });
+  const page = await openListening(server, manager, { path: `/requests/${id}` });
   await button(page, 'Approve').waitFor();
   await ok(company.admin.api.patch(`/admin/employees/${employee.id}`, { managerId: null }));
   await see(page, 'Not allowed');

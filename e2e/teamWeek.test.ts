@@ -1,6 +1,6 @@
 import { ok, type Person } from '../tests/support/company';
 import { AWAY, event, on, reviewedTeam } from '../tests/support/reviewing';
-import { button, openApp, see } from './support/app';
+import { button, openApp, openListening, see } from './support/app';
 import { screenshot } from './support/browser';
 import { accessibilityFaults } from './support/console';
 
@@ -38,7 +38,7 @@ test('a day with no tap reaches the manager from Home, who clears a week of a te
     team.push(await at.company.addPerson({ fullName: `Sample Person ${letter}`, managerId: at.manager.id }));
   await playWeek(team);
 
-  const phone = await openApp(at.server, team[10]!);
+  const phone = await openListening(at.server, team[10]!);
   await see(phone, 'Wednesday 6 January has no record');
   await screenshot(phone, 'fix-prompt');
   await button(phone, 'Ask for a fix').click();

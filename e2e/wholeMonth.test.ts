@@ -1,8 +1,7 @@
-import type { Page } from 'playwright-core';
 import { client, jakarta, ok, PASSWORD, SITE, signIn } from '../tests/support/company';
 import { startServer, type TestServer } from '../tests/support/server';
 import { csvOf, csvRows, xlsxRows } from '../tests/support/spreadsheets';
-import { button, moveClocks, openApp, see, standingAt } from './support/app';
+import { button, moveClocks, openApp, see, standingAt, tapStored } from './support/app';
 import { download, fill, goTo, press } from './support/console';
 import { setUpCompany } from './support/setUp';
 
@@ -43,9 +42,6 @@ async function setPasswordInApp(server: TestServer, address: string, code: strin
   return page;
 }
 
-const stored = (page: Page) =>
-  page.waitForResponse((reply) => reply.url().endsWith('/attendance-events') && reply.ok());
-
 test("a company's month, from set-up to a timesheet with the right hours", async () => {
   const server = await startServer({ time: jakarta('2027-01-04 07:00') });
 
@@ -84,7 +80,7 @@ test("a company's month, from set-up to a timesheet with the right hours", async
     await button(phone, 'Submit').click();
   }
   const clock: (...args: Parameters<typeof tap>) => Promise<unknown> = (...args) =>
-    Promise.all([stored(phone), tap(...args)]);
+    Promise.all([tapStored(phone), tap(...args)]);
   async function openOn(day: string) {
     await moveClocks(server, phone, jakarta(`2027-01-${day} 08:00`));
     await phone.reload();
@@ -105,7 +101,7 @@ test("a company's month, from set-up to a timesheet with the right hours", async
   await tap('Clock In', '06 08:55');
   await see(phone, '1 clock event pending');
   await moveClocks(server, phone, jakarta('2027-01-06 12:10'));
-  await Promise.all([stored(phone), phone.context().setOffline(false)]);
+  await Promise.all([tapStored(phone), phone.context().setOffline(false)]);
   await clock('Clock Out', '06 17:15');
 
   await openOn('07');

@@ -34,6 +34,17 @@ export async function openApp(
   return page;
 }
 
+/** Opens the app, and waits until it knows where the feed ends. It hears of nothing that happened before. */
+export async function openListening(server: TestServer, person: Person, options?: Parameters<typeof openApp>[2]) {
+  const page = await openApp(server, person, options);
+  await page.waitForFunction((key) => localStorage.getItem(key) !== null, `feed-cursor:${person.id}`);
+  return page;
+}
+
+/** Waits until the server has stored the next tap. */
+export const tapStored = (page: Page) =>
+  page.waitForResponse((reply) => reply.url().endsWith('/attendance-events') && reply.ok());
+
 /** Moves both clocks forward. The app may not ask the time in between, or it would take its own clock for wrong. */
 export async function moveClocks(server: TestServer, page: Page, time: string) {
   let release = () => {};

@@ -1,5 +1,6 @@
 import { chromium, type Browser, type BrowserContextOptions, type Page } from 'playwright-core';
 import { findChromium } from '../../scripts/programs';
+import { PATIENCE_MS } from '../../tests/support/eventually';
 import { screenshotPath } from './screenshots';
 
 let browser: Promise<Browser> | undefined;
@@ -20,7 +21,7 @@ export async function openPage(options: BrowserContextOptions) {
   // A service worker takes over at a moment of its own, and `page.route` may miss requests from then on.
   const defaults = { timezoneId: 'America/Toronto', locale: 'en-GB', serviceWorkers: 'block' } as const;
   const context = await (await browser).newContext({ ...defaults, ...options });
-  context.setDefaultTimeout(20_000);
+  context.setDefaultTimeout(PATIENCE_MS);
   context.on('weberror', (error) => pageErrors.push(error.error()));
   return context.newPage();
 }

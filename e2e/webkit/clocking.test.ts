@@ -1,6 +1,7 @@
 import { addCompany, jakarta, metresAway, PASSWORD } from '../../tests/support/company';
+import { eventually } from '../../tests/support/eventually';
 import { startServer } from '../../tests/support/server';
-import { eventually, withWebKit } from './driver';
+import { withWebKit } from './driver';
 
 // WebKit draws in software here, which is slow on a busy machine.
 jest.setTimeout(420_000);

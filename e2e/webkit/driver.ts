@@ -1,24 +1,11 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { writeFileSync } from 'node:fs';
-import { setTimeout as sleep } from 'node:timers/promises';
 import axios from 'axios';
 import { freePort } from '../../scripts/programs';
+import { eventually } from '../../tests/support/eventually';
 import { scratchDir } from '../../tests/support/server';
 import { screenshotPath } from '../support/screenshots';
-
-const PATIENCE_MS = 60_000;
-
-/** Tries until the attempt no longer throws. */
-export async function eventually<Result>(attempt: () => Promise<Result>): Promise<Result> {
-  for (const deadline = Date.now() + PATIENCE_MS; ; await sleep(200)) {
-    try {
-      return await attempt();
-    } catch (error) {
-      if (Date.now() > deadline) throw error;
-    }
-  }
-}
 
 /** WebKitGTK's own browser on a screen of its own, driven over WebDriver on loopback. */
 export async function withWebKit(drive: (page: ReturnType<typeof pageOf>) => Promise<void>) {

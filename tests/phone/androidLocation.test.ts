@@ -39,7 +39,7 @@ test('an Android without Google Play services is told so, and pointed to the hom
   gps.playServices = false;
   await openApp(at.server, at.person);
   await press('Clock In');
-  await screen.findByRole('button', { name: 'Submit', disabled: false }, { timeout: 60_000 });
+  await screen.findByRole('button', { name: 'Submit', disabled: false });
   if (Platform.OS === 'android') await see(new RegExp(`Open ${at.server.url} in the phone’s browser`));
   else expect(screen.queryByText(/Google Play/)).toBeNull();
 });

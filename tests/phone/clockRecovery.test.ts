@@ -4,7 +4,7 @@ import releasedMe from '../fixtures/me-v1.json';
 import { ok } from '../support/company';
 import { gone, launch, openApp, press, savedInCache, see } from './support/app';
 import { network } from './support/hardware/network';
-import { clock, openAndGoOffline, recorded, sampleWorkplace, signOut } from './support/workplace';
+import { clock, recorded, sampleWorkplace, signOut } from './support/workplace';
 
 const at = sampleWorkplace();
 const PAGE = '<html><body>Sign in to the Wi-Fi</body></html>';
@@ -19,9 +19,10 @@ afterEach(() => errors.mockRestore());
 
 /** Uses the app once, then starts it offline with one stored value changed. */
 async function restartWith(key: string, change: (value: string) => string) {
-  await openAndGoOffline(at);
+  await openApp(at.server, at.person);
   await savedInCache(at.person, 'announcements');
   await savedInCache(at.person, 'timeOff');
+  await network.setConnected(false);
   screen.unmount();
   await new Promise((saved) => setTimeout(saved, 600));
   // The app of the test before may have saved its lists once more.

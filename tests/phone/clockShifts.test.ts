@@ -84,7 +84,7 @@ test('someone who came at 08:50 and still works at 01:00 can clock out', async (
 
 test('a night worker stays clocked in past midnight, offline too, and a night with a break is one day', async () => {
   await follow(NIGHTS);
-  await work(at, `${MONDAY} 21:55`);
+  await work(at, `${MONDAY} 21:55:30`);
   await openAndGoOffline(at);
   await see('22:00 – 06:00');
   await savedInCache(at.person, 'occurredAt');

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import axios, { type AxiosInstance, type AxiosResponse } from 'axios';
+import { OWN_CALL } from './lag';
 import type { TestServer } from './server';
 
 export const PASSWORD = 'sample password';
@@ -17,7 +18,7 @@ export function client(server: Pick<TestServer, 'url'>, token?: string): AxiosIn
     baseURL: `${server.url}/api`,
     adapter: 'http',
     proxy: false,
-    headers: token ? { Authorization: `Bearer ${token}` } : {},
+    headers: { ...OWN_CALL, ...(token && { Authorization: `Bearer ${token}` }) },
     validateStatus: () => true,
   });
 }

@@ -2,11 +2,14 @@
 import { startServer } from '../../backend/src/server';
 import { createCompany } from '../../backend/src/services/company/setup';
 import { readSettings } from '../../backend/src/settings';
+import { addLag } from './lag';
 
 type Clock = { at: number; setAt: number; running: boolean } | null;
 
 let clock: Clock = JSON.parse(process.env.TEST_CLOCK!);
 const now = () => (clock ? clock.at + (clock.running ? Date.now() - clock.setAt : 0) : Date.now());
+
+if (process.env.TEST_LAG_MS) addLag(Number(process.env.TEST_LAG_MS));
 
 startServer({ ...readSettings(process.env), pagesDir: process.env.TEST_PAGES_DIR ?? 'dist' }, now).then((server) => {
   process.on('message', async ({ id, clock: next, company, peakMemory }: any) => {

@@ -6,10 +6,11 @@ import { saveServerUrl } from '@/services/serverAddress';
 import { saveMe } from '@/services/session';
 import { tokenStore } from '@/services/tokenStore';
 import { ok, type Person } from '../../support/company';
+import { PATIENCE_MS } from '../../support/eventually';
 import type { TestServer } from '../../support/server';
 import { setPhoneTime } from './hardware/clock';
 
-configure({ asyncUtilTimeout: 20_000 });
+configure({ asyncUtilTimeout: PATIENCE_MS });
 
 // Compiling every screen with an empty cache is slow, and here it counts against no test's time limit.
 const routes = getMockContext('./app');
