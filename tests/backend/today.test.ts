@@ -1,5 +1,5 @@
 import { addBusyMorning } from '../support/busyMorning';
-import { jakarta, ok, type Person } from '../support/company';
+import { jakarta, ok, SITE, type Person } from '../support/company';
 import { NIGHTS, scheduledCompany, week } from '../support/patterns';
 import { addLeaveType, ask, decide, leave, permission } from '../support/requests';
 import { csvOf, importFile } from '../support/spreadsheets';
@@ -55,7 +55,11 @@ test('everyone is judged by their own schedule, and those who need attention com
 
 test('a company of many hundreds is read another way, and gives the same answers beside another company', async () => {
   const [{ admin }] = [await addBusyMorning(at.server), await addBusyMorning(at.server)];
-  const few = await todayOf(admin, { scope: 'company', search: 'sample' });
+  const pages = () =>
+    Promise.all(
+      ['in', 'out', 'late', 'expected', 'leave', 'off'].map((state) => todayOf(admin, { scope: 'company', state })),
+    );
+  const few = await pages();
   const row = (i: number) => ({
     'Employee No': `X${i}`,
     'Full Name': `Extra ${i}`,
@@ -64,9 +68,24 @@ test('a company of many hundreds is read another way, and gives the same answers
     'Join Date': '2026-01-05',
   });
   await ok(importFile(admin, csvOf(Array.from({ length: 500 }, (_, i) => row(i)))));
-  const { items, counts, lateCount } = few;
-  expect(await todayOf(admin, { scope: 'company', search: 'sample' })).toMatchObject({ items, counts, lateCount });
-  expect((await todayOf(admin, { scope: 'company' })).counts).toEqual({ ...counts, absent: counts.absent + 500 });
+  expect(await pages()).toMatchObject(
+    few.map(({ items, counts, lateCount }) => ({
+      items,
+      lateCount,
+      counts: { ...counts, absent: counts.absent + 500 },
+    })),
+  );
+});
+
+test('no filter is offered that would hold only the viewer', async () => {
+  const annex = await ok(at.admin.api.post('/admin/locations', { ...SITE, name: 'Annex' }));
+  const alone = await at.company.addPerson({ isAdmin: true, department: 'Payroll', locationIds: [annex.id] });
+  const offersTo = async (viewer: Person) => {
+    const { departments, locations } = await todayOf(viewer, { scope: 'company' });
+    return [departments.includes('Payroll'), locations.some(({ id }: any) => id === annex.id)];
+  };
+  expect(await offersTo(alone)).toEqual([false, false]);
+  expect(await offersTo(at.admin)).toEqual([true, true]);
 });
 
 test('the last 30 days count who was on time, late and on leave', async () => {

@@ -9,6 +9,8 @@ import { IN_MEMORY, type Store } from './store';
 /** Enough for the indexes that every request touches; the system's file cache serves the rest. */
 const CACHE_KB = 8000;
 const READER_CACHE_KB = 2000;
+/** The log is copied into the file at this length. A longer one is copied more cheaply, but holds taps up for longer. */
+const LOG_PAGES = 3000;
 
 export function openSqlite(file: string): Store {
   const inMemory = file === IN_MEMORY;
@@ -21,6 +23,7 @@ export function openSqlite(file: string): Store {
   // A reopened WAL file falls back to NORMAL, which can lose acknowledged commits in a power cut.
   writer.pragma('synchronous = FULL');
   writer.pragma('fullfsync = ON');
+  writer.pragma(`wal_autocheckpoint = ${LOG_PAGES}`);
   const reader = inMemory ? writer : new Database(file, { readonly: true });
   reader.pragma(`cache_size = -${READER_CACHE_KB}`);
   writer.pragma(`cache_size = -${CACHE_KB}`);

@@ -29,15 +29,17 @@ export async function dayFacts(schema: SchemaBuilder): Promise<void> {
   });
   await schema.table('daySummaries', {
     columns: {
-      ...{ employeeId: 'id', date: 'date', factCount: 'small', plain: 'flag', reviewFrom: 'instant?' },
+      ...{ employeeId: 'id', date: 'date', factCount: 'small', plain: 'flag' },
       ...{ clockIn: 'instant?', clockOut: 'instant?', open: 'flag', workedMinutes: 'small', incomplete: 'flag' },
       ...{ lateness: 'word?', leftEarly: 'word?', flags: 'line', awaitingReview: 'line' },
-      ...{ dayEnds: 'instant', leaveDays: 'real', locationId: 'id?' },
+      ...{ dayEnds: 'instant', leaveDays: 'real', flaggedFor: 'id?', reviewFrom: 'instant?' },
     },
     key: ['employeeId', 'date'],
     ...ofEmployee,
   });
-  await schema.index('daySummaries', ['reviewFrom', 'awaitingReview', 'open', 'dayEnds'], { onlyWith: 'reviewFrom' });
+  // All that is read to count a team's or a company's flags, however long their history.
+  const ofFlags = ['flaggedFor', 'date', 'reviewFrom', 'awaitingReview', 'open', 'dayEnds'];
+  await schema.index('daySummaries', ofFlags, { onlyWith: 'flaggedFor' });
   // All that Today reads. With `clockIn` in it, a morning's entries go on the same few pages.
   // With `date` first, SQLite would take it for every range of dates, and read all people's days for one person's.
   await schema.index('daySummaries', ['open', 'date', 'clockOut', 'clockIn', 'lateness', 'leaveDays']);

@@ -43,6 +43,8 @@ export interface SummaryRow extends Pick<AttendanceDay, 'date' | 'workedMinutes'
   plain: Bit;
   /** From when the day awaits review: 0, or its end. Null when it never will as it stands. */
   reviewFrom: number | null;
+  /** The `employeeId` of a day that has a `reviewFrom`. Joined by this, no database reads a person's other days. */
+  flaggedFor: string | null;
   dayEnds: number;
   clockIn: number | null;
   clockOut: number | null;
@@ -52,8 +54,6 @@ export interface SummaryRow extends Pick<AttendanceDay, 'date' | 'workedMinutes'
   flags: string;
   awaitingReview: string;
   leaveDays: number;
-  /** The site nearest to the last event. */
-  locationId: string | null;
 }
 
 /** One person's days that a change has yet to reach. */

@@ -8,6 +8,13 @@ import type { Db } from '../../database/store';
 import type { Workplace } from '../company/companies';
 import { calendarOf } from '../schedule/calendars';
 
+/** The record, as it stands at `now`. */
+export interface Source {
+  db: Db;
+  workplace: Workplace;
+  now: number;
+}
+
 export interface Span {
   employeeId: string;
   from: IsoDate;

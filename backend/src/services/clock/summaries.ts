@@ -1,5 +1,5 @@
 import type { DayRecord } from '@/domain/clock/attendance';
-import { isBlank, leaveDaysOn, openIn, standingEvents } from '@/domain/clock/day';
+import { isBlank, leaveDaysOn, openIn } from '@/domain/clock/day';
 import type { DayFact } from '@/domain/clock/facts';
 import { summariseDay } from '@/domain/clock/summary';
 import { preparedInsert } from '../../database/prepared';
@@ -24,13 +24,15 @@ export function summaryRow(employeeId: string, record: DayRecord, facts: DayFact
   if (isBlank(record)) return null;
   const day = summariseDay(record, Infinity);
   const dayEnds = Date.parse(day.schedule.dayEnds);
+  const isFlagged = day.reviewKeys.length > 0;
   const awaitsAlready = (): boolean => summariseDay(record, -Infinity).reviewKeys.length > 0;
   return {
     employeeId,
     date: day.date,
     factCount: facts.length,
     plain: bit(isPlain(facts)),
-    reviewFrom: day.reviewKeys.length === 0 ? null : awaitsAlready() ? 0 : dayEnds,
+    flaggedFor: isFlagged ? employeeId : null,
+    reviewFrom: !isFlagged ? null : awaitsAlready() ? 0 : dayEnds,
     dayEnds,
     clockIn: day.clockIn === null ? null : Date.parse(day.clockIn),
     clockOut: day.clockOut === null ? null : Date.parse(day.clockOut),
@@ -42,7 +44,6 @@ export function summaryRow(employeeId: string, record: DayRecord, facts: DayFact
     flags: day.flags.join(),
     awaitingReview: day.awaitingReview.join(),
     leaveDays: leaveDaysOn(day),
-    locationId: standingEvents(day).pop()?.locationId ?? null,
   };
 }
 

@@ -33,7 +33,7 @@ export async function loadTapDays(tx: Db, taps: { ledger: Ledger; at: number }[]
     );
     const ids = new Set(rows.map(({ employeeId }) => employeeId));
     const unsettled = ledgers.filter(({ employeeId }) => ids.has(employeeId));
-    await loadInto(unsettled, from, date);
+    await loadInto(unsettled, from, earlier.to);
   }
 }
 

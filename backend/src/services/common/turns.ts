@@ -29,3 +29,20 @@ export async function readInTurns<Row>(read: (last: Row | undefined, limit: numb
     await giveWay();
   }
 }
+
+/** Reads each batch in a turn of its own, and one ahead of the caller, so that MariaDB works while the caller does. */
+export async function* readAhead<Batch, Result>(
+  batches: Iterable<Batch>,
+  read: (batch: Batch) => Promise<Result>,
+): AsyncGenerator<Result> {
+  let earlier: Promise<Result> | undefined;
+  for (const batch of batches) {
+    await giveWay();
+    const reading = read(batch);
+    // Its failure is thrown in its turn, which never comes if the caller has stopped.
+    reading.catch(() => undefined);
+    if (earlier) yield earlier;
+    earlier = reading;
+  }
+  if (earlier) yield earlier;
+}

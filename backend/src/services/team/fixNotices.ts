@@ -17,7 +17,7 @@ export const retractProposal = (tx: Db, companyId: string, day: DayRef): Promise
 export async function tellFixApprovers(tx: Db, companyId: string, day?: DayRef): Promise<void> {
   const waiting = await tx
     .selectFrom('daySummaries')
-    .innerJoin('employees as owner', 'owner.id', 'daySummaries.employeeId')
+    .innerJoin('employees as owner', 'owner.id', 'flaggedFor')
     .leftJoin('employees as manager', (join) =>
       join
         .onRef('manager.id', '=', 'owner.managerId')

@@ -23,10 +23,10 @@ type FlaggedQuery = SelectQueryBuilder<Schema, Tables, object>;
 /** Nothing can be done about a closed day's flags, so it is listed only for a tap that came after the closing. */
 function waitingDays({ store, now }: Context, { company }: Actor, scope?: 'company'): FlaggedQuery {
   const summaries = store.read.selectFrom('daySummaries');
-  // A cross join makes SQLite start from the few flagged days, and not go through everyone's whole history.
+  // A cross join makes SQLite start from the few flagged days, and not from each of the company's people.
   const joined = scope
-    ? summaries.crossJoin('employees').whereRef('id', '=', 'employeeId')
-    : summaries.innerJoin('employees', 'id', 'employeeId');
+    ? summaries.crossJoin('employees').whereRef('id', '=', 'flaggedFor')
+    : summaries.innerJoin('employees', 'id', 'flaggedFor');
   return joined
     .where('reviewFrom', '<=', now())
     .$if(company.closedThrough !== null, (days) =>
@@ -110,7 +110,7 @@ export async function listFlagged(context: Context, actor: Actor, query: Paging 
   return {
     ...pageOf(items, query, total),
     byFlag,
-    ownDays: await count(waitingDays(context, actor).where('employeeId', '=', actor.id)),
+    ownDays: await count(waitingDays(context, actor).where('id', '=', actor.id)),
   };
 }
 

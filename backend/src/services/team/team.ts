@@ -26,8 +26,12 @@ export interface TeamFilter {
 
 export const MEMBER = ['id', 'fullName', 'employeeNo', 'department'] as const;
 
-export function inTeam(actor: Actor, { scope, employeeId }: TeamFilter) {
+export function requireScope(actor: Actor, scope: TeamFilter['scope']): void {
   if (!actor.isAdmin && (scope === 'company' || !actor.isApprover)) throw notAllowed();
+}
+
+export function inTeam(actor: Actor, { scope, employeeId }: TeamFilter) {
+  requireScope(actor, scope);
   return (eb: ExpressionBuilder<Schema, 'employees'>): Expression<SqlBool> =>
     eb.and([
       scope === 'company' ? eb('employees.companyId', '=', actor.company.id) : eb('managerId', '=', actor.id),

@@ -6,9 +6,11 @@ import type { PeopleSpan } from '../../database/factRows';
 import { prepared } from '../../database/prepared';
 import { inBatches } from '../../database/values';
 import { giveWay } from '../../giveWay';
+import type { Source } from '../clock/days';
+import { readAhead } from '../common/turns';
 import { EMPLOYMENT_COLUMNS, employmentOf } from '../people/columns';
 import { readEveryone, siteIdsOf } from '../people/everyone';
-import { rowReader, type RowReader, type Source } from './openRows';
+import { rowReader, type RowReader } from './openRows';
 import { DAYS_PER_TURN, type Part, type PeopleWanted, type SheetPerson } from './part';
 
 export interface Employed {
@@ -60,9 +62,10 @@ async function countAwaitingReview({ db, workplace, now }: Source, { from, to }:
   const { days } = await db
     .selectFrom('daySummaries')
     .select(db.fn.countAll<number>().as('days'))
+    .where('flaggedFor', 'is not', null)
     .where('reviewFrom', '<=', now)
     .where((eb) => eb.between('date', from, to))
-    // As a join, the database would go through everyone's days and not only the flagged ones.
+    // As a join, the database would start from each of the company's people.
     .where(
       (eb) => eb.selectFrom('employees').select('companyId').whereRef('id', '=', 'employeeId'),
       '=',
@@ -82,16 +85,19 @@ export async function openPart(source: Source, range: DateRange, wanted: PeopleW
   };
 }
 
+const firstRecordedDate = prepared<PeopleSpan>()((db, { employeeIds, from, to }) =>
+  db
+    .selectFrom('daySummaries')
+    .select(db.fn.min<string | null>('date').as('date'))
+    .where('employeeId', 'in', employeeIds)
+    .where((eb) => eb.between('date', from, to)),
+);
+
 /** Leave can be on record from before the company began clocking. */
 async function rangeWithRows({ db, workplace }: Source, { from, to }: DateRange, ids: string[]): Promise<DateRange> {
   const clockedFrom = latestOf(from, workplace.company.firstClockDate ?? to);
-  const { first } = await db
-    .selectFrom('daySummaries')
-    .select(db.fn.min<string | null>('date').as('first'))
-    .where('employeeId', 'in', ids)
-    .where((eb) => eb.between('date', from, clockedFrom))
-    .executeTakeFirstOrThrow();
-  return { from: first ?? clockedFrom, to };
+  const [earliest] = await firstRecordedDate(db, { employeeIds: ids, from, to: clockedFrom });
+  return { from: earliest?.date ?? clockedFrom, to };
 }
 
 /** Everyone's rows in a range of any length, a few people at a time, and a month of theirs in each turn. */
@@ -100,7 +106,8 @@ export async function* everyonesRows(
   range: DateRange,
 ): AsyncGenerator<(Employed & { days: TimesheetDay[] })[]> {
   const readers = new Map<string, RowReader>();
-  for (const people of inBatches(await peopleIn(source, range, { withSites: true }), Math.ceil(DAYS_PER_TURN / 31))) {
+  const everyone = await peopleIn(source, range, { withSites: true });
+  yield* readAhead(inBatches(everyone, Math.ceil(DAYS_PER_TURN / 31)), async (people) => {
     const [batch, employments] = [
       people.map((each) => ({ ...each, days: [] as TimesheetDay[] })),
       employmentsOf(people),
@@ -112,7 +119,6 @@ export async function* everyonesRows(
       for (const { person, days } of batch) days.push(...(rows.get(person.id) ?? []));
       await giveWay();
     }
-    yield batch;
-    await giveWay();
-  }
+    return batch;
+  });
 }

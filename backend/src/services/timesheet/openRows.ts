@@ -6,17 +6,9 @@ import type { DateRange, TimesheetDay } from '@/domain/timesheet/timesheet';
 import { dayOf } from '@/domain/clock/facts';
 import { loadFacts, type PeopleSpan } from '../../database/factRows';
 import { prepared } from '../../database/prepared';
-import type { Db } from '../../database/store';
-import type { Workplace } from '../company/companies';
+import type { Source } from '../clock/days';
 import { calendarOf } from '../schedule/calendars';
 import { plainRow, toTimesheetDay } from './day';
-
-/** The record, as it stands at `now`. */
-export interface Source {
-  db: Db;
-  workplace: Workplace;
-  now: number;
-}
 
 const summariesIn = prepared<PeopleSpan>()((db, { employeeIds, from, to }) =>
   db
@@ -42,7 +34,7 @@ async function recordedRows(
       rows.get(employeeId)?.set(date, plainRow(summary, scheduleFor(calendarOf(workplace, employeeId), date)));
     } else others.set(date, [...(others.get(date) ?? []), employeeId]);
   }
-  for (const [date, ids] of others) {
+  async function workOut([date, ids]: [IsoDate, string[]]): Promise<void> {
     for (const [id, facts] of await loadFacts(db, { employeeIds: ids, from: date, to: date })) {
       const [employment, schedule] = [people.get(id), scheduleFor(calendarOf(workplace, id), date)];
       const day = dayOf(facts.get(date) ?? [], schedule, now);
@@ -51,6 +43,7 @@ async function recordedRows(
       rows.get(id)?.set(date, toTimesheetDay(day, dueSpans(employment, workplace.company.firstClockDate), now));
     }
   }
+  await Promise.all([...others].map(workOut));
   return rows;
 }
 

@@ -7,9 +7,8 @@ import type { DateRange, PersonTimesheet, TimesheetDay, TimesheetSummary } from 
 import { totalsOf } from '@/domain/timesheet/totals';
 import type { Context } from '../../context';
 import { inBatches } from '../../database/values';
-import { giveWay } from '../../giveWay';
 import { pageOf, type Paging } from '../common/paging';
-import { mapInTurns } from '../common/turns';
+import { mapInTurns, readAhead } from '../common/turns';
 import type { Workplace } from '../company/companies';
 import { byName } from '../people/everyone';
 import { closedPart } from './closedPart';
@@ -72,16 +71,15 @@ function sheetOf(
   return { employee, days, totals: totalsOf(days), weeks: weeks.map(totalsIn) };
 }
 
-/** Each batch is made in a turn of its own. */
-export async function* sheetsOf({ range, parts, people }: Timesheet): AsyncGenerator<PersonTimesheet[]> {
+export function sheetsOf({ range, parts, people }: Timesheet): AsyncGenerator<PersonTimesheet[]> {
   const weeks = weeksOf(range);
-  for (const batch of inBatches(people, Math.ceil(DAYS_PER_TURN / (daysBetween(range.from, range.to) + 7)))) {
-    await giveWay();
+  const peoplePerTurn = Math.ceil(DAYS_PER_TURN / (daysBetween(range.from, range.to) + 7));
+  return readAhead(inBatches(people, peoplePerTurn), async (batch) => {
     const rows = await Promise.all(parts.map((part) => part.daysOf(batch.map(({ id }) => id))));
     const daysOf = (id: string): TimesheetDay[] =>
       ([] as TimesheetDay[]).concat(...rows.map((part) => part.get(id) ?? []));
-    yield batch.map((person) => sheetOf(person, daysOf(person.id), weeks));
-  }
+    return batch.map((person) => sheetOf(person, daysOf(person.id), weeks));
+  });
 }
 
 export async function timesheetPage(

@@ -3,16 +3,16 @@ import { foldedWords } from '@/domain/common/search';
 import type { Calendar } from '@/domain/schedule/schedule';
 import type { TeamMember } from '@/domain/team/team';
 import { employedSpans, type DateSpan } from '@/domain/timesheet/employment';
+import type { TeamToday } from '@/domain/today/today';
 import { prepared } from '../../database/prepared';
 import type { Db } from '../../database/store';
-import { notAllowed } from '../../errors';
 import type { Actor } from '../auth/sessions';
 import { inTurns } from '../common/turns';
 import type { Workplace } from '../company/companies';
 import { EMPLOYMENT_COLUMNS, employmentOf } from '../people/columns';
 import { byName } from '../people/everyone';
 import { calendarOf } from '../schedule/calendars';
-import { inTeam } from '../team/team';
+import { inTeam, requireScope } from '../team/team';
 
 export interface RosterFilter {
   scope?: 'company';
@@ -35,9 +35,9 @@ export interface Roster {
   people: Listed[];
   /** Where each is among `people`, by id. */
   places: Map<string, number>;
-  /** Of the active people. */
-  departments: string[];
-  locationIds: Set<string>;
+  /** How many active people each has. */
+  departments: Map<string, number>;
+  locationIds: Map<string, number>;
 }
 
 const selectPeople = prepared<{ ids: string[] }>()((db, { ids }) =>
@@ -49,9 +49,11 @@ const selectPeople = prepared<{ ids: string[] }>()((db, { ids }) =>
     .where('id', 'in', ids),
 );
 
+const countIn = (counts: Map<string, number>, key: string): unknown => counts.set(key, (counts.get(key) ?? 0) + 1);
+
 async function loadRoster(db: Db, workplace: Workplace, team: ReturnType<typeof inTeam>): Promise<Roster> {
   const people = new Map<string, Listed>();
-  const [departments, locationIds] = [new Set<string>(), new Set<string>()];
+  const [departments, locationIds] = [new Map<string, number>(), new Map<string, number>()];
   await inTurns(await db.selectFrom('employees').select('id').where(team).execute(), async (batch) => {
     for (const row of await selectPeople(db, { ids: batch.map(({ id }) => id) })) {
       const { id, fullName, employeeNo, department, searchText, locationId } = row;
@@ -65,13 +67,13 @@ async function loadRoster(db: Db, workplace: Workplace, team: ReturnType<typeof 
       };
       people.set(id, person);
       if (locationId) person.locationIds = person.locationIds.concat(locationId);
-      if (person.active && locationId) locationIds.add(locationId);
-      if (person.active && department) departments.add(department);
+      if (person.active && locationId) countIn(locationIds, locationId);
+      if (person.active && department) countIn(departments, department);
     }
   });
   const sorted = [...people.values()].sort(byName);
   const places = new Map(sorted.map(({ employee }, place) => [employee.id, place]));
-  return { people: sorted, places, departments: [...departments].sort(), locationIds };
+  return { people: sorted, places, departments, locationIds };
 }
 
 /** By company. Each change to the staff makes a new workplace, so a list is never out of date. */
@@ -81,7 +83,7 @@ const companyRosters = new LRUCache<string, { workplace: Workplace; roster: Prom
 export function rosterOf(db: Db, actor: Actor, { scope }: RosterFilter): Promise<Roster> {
   const { workplace, company } = actor;
   if (!scope) return loadRoster(db, workplace, inTeam(actor, {}));
-  if (!actor.isAdmin) throw notAllowed();
+  requireScope(actor, scope);
   const kept = companyRosters.get(company.id);
   if (kept?.workplace === workplace) return kept.roster;
   const roster = loadRoster(db, workplace, (eb) => eb('companyId', '=', company.id));
@@ -90,7 +92,22 @@ export function rosterOf(db: Db, actor: Actor, { scope }: RosterFilter): Promise
   return roster;
 }
 
-/** Nobody reviews their own days. */
+/** The filters that lead to someone other than the actor. */
+export function filtersOf(roster: Roster, actor: Actor): Pick<TeamToday, 'departments' | 'locations'> {
+  const own = roster.people[roster.places.get(actor.id) ?? roster.people.length];
+  const departments = [...roster.departments].filter(
+    ([name, people]) => people > Number(name === own?.employee.department),
+  );
+  const sites = actor.workplace.sites.filter(
+    ({ id }) => (roster.locationIds.get(id) ?? 0) > Number(!!own?.locationIds.includes(id)),
+  );
+  return {
+    departments: departments.map(([name]) => name).sort(),
+    locations: sites.map(({ id, name }) => ({ id, name })),
+  };
+}
+
+/** A company's roster serves all of its administrators, so it holds the actor too. */
 export function matcherOf(
   actor: Actor,
   { locationId, department, search = '' }: RosterFilter,

@@ -7,9 +7,8 @@ import { runsOn, unclockedState } from '@/domain/today/states';
 import type { PersonToday, TodayState } from '@/domain/today/today';
 import type { Db } from '../../database/store';
 import { giveWay } from '../../giveWay';
-import { loadDaysOfPeople } from '../clock/days';
+import { loadDaysOfPeople, type Source } from '../clock/days';
 import { inTurns } from '../common/turns';
-import type { Source } from '../timesheet/openRows';
 import type { Listed, Roster } from './roster';
 
 export type PersonState = Pick<PersonToday, 'employee' | 'date' | 'state' | 'late'>;
@@ -28,7 +27,7 @@ const idsIn = (list: string | null): string[] => list?.split(',') ?? [];
 /** People by what the summaries say of this date. They may include other companies'. */
 async function listsOn(
   db: Db,
-  people: Listed[],
+  people: PersonState[],
   today: IsoDate,
 ): Promise<Record<'in' | 'out' | 'leave' | 'late' | 'unclear', string[]>> {
   const summaries = db.selectFrom('daySummaries').$if(people.length <= FEW_PEOPLE, (all) =>
@@ -58,7 +57,7 @@ const hasClocked = ({ state }: PersonState): boolean => state === 'in' || state 
 async function readRecords(
   { db, workplace, now }: Source,
   roster: Roster,
-  states: PersonState[],
+  states: (PersonState | undefined)[],
   today: IsoDate,
 ): Promise<void> {
   function personWith(id: string): PersonState | undefined {
@@ -66,7 +65,11 @@ async function readRecords(
     return person?.date === today ? person : undefined;
   }
   const yesterday = shiftDate(today, -1);
-  const lists = await listsOn(db, roster.people, today);
+  const lists = await listsOn(
+    db,
+    states.filter((person) => person !== undefined),
+    today,
+  );
   const peopleIn = (ids: string[]): PersonState[] => ids.map(personWith).filter((person) => person !== undefined);
   for (const state of ['in', 'out', 'leave'] as const)
     for (const person of peopleIn(lists[state])) person.state = state;
@@ -103,14 +106,14 @@ export async function statesOf(
     return { employee, date: day.date, state: day.state, late: false };
   }
 
-  const states = roster.people.map(withEmptyDay);
+  const states = roster.people.map((person) => (person.active && isWanted(person) ? withEmptyDay(person) : undefined));
   // Oldest first, since a shift that runs on moves its person to the date before.
   for (const date of new Set([...emptyDays.values()].map((day) => day.date).sort())) {
     await giveWay();
     await readRecords(source, roster, states, date);
   }
-  return states.filter((state, place) => {
-    const person = roster.people[place];
-    return person?.active && isWanted(person) && (hasClocked(state) || isWithin(person.employed, state.date));
-  });
+  return states.filter(
+    (state, place): state is PersonState =>
+      !!state && (hasClocked(state) || isWithin(roster.people[place]?.employed ?? [], state.date)),
+  );
 }

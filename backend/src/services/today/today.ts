@@ -12,7 +12,7 @@ import { loadDaysOfPeople } from '../clock/days';
 import { pageOf, type Paging } from '../common/paging';
 import type { Workplace } from '../company/companies';
 import { calendarOf } from '../schedule/calendars';
-import { matcherOf, rosterOf, type RosterFilter } from './roster';
+import { filtersOf, matcherOf, rosterOf, type RosterFilter } from './roster';
 import { statesOf, type PersonState } from './states';
 
 function describe(person: PersonState, day: AttendanceDay): PersonToday {
@@ -64,8 +64,7 @@ export async function listToday(
     ...pageOf(items, query, chosen.length),
     counts,
     lateCount: everyone.filter(({ late }) => late).length,
-    departments: roster.departments,
-    locations: workplace.sites.flatMap(({ id, name }) => (roster.locationIds.has(id) ? { id, name } : [])),
+    ...filtersOf(roster, actor),
     asOf: toInstant(now),
   };
 }
