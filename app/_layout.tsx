@@ -1,28 +1,21 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useFonts } from 'expo-font';
 import { Stack, type ErrorBoundaryProps } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { memo, useEffect, useState, type ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { HttpsGate } from '@/components/install/HttpsGate';
 import { ConfirmHost } from '@/components/ui/ConfirmHost';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ToastHost } from '@/components/ui/ToastHost';
-import { FONT_FILES } from '@/constants/fonts';
 import { colors } from '@/constants/theme';
 import { FeedbackProvider } from '@/contexts/FeedbackContext';
 import { SessionProvider, useSession } from '@/contexts/SessionContext';
+import { useAppFonts } from '@/hooks/useAppFonts';
 import { watchConnection } from '@/services/connection';
 import { createQueryClient } from '@/services/queryCache';
 
 void SplashScreen.preventAutoHideAsync();
-
-/** True once there is no more to wait for. A browser waits for no font. */
-function useAppFonts(): boolean {
-  const [loaded, error] = useFonts(FONT_FILES);
-  return loaded || error !== null || Platform.OS === 'web';
-}
 
 export default function RootLayout(): ReactElement {
   const fontsReady = useAppFonts();
@@ -57,11 +50,7 @@ function SessionGate({ fontsReady }: { fontsReady: boolean }): ReactElement | nu
 
   if (!ready) return null;
   if (state.status === 'unreadable') return <Trouble message="Your saved sign-in could not be read." retry={restore} />;
-  return <Routes signedIn={state.status === 'signedIn'} />;
-}
-
-/** Apart from the gate, so that the fonts' arrival in a browser does not redraw every navigator. */
-const Routes = memo(function Routes({ signedIn }: { signedIn: boolean }): ReactElement {
+  const signedIn = state.status === 'signedIn';
   return (
     <>
       <StatusBar style={signedIn ? 'light' : 'dark'} />
@@ -76,7 +65,7 @@ const Routes = memo(function Routes({ signedIn }: { signedIn: boolean }): ReactE
       </Stack>
     </>
   );
-});
+}
 
 export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
   useAppFonts();

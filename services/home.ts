@@ -1,20 +1,22 @@
 import type { Home } from '@/domain/contract/clock';
 import { api } from './api';
 
-const ALONE: { [Part in keyof Home]: () => Promise<Home[Part]> } = {
+/** The announcements' state is not worth a call of its own: fetching their changes tells it too. */
+type Parts = Omit<Home, 'announcementState'> & { announcementState: string | null };
+
+const ALONE: { [Part in keyof Parts]: () => Promise<Parts[Part]> } = {
   me: () => api.profile.get(),
   today: () => api.clock.today(),
   counts: () => api.requests.counts(),
-  // No copy is in this state, so the changes are fetched straight away.
-  announcementState: async () => 'unknown',
+  announcementState: async () => null,
 };
 
-let gathering: { parts: Set<keyof Home>; together: Promise<Home | null> } | null = null;
+let gathering: { parts: Set<keyof Parts>; together: Promise<Parts | null> } | null = null;
 
 /** One part of Home. Those that are wanted at the same moment, as at a start or a return to the app, share a call. */
-export async function fetchHomePart<Part extends keyof Home>(part: Part): Promise<Home[Part]> {
+export async function fetchHomePart<Part extends keyof Parts>(part: Part): Promise<Parts[Part]> {
   if (!gathering) {
-    const parts = new Set<keyof Home>();
+    const parts = new Set<keyof Parts>();
     const together = new Promise((gathered) => setTimeout(gathered)).then(() => {
       gathering = null;
       return parts.size > 1 ? api.clock.home() : null;

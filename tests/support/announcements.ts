@@ -62,10 +62,11 @@ export const feedOf = (person: Pick<Person, 'api'>, params: object = {}) =>
 
 export const titlesOf = (page: { items: { title: string }[] }) => page.items.map((item) => item.title);
 
-/** Starts a long poll from the feed's present end, and gives it a moment to reach the server. */
+/** Starts a long poll from the feed's present end, and returns once a like call that set off later is answered. */
 export async function startWaiting(person: Pick<Person, 'api'>, params: object = {}) {
   const { cursor } = await feedOf(person);
   const answer = person.api.get('/notifications', { params: { after: cursor, wait: 50, ...params } });
   await sleep(200);
+  await feedOf(person);
   return { cursor, answer };
 }

@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { memo, useState, type ReactElement } from 'react';
 import { AnnouncementList } from '@/components/announcements/AnnouncementList';
 import { Screen } from '@/components/ui/Screen';
@@ -14,12 +13,13 @@ export default memo(function AnnouncementsScreen(): ReactElement {
   const [filter, setFilter] = useState<AnnouncementFilter>('all');
   const [search, setSearch] = useState('');
   const unread = useUnreadCount();
-  const upTo = useQuery({ ...useCopyKeeper().query, select: (copy) => copy.latestPosition }).data ?? 0;
+  const keeper = useCopyKeeper();
   const mark = useMark();
   const confirm = useConfirm();
   const toast = useToast();
 
   async function markAllRead(): Promise<void> {
+    const upTo = keeper.copy?.latestPosition ?? 0;
     const narrowed = search.trim() !== '' || filter === 'pinned';
     const question = {
       title: `Mark ${plural(unread, 'announcement')} as read?`,
