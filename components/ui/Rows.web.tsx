@@ -29,9 +29,9 @@ export function Rows<Item>({ items, keyOf, renderItem, header, footer, onNearEnd
   if (count > items.length + FIRST_ROWS) setCount(items.length + FIRST_ROWS);
   const shown = items.slice(0, count);
   const isWhole = shown.length === items.length;
-  const showMore = useEffectEvent(() =>
-    isWhole ? onNearEnd() : startTransition(() => setCount(count + ROWS_AT_A_TIME)),
-  );
+  // In step with the server's pages, so that a page's arrival draws no row before its turn.
+  const next = count - (count % ROWS_AT_A_TIME) + ROWS_AT_A_TIME;
+  const showMore = useEffectEvent(() => (isWhole ? onNearEnd() : startTransition(() => setCount(next))));
   // A new observer reports at once, so this goes on for as long as the end stays near.
   useEffect(() => {
     const options = { root: list.current, rootMargin: AHEAD };
