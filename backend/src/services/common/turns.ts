@@ -12,10 +12,14 @@ export async function mapInTurns<Item, Result>(items: Iterable<Item>, map: (item
 }
 
 /** Takes a long list some hundreds at a time, and lets other requests run in between. */
-export async function inTurns<Item>(items: Item[], job: (batch: Item[]) => Promise<unknown>): Promise<void> {
+export async function inTurns<Item>(
+  items: Item[],
+  job: (batch: Item[]) => Promise<unknown>,
+  pause = giveWay,
+): Promise<void> {
   for (const batch of inBatches(items, ITEMS_PER_TURN)) {
     await job(batch);
-    await giveWay();
+    await pause();
   }
 }
 

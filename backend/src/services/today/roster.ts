@@ -6,6 +6,7 @@ import { employedSpans, type DateSpan } from '@/domain/timesheet/employment';
 import type { TeamToday } from '@/domain/today/today';
 import { prepared } from '../../database/prepared';
 import type { Db } from '../../database/store';
+import { letArrivalsIn } from '../../giveWay';
 import type { Actor } from '../auth/sessions';
 import { inTurns } from '../common/turns';
 import type { Workplace } from '../company/companies';
@@ -54,7 +55,7 @@ const countIn = (counts: Map<string, number>, key: string): unknown => counts.se
 async function loadRoster(db: Db, workplace: Workplace, team: ReturnType<typeof inTeam>): Promise<Roster> {
   const people = new Map<string, Listed>();
   const [departments, locationIds] = [new Map<string, number>(), new Map<string, number>()];
-  await inTurns(await db.selectFrom('employees').select('id').where(team).execute(), async (batch) => {
+  async function add(batch: { id: string }[]): Promise<void> {
     for (const row of await selectPeople(db, { ids: batch.map(({ id }) => id) })) {
       const { id, fullName, employeeNo, department, searchText, locationId } = row;
       const person = people.get(id) ?? {
@@ -70,7 +71,9 @@ async function loadRoster(db: Db, workplace: Workplace, team: ReturnType<typeof 
       if (person.active && locationId) countIn(locationIds, locationId);
       if (person.active && department) countIn(departments, department);
     }
-  });
+  }
+  // Today is watched during the rush, so it does not wait for a quiet moment as an export does.
+  await inTurns(await db.selectFrom('employees').select('id').where(team).execute(), add, letArrivalsIn);
   const sorted = [...people.values()].sort(byName);
   const places = new Map(sorted.map(({ employee }, place) => [employee.id, place]));
   return { people: sorted, places, departments, locationIds };
