@@ -160,6 +160,7 @@ test('Home shows the hours so far, and history each day with its flags and the m
   const page = await openApp(server, manager);
   await see(page, '2h 48m');
   await see(page, 'New parking permits');
+  await page.waitForFunction(`[...document.fonts].filter((font) => font.status === 'loaded').length === 4`);
   await screenshot(page, 'home');
   expect(await accessibilityFaults(page)).toEqual([]);
 
