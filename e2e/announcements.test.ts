@@ -23,8 +23,6 @@ const expectCards = async (page: Page, titles: string[]) => {
   await cards(page).nth(titles.length).waitFor({ state: 'detached' });
   for (const [i, title] of titles.entries()) await cards(page).nth(i).getByText(title, { exact: true }).waitFor();
 };
-const expectUnreadOnServer = (titles: string[]) =>
-  eventually(async () => expect(titlesOf(await listOf(employee, { filter: 'unread' }))).toEqual(titles));
 
 const open = (path = '/', options = {}) => openListening(server, employee, { path, ...options });
 
@@ -48,7 +46,7 @@ test('a fresh account sees the empty message; an announcement then arrives unrea
   expect(await fontOf(page, 'Warehouse closed on Friday')).not.toMatch(/bold/i);
   await page.reload();
   await button(page, /^Warehouse closed on Friday,/).waitFor();
-  await expectUnreadOnServer([]);
+  await eventually(async () => expect((await listOf(employee)).unreadCount).toBe(0));
 });
 
 test('Home shows the latest two; the list filters, searches and marks all read', async () => {
@@ -155,7 +153,9 @@ test('offline, the list still filters, and marking all read spares what is publi
   await announce(company, 'Published meanwhile');
   await page.context().setOffline(false);
   await badge(page, 1);
-  await expectUnreadOnServer(['Published meanwhile']);
+  await eventually(async () =>
+    expect(titlesOf(await listOf(employee, { filter: 'unread' }))).toEqual(['Published meanwhile']),
+  );
 });
 
 test('a policy waits on Home, shows its picture and is confirmed; its toast keeps clear of the header', async () => {

@@ -59,7 +59,8 @@ test('a company of many hundreds is read another way, and gives the same answers
     Promise.all(
       ['in', 'out', 'late', 'expected', 'leave', 'off'].map((state) => todayOf(admin, { scope: 'company', state })),
     );
-  const few = await pages();
+  const searched = () => todayOf(admin, { scope: 'company', search: 'sample' });
+  const [few, found] = [await pages(), await searched()];
   const row = (i: number) => ({
     'Employee No': `X${i}`,
     'Full Name': `Extra ${i}`,
@@ -75,6 +76,9 @@ test('a company of many hundreds is read another way, and gives the same answers
       counts: { ...counts, absent: counts.absent + 500 },
     })),
   );
+  const { items, counts, lateCount } = found;
+  expect(await searched()).toMatchObject({ items, counts, lateCount });
+  expect((await todayOf(admin, { scope: 'company' })).counts).toEqual({ ...counts, absent: counts.absent + 500 });
 });
 
 test('no filter is offered that would hold only the viewer', async () => {
