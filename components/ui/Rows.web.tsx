@@ -12,10 +12,11 @@ import {
 } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '@/constants/theme';
+import { ANNOUNCEMENTS_PER_PAGE } from '@/domain/announcements/announcements';
 import type { RowsProps } from './Rows.types';
 
 const FIRST_ROWS = 10;
-const ROWS_AT_A_TIME = 20;
+const ROWS_AT_A_TIME = ANNOUNCEMENTS_PER_PAGE;
 const AHEAD = '0px 0px 200% 0px';
 
 const Row = memo(function Row({ item, render }: { item: unknown; render(item: never): ReactElement }): ReactElement {
@@ -29,7 +30,7 @@ export function Rows<Item>({ items, keyOf, renderItem, header, footer, onNearEnd
   if (count > items.length + FIRST_ROWS) setCount(items.length + FIRST_ROWS);
   const shown = items.slice(0, count);
   const isWhole = shown.length === items.length;
-  // In step with the server's pages, so that a page's arrival draws no row before its turn.
+  // In step with the longest list's pages, so that a page's arrival draws no row before its turn.
   const next = count - (count % ROWS_AT_A_TIME) + ROWS_AT_A_TIME;
   const showMore = useEffectEvent(() => (isWhole ? onNearEnd() : startTransition(() => setCount(next))));
   // A new observer reports at once, so this goes on for as long as the end stays near.

@@ -1,6 +1,6 @@
 import { jakarta, PASSWORD, SITE, signIn } from '../../tests/support/company';
 import { startServer } from '../../tests/support/server';
-import { button, moveClocks, see } from '../support/app';
+import { button, moveClocks, see, tapStored } from '../support/app';
 import { DESKTOP, openPage, screenshot } from '../support/browser';
 import { accessibilityFaults, fill, press } from '../support/console';
 import { ADMIN_EMAIL, createOwnCompany, setUpCompany } from '../support/setUp';
@@ -26,7 +26,7 @@ test('from the printed link to a worked day that is still in the history after a
     await moveClocks(server, page, jakarta(`2027-01-11 ${time}`));
     await button(page, action).click();
     await see(page, 'At Head office');
-    await Promise.all([page.waitForResponse('**/attendance-events'), button(page, 'Submit').click()]);
+    await Promise.all([tapStored(page), button(page, 'Submit').click()]);
   }
 
   await server.restart();
